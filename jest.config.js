@@ -1,0 +1,16 @@
+const screensOn = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneSetup.js'],
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    { displayName: 'rules', testMatch: ['<rootDir>/tests/{domain,store,scripts}/*.test.js'] },
+    screensOn('android'),
+    screensOn('ios'),
+  ],
+};
