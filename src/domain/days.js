@@ -1,0 +1,69 @@
+/** @typedef {string} Day A calendar date, `YYYY-MM-DD`. Days compare as strings. */
+/** @typedef {string} Month A Gregorian month, `YYYY-MM`. */
+
+const MS_PER_DAY = 86_400_000;
+const FRIDAY = 4;
+
+/** @param {number} value @param {number} [width] */
+export const zeroPad = (value, width = 2) => String(value).padStart(width, '0');
+
+/** @param {number} year @param {number} month 1–12 @param {number} date @returns {Day} */
+export const makeDay = (year, month, date) =>
+  `${zeroPad(year, 4)}-${zeroPad(month)}-${zeroPad(date)}`;
+
+/** @param {Day | Month} day */
+export const yearOf = (day) => Number(day.slice(0, 4));
+
+/** @param {Day | Month} day @returns {number} 1–12 */
+export const monthNumberOf = (day) => Number(day.slice(5, 7));
+
+/** @param {Day} day @returns {number} 1–31 */
+export const dateOf = (day) => Number(day.slice(8, 10));
+
+/** @param {Day} day @returns {Month} */
+export const monthOf = (day) => day.slice(0, 7);
+
+/** Days since 1970-01-01, counted in UTC so that no clock change adds or drops one.
+ * @param {Day} day */
+export const toDayNumber = (day) =>
+  Date.UTC(yearOf(day), monthNumberOf(day) - 1, dateOf(day)) / MS_PER_DAY;
+
+/** @param {number} dayNumber @returns {Day} */
+export const fromDayNumber = (dayNumber) =>
+  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
+
+/** @param {string} text */
+export const isDay = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && fromDayNumber(toDayNumber(text)) === text;
+
+/** @param {Day} day @param {number} count */
+export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
+
+/** @param {Day} day @returns {number} 0 for Monday to 6 for Sunday */
+export const weekdayOf = (day) => (((toDayNumber(day) + 3) % 7) + 7) % 7;
+
+/** @param {Day} day */
+export const isFriday = (day) => weekdayOf(day) === FRIDAY;
+
+/** @param {Month} month @param {number} count @returns {Month} */
+export function addMonths(month, count) {
+  const index = yearOf(month) * 12 + monthNumberOf(month) - 1 + count;
+  return monthOf(makeDay(Math.floor(index / 12), (index % 12) + 1, 1));
+}
+
+/** @param {Month} month */
+export const monthLength = (month) =>
+  new Date(Date.UTC(yearOf(month), monthNumberOf(month), 0)).getUTCDate();
+
+/** The month as rows from Monday to Sunday, with null where a neighbouring month's day falls.
+ * @param {Month} month @returns {(Day | null)[][]} */
+export function weeksOf(month) {
+  const lead = weekdayOf(`${month}-01`);
+  const length = monthLength(month);
+  return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) => {
+      const date = week * 7 + weekday - lead + 1;
+      return date >= 1 && date <= length ? `${month}-${zeroPad(date)}` : null;
+    }),
+  );
+}
