@@ -1,0 +1,59 @@
+// Remakes everything in assets/: the two subset fonts, the icons' names and the app icons.
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import subsetFont from 'subset-font';
+import { ARCH_PATH, starPath } from '../src/components/motifs.js';
+import { launchChromium } from './browser.js';
+
+// Names from Material Design Icons.
+const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline calendar-month-outline
+  calendar-today check-all check-bold checkbox-blank-outline checkbox-marked chevron-down
+  chevron-left chevron-right close cog-outline help history information-outline menu
+  moon-waning-crescent mosque-outline pause pencil-outline radiobox-blank radiobox-marked
+  undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
+  white-balance-sunny`.split(/\s+/);
+
+const ICON_SOURCE = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
+const LITERATA_SOURCE = 'node_modules/@expo-google-fonts/literata';
+const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
+const [GREEN, GOLD, CREAM] = ['#14513C', '#EBCB7B', '#FFFDF8'];
+
+async function writeSubset(source, characters, target) {
+  const options = { targetFormat: 'truetype', noLayoutClosure: true };
+  writeFileSync(target, await subsetFont(readFileSync(source), characters, options));
+}
+
+const allGlyphs = JSON.parse(readFileSync(`${ICON_SOURCE}/glyphmaps/MaterialCommunityIcons.json`));
+const glyphs = Object.fromEntries(ICONS.map((name) => [name, allGlyphs[name]]));
+writeFileSync('assets/icons.json', `${JSON.stringify(glyphs, null, 2)}\n`);
+await writeSubset(
+  `${ICON_SOURCE}/Fonts/MaterialCommunityIcons.ttf`,
+  String.fromCodePoint(...Object.values(glyphs)),
+  'assets/icons.ttf',
+);
+await writeSubset(
+  `${LITERATA_SOURCE}/600SemiBold/Literata_600SemiBold.ttf`,
+  `${ASCII}ÂâÇçĞğİıÎîÖöŞşÛûÜü’“”–`,
+  'assets/literata.ttf',
+);
+copyFileSync(`${LITERATA_SOURCE}/LICENSE_FONT`, 'assets/literata-license.txt');
+
+const drawIcon = (scale, ground) => `
+  <svg viewBox="-200 -200 400 400" style="position: fixed; inset: 0; background: ${ground}">
+    <g transform="scale(${scale}) translate(-100 -126)">
+      <path d="${ARCH_PATH}" fill="none" stroke="${GOLD}" stroke-width="13" stroke-linejoin="round"/>
+      <path d="${starPath(100, 142, 62)}" fill="${CREAM}"/>
+      <path d="M76 143l17 17l32-36" fill="none" stroke="${GREEN}" stroke-width="13" stroke-linecap="round" stroke-linejoin="round"/>
+    </g>
+  </svg>`;
+
+const browser = await launchChromium();
+for (const [name, size, svg] of [
+  ['icon', 1024, drawIcon(1.08, GREEN)],
+  ['adaptive-icon', 1024, drawIcon(0.72, 'none')],
+  ['favicon', 96, drawIcon(1.35, GREEN)],
+]) {
+  const page = await browser.newPage({ viewport: { width: size, height: size } });
+  await page.setContent(svg);
+  await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+}
+await browser.close();

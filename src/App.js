@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FONTS } from './components/fonts.js';
+import { Routes } from './routes/Routes.js';
+import { RecoveryScreen } from './screens/RecoveryScreen.js';
+import { StartupScreen } from './screens/StartupScreen.js';
+import { StoreContext, useSelect } from './store/hooks.js';
+import { selectTheme } from './store/selectors.js';
+import { useLifecycle } from './store/useLifecycle.js';
+import { paperThemes } from './theme.js';
+
+/** @param {{ store: import('./store/createStore.js').Store }} props */
+export function App({ store }) {
+  useLifecycle(store);
+  return (
+    <StoreContext value={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemedApp />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </StoreContext>
+  );
+}
+
+function ThemedApp() {
+  const choice = useSelect(selectTheme);
+  const systemScheme = useColorScheme();
+  const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
+  const isRead = useSelect((state) => state.status === 'ready');
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [recovered, setRecovered] = useState(false);
+
+  return (
+    <PaperProvider theme={isDark ? paperThemes.dark : paperThemes.light}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setRecovered(true)}>
+        {isRead && (fontsLoaded || fontError) ? (
+          <Routes startAtHome={recovered} />
+        ) : (
+          <StartupScreen />
+        )}
+      </ErrorBoundary>
+    </PaperProvider>
+  );
+}

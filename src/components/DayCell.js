@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { dateOf } from '../domain/days.js';
+import { summariseDay } from '../domain/daySummary.js';
+import { RAMAZAN, toHijri } from '../domain/hijri.js';
+import { countPrayedTimes } from '../domain/prayers.js';
+import {
+  calendarText,
+  dayText,
+  fastText,
+  formatDay,
+  formatHijri,
+  formatShortHijri,
+} from '../strings.js';
+import { themedStyles } from '../theme.js';
+import { FastIcon } from './FastIcon.js';
+import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** @import { Day } from '../domain/days.js' */
+
+/**
+ * @typedef {object} CalendarProps
+ * @property {Day} today
+ * @property {Day | null} trackingStart
+ * @property {number} hijriOffset
+ * @property {(day: Day) => void} onOpenDay
+ */
+
+/** The entry comes as separate props, so that a tick repaints only its own cell.
+ * @typedef {CalendarProps & Omit<import('../domain/entries.js').Entry, 'makeUps'> & { day: Day }} CellProps */
+
+export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
+  const { day, today, trackingStart, hijriOffset, onOpenDay, ...marks } = props;
+  const styles = useStyles();
+  const hijri = toHijri(day, hijriOffset);
+  if (!hijri) return null;
+
+  const { dots, fast } = summariseDay(day, { ...marks, makeUps: null }, trackingStart, today);
+  const isToday = day === today;
+  const spoken = [
+    formatDay(day),
+    formatHijri(hijri),
+    marks.unreadable
+      ? calendarText.unreadable
+      : calendarText.prayedTimes(countPrayedTimes(marks.ticks)),
+    dots.includes('vitirMissed') && calendarText.dots.vitirMissed,
+    marks.exempt && dayText.exempt,
+    fast && calendarText.fast(fastText.statuses[fast]),
+  ];
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={isToday ? 'date' : undefined}
+      onPress={() => onOpenDay(day)}
+      style={[styles.cell, hijri.month === RAMAZAN && styles.ramazan, isToday && styles.today]}
+    >
+      <Text
+        variant="cellDate"
+        tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
+        style={[styles.date, isToday && styles.todayDate]}
+      >
+        {dateOf(day)}
+      </Text>
+      <Text
+        variant="cellHijri"
+        tone={hijri.date === 1 ? 'gold' : 'onSurfaceVariant'}
+        style={[styles.hijri, hijri.date === 1 && styles.firstOfMonth]}
+      >
+        {formatShortHijri(hijri)}
+      </Text>
+      <View style={styles.dots}>
+        {(day <= today || marks.ticks !== 0) &&
+          dots.map((state, place) => <PrayerDot key={place} state={state} />)}
+      </View>
+      <View style={styles.fast}>{fast && <FastIcon outcome={fast} size={15} />}</View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: 6,
+    paddingBottom: 2,
+    borderRadius: 10,
+    backgroundColor: palette.surface,
+  },
+  ramazan: { backgroundColor: palette.goldContainer },
+  today: { backgroundColor: palette.primaryContainer },
+  date: { minWidth: 28, paddingVertical: 2, borderRadius: 12, textAlign: 'center' },
+  todayDate: { overflow: 'hidden', backgroundColor: palette.primary },
+  hijri: { flexGrow: 1, textAlign: 'center' },
+  firstOfMonth: { fontWeight: '700' },
+  dots: { height: DOT_SIZE, flexDirection: 'row', alignItems: 'center', gap: 1.25, marginTop: 8 },
+  fast: { height: 23, justifyContent: 'center' },
+}));

@@ -1,0 +1,112 @@
+import { View } from 'react-native';
+import { common, debtNames, debtText, formatCount } from '../strings.js';
+import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
+import { Button } from './Button.js';
+import { Card } from './Card.js';
+import { Icon } from './Icon.js';
+import { Note } from './Note.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * One count and how it comes about.
+ * @param {object} props
+ * @param {import('../domain/debt.js').DebtKind} props.kind
+ * @param {import('../domain/debt.js').Debt} props.debt
+ * @param {() => void} props.onEditStarting
+ * @param {{ today: number, onAdd: () => void, onUndo: () => void }} [props.makeUps] For a prayer.
+ */
+export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
+  const styles = useStyles();
+  const name = debtNames[kind];
+  const spoken = debtText.spoken(name);
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.head}>
+        <View
+          accessible
+          role="group"
+          aria-label={debtText.owed(name, debt.owed)}
+          aria-live="polite"
+          style={styles.owed}
+        >
+          <Text variant="smallLabel" tone="onSurfaceVariant">
+            {name}
+          </Text>
+          <Text variant="count">{formatCount(debt.owed)}</Text>
+        </View>
+        {makeUps && (
+          <>
+            {/* The slot is always there, so that "+1" never moves under a tapping thumb. */}
+            <View style={styles.undoSlot}>
+              {makeUps.today > 0 && (
+                <Touchable aria-label={spoken.undo} onPress={makeUps.onUndo} style={styles.undo}>
+                  <Icon name="undo-variant" size={20} tone="primary" />
+                  <Text variant="tiny" tone="primary">
+                    {common.undo}
+                  </Text>
+                </Touchable>
+              )}
+            </View>
+            <Button
+              label={debtText.addMakeUp}
+              spoken={spoken.addMakeUp}
+              kind={debt.owed > 0 ? 'filled' : 'tonal'}
+              onPress={makeUps.onAdd}
+              style={styles.add}
+            />
+          </>
+        )}
+      </Row>
+      <Row style={styles.terms}>
+        <Touchable
+          aria-label={`${spoken.starting}, ${formatCount(debt.starting)}`}
+          onPress={onEditStarting}
+          style={styles.editable}
+        >
+          <Term label={debtText.starting} count={debt.starting} />
+          <Icon name="pencil-outline" size={16} tone="primary" />
+        </Touchable>
+        <Term label={debtText.missed} count={debt.missed} grow />
+        <Term label={makeUps ? debtText.prayed : debtText.fasted} count={debt.madeUp} grow />
+        {makeUps && <Term label={debtText.today} count={makeUps.today} grow />}
+      </Row>
+      {debt.surplus > 0 && <Note>{debtText.surplus(debt.surplus)}</Note>}
+      {!makeUps && <Note>{debtText.fastHint}</Note>}
+    </Card>
+  );
+}
+
+/** @param {{ label: string, count: number, grow?: boolean }} props */
+function Term({ label, count, grow }) {
+  const styles = useStyles();
+  return (
+    <View accessible={grow} style={grow && styles.term}>
+      <Text variant="tiny" tone="onSurfaceVariant">
+        {label}
+      </Text>
+      <Text variant="label">{formatCount(count)}</Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { gap: 4, paddingVertical: 8 },
+  head: { columnGap: 2, justifyContent: 'flex-end' },
+  owed: { flexGrow: 1, flexBasis: 84 * TEXT_SCALE, minWidth: 'auto' },
+  undoSlot: { minWidth: TOUCH_SIZE * TEXT_SCALE },
+  undo: { minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  add: { paddingHorizontal: 10 },
+  terms: { columnGap: 12 },
+  term: { flexGrow: 1, flexBasis: 44 * TEXT_SCALE, minWidth: 'auto' },
+  editable: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 8,
+    borderRadius: 10,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,0 +1,20 @@
+import { Icon } from './Icon.js';
+
+/** @import { FastOutcome } from '../domain/fastStats.js' */
+
+/** @type {Record<FastOutcome, import('./Icon.js').IconName>} */
+export const FAST_ICONS = {
+  kept: 'moon-waning-crescent',
+  missed: 'close',
+  excused: 'pause',
+  madeUp: 'history',
+  unrecorded: 'help',
+};
+
+/** @param {{ outcome: FastOutcome, size: number }} props */
+export function FastIcon({ outcome, size }) {
+  const fasted = outcome === 'kept' || outcome === 'madeUp';
+  return (
+    <Icon name={FAST_ICONS[outcome]} size={size} tone={fasted ? 'gold' : 'onSurfaceVariant'} />
+  );
+}

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { TOUCH_SIZE, themedStyles } from '../theme.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A gold row that leads elsewhere.
+ * @param {{ icon: import('./Icon.js').IconName, label: string, hint?: string, spoken?: string, onPress: () => void }} props */
+export function LinkRow({ icon, label, hint, spoken = label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={spoken} accessibilityHint={hint} onPress={onPress} style={styles.row}>
+      <Icon name={icon} tone="gold" />
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        {hint && (
+          <Text variant="small" tone="onSurfaceVariant">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 6,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: 12,
+    backgroundColor: palette.goldContainer,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,47 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '../strings.js';
+import { Icon } from './Icon.js';
+import { Panel } from './Panel.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** @param {{ items: { label: string, icon: import('./Icon.js').IconName, onPress: () => void }[] }} props */
+export function Menu({ items }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={common.menu}
+      contentContainerStyle={[styles.menu, { paddingTop: top + 12, paddingBottom: bottom + 12 }]}
+    >
+      <Panel style={styles.brand}>
+        <Text role="heading" variant="title" tone="onPanel">
+          {common.appName}
+        </Text>
+      </Panel>
+      {items.map(({ label, icon, onPress }) => (
+        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.item}>
+          <Icon name={icon} tone="primary" />
+          <Text variant="label" style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { gap: 2, paddingHorizontal: 12 },
+  brand: { minHeight: 88, justifyContent: 'center', marginBottom: 10 },
+  item: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 16,
+    borderRadius: 12,
+  },
+  label: { flex: 1 },
+});

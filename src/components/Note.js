@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { themedStyles } from '../theme.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+const KINDS = /** @type {const} */ ({
+  hint: { icon: 'information-outline', tone: 'onSurfaceVariant' },
+  highlight: { icon: 'information-outline', tone: 'onSurface' },
+  error: { icon: 'alert-circle-outline', tone: 'error' },
+});
+
+/** @param {{ kind?: keyof typeof KINDS, children: string }} props */
+export function Note({ kind = 'hint', children }) {
+  const styles = useStyles();
+  const { icon, tone } = KINDS[kind];
+  return (
+    <View style={[styles.note, kind === 'highlight' && styles.highlight]}>
+      <Icon name={icon} size={17} tone={tone} />
+      <Text
+        role={kind === 'error' ? 'alert' : undefined}
+        variant="small"
+        tone={tone}
+        style={styles.text}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  highlight: { padding: 10, borderRadius: 12, backgroundColor: palette.goldContainer },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { OGLE_INSTEAD_OF_CUMA, isTicked, partsOf } from '../domain/prayers.js';
+import { debtNames, prayerText } from '../strings.js';
+import { TEXT_SCALE } from '../theme.js';
+import { Card } from './Card.js';
+import { Icon } from './Icon.js';
+import { PartToggle, QuietPartToggle } from './PartToggle.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+
+/** @import { Part, Ticks, Time } from '../domain/prayers.js' */
+
+const ICONS = /** @type {const} */ ({
+  sabah: 'weather-sunset-up',
+  ogle: 'white-balance-sunny',
+  ikindi: 'weather-sunny',
+  aksam: 'weather-sunset-down',
+  yatsi: 'weather-night',
+});
+
+/**
+ * @param {object} props
+ * @param {Time} props.time
+ * @param {Ticks} props.ticks
+ * @param {boolean} props.withCuma
+ * @param {boolean} props.disabled
+ * @param {(part: Part, ticked: boolean) => void} props.onTick
+ */
+export function PrayerCard({ time, ticks, withCuma, disabled, onTick }) {
+  /** @param {Part} part */
+  const toggleProps = (part) => ({ part, ticked: isTicked(ticks, part), disabled, onTick });
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.row}>
+        <View style={styles.name}>
+          <Icon name={ICONS[time]} size={20} tone="gold" />
+          <Text role="heading" aria-level={2} variant="heading">
+            {debtNames[time]}
+          </Text>
+        </View>
+        <Row style={styles.toggles}>
+          {partsOf(time, ticks, withCuma).map((part) => (
+            <PartToggle key={part.id} {...toggleProps(part)} />
+          ))}
+        </Row>
+      </Row>
+      {time === 'ogle' && withCuma && (
+        <QuietPartToggle label={prayerText.ogleInstead} {...toggleProps(OGLE_INSTEAD_OF_CUMA)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 6 },
+  row: { columnGap: 2 },
+  name: { minWidth: 60 * TEXT_SCALE, flexGrow: 1, alignItems: 'center' },
+  toggles: {
+    flexGrow: 8,
+    flexShrink: 1,
+    flexBasis: 212 * TEXT_SCALE,
+    gap: 5,
+    alignItems: 'stretch',
+  },
+});

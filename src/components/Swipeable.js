@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { IsSwipingContext } from './Touchable.js';
+
+const START_DISTANCE = 14;
+const TURN_DISTANCE = 48;
+const DRAG_SHARE = 0.4;
+
+/** Follows the finger a little, and remembers that it did until the finger's own click is past. */
+function createDrag() {
+  const offset = new Animated.Value(0);
+  let swiping = false;
+  return {
+    offset,
+    isSwiping: () => swiping,
+    /** @param {number} distance */
+    follow(distance) {
+      swiping = true;
+      offset.setValue(distance * DRAG_SHARE);
+    },
+    release() {
+      if (!swiping) return;
+      setTimeout(() => (swiping = false));
+      const useNativeDriver = Platform.OS !== 'web';
+      Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver }).start();
+    },
+  };
+}
+
+/**
+ * @param {object} props
+ * @param {(step: number) => void} props.onTurn 1 for a swipe to the left, -1 to the right.
+ * @param {import('react').ReactNode} props.children
+ */
+export function Swipeable({ onTurn, children }) {
+  const [drag] = useState(createDrag);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('swipe')
+        // On phones the callbacks would otherwise run as worklets, where React state is out of reach.
+        .runOnJS(true)
+        .activeOffsetX([-START_DISTANCE, START_DISTANCE])
+        .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
+        .onStart(({ translationX }) => drag.follow(translationX))
+        .onUpdate(({ translationX }) => drag.follow(translationX))
+        .onEnd(({ translationX }, finished) => {
+          if (!finished || Math.abs(translationX) < TURN_DISTANCE) return;
+          // The new page comes in from the side the finger started on.
+          drag.follow(-translationX);
+          onTurn(-Math.sign(translationX));
+        })
+        .onFinalize(drag.release),
+    [drag, onTurn],
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.fill}>
+        <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
+          <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

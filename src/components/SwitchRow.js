@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { TOUCH_SIZE, themedStyles } from '../theme.js';
+import { Card } from './Card.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** The whole row is the switch, so that it is large enough for a thumb.
+ * @param {{ label: string, hint: string, on: boolean, disabled: boolean, onChange: (on: boolean) => void }} props */
+export function SwitchRow({ label, hint, on, disabled, onChange }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={on}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+    >
+      <Card style={[styles.row, disabled && styles.disabled]}>
+        <View style={styles.words}>
+          <Text variant="heading">{label}</Text>
+          <Text variant="small" tone="onSurfaceVariant">
+            {hint}
+          </Text>
+        </View>
+        <View style={[styles.track, on && styles.trackOn]}>
+          <View style={[styles.thumb, on && styles.thumbOn]} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingLeft: 14,
+  },
+  disabled: { opacity: 0.5 },
+  words: { flex: 1 },
+  track: { width: 48, padding: 4, borderRadius: 16, borderWidth: 2, borderColor: palette.outline },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: palette.primary,
+    backgroundColor: palette.primary,
+  },
+  thumb: { width: 17, height: 17, borderRadius: 9, backgroundColor: palette.outline },
+  thumbOn: { backgroundColor: palette.onPrimary },
+}));

@@ -1,0 +1,33 @@
+import { TextInput } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { TOUCH_SIZE, fontSize, themedStyles } from '../theme.js';
+
+/** @param {import('react-native').TextInputProps & { invalid: boolean }} props */
+export function TextBox({ invalid, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <TextInput
+      inputMode="numeric"
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
+      aria-invalid={invalid}
+      style={[styles.box, invalid && styles.invalid, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    fontSize: fontSize(17),
+    color: palette.onSurface,
+  },
+  invalid: { borderColor: palette.error },
+}));

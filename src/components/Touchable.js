@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+/** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
+
+/** Tells whether the pointer is swiping, which must not also press what lies beneath it. */
+export const IsSwipingContext = createContext(/** @type {() => boolean} */ (() => false));
+
+/**
+ * The base of every control.
+ * @param {Omit<PressableProps, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, onPress: () => void }} props
+ */
+export function Touchable({ role = 'button', style, onPress, ...props }) {
+  const isSwiping = useContext(IsSwipingContext);
+
+  /** react-native-web answers the space bar only on buttons. @param {KeyboardEvent} event */
+  function onKeyDown(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat && !props.disabled) onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      onPress={() => isSwiping() || onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -1,0 +1,48 @@
+import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
+import { Platform } from 'react-native';
+import { Menu } from '../components/Menu.js';
+import { common, screenTitles } from '../strings.js';
+import { MainStack } from './MainStack.js';
+import { ROUTE_ICONS } from './routeIcons.js';
+import { TAB_PATHS } from './routeList.js';
+
+/** @type {ReturnType<typeof createDrawerNavigator<import('./routeList.js').DrawerRoutes>>} */
+const Drawer = createDrawerNavigator();
+
+const MENU_ROUTES = /** @type {(keyof typeof ROUTE_ICONS)[]} */ (Object.keys(ROUTE_ICONS));
+
+/** @param {import('@react-navigation/drawer').DrawerContentComponentProps} props */
+function renderMenu({ state, navigation }) {
+  // A browser would let the keyboard into the closed drawer.
+  if (Platform.OS === 'web' && getDrawerStatusFromState(state) === 'closed') return null;
+  const items = MENU_ROUTES.map((screen) => ({
+    label: screenTitles[screen],
+    icon: ROUTE_ICONS[screen],
+    onPress() {
+      navigation.closeDrawer();
+      navigation.navigate(
+        'Main',
+        screen in TAB_PATHS ? { screen: 'Tabs', params: { screen } } : { screen },
+      );
+    },
+  }));
+  return <Menu items={items} />;
+}
+
+export function MenuDrawer() {
+  return (
+    <Drawer.Navigator
+      drawerContent={renderMenu}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width: 280 },
+        // An edge swipe would fight the calendar's.
+        swipeEnabled: false,
+        overlayAccessibilityLabel: common.closeMenu,
+      }}
+    >
+      <Drawer.Screen name="Main" component={MainStack} />
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '../components/Notice.js';
+import { useActions, useSelect } from '../store/hooks.js';
+import { problemText } from '../strings.js';
+import { usePalette } from '../theme.js';
+import { StorageAlerts } from '../screens/StorageAlerts.js';
+
+/** Keeps every screen clear of the status bar and the keyboard, under any storage alerts.
+ * @param {{ children: import('react').ReactNode }} props */
+export function Shell({ children }) {
+  const { dismissRefusal } = useActions();
+  const editRefused = useSelect((state) => state.editRefused);
+  const paddingTop = useSafeAreaInsets().top;
+  const backgroundColor = usePalette().background;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop, backgroundColor }}>
+      <StorageAlerts />
+      {children}
+      {editRefused && (
+        <Notice isError onDismiss={dismissRefusal}>
+          {problemText.editRefused}
+        </Notice>
+      )}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,115 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../components/Button.js';
+import { FastCountList } from '../components/FastCountList.js';
+import { FastDayList } from '../components/FastDayList.js';
+import { FastYearCard } from '../components/FastYearCard.js';
+import { LinkRow } from '../components/LinkRow.js';
+import { Panel } from '../components/Panel.js';
+import { ProgressRing } from '../components/ProgressRing.js';
+import { Row } from '../components/Row.js';
+import { ScreenFrame } from '../components/ScreenFrame.js';
+import { Select } from '../components/Select.js';
+import { Text } from '../components/Text.js';
+import { fastingYear } from '../domain/fastStats.js';
+import { HIJRI_YEARS, RAMAZAN, toHijri } from '../domain/hijri.js';
+import { useSelect, useToday } from '../store/hooks.js';
+import { selectDebts, selectJournal, selectSettings } from '../store/selectors.js';
+import { HIJRI_MONTHS, debtNames, debtText, fastText, screenTitles } from '../strings.js';
+import { TEXT_SCALE } from '../theme.js';
+
+/** @import { HijriMonth } from '../domain/hijri.js' */
+
+const MONTH_OPTIONS = HIJRI_MONTHS.map((label, index) => ({ value: String(index + 1), label }));
+const YEAR_OPTIONS = HIJRI_YEARS.map((year) => ({ value: String(year), label: String(year) }));
+
+/** @param {import('../routes/routeList.js').StackProps<'Fasting'>} props */
+export function FastingScreen({ navigation }) {
+  const today = useToday();
+  const journal = useSelect(selectJournal);
+  const { hijriOffset: offset } = useSelect(selectSettings);
+  const owed = useSelect((state) => selectDebts(state).fast.owed);
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+  const [shown, setShown] = useState(
+    /** @type {HijriMonth} */ (toHijri(today, offset) ?? { year: HIJRI_YEARS[0], month: 1 }),
+  );
+  const year = useMemo(
+    () => fastingYear(shown.year, { journal, offset, today }),
+    [shown.year, journal, offset, today],
+  );
+  const { days, counts, fasted, length } = year.months[shown.month - 1];
+
+  /** @param {number} month */
+  function showMonth(month) {
+    setShown({ year: shown.year, month });
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <ScreenFrame
+      title={screenTitles.Fasting}
+      onBack={navigation.goBack}
+      scrollRef={scroller}
+      action={
+        <Button
+          kind="plain"
+          icon="moon-waning-crescent"
+          label={fastText.ramazan}
+          onPress={() => showMonth(RAMAZAN)}
+        />
+      }
+    >
+      <Row>
+        <Select
+          label={fastText.monthPicker}
+          options={MONTH_OPTIONS}
+          value={String(shown.month)}
+          onChange={(month) => showMonth(Number(month))}
+          style={styles.month}
+        />
+        <Select
+          label={fastText.yearPicker}
+          options={YEAR_OPTIONS}
+          value={String(shown.year)}
+          onChange={(chosen) => setShown({ year: Number(chosen), month: shown.month })}
+          style={styles.year}
+        />
+      </Row>
+      <Panel plain>
+        <Row style={styles.summary}>
+          <ProgressRing
+            done={fasted}
+            total={length}
+            spoken={fastText.ring(shown, fasted, length)}
+          />
+          <FastCountList counts={counts} withUnrecorded={shown.month === RAMAZAN} tone="onPanel" />
+        </Row>
+      </Panel>
+      <LinkRow
+        icon="history"
+        label={debtText.owed(debtNames.fast, owed)}
+        onPress={() => navigation.navigate('Debt')}
+      />
+      <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
+        {fastText.days}
+      </Text>
+      <FastDayList
+        month={shown}
+        days={days}
+        today={today}
+        onOpenDay={(day) => navigation.navigate('Day', { day })}
+      />
+      <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
+        {fastText.year(shown.year)}
+      </Text>
+      <FastYearCard year={year} shownMonth={shown.month} onShowMonth={showMonth} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { flexGrow: 3, flexShrink: 1, flexBasis: 160 * TEXT_SCALE },
+  year: { flexGrow: 1, flexBasis: 116 * TEXT_SCALE },
+  summary: { justifyContent: 'center', columnGap: 14, paddingVertical: 4 },
+  section: { marginTop: 8, paddingLeft: 2 },
+});

@@ -1,0 +1,105 @@
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+/** @typedef {typeof light} Palette */
+
+// Names follow Material 3 where it has the role, so that Paper's components read them too.
+const light = {
+  background: '#F7F3EA',
+  surface: '#FFFDF8',
+  onSurface: '#1D2622',
+  onSurfaceVariant: '#56615A',
+  inverseSurface: '#22302A',
+  inverseOnSurface: '#F7F3EA',
+  outline: '#7C877F',
+  outlineVariant: '#E4DECF',
+  primary: '#14513C',
+  onPrimary: '#FFFDF8',
+  primaryContainer: '#DCEBDF',
+  error: '#9C2F20',
+  errorContainer: '#FBE4DE',
+  shadow: '#000000',
+  backdrop: 'rgba(12, 18, 16, 0.55)',
+  gold: '#7F5D0B',
+  goldFill: '#E3BC5C',
+  onGoldFill: '#2B2003',
+  goldContainer: '#F6EACA',
+  panel: '#14513C',
+  onPanel: '#FFFDF8',
+  goldOnPanel: '#EBCB7B',
+};
+
+/** @type {Palette} */
+const dark = {
+  background: '#0C1210',
+  surface: '#161F1B',
+  onSurface: '#E9EEE9',
+  onSurfaceVariant: '#A3B0A8',
+  inverseSurface: '#DDE6DF',
+  inverseOnSurface: '#14201A',
+  outline: '#6C7A72',
+  outlineVariant: '#26322C',
+  primary: '#86D0AB',
+  onPrimary: '#06281B',
+  primaryContainer: '#20392E',
+  error: '#FFB4A6',
+  errorContainer: '#43201A',
+  shadow: '#000000',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+  gold: '#E3C171',
+  goldFill: '#E3C171',
+  onGoldFill: '#2B2003',
+  goldContainer: '#282614',
+  panel: '#153A2C',
+  onPanel: '#F3F6F0',
+  goldOnPanel: '#EBCB7B',
+};
+
+// Importing Paper's own themes to extend them would pull the whole library into the bundle.
+export const paperThemes = {
+  light: { dark: false, colors: light },
+  dark: { dark: true, colors: dark },
+};
+
+/** @param {Palette} palette */
+export const navigationColors = (palette) => ({
+  primary: palette.primary,
+  background: palette.background,
+  card: palette.surface,
+  text: palette.onSurface,
+  border: palette.outlineVariant,
+  notification: palette.gold,
+});
+
+export const DISPLAY_FONT = 'Literata';
+export const TOUCH_SIZE = 48;
+export const GUTTER = 14;
+export const CONTENT_WIDTH = 560;
+
+/** The user's text size, where 1 is normal. Layouts use it to wrap sooner. */
+export const TEXT_SCALE =
+  Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+    : PixelRatio.getFontScale();
+
+/** Phones enlarge text by themselves; browsers leave pixel sizes alone. @param {number} size */
+export const fontSize = (size, maxScale = Infinity) =>
+  Platform.OS === 'web' ? size * Math.min(TEXT_SCALE, maxScale) : size;
+
+export const usePalette = () => (useTheme().dark ? dark : light);
+
+/**
+ * Makes a hook that gives the styles for the current theme.
+ * @template {StyleSheet.NamedStyles<Styles>} Styles
+ * @param {(palette: Palette) => Styles} define @returns {() => Styles}
+ */
+export function themedStyles(define) {
+  /** @type {Map<Palette, Styles>} */
+  const sheets = new Map();
+  return function useStyles() {
+    const palette = usePalette();
+    const sheet = sheets.get(palette) ?? StyleSheet.create(define(palette));
+    sheets.set(palette, sheet);
+    return sheet;
+  };
+}
