@@ -14,13 +14,15 @@ export const MAX_STARTING_DEBT = 99_999;
 export const EARLIEST_TRACKING_YEAR = 1950;
 export const MAX_TYPED_LENGTH = 100;
 
-/** Evens out what keyboards and pasting add: odd spaces, unseen marks, dashes, Arabic digits.
+/** Evens out what keyboards and pasting add: odd spaces, unseen marks, dashes, other digits.
  * @param {string} text */
 const tidy = (text) =>
   text
-    .normalize('NFKC')
+
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) =>
+      String(digit.charCodeAt(0) % 16),
+    )
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,0 +1,38 @@
+import { parseArgs } from 'node:util';
+import { addDays, isDay } from '../src/domain/days.js';
+import { toHijri } from '../src/domain/hijri.js';
+import { deviceClock } from '../src/store/clock.js';
+import { MAX_MAKE_UPS, sampleJournal } from './sampleJournal.js';
+
+const USAGE = 'Usage: npm run -s sample -- --years N [--make-ups M] [--today YYYY-MM-DD]';
+const MAX_YEARS = 75;
+
+function readOptions() {
+  const { values } = parseArgs({
+    options: {
+      years: { type: 'string', default: '' },
+      'make-ups': { type: 'string', default: '0' },
+      today: { type: 'string', default: deviceClock.local().day },
+    },
+  });
+  const wholeNumber = (name, max) => {
+    if (/^\d+$/.test(values[name]) && Number(values[name]) <= max) return Number(values[name]);
+    throw new Error(`--${name} must be a whole number from 0 to ${max}.`);
+  };
+  const years = wholeNumber('years', MAX_YEARS);
+  const makeUps = wholeNumber('make-ups', MAX_MAKE_UPS);
+  const { today } = values;
+  if (makeUps > 0 && years === 0) throw new Error('--make-ups needs at least one year.');
+  if (!isDay(today)) throw new Error('--today must be a real day, written YYYY-MM-DD.');
+  if (!toHijri(today, 0) || !toHijri(addDays(today, -years * 366), 0)) {
+    throw new Error('The journal must lie within the Hijri table, 1937-03-14 to 2077-11-16.');
+  }
+  return { years, makeUps, today };
+}
+
+try {
+  console.log(JSON.stringify(await sampleJournal(readOptions())));
+} catch (error) {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exitCode = 2;
+}

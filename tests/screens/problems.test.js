@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import * as debtCard from '../../src/components/DebtCard.js';
+import { begin } from '../support/journal.js';
+import { control, openApp, press, queryControl } from '../support/phone.js';
+
+test('a failed write is told and retried', async () => {
+  const { storage } = await openApp();
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
+  await press('checkbox', 'Sabah farz');
+  expect(screen.getByRole('alert')).toHaveTextContent(/kaydedilemedi/);
+  await press('button', 'Yeniden dene');
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(storage.dump()).toHaveProperty(['pft:month:2027-01']);
+});
+
+test('a failed read offers a retry, not the guide', async () => {
+  const { storage } = await begin('2027-01-04');
+  jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('locked'));
+  await openApp({ storage });
+  expect(screen.getByText('Kayıtlar okunamadı')).toBeOnTheScreen();
+  expect(queryControl('button', 'İleri')).toBeNull();
+  await press('button', 'Yeniden dene');
+  expect(control('button', 'Kaza borcu: 6')).toBeOnTheScreen();
+});
+
+test('a render error shows the recovery screen, which leads home', async () => {
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(debtCard, 'DebtCard').mockImplementation(() => {
+      throw new Error('cannot draw');
+    }),
+  ];
+  await openApp({ path: 'kaza' });
+  expect(screen.getByText('Bir sorun oluştu')).toBeOnTheScreen();
+  await press('button', 'Yeniden dene');
+  expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
+  spies.forEach((spy) => spy.mockRestore());
+});
+
+test('a link to an impossible day gets a message and a way home', async () => {
+  await openApp({ path: 'gun/2027-02-30' });
+  expect(screen.getByText('Böyle bir gün yok')).toBeOnTheScreen();
+  await press('button', 'Bugüne dön');
+  expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
+});

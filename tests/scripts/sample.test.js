@@ -1,0 +1,42 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { memoryStorage } from '../../scripts/standIns.js';
+import { BLANK_ENTRY } from '../../src/domain/entries.js';
+import { DUE_PRAYERS } from '../../src/domain/prayers.js';
+import { selectDebts, selectNeedsGuide } from '../../src/store/selectors.js';
+import { each, launch } from '../support/journal.js';
+
+const command = (options) => ['scripts/sample.js', '--today', '2027-01-05', ...options.split(' ')];
+const sample = (options) =>
+  execFileSync(process.execPath, command(options), { encoding: 'utf8', maxBuffer: 1e7 });
+const open = (json) => launch({ storage: memoryStorage(JSON.parse(json)) });
+
+test('--years 0 is an empty journal with the guide done', async () => {
+  const journal = await open(sample('--years 0'));
+  expect([journal.select(selectNeedsGuide), journal.owed()]).toEqual([false, each(0)]);
+});
+
+test('the same options print the same journal', () => {
+  expect(sample('--years 1 --make-ups 40')).toBe(sample('--years 1 --make-ups 40'));
+});
+
+test('50 years and 100,000 make-ups fit in 3 MB and read back whole', async () => {
+  const json = sample('--years 50 --make-ups 100000');
+  const journal = await open(json);
+  const total = (term) =>
+    DUE_PRAYERS.reduce((sum, prayer) => sum + journal.select(selectDebts)[prayer][term], 0);
+  expect(json.length).toBeLessThan(3e6);
+  expect(total('madeUp')).toBe(100_000);
+  expect(total('missed') / (50 * 365 * 6)).toBeCloseTo(0.05, 2);
+  expect(journal.entry('2026-03-01').fast).not.toBeNull();
+  expect(journal.entry('2027-01-05')).toEqual(BLANK_ENTRY);
+});
+
+test.each(['--years ten', '--years 500', '--years 1 --today 2027-02-30', '--years 0 --make-ups 5'])(
+  '%s is refused with the usage',
+  (options) => {
+    const { status, stdout, stderr } = spawnSync(process.execPath, command(options), {
+      encoding: 'utf8',
+    });
+    expect([status, stdout, stderr]).toEqual([2, '', expect.stringContaining('Usage:')]);
+  },
+);

@@ -1,0 +1,206 @@
+import fc from 'fast-check';
+import { summariseDay } from '../../src/domain/daySummary.js';
+import { BIT, TIMES, isTicked, partsOf } from '../../src/domain/prayers.js';
+import {
+  selectDebts,
+  selectOffersLastNight,
+  selectPrayersOwed,
+  selectSettings,
+} from '../../src/store/selectors.js';
+import { PART, begin, each } from '../support/journal.js';
+import { FIRST_DAY, SEEDED, naiveModel, perform, steps } from '../support/steps.js';
+
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY] = [4, 5, 6, 7, 8, 9].map(
+  (date) => `2027-01-0${date}`,
+);
+
+test('a day has 13 parts with their rekât counts', () => {
+  const rakats = (withCuma, ticks = 0) =>
+    TIMES.map((time) => partsOf(time, ticks, withCuma).map((part) => part.rakats));
+  expect(rakats(false)).toEqual([
+    [2, 2],
+    [4, 4, 2],
+    [4, 4],
+    [3, 2],
+    [4, 4, 2, 3],
+  ]);
+  expect(rakats(true)[1]).toEqual([4, 2, 4]);
+  expect(rakats(true, BIT.ogleFarz)[1]).toEqual([4, 2, 2]);
+});
+
+describe('debt', () => {
+  test('21 blank days are owed as soon as the clock is read again', async () => {
+    const journal = await begin('2026-12-15');
+    expect(journal.owed()).toEqual(each(0));
+    journal.goTo(TUESDAY);
+    expect(journal.owed()).toEqual(each(21));
+    expect(journal.select(selectPrayersOwed)).toBe(126);
+  });
+
+  test('sünnets are never owed and settle nothing', async () => {
+    const journal = await begin(MONDAY);
+    journal.setPart(MONDAY, PART.sabahSunnah, true);
+    journal.setPart(MONDAY, PART.aksamFarz, true);
+    journal.goTo(TUESDAY);
+    expect(journal.owed()).toEqual({ ...each(1), aksam: 0 });
+  });
+
+  test('vitir is counted apart from yatsı', async () => {
+    const journal = await begin(TUESDAY);
+    journal.setStartingDebt('yatsi', 10);
+    journal.setStartingDebt('vitir', 10);
+    journal.addMakeUp('vitir');
+    expect(journal.owed()).toMatchObject({ yatsi: 10, vitir: 9 });
+  });
+
+  test('an undone make-up gives its count back, and only today’s can be undone', async () => {
+    const journal = await begin(MONDAY);
+    journal.setStartingDebt('sabah', 100);
+    journal.addMakeUp('sabah');
+    journal.undoMakeUp('sabah');
+    expect(journal.owed().sabah).toBe(100);
+    journal.addMakeUp('sabah');
+    journal.tickAllDue(MONDAY);
+    journal.goTo(TUESDAY);
+    journal.undoMakeUp('sabah');
+    expect(journal.owed().sabah).toBe(99);
+  });
+
+  test('20 taps in one instant all survive a restart, and a 21st records nothing', async () => {
+    const journal = await begin(TUESDAY);
+    journal.setStartingDebt('sabah', 20);
+    const taken = Array.from({ length: 21 }, () => journal.addMakeUp('sabah'));
+    expect(taken.lastIndexOf(true)).toBe(19);
+    expect((await journal.restart()).select(selectDebts).sabah).toMatchObject({
+      owed: 0,
+      madeUp: 20,
+    });
+  });
+
+  test('a surplus make-up never cancels a later miss', async () => {
+    const journal = await begin(MONDAY);
+    journal.goTo(TUESDAY);
+    journal.addMakeUp('sabah');
+    journal.setPart(MONDAY, PART.sabahFarz, true);
+    journal.setPart(TUESDAY, PART.sabahFarz, true);
+    journal.goTo(THURSDAY);
+    expect(journal.select(selectDebts).sabah).toEqual({
+      owed: 1,
+      starting: 0,
+      missed: 1,
+      madeUp: 1,
+      surplus: 1,
+    });
+  });
+
+  test('when travel moves the date back, the day is open again and its make-ups still count', async () => {
+    const journal = await begin(MONDAY);
+    journal.setStartingDebt('sabah', 5);
+    journal.goTo(TUESDAY);
+    journal.addMakeUp('sabah');
+    journal.goTo(MONDAY);
+    expect(journal.owed()).toEqual({ ...each(0), sabah: 4 });
+  });
+
+  test('a make-up tapped just after midnight belongs to the new day', async () => {
+    const journal = await begin(MONDAY);
+    journal.clock.set(TUESDAY, 0);
+    journal.addMakeUp('sabah');
+    expect(journal.entry(TUESDAY).makeUps[0]).toBe(1);
+  });
+
+  test('a future day takes no mark', async () => {
+    const journal = await begin(TUESDAY);
+    journal.tickAllDue(WEDNESDAY);
+    journal.setFast(WEDNESDAY, 'kept');
+    expect(journal.entry(WEDNESDAY)).toMatchObject({ ticks: 0, fast: null });
+  });
+
+  test('finishing the guide again leaves the tracking start alone', async () => {
+    const journal = await begin(MONDAY);
+    journal.goTo(FRIDAY);
+    journal.finishGuide('male', '34');
+    expect(journal.select(selectSettings).trackingStart).toBe(MONDAY);
+  });
+
+  test('all seven counts equal a naive day-by-day model after any run of actions', () =>
+    fc.assert(
+      fc.asyncProperty(steps, async (run) => {
+        const [journal, model] = [await begin(FIRST_DAY), naiveModel()];
+        for (const action of run) {
+          perform(journal, action);
+          model.apply(action);
+        }
+        expect(journal.owed()).toEqual(model.owed());
+      }),
+      SEEDED,
+    ));
+});
+
+describe('Friday', () => {
+  test('Cuma settles öğle before and after a change of gender, and shows to a woman as öğle', async () => {
+    const journal = await begin(FRIDAY);
+    journal.setPart(FRIDAY, PART.cuma, true);
+    journal.goTo(SATURDAY);
+    expect(journal.owed().ogle).toBe(0);
+    journal.setGender('female');
+    expect(journal.owed().ogle).toBe(0);
+    expect(isTicked(journal.entry(FRIDAY).ticks, PART.ogleFarz)).toBe(true);
+    journal.setPart(FRIDAY, PART.ogleFarz, false);
+    expect(journal.owed().ogle).toBe(1);
+  });
+
+  test('Cuma and the öğle farz exclude each other', async () => {
+    const journal = await begin(FRIDAY);
+    journal.setPart(FRIDAY, PART.cuma, true);
+    journal.setPart(FRIDAY, PART.ogleInstead, true);
+    expect(journal.entry(FRIDAY).ticks).toBe(BIT.ogleFarz);
+    journal.setPart(FRIDAY, PART.cuma, true);
+    expect(journal.entry(FRIDAY).ticks).toBe(BIT.cuma);
+  });
+
+  test.each([
+    ['a man', 'male', null, BIT.cuma],
+    ['a man who recorded öğle', 'male', PART.ogleInstead, BIT.ogleFarz],
+    ['a woman', 'female', null, BIT.ogleFarz],
+  ])('ticking all farz for %s', async (_, gender, recorded, noon) => {
+    const journal = await begin(FRIDAY, gender);
+    if (recorded) journal.setPart(FRIDAY, recorded, true);
+    journal.tickAllDue(FRIDAY);
+    expect(journal.entry(FRIDAY).ticks).toBe(
+      BIT.sabahFarz | noon | BIT.ikindiFarz | BIT.aksamFarz | BIT.yatsiFarz | BIT.vitir,
+    );
+  });
+});
+
+describe('last night’s yatsı', () => {
+  test.each([
+    ['at 05:59', true, 5, () => {}],
+    ['from 06:00', false, 6, () => {}],
+    ['with only vitir open', true, 0, (journal) => journal.setPart(MONDAY, PART.yatsiFarz, true)],
+    ['once both are ticked', false, 0, (journal) => journal.tickAllDue(MONDAY)],
+    ['once both are made up', false, 0, (journal) => ['yatsi', 'vitir'].forEach(journal.addMakeUp)],
+    ['after an Özel hâl day', false, 0, (journal) => journal.setExempt(MONDAY, true)],
+    ['if yesterday is untracked', false, 0, (journal) => journal.setTrackingStart(TUESDAY)],
+  ])('%s is offered: %s', async (_, offered, hour, act) => {
+    const journal = await begin(MONDAY);
+    journal.goTo(TUESDAY, hour);
+    act(journal);
+    expect(journal.select(selectOffersLastNight)).toBe(offered);
+  });
+});
+
+test('calendar dots look missed only where a prayer is owed', async () => {
+  const journal = await begin(TUESDAY);
+  journal.goTo(FRIDAY);
+  journal.setPart(TUESDAY, PART.yatsiFarz, true);
+  journal.setPart(WEDNESDAY, PART.sabahFarz, true);
+  journal.setExempt(WEDNESDAY, true);
+  const dots = (day) => summariseDay(day, journal.entry(day), TUESDAY, FRIDAY).dots.join(' ');
+  expect([MONDAY, TUESDAY, WEDNESDAY, FRIDAY].map(dots)).toEqual([
+    'open open open open open',
+    'missed missed missed missed vitirMissed',
+    'prayed exempt exempt exempt exempt',
+    'open open open open open',
+  ]);
+});

@@ -1,0 +1,62 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { manualClock, memoryStorage } from '../../scripts/standIns.js';
+import { App } from '../../src/App.js';
+import { createStore } from '../../src/store/createStore.js';
+import { begin, makeId } from './journal.js';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+export const settle = (ms = 600) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** A spoken name may go on after a comma. */
+const nameOf = (name) => new RegExp(`^${name.replace('+', '\\+')}(,|$)`);
+
+export const queryControl = (role, name) =>
+  screen.queryAllByLabelText(nameOf(name)).find(({ props }) => props.role === role) ?? null;
+
+export function control(role, name) {
+  const found = queryControl(role, name);
+  if (!found) throw new Error(`No ${role} is named "${name}".`);
+  return found;
+}
+
+export async function press(role, name) {
+  await userEvent.setup({ advanceTimers: jest.advanceTimersByTime }).press(control(role, name));
+  await settle();
+}
+
+/** Renders the whole app. Unless `storage` is given, the guide was finished on `since`. */
+export async function openApp({
+  path,
+  today = '2027-01-05',
+  hour,
+  since = today,
+  gender,
+  storage,
+  prepare,
+} = {}) {
+  if (!storage) {
+    const journal = await begin(since, gender);
+    journal.goTo(today);
+    prepare?.(journal);
+    await journal.settled();
+    storage = memoryStorage(journal.storage.dump());
+  }
+  const clock = manualClock(today, hour);
+  const listeners = [];
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    listeners.push(listener);
+    return { remove() {} };
+  });
+  Linking.getInitialURL.mockResolvedValue(path ? `ibadetdefteri://${path}` : null);
+  render(<App store={createStore({ storage, clock, makeId })} />);
+  await settle();
+  await settle();
+  return {
+    storage,
+    clock,
+    foreground: () => act(async () => listeners.forEach((listener) => listener('active'))),
+  };
+}
