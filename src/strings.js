@@ -68,8 +68,7 @@ export const formatDay = (day) => `${dateOf(day)} ${formatMonth(day)}`;
 export const formatDayWithWeekday = (day) => `${formatDay(day)}, ${WEEKDAYS[weekdayOf(day)]}`;
 
 /** @param {Day} day */
-export const formatShortDay = (day) =>
-  `${dateOf(day)} ${MONTHS[monthNumberOf(day) - 1].slice(0, 3)} ${SHORT_WEEKDAYS[weekdayOf(day)]}`;
+export const formatDayOfYear = (day) => `${dateOf(day)} ${MONTHS[monthNumberOf(day) - 1]}`;
 
 /** @param {Day} day */
 export const formatTypedDay = (day) => day.split('-').reverse().join('.');
@@ -259,7 +258,6 @@ export const debtText = {
 export const calendarText = {
   previous: 'Önceki ay',
   next: 'Sonraki ay',
-  today: 'Bugün',
   /** @param {number} count */
   prayedTimes: (count) => `${count}/5 vakit`,
   unreadable: 'kayıt okunamadı',

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dateOf } from '../domain/days.js';
 import { summariseDay } from '../domain/daySummary.js';
 import { RAMAZAN, toHijri } from '../domain/hijri.js';
@@ -12,7 +12,7 @@ import {
   formatHijri,
   formatShortHijri,
 } from '../strings.js';
-import { themedStyles } from '../theme.js';
+import { TEXT_SCALE, themedStyles } from '../theme.js';
 import { FastIcon } from './FastIcon.js';
 import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
 import { Text } from './Text.js';
@@ -50,44 +50,56 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
     fast && calendarText.fast(fastText.statuses[fast]),
   ];
 
+  // The button covers the cell, but only the number is its label: the rest is abbreviated.
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      aria-current={isToday ? 'date' : undefined}
-      onPress={() => onOpenDay(day)}
-      style={[styles.cell, hijri.month === RAMAZAN && styles.ramazan, isToday && styles.today]}
-    >
-      <Text
-        variant="cellDate"
-        tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
-        style={[styles.date, isToday && styles.todayDate]}
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        aria-current={isToday ? 'date' : undefined}
+        onPress={() => onOpenDay(day)}
+        style={[styles.button, hijri.month === RAMAZAN && styles.ramazan, isToday && styles.today]}
       >
-        {dateOf(day)}
-      </Text>
-      <Text
-        variant="cellHijri"
-        tone={hijri.date === 1 ? 'gold' : 'onSurfaceVariant'}
-        style={[styles.hijri, hijri.date === 1 && styles.firstOfMonth]}
-      >
-        {formatShortHijri(hijri)}
-      </Text>
-      <View style={styles.dots}>
-        {(day <= today || marks.ticks !== 0) &&
-          dots.map((state, place) => <PrayerDot key={place} state={state} />)}
+        <Text
+          variant="cellDate"
+          tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
+          style={[styles.date, isToday && styles.todayDate]}
+        >
+          {dateOf(day)}
+        </Text>
+      </Touchable>
+      <View aria-hidden style={styles.details}>
+        <Text
+          variant="cellHijri"
+          tone={hijri.date === 1 ? 'gold' : 'onSurfaceVariant'}
+          style={[styles.hijri, hijri.date === 1 && styles.firstOfMonth]}
+        >
+          {formatShortHijri(hijri)}
+        </Text>
+        <View style={styles.dots}>
+          {(day <= today || marks.ticks !== 0) &&
+            dots.map((state, place) => <PrayerDot key={place} state={state} />)}
+        </View>
+        <View style={styles.fast}>{fast && <FastIcon outcome={fast} size={15} />}</View>
       </View>
-      <View style={styles.fast}>{fast && <FastIcon outcome={fast} size={15} />}</View>
-    </Touchable>
+    </View>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  cell: {
-    flexGrow: 1,
+  cell: { flexGrow: 1 },
+  button: {
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
     paddingTop: 6,
-    paddingBottom: 2,
     borderRadius: 10,
     backgroundColor: palette.surface,
+  },
+  details: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: TEXT_SCALE > 1 ? 34 : 30,
+    paddingBottom: 2,
+    pointerEvents: 'none',
   },
   ramazan: { backgroundColor: palette.goldContainer },
   today: { backgroundColor: palette.primaryContainer },

@@ -11,7 +11,7 @@ export function DebtBadge({ owed, onPress }) {
   return (
     <Touchable aria-label={debtText.badge(owed)} onPress={onPress} style={styles.target}>
       <Row style={[styles.badge, owed > 0 && styles.owing]}>
-        <Text variant="small">{screenTitles.Debt}</Text>
+        <Text variant="small">{screenTitles.Debt}: </Text>
         <Text variant="heading">{formatCount(owed)}</Text>
         <Icon name="chevron-right" size={18} />
       </Row>
@@ -24,7 +24,7 @@ const useStyles = themedStyles((palette) => ({
   badge: {
     minHeight: 38,
     alignContent: 'center',
-    rowGap: 0,
+    gap: 2,
     paddingLeft: 14,
     paddingRight: 6,
     borderRadius: 20,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { common, debtNames, debtText, formatCount } from '../strings.js';
 import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from './Button.js';
@@ -60,14 +60,12 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
         )}
       </Row>
       <Row style={styles.terms}>
-        <Touchable
-          aria-label={`${spoken.starting}, ${formatCount(debt.starting)}`}
-          onPress={onEditStarting}
-          style={styles.editable}
-        >
+        <View style={styles.starting}>
+          <Touchable aria-label={spoken.starting} onPress={onEditStarting} style={styles.edit}>
+            <Icon name="pencil-outline" size={16} tone="primary" />
+          </Touchable>
           <Term label={debtText.starting} count={debt.starting} />
-          <Icon name="pencil-outline" size={16} tone="primary" />
-        </Touchable>
+        </View>
         <Term label={debtText.missed} count={debt.missed} grow />
         <Term label={makeUps ? debtText.prayed : debtText.fasted} count={debt.madeUp} grow />
         {makeUps && <Term label={debtText.today} count={makeUps.today} grow />}
@@ -82,7 +80,7 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
 function Term({ label, count, grow }) {
   const styles = useStyles();
   return (
-    <View accessible={grow} style={grow && styles.term}>
+    <View accessible style={[styles.term, grow && styles.grow]}>
       <Text variant="tiny" tone="onSurfaceVariant">
         {label}
       </Text>
@@ -99,13 +97,15 @@ const useStyles = themedStyles((palette) => ({
   undo: { minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
   add: { paddingHorizontal: 10 },
   terms: { columnGap: 12 },
-  term: { flexGrow: 1, flexBasis: 44 * TEXT_SCALE, minWidth: 'auto' },
-  editable: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 8,
+  term: { pointerEvents: 'none' },
+  grow: { flexGrow: 1, flexBasis: 44 * TEXT_SCALE, minWidth: 'auto' },
+  starting: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8, paddingRight: 28 },
+  // Lies under the term, so that a tap on the number edits it.
+  edit: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 6,
     borderRadius: 10,
     backgroundColor: palette.background,
   },

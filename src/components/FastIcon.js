@@ -1,3 +1,4 @@
+import { isFasted } from '../domain/fasts.js';
 import { Icon } from './Icon.js';
 
 /** @import { FastOutcome } from '../domain/fastStats.js' */
@@ -13,8 +14,11 @@ export const FAST_ICONS = {
 
 /** @param {{ outcome: FastOutcome, size: number }} props */
 export function FastIcon({ outcome, size }) {
-  const fasted = outcome === 'kept' || outcome === 'madeUp';
   return (
-    <Icon name={FAST_ICONS[outcome]} size={size} tone={fasted ? 'gold' : 'onSurfaceVariant'} />
+    <Icon
+      name={FAST_ICONS[outcome]}
+      size={size}
+      tone={isFasted(outcome) ? 'gold' : 'onSurfaceVariant'}
+    />
   );
 }

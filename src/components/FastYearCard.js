@@ -1,21 +1,19 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { HIJRI_MONTHS, fastText } from '../strings.js';
-import { TOUCH_SIZE, themedStyles } from '../theme.js';
+import { themedStyles } from '../theme.js';
 import { Card } from './Card.js';
 import { FAST_OUTCOMES, FastCountList } from './FastCountList.js';
 import { FastIcon } from './FastIcon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
 
-/**
- * A Hijri year's totals, and its counts month by month.
- * @param {object} props
- * @param {ReturnType<typeof import('../domain/fastStats.js').fastingYear>} props.year
- * @param {number} props.shownMonth
- * @param {(month: number) => void} props.onShowMonth
- */
-export function FastYearCard({ year, shownMonth, onShowMonth }) {
+/** @typedef {ReturnType<typeof import('../domain/fastStats.js').fastingYear>} FastingYear */
+
+/** A Hijri year's totals, which double as the legend for its counts month by month. */
+export const FastYearCard = memo(function FastYearCard(
+  /** @type {{ year: FastingYear }} */ { year },
+) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -23,18 +21,18 @@ export function FastYearCard({ year, shownMonth, onShowMonth }) {
         <FastCountList counts={year.counts} withUnrecorded tone="onSurface" />
       </Row>
       {year.months.map(({ counts }, index) => {
+        const name = HIJRI_MONTHS[index];
         const present = FAST_OUTCOMES.filter((outcome) => counts[outcome] > 0);
         const spoken = present.map((outcome) => `${fastText.outcomes[outcome]} ${counts[outcome]}`);
         return (
-          <Touchable
-            key={index}
-            aria-label={fastText.monthSummary(HIJRI_MONTHS[index], spoken)}
-            onPress={() => onShowMonth(index + 1)}
+          <Row
+            key={name}
+            accessible
+            role="group"
+            aria-label={fastText.monthSummary(name, spoken)}
             style={styles.month}
           >
-            <Text variant={index + 1 === shownMonth ? 'label' : 'body'} style={styles.name}>
-              {HIJRI_MONTHS[index]}
-            </Text>
+            <Text style={styles.name}>{name}</Text>
             {present.map((outcome) => (
               <View key={outcome} style={styles.count}>
                 <FastIcon outcome={outcome} size={15} />
@@ -46,23 +44,19 @@ export function FastYearCard({ year, shownMonth, onShowMonth }) {
                 {fastText.noRecord}
               </Text>
             )}
-          </Touchable>
+          </Row>
         );
       })}
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   card: { gap: 0, paddingBottom: 0 },
   totals: { paddingBottom: 10 },
   month: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
     columnGap: 12,
+    paddingVertical: 10,
     borderTopWidth: 1,
     borderColor: palette.outlineVariant,
   },

@@ -5,14 +5,14 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A gold row that leads elsewhere.
- * @param {{ icon: import('./Icon.js').IconName, label: string, hint?: string, spoken?: string, onPress: () => void }} props */
-export function LinkRow({ icon, label, hint, spoken = label, onPress }) {
+ * @param {{ icon: import('./Icon.js').IconName, label: string, hint?: string, onPress: () => void }} props */
+export function LinkRow({ icon, label, hint, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={spoken} accessibilityHint={hint} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={hint ? `${label}, ${hint}` : label} onPress={onPress} style={styles.row}>
       <Icon name={icon} tone="gold" />
       <View style={styles.words}>
-        <Text variant="label">{label}</Text>
+        <Text variant="label">{label} </Text>
         {hint && (
           <Text variant="small" tone="onSurfaceVariant">
             {hint}

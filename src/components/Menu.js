@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../strings.js';
 import { Icon } from './Icon.js';
@@ -9,6 +10,13 @@ import { Touchable } from './Touchable.js';
 /** @param {{ items: { label: string, icon: import('./Icon.js').IconName, onPress: () => void }[] }} props */
 export function Menu({ items }) {
   const { top, bottom } = useSafeAreaInsets();
+  const firstItem = useRef(
+    /** @type {(import('react-native').View & HTMLElement) | null} */ (null),
+  );
+  // In a browser the menu mounts as it opens, and takes the keyboard with it.
+  useEffect(() => {
+    if (Platform.OS === 'web') firstItem.current?.focus({ preventScroll: true });
+  }, []);
   return (
     <ScrollView
       role="navigation"
@@ -20,8 +28,14 @@ export function Menu({ items }) {
           {common.appName}
         </Text>
       </Panel>
-      {items.map(({ label, icon, onPress }) => (
-        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.item}>
+      {items.map(({ label, icon, onPress }, index) => (
+        <Touchable
+          key={label}
+          ref={index === 0 ? firstItem : undefined}
+          aria-label={label}
+          onPress={onPress}
+          style={styles.item}
+        >
           <Icon name={icon} tone="primary" />
           <Text variant="label" style={styles.label}>
             {label}

@@ -17,7 +17,6 @@ import { Text } from './Text.js';
  * @param {ReactNode} [props.action] Shown at the header's end.
  * @param {ReactNode} [props.footer]
  * @param {ReactNode} [props.notice]
- * @param {import('react').Ref<ScrollView>} [props.scrollRef]
  * @param {ReactNode} props.children
  */
 export function ScreenFrame({
@@ -27,7 +26,7 @@ export function ScreenFrame({
   action,
   footer,
   notice,
-  scrollRef,
+
   children,
 }) {
   const styles = useStyles();
@@ -46,7 +45,6 @@ export function ScreenFrame({
         </Row>
       </View>
       <ScrollView
-        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, !footer && foot]}
       >

@@ -1,14 +1,17 @@
 import { createContext, useContext } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
-/** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
+/**
+ * @import { ComponentProps } from 'react'
+ * @import { StyleProp, ViewStyle } from 'react-native'
+ */
 
 /** Tells whether the pointer is swiping, which must not also press what lies beneath it. */
 export const IsSwipingContext = createContext(/** @type {() => boolean} */ (() => false));
 
 /**
  * The base of every control.
- * @param {Omit<PressableProps, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, onPress: () => void }} props
+ * @param {Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, onPress: () => void }} props
  */
 export function Touchable({ role = 'button', style, onPress, ...props }) {
   const isSwiping = useContext(IsSwipingContext);

@@ -11,7 +11,7 @@ import { RAMAZAN, SEVVAL, ZILHICCE } from './hijri.js';
 
 export const FAST_STATUSES = /** @type {const} */ (['kept', 'missed', 'excused', 'madeUp']);
 
-/** @param {FastStatus | undefined} status */
+/** @param {string | null | undefined} status */
 export const isFasted = (status) => status === 'kept' || status === 'madeUp';
 
 /** @param {HijriDate} hijri @returns {FastRestriction | null} */

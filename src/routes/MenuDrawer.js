@@ -19,11 +19,11 @@ function renderMenu({ state, navigation }) {
     label: screenTitles[screen],
     icon: ROUTE_ICONS[screen],
     onPress() {
+      const target = screen in TAB_PATHS ? { screen: 'Tabs', params: { screen } } : { screen };
       navigation.closeDrawer();
-      navigation.navigate(
-        'Main',
-        screen in TAB_PATHS ? { screen: 'Tabs', params: { screen } } : { screen },
-      );
+      // An open drawer is an entry in the browser's history. Closing it and navigating in one step
+      // would replace the screen beneath, and the back button would then leave the app.
+      setTimeout(() => navigation.navigate('Main', target));
     },
   }));
   return <Menu items={items} />;

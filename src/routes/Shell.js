@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView } from 'react-native';
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../components/Notice.js';
 import { useActions, useSelect } from '../store/hooks.js';
@@ -13,8 +14,14 @@ export function Shell({ children }) {
   const editRefused = useSelect((state) => state.editRefused);
   const paddingTop = useSafeAreaInsets().top;
   const backgroundColor = usePalette().background;
+  // A browser would let the keyboard wander behind the open menu.
+  const inert = useDrawerStatus() === 'open';
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop, backgroundColor }}>
+    <KeyboardAvoidingView
+      {...(Platform.OS === 'web' && { inert })}
+      behavior="padding"
+      style={{ flex: 1, paddingTop, backgroundColor }}
+    >
       <StorageAlerts />
       {children}
       {editRefused && (

@@ -40,8 +40,7 @@ export function CalendarScreen({ navigation }) {
         <Button
           kind="plain"
           icon="calendar-today"
-          label={calendarText.today}
-          spoken={common.goHome}
+          label={common.goHome}
           onPress={() => setTurnedTo(null)}
         />
       }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button.js';
 import { FastCountList } from '../components/FastCountList.js';
@@ -29,7 +29,7 @@ export function FastingScreen({ navigation }) {
   const journal = useSelect(selectJournal);
   const { hijriOffset: offset } = useSelect(selectSettings);
   const owed = useSelect((state) => selectDebts(state).fast.owed);
-  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+
   const [shown, setShown] = useState(
     /** @type {HijriMonth} */ (toHijri(today, offset) ?? { year: HIJRI_YEARS[0], month: 1 }),
   );
@@ -40,16 +40,13 @@ export function FastingScreen({ navigation }) {
   const { days, counts, fasted, length } = year.months[shown.month - 1];
 
   /** @param {number} month */
-  function showMonth(month) {
-    setShown({ year: shown.year, month });
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }
+  const showMonth = (month) => setShown({ year: shown.year, month });
 
   return (
     <ScreenFrame
       title={screenTitles.Fasting}
       onBack={navigation.goBack}
-      scrollRef={scroller}
+
       action={
         <Button
           kind="plain"
@@ -94,7 +91,7 @@ export function FastingScreen({ navigation }) {
         {fastText.days}
       </Text>
       <FastDayList
-        month={shown}
+        month={shown.month}
         days={days}
         today={today}
         onOpenDay={(day) => navigation.navigate('Day', { day })}
@@ -102,7 +99,7 @@ export function FastingScreen({ navigation }) {
       <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
         {fastText.year(shown.year)}
       </Text>
-      <FastYearCard year={year} shownMonth={shown.month} onShowMonth={showMonth} />
+      <FastYearCard year={year} />
     </ScreenFrame>
   );
 }

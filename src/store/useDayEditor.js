@@ -86,7 +86,7 @@ export function useDayEditor(day) {
 
     /** @param {FastStatus | null} status */
     onFast(status) {
-      if (!status || !isFasted(status) || !entry.exempt) return actions.setFast(day, status);
+      if (!isFasted(status) || !entry.exempt) return actions.setFast(day, status);
       setQuestion({
         topic: 'fastCompleted',
         answer: (completed) => actions.setFast(day, completed ? status : 'excused'),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '../../src/domain/days.js';
 import { parseStartingDebt, parseTrackingStart } from '../../src/domain/typedInput.js';
 import { MONTHS, formatCount, formatDay, formatTypedDay } from '../../src/strings.js';

@@ -72,7 +72,7 @@ test('Fasting jumps to Ramazan, opens a day, and shows the change', async () => 
   await openApp({ path: 'oruc', today: '2027-04-01' });
   await press('button', 'Ramazan');
   expect(screen.getAllByLabelText('Kayıtsız: 29')).toHaveLength(2);
-  await press('button', '2 Ramazan 1448');
+  await press('button', '2 Ramazan');
   await press('radio', 'Tuttum');
   await press('button', 'Geri');
   expect(screen.getByLabelText('Ramazan 1448: 1/29 gün')).toBeOnTheScreen();

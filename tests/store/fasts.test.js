@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '../../src/domain/days.js';
 import { fastingYear } from '../../src/domain/fastStats.js';
 import { countedFast } from '../../src/domain/fasts.js';

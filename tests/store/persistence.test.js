@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleJournal } from '../../scripts/sampleJournal.js';
 import { memoryStorage } from '../../scripts/standIns.js';
 import { BIT } from '../../src/domain/prayers.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { summariseDay } from '../../src/domain/daySummary.js';
 import { BIT, TIMES, isTicked, partsOf } from '../../src/domain/prayers.js';
 import {

@@ -1,5 +1,5 @@
 // Random runs of what a user can do, and a naive model of what they should add up to.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '../../src/domain/days.js';
 import { toHijri } from '../../src/domain/hijri.js';
 import { PART } from './journal.js';

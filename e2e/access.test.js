@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { findLayoutFaults } from './layoutFaults.js';
+import { control, isAt, journalOf, open, sees, tap } from './support.js';
+
+// A Friday in Ramazan, before dawn, with long counts and every kind of mark.
+const time = '2027-02-19T01:00';
+const journal = await journalOf({
+  since: '2027-02-03',
+  today: '2027-02-19',
+  act({ setStartingDebt, tickAllDue, setFast, setExempt, addMakeUp }) {
+    for (const kind of ['sabah', 'ogle', 'vitir', 'fast']) setStartingDebt(kind, 99_999);
+    for (const date of ['08', '09', '19']) tickAllDue(`2027-02-${date}`);
+    for (const [date, status] of [
+      ['04', 'madeUp'],
+      ['08', 'kept'],
+      ['09', 'missed'],
+      ['10', 'excused'],
+      ['19', 'kept'],
+    ])
+      setFast(`2027-02-${date}`, status);
+    setExempt('2027-02-11', true);
+    addMakeUp('sabah');
+  },
+});
+
+/** Each view as a path and the buttons that lead on from it. */
+const VIEWS = [
+  ['/'],
+  ['/', 'Menü'],
+  ['/', 'Farzları ve vitri kıldım'],
+  ['/gun/2027-02-11'],
+  ['/gun/2027-02-20'],
+  ['/gun/2027-02-30'],
+  ['/takvim'],
+  ['/takvim', 'Önceki ay', 'Önceki ay', 'Önceki ay'],
+  ['/kaza'],
+  ['/kaza', 'Sabah: başlangıç borcu'],
+  ['/oruc'],
+  ['/ayarlar'],
+  ['/rehber'],
+  ['/rehber', 'Atla'],
+];
+
+/** Runs `inspect` on every view, and returns all that it finds. */
+async function findInViews(options, inspect) {
+  const page = await open('/', { journal, time, ...options });
+  const findings = [];
+  for (const [path, ...buttons] of VIEWS) {
+    await page.goto(path);
+    await page.getByRole('button').first().waitFor();
+    for (const name of buttons) await tap(page, 'button', name);
+    // Lets the pressed look fade and the drawer arrive.
+    await page.waitForTimeout(buttons.length ? 500 : 0);
+    findings.push(
+      ...(await inspect(page)).map((found) => `${[path, ...buttons].join(' → ')}: ${found}`),
+    );
+  }
+  return findings;
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing serious in the ${colorScheme} theme`, async () => {
+    // axe passes over what is scrolled out of view.
+    const viewport = { width: 390, height: 2400 };
+    const findings = await findInViews(
+      { colorScheme, viewport, init: axe.source },
+      async (page) => {
+        const { violations } = await page.evaluate(() => window.axe.run());
+        return violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 80)}`));
+      },
+    );
+    assert.deepEqual(findings, []);
+  });
+}
+
+for (const [width, textScale] of [
+  [390, 1],
+  [320, 1],
+  [390, 2],
+  [320, 2],
+]) {
+  test(`nothing clips at ${width} dp with text at ${textScale * 100}%`, async () => {
+    const options = { viewport: { width, height: width === 320 ? 568 : 844 }, textScale };
+    assert.deepEqual(await findInViews(options, (page) => page.evaluate(findLayoutFaults)), []);
+  });
+}
+
+test('Today’s five cards fit without scrolling, even on a Friday before dawn', async () => {
+  const page = await open('/', { journal, time });
+  await sees(page, 'button', 'Dünün yatsısı');
+  const vitir = await control(page, 'checkbox', 'Vitir namazı').boundingBox();
+  const tabs = await page.getByRole('tablist').boundingBox();
+  assert.ok(
+    vitir.y + vitir.height + 7 <= tabs.y,
+    `the last card ends at ${vitir.y + vitir.height}`,
+  );
+});
+
+test('the Tab key reaches every control, and nothing hidden', async () => {
+  const findings = await findInViews({}, async (page) => {
+    const count = await page.evaluate(() => {
+      const scope = document.querySelector('[role=dialog]') ?? document;
+      const controls = scope.querySelectorAll(
+        'button, input, select, [role=checkbox], [role=radio], [role=switch], [role=tab]',
+      );
+      window.unreached = new Set(
+        [...controls].filter((found) => !found.closest('[aria-hidden=true], [aria-disabled=true]')),
+      );
+      window.unreached.delete(document.activeElement);
+      window.strays = new Set();
+      document.addEventListener('focusin', ({ target }) => {
+        window.unreached.delete(target);
+        if (target.closest('[aria-hidden=true]')) window.strays.add(target);
+      });
+      return window.unreached.size;
+    });
+    for (let press = 0; press < count + 4; press++) await page.keyboard.press('Tab');
+    return page.evaluate(() =>
+      [...window.unreached, ...window.strays].map((found) => found.ariaLabel),
+    );
+  });
+  assert.deepEqual(findings, []);
+});
+
+test('each kind of control answers the keyboard', async () => {
+  const page = await open('/', { journal: await journalOf({ gender: 'female' }) });
+  for (const [role, name] of [
+    ['checkbox', 'Sabah farz'],
+    ['switch', 'Özel hâl'],
+    ['radio', 'Tutmadım'],
+  ]) {
+    await control(page, role, name).press('Space');
+    await sees(page, role, name, { checked: true });
+    await control(page, role, name).press('Enter');
+    await sees(page, role, name, { checked: false });
+  }
+  await control(page, 'tab', 'Takvim').press('Space');
+  await isAt(page, '/takvim');
+  await control(page, 'button', 'Menü').press('Enter');
+  await control(page, 'button', 'Kaza borcu').press('Enter');
+  await control(page, 'button', 'Öğle: başlangıç borcu').press('Space');
+  await page.keyboard.type('1.250');
+  await page.keyboard.press('Enter');
+  await sees(page, 'group', 'Öğle borcu: 1.250');
+  await control(page, 'button', 'Öğle: başlangıç borcu').press('Enter');
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+});

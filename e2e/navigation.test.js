@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { serve } from '../scripts/browser.js';
+import {
+  control,
+  isAt,
+  journalOf,
+  open,
+  openFromMenu,
+  sees,
+  seesAlert,
+  seesText,
+  swipe,
+  tap,
+} from './support.js';
+
+const MENU = { 'Kaza borcu': '/kaza', Oruç: '/oruc', Ayarlar: '/ayarlar', Rehber: '/rehber' };
+
+test('a walk through every screen keeps each URL, and the browser’s back button works', async () => {
+  const page = await open('/');
+  for (const [name, path] of Object.entries(MENU)) {
+    await openFromMenu(page, name);
+    await isAt(page, path);
+    await sees(page, 'heading', name);
+    await page.goBack();
+    await isAt(page, '/');
+    await sees(page, 'button', 'Kaza borcu: 0');
+  }
+  await openFromMenu(page, 'Takvim');
+  await isAt(page, '/takvim');
+  await tap(page, 'button', '4 Ocak 2027');
+  await tap(page, 'button', 'Önceki gün');
+  await isAt(page, '/gun/2027-01-03');
+  await page.goBack();
+  await isAt(page, '/takvim');
+  await openFromMenu(page, 'Bugün');
+  await isAt(page, '/');
+});
+
+for (const path of [...Object.values(MENU), '/gun/2027-01-04']) {
+  test(`${path}, opened by its URL, leads back to Today`, async () => {
+    const page = await open(path);
+    await tap(page, 'button', 'Geri');
+    await isAt(page, '/');
+    await sees(page, 'button', 'Kaza borcu: 0');
+  });
+}
+
+for (const path of ['/gun/2027-02-30', '/gun/1900-01-01', '/gun/dun', '/gun', '/zekat']) {
+  test(`${path} gets a Turkish message and a way home`, async () => {
+    const page = await open(path);
+    await seesAlert(page, /bulunmuyor|sayfa yok/);
+    await tap(page, 'button', 'Bugüne dön');
+    await isAt(page, '/');
+  });
+}
+
+test('a touch swipe turns the guide each way', async () => {
+  const page = await open('/', { journal: {} });
+  await swipe(page, 'left');
+  await sees(page, 'img', 'Adım 2/5');
+  await swipe(page, 'right');
+  await sees(page, 'img', 'Adım 1/5');
+});
+
+test('a touch swipe turns the calendar each way, and no drag opens a day', async () => {
+  const page = await open('/takvim');
+  await swipe(page, 'left');
+  await seesText(page, 'Şubat 2027');
+  await swipe(page, 'right');
+  await seesText(page, 'Ocak 2027');
+  for (const distance of [25, 200]) {
+    await page.mouse.move(80, 340);
+    await page.mouse.down();
+    await page.mouse.move(80 + distance, 340, { steps: 8 });
+    await page.mouse.up();
+  }
+  await seesText(page, 'Aralık 2026');
+  await isAt(page, '/takvim');
+  await tap(page, 'button', '9 Aralık 2026');
+  await tap(page, 'checkbox', 'Akşam farz');
+  await tap(page, 'button', 'Geri');
+  await sees(page, 'button', '9 Aralık 2026, 29 Cemaziyelahir 1448, 1/5 vakit');
+});
+
+for (const [time, arrow, lastDay] of [
+  ['1937-03-20T12:00', 'Önceki ay', '14 Mart 1937, 1 Muharrem 1356'],
+  ['2077-11-01T12:00', 'Sonraki ay', '16 Kasım 2077, 30 Zilhicce 1500'],
+]) {
+  test(`the calendar stops at ${lastDay}`, async () => {
+    const page = await open('/takvim', { time });
+    await sees(page, 'button', arrow, { disabled: true });
+    await swipe(page, arrow === 'Önceki ay' ? 'right' : 'left');
+    await sees(page, 'button', lastDay);
+  });
+}
+
+test('the last seven days’ farz take 15 taps from Today', async () => {
+  const page = await open('/', { journal: await journalOf({ since: '2026-12-29' }) });
+  await sees(page, 'button', 'Kaza borcu: 42');
+  const tickAll = ['button', 'Farzları ve vitri kıldım'];
+  const taps = [
+    ['tab', 'Takvim'],
+    ['button', '4 Ocak 2027'],
+    tickAll,
+    ...Array(6)
+      .fill([['button', 'Önceki gün'], tickAll])
+      .flat(),
+  ];
+  for (const target of taps) await tap(page, ...target);
+  await page.goto('/');
+  await sees(page, 'button', 'Kaza borcu: 0');
+  assert.equal(taps.length, 15);
+});
+
+test('Fasting reaches other years, and "Ramazan" stays in the year on view', async () => {
+  const page = await open('/oruc');
+  await control(page, 'combobox', 'Hicri yıl').selectOption('1446');
+  await control(page, 'combobox', 'Hicri ay').selectOption('Safer');
+  await sees(page, 'img', 'Safer 1446: 0/30 gün');
+  await tap(page, 'button', 'Ramazan');
+  await sees(page, 'img', 'Ramazan 1446: 0/29 gün');
+});
+
+test('dist/, copied elsewhere, runs on a static server with no rewrites', async (t) => {
+  const folder = mkdtempSync(join(tmpdir(), 'journal-'));
+  cpSync('dist', folder, { recursive: true });
+  const { origin, close } = await serve(folder, { plain: true });
+  t.after(() => {
+    close();
+    rmSync(folder, { recursive: true });
+  });
+  const page = await open('/', { origin, journal: await journalOf({ since: '2027-01-04' }) });
+  await tap(page, 'button', 'Kaza borcu: 6');
+  await tap(page, 'button', 'Vitir: +1 kaza kılındı');
+  await page.reload();
+  await sees(page, 'group', 'Vitir borcu: 0');
+});

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { launchChromium, newPhone, serve } from '../scripts/browser.js';
+import { begin } from '../tests/support/journal.js';
+
+export const [browser, server] = await Promise.all([launchChromium(), serve()]);
+
+/** Anything logged as an error, or requested from elsewhere, fails the test that caused it. */
+const complaints = [];
+
+afterEach(async () => {
+  await Promise.all(browser.contexts().map((context) => context.close()));
+  assert.deepEqual(complaints.splice(0), []);
+});
+
+after(async () => {
+  await browser.close();
+  server.close();
+});
+
+/** What a user would have stored after finishing the guide on `since` and then doing `act`. */
+export async function journalOf({ since = '2027-01-05', today = since, gender, act } = {}) {
+  const journal = await begin(since, gender);
+  journal.goTo(today);
+  act?.(journal);
+  await journal.settled();
+  return journal.storage.dump();
+}
+
+/** Opens the app at 390×844 with touch and a phone's insets. `time` is Istanbul's. */
+export async function open(
+  path,
+  {
+    journal,
+    time = '2027-01-05T13:00',
+    origin = server.origin,
+    textScale = 1,
+    init,
+    ...options
+  } = {},
+) {
+  const context = await newPhone(browser, origin, journal ?? (await journalOf()), options);
+  context.setDefaultTimeout(15_000);
+  context.on('console', (message) => message.type() === 'error' && complaints.push(message.text()));
+  context.on('weberror', (error) => complaints.push(error.error().message));
+  context.on(
+    'request',
+    (request) => request.url().startsWith(`${origin}/`) || complaints.push(request.url()),
+  );
+  await context.clock.install({ time: new Date(`${time}:00+03:00`) });
+  if (init) await context.addInitScript(init);
+  const page = await context.newPage();
+  const cdp = await context.newCDPSession(page);
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  await page.goto(path);
+  await page.getByRole('button').first().waitFor();
+  return page;
+}
+
+/** A spoken name may go on after a comma. */
+const nameOf = (name) => new RegExp(`^${name.replace(/[+.]/g, '\\$&')}(,|$)`);
+
+export const control = (page, role, name, state) =>
+  page.getByRole(role, { name: nameOf(name), ...state });
+export const tap = (page, role, name) => control(page, role, name).tap();
+export const sees = (page, role, name, state) => control(page, role, name, state).waitFor();
+export const seesText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+export const seesAlert = (page, hasText) => page.getByRole('alert').filter({ hasText }).waitFor();
+export const stored = (page) => page.evaluate(() => ({ ...localStorage }));
+export const isAt = (page, path) => page.waitForURL((url) => url.pathname + url.search === path);
+
+export async function openFromMenu(page, name) {
+  await tap(page, 'button', 'Menü');
+  await tap(page.getByRole('navigation'), 'button', name);
+}
+
+/** A real touch swipe, which Playwright has no call for. */
+export async function swipe(page, direction, y = 300) {
+  const cdp = await page.context().newCDPSession(page);
+  const xs = Array.from(
+    { length: 11 },
+    (_, step) => 195 + (direction === 'left' ? -1 : 1) * (step - 5) * 22,
+  );
+  for (const [step, x] of xs.entries()) {
+    await cdp.send('Input.dispatchTouchEvent', {
+      type: step ? 'touchMove' : 'touchStart',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
