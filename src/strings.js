@@ -74,7 +74,7 @@ export const formatDayOfYear = (day) => `${dateOf(day)} ${MONTHS[monthNumberOf(d
 export const formatTypedDay = (day) => day.split('-').reverse().join('.');
 
 /** @param {HijriMonth} hijri */
-export const formatHijriMonth = ({ year, month }) => `${HIJRI_MONTHS[month - 1]} ${year}`;
+const formatHijriMonth = ({ year, month }) => `${HIJRI_MONTHS[month - 1]} ${year}`;
 
 /** @param {HijriDate} hijri */
 export const formatHijri = (hijri) => `${hijri.date} ${formatHijriMonth(hijri)}`;
@@ -189,7 +189,7 @@ export const fastText = {
     missed: 'Tutulmayan',
     excused: 'Mazeretli',
     madeUp: 'Kaza',
-    unrecorded: 'Kayıtsız',
+    unrecorded: 'İşaretsiz',
   },
   restrictions: {
     ramazan: 'Ramazan’da kaza orucu tutulmaz.',
@@ -328,7 +328,7 @@ export const guideText = {
     },
     debt: {
       title: 'Kazalar kendiliğinden sayılır',
-      body: 'Gün bitince işaretlenmeyen farzlar ve vitir kaza borcuna eklenir. Eski borcunuzu yazın, kıldıkça birer birer düşün.',
+      body: 'Gün bitince işaretlenmeyen farzlar ve vitir kaza borcuna eklenir. Eski borcunuzu yazın, kıldıkça birer birer azaltın.',
     },
     fasting: {
       title: 'Oruçlarınız bir arada',
@@ -371,5 +371,6 @@ export const problemText = {
   /** @param {string} names */
   setAsideBody: (names) =>
     `Şunlar boş olarak açılır: ${names}. Boş günlerin namazları, siz işaretleyene kadar borç sayılır. Okunamayan kaydın bir kopyası cihazda saklanır.`,
+  setAsideSettings: 'Ardından kaza takibi başlangıcını Ayarlar’da yeniden yazın.',
   setAsideConfirm: 'Boş olarak aç',
 };

@@ -1,4 +1,4 @@
-import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import { Dimensions, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 /** @typedef {typeof light} Palette */
@@ -73,6 +73,7 @@ export const DISPLAY_FONT = 'Literata';
 export const TOUCH_SIZE = 48;
 export const GUTTER = 14;
 export const CONTENT_WIDTH = 560;
+export const IS_NARROW = Dimensions.get('window').width < 375;
 
 /** The user's text size, where 1 is normal. Layouts use it to wrap sooner. */
 export const TEXT_SCALE =

@@ -9,7 +9,7 @@ export function AlertBanner({ children, action }) {
   const styles = useStyles();
   return (
     <Row style={styles.banner}>
-      <Text role="alert" variant="small" style={styles.text}>
+      <Text role="alert" aria-live="assertive" variant="small" style={styles.text}>
         {children}
       </Text>
       {action && <Button kind="plain" {...action} />}

@@ -90,14 +90,14 @@ const useStyles = themedStyles((palette) => ({
   button: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    paddingTop: 6,
+    paddingTop: 5,
     borderRadius: 10,
     backgroundColor: palette.surface,
   },
   details: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingTop: TEXT_SCALE > 1 ? 34 : 30,
+    paddingTop: TEXT_SCALE > 1 ? 32 : 28,
     paddingBottom: 2,
     pointerEvents: 'none',
   },
@@ -107,6 +107,6 @@ const useStyles = themedStyles((palette) => ({
   todayDate: { overflow: 'hidden', backgroundColor: palette.primary },
   hijri: { flexGrow: 1, textAlign: 'center' },
   firstOfMonth: { fontWeight: '700' },
-  dots: { height: DOT_SIZE, flexDirection: 'row', alignItems: 'center', gap: 1.25, marginTop: 8 },
-  fast: { height: 23, justifyContent: 'center' },
+  dots: { height: DOT_SIZE, flexDirection: 'row', alignItems: 'center', gap: 1.25, marginTop: 5 },
+  fast: { height: 21, justifyContent: 'center' },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { TIMES, offersCuma, withAllDue } from '../domain/prayers.js';
+import { TIMES, offersCuma, ticksAt, withAllDue } from '../domain/prayers.js';
 import { common, dayText, prayerText } from '../strings.js';
 import { TEXT_SCALE } from '../theme.js';
 import { Button } from './Button.js';
@@ -55,7 +55,7 @@ export function DayEditor({ entry, day, today, hijri, gender, question, ...on })
           <PrayerCard
             key={time}
             time={time}
-            ticks={entry.ticks}
+            ticks={ticksAt(entry.ticks, time)}
             withCuma={withCuma}
             disabled={disabled}
             onTick={on.onTick}

@@ -64,6 +64,6 @@ export function FastControl({ entry, hijri, disabled, onFast, onOpenSummary }) {
 
 const styles = StyleSheet.create({
   card: { padding: 8, paddingTop: 0 },
-  head: { minHeight: 44, marginBottom: -8 },
+  head: { minHeight: 44, alignContent: 'center', marginBottom: -8 },
   title: { paddingLeft: 6 },
 });

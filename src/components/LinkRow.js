@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Icon } from './Icon.js';
-import { Text } from './Text.js';
+import { HintedLabel } from './HintedLabel.js';
 import { Touchable } from './Touchable.js';
 
 /** A gold row that leads elsewhere.
@@ -11,14 +10,7 @@ export function LinkRow({ icon, label, hint, onPress }) {
   return (
     <Touchable aria-label={hint ? `${label}, ${hint}` : label} onPress={onPress} style={styles.row}>
       <Icon name={icon} tone="gold" />
-      <View style={styles.words}>
-        <Text variant="label">{label} </Text>
-        {hint && (
-          <Text variant="small" tone="onSurfaceVariant">
-            {hint}
-          </Text>
-        )}
-      </View>
+      <HintedLabel label={label} hint={hint} />
       <Icon name="chevron-right" />
     </Touchable>
   );
@@ -36,5 +28,4 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 12,
     backgroundColor: palette.goldContainer,
   },
-  words: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { dateOf, weeksOf } from '../domain/days.js';
 import { SHORT_WEEKDAYS } from '../strings.js';
+import { IS_NARROW } from '../theme.js';
 import { DayCell } from './DayCell.js';
 import { Text } from './Text.js';
 
@@ -41,7 +42,8 @@ export function MonthGrid({ month, entries, ...calendar }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 3, marginHorizontal: -6 },
+  // On the narrowest phones the cells need the margins too.
+  grid: { gap: 3, marginHorizontal: IS_NARROW ? -6 : 0 },
   week: { flexDirection: 'row', gap: 3 },
   weekday: { flex: 1, paddingVertical: 4, textAlign: 'center' },
   slot: { flex: 1 },

@@ -17,7 +17,7 @@ export function Note({ kind = 'hint', children }) {
     <View style={[styles.note, kind === 'highlight' && styles.highlight]}>
       <Icon name={icon} size={17} tone={tone} />
       <Text
-        role={kind === 'error' ? 'alert' : undefined}
+        {...(kind === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
         variant="small"
         tone={tone}
         style={styles.text}

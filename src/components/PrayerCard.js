@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OGLE_INSTEAD_OF_CUMA, isTicked, partsOf } from '../domain/prayers.js';
 import { debtNames, prayerText } from '../strings.js';
@@ -19,14 +20,16 @@ const ICONS = /** @type {const} */ ({
 });
 
 /**
- * @param {object} props
- * @param {Time} props.time
- * @param {Ticks} props.ticks
- * @param {boolean} props.withCuma
- * @param {boolean} props.disabled
- * @param {(part: Part, ticked: boolean) => void} props.onTick
+ * @typedef {object} Props
+ * @property {Time} time
+ * @property {Ticks} ticks
+ * @property {boolean} withCuma
+ * @property {boolean} disabled
+ * @property {(part: Part, ticked: boolean) => void} onTick
  */
-export function PrayerCard({ time, ticks, withCuma, disabled, onTick }) {
+
+export const PrayerCard = memo(function PrayerCard(/** @type {Props} */ props) {
+  const { time, ticks, withCuma, disabled, onTick } = props;
   /** @param {Part} part */
   const toggleProps = (part) => ({ part, ticked: isTicked(ticks, part), disabled, onTick });
   return (
@@ -49,16 +52,16 @@ export function PrayerCard({ time, ticks, withCuma, disabled, onTick }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 6 },
   row: { columnGap: 2 },
-  name: { minWidth: 60 * TEXT_SCALE, flexGrow: 1, alignItems: 'center' },
+  name: { minWidth: 65 * TEXT_SCALE, flexGrow: 1, alignItems: 'center' },
   toggles: {
     flexGrow: 8,
     flexShrink: 1,
-    flexBasis: 212 * TEXT_SCALE,
+    flexBasis: 208 * TEXT_SCALE,
     gap: 5,
     alignItems: 'stretch',
   },

@@ -1,5 +1,5 @@
-import { Dimensions, View } from 'react-native';
-import { themedStyles } from '../theme.js';
+import { View } from 'react-native';
+import { IS_NARROW, themedStyles } from '../theme.js';
 
 /** Each state has a shape of its own, and all take the same room, so a dot's place names its prayer.
  * @param {{ state: import('../domain/daySummary.js').DotState }} props */
@@ -7,7 +7,7 @@ export function PrayerDot({ state }) {
   return <View style={useStyles()[state]} />;
 }
 
-export const DOT_SIZE = Dimensions.get('window').width < 360 ? 6 : 7;
+export const DOT_SIZE = IS_NARROW ? 6 : 7;
 const ROUND = { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 };
 
 const useStyles = themedStyles((palette) => ({

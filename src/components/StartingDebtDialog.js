@@ -10,7 +10,7 @@ import { TextBox } from './TextBox.js';
 
 /** @param {{ name: string, current: number, onSave: (count: number) => void, onClose: () => void }} props */
 export function StartingDebtDialog({ name, current, onSave, onClose }) {
-  const [text, setText] = useState(formatCount(current));
+  const [text, setText] = useState(current ? formatCount(current) : '');
   const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
 
   function save() {

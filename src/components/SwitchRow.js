@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Card } from './Card.js';
-import { Text } from './Text.js';
+import { HintedLabel } from './HintedLabel.js';
 import { Touchable } from './Touchable.js';
 
 /** The whole row is the switch, so that it is large enough for a thumb.
@@ -18,12 +18,7 @@ export function SwitchRow({ label, hint, on, disabled, onChange }) {
       onPress={() => onChange(!on)}
     >
       <Card style={[styles.row, disabled && styles.disabled]}>
-        <View style={styles.words}>
-          <Text variant="heading">{label}</Text>
-          <Text variant="small" tone="onSurfaceVariant">
-            {hint}
-          </Text>
-        </View>
+        <HintedLabel label={label} hint={hint} />
         <View style={[styles.track, on && styles.trackOn]}>
           <View style={[styles.thumb, on && styles.thumbOn]} />
         </View>
@@ -41,7 +36,7 @@ const useStyles = themedStyles((palette) => ({
     paddingLeft: 14,
   },
   disabled: { opacity: 0.5 },
-  words: { flex: 1 },
+
   track: { width: 48, padding: 4, borderRadius: 16, borderWidth: 2, borderColor: palette.outline },
   trackOn: {
     alignItems: 'flex-end',

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH_SIZE, fontSize, themedStyles } from '../theme.js';
 
@@ -10,7 +10,8 @@ export function TextBox({ invalid, style, ...props }) {
       inputMode="numeric"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      // A browser would select a moment late, and the first keys typed would be lost.
+      selectTextOnFocus={Platform.OS !== 'web'}
       keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
       aria-invalid={invalid}
       style={[styles.box, invalid && styles.invalid, style]}

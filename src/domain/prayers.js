@@ -94,6 +94,10 @@ export function partsOf(time, ticks, withCuma) {
   return ticks & BIT.ogleFarz ? CUMA_PARTS_AFTER_OGLE : CUMA_PARTS;
 }
 
+/** One prayer time's share of a day's ticks. @param {Ticks} ticks @param {Time} time */
+export const ticksAt = (ticks, time) =>
+  PARTS[time].reduce((share, { shownFor }) => share | (ticks & shownFor), 0);
+
 /** @param {Part} candidate */
 export const isNightPart = (candidate) => PARTS.yatsi.includes(candidate);
 

@@ -27,6 +27,7 @@ export function StorageAlerts() {
   const damaged = keys.filter((key) => faults[key] === 'damaged');
   const newer = keys.filter((key) => faults[key] === 'newer');
   if (!saveFailed && keys.length === 0) return null;
+  const warning = problemText.setAsideBody(nameKeys(damaged));
 
   return (
     <ScrollView style={styles.strip}>
@@ -44,7 +45,9 @@ export function StorageAlerts() {
       {isAsking && (
         <QuestionDialog
           title={problemText.setAsideTitle}
-          body={problemText.setAsideBody(nameKeys(damaged))}
+          body={
+            damaged.includes(SETTINGS_KEY) ? `${warning} ${problemText.setAsideSettings}` : warning
+          }
           answers={[problemText.setAsideConfirm]}
           onAnswer={() => damaged.forEach(setAside)}
           onClose={() => setAsking(false)}

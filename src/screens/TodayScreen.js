@@ -12,12 +12,18 @@ import { selectOffersLastNight, selectPrayersOwed, selectSettings } from '../sto
 import { useDayEditor } from '../store/useDayEditor.js';
 import { common, dayText, formatDayWithWeekday, formatHijri, screenTitles } from '../strings.js';
 
+/** Subscribes by itself, so that a make-up or a past day's tick does not repaint Today.
+ * @param {{ onPress: () => void }} props */
+function LiveDebtBadge({ onPress }) {
+  return <DebtBadge owed={useSelect(selectPrayersOwed)} onPress={onPress} />;
+}
+
 /** @param {import('../routes/routeList.js').TabProps<'Today'>} props */
 export function TodayScreen({ navigation }) {
   const today = useToday();
   const { readClock } = useActions();
   const { hijri, tickedYesterday, onDismissNotice, ...editor } = useDayEditor(today);
-  const owed = useSelect(selectPrayersOwed);
+
   const offersLastNight = useSelect(selectOffersLastNight);
   const { trackingStart } = useSelect(selectSettings);
 
@@ -36,7 +42,7 @@ export function TodayScreen({ navigation }) {
     <ScreenFrame
       title={screenTitles.Today}
       onMenu={navigation.openDrawer}
-      action={<DebtBadge owed={owed} onPress={() => navigation.navigate('Debt')} />}
+      action={<LiveDebtBadge onPress={() => navigation.navigate('Debt')} />}
       notice={
         tickedYesterday && <Notice onDismiss={onDismissNotice}>{dayText.tickedYesterday}</Notice>
       }

@@ -33,8 +33,9 @@ export const MAKE_UP = { made: '+', undone: '-', idLength: 6 };
 /** @param {Month} month */
 export const monthKey = (month) => MONTH_PREFIX + month;
 
-/** @param {string} key @returns {Month | null} */
-export const monthOfKey = (key) => (MONTH_KEY.test(key) ? key.slice(MONTH_PREFIX.length) : null);
+/** @param {string} key One for which `isJournalKey` holds. @returns {Month | null} */
+export const monthOfKey = (key) =>
+  key.startsWith(MONTH_PREFIX) ? key.slice(MONTH_PREFIX.length) : null;
 
 /** Where a damaged key's bytes go when the user sets it aside. @param {string} key @param {string} id */
 export const setAsideKey = (key, id) => `${key}:damaged:${id}`;
@@ -65,7 +66,7 @@ export const MONTH_SCHEMA = {
 };
 
 /** @type {Readonly<Record<string, Schema>>} */
-export const SETTING_SCHEMAS = {
+const SETTING_SCHEMAS = {
   [SETTINGS_KEY]: {
     gender: defineTable({ value: 'male|female' }),
     city: defineTable({ value: `${CLEARED}|\\d\\d|abroad` }),
