@@ -1,0 +1,42 @@
+// Retakes the README's picture from the web export.
+import { launchChromium, newPhone, serve } from './browser.js';
+import { sampleJournal } from './sampleJournal.js';
+
+const TODAY = '2027-02-24';
+const SHOTS = [
+  ['/', 'light'],
+  ['/takvim', 'light'],
+  ['/kaza', 'dark'],
+  ['/oruc', 'dark'],
+];
+
+const [browser, server] = await Promise.all([launchChromium(), serve()]);
+const journal = await sampleJournal({ years: 1, makeUps: 60, today: TODAY });
+
+const images = [];
+for (const [path, colorScheme] of SHOTS) {
+  const context = await newPhone(browser, server.origin, journal, {
+    colorScheme,
+    deviceScaleFactor: 2,
+  });
+  await context.clock.install({ time: new Date(`${TODAY}T14:00+03:00`) });
+  const page = await context.newPage();
+  await page.setViewportSize({ width: 390, height: 764 });
+  await page.goto(path);
+  await page.getByRole('heading').first().waitFor();
+  if (path === '/') {
+    for (const name of ['Sabah sünnet', 'Sabah farz', 'Öğle farz'])
+      await page.getByLabel(name).tap();
+    await page.getByLabel('Tuttum', { exact: true }).tap();
+    // Lets the pressed look fade.
+    await page.waitForTimeout(500);
+  }
+  const png = (await page.screenshot()).toString('base64');
+  images.push(`<img width="390" style="border-radius: 20px" src="data:image/png;base64,${png}">`);
+}
+
+const sheet = await browser.newPage({ viewport: { width: 1608, height: 764 } });
+await sheet.setContent(`<body style="margin: 0; display: flex; gap: 16px">${images.join('')}`);
+await sheet.screenshot({ path: 'docs/screens.png', omitBackground: true });
+await browser.close();
+server.close();
