@@ -62,7 +62,7 @@ export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ pr
       </Text>
       {ticked && (
         <View style={styles.check}>
-          <Icon name="check-bold" size={11} tone="primary" />
+          <Icon name="check-bold" size={10} tone="primary" />
         </View>
       )}
     </PartCheckbox>
@@ -114,13 +114,13 @@ const useStyles = themedStyles((palette) => ({
   sunnahTicked: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
   check: {
     position: 'absolute',
-    top: -5,
+    top: -7,
     right: -4,
-    width: 18,
-    height: 18,
+    width: 16,
+    height: 16,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 9,
+    borderRadius: 8,
     borderWidth: 1.5,
     borderColor: palette.primary,
     backgroundColor: palette.surface,
