@@ -28,8 +28,8 @@ import { Touchable } from './Touchable.js';
  * @property {(day: Day) => void} onOpenDay
  */
 
-/** The entry comes as separate props, so that a tick repaints only its own cell.
- * @typedef {CalendarProps & Omit<import('../domain/entries.js').Entry, 'makeUps'> & { day: Day }} CellProps */
+/** The marks come as separate props, because a tick makes new entries for its whole month.
+ * @typedef {CalendarProps & import('../domain/entries.js').Marks & { day: Day }} CellProps */
 
 export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   const { day, today, trackingStart, hijriOffset, onOpenDay, ...marks } = props;
@@ -37,7 +37,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   const hijri = toHijri(day, hijriOffset);
   if (!hijri) return null;
 
-  const { dots, fast } = summariseDay(day, { ...marks, makeUps: null }, trackingStart, today);
+  const { dots, fast } = summariseDay(day, marks, trackingStart, today);
   const isToday = day === today;
   const spoken = [
     formatDay(day),

@@ -1,6 +1,6 @@
 import { ABROAD, PROVINCES } from '../domain/provinces.js';
 import { profileText } from '../strings.js';
-import { ChoiceGroup } from './ChoiceGroup.js';
+import { ChoiceField } from './ChoiceField.js';
 import { Field } from './Field.js';
 import { Select } from './Select.js';
 
@@ -28,15 +28,15 @@ const CITIES = [
 export function ProfileFields({ gender, city, genderError, onGender, onCity }) {
   return (
     <>
-      <Field label={profileText.gender} hint={profileText.genderHint} error={genderError}>
-        <ChoiceGroup
-          label={profileText.gender}
-          choices={GENDERS}
-          value={gender}
-          onChoose={onGender}
-          basis="40%"
-        />
-      </Field>
+      <ChoiceField
+        label={profileText.gender}
+        hint={profileText.genderHint}
+        error={genderError}
+        choices={GENDERS}
+        value={gender}
+        onChoose={onGender}
+        basis="40%"
+      />
       <Field label={profileText.city}>
         <Select
           label={profileText.city}

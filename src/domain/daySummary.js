@@ -3,7 +3,7 @@ import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
 
 /**
  * @import { Day } from './days.js'
- * @import { Entry } from './entries.js'
+ * @import { Marks } from './entries.js'
  */
 
 /**
@@ -12,7 +12,7 @@ import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
  */
 
 /** What a calendar cell tells of a day.
- * @param {Day} day @param {Entry} entry @param {Day | null} trackingStart @param {Day} today */
+ * @param {Day} day @param {Marks} entry @param {Day | null} trackingStart @param {Day} today */
 export function summariseDay(day, entry, trackingStart, today) {
   const owes = isTrackedAndOver(day, trackingStart, today) && owesUnticked(entry);
   /** @type {DotState[]} */

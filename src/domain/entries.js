@@ -17,6 +17,7 @@ import { dateOf, monthOf } from './days.js';
  * @property {boolean} unreadable The day's records could not be read, so nothing is known of it.
  */
 
+/** @typedef {Omit<Entry, 'makeUps'>} Marks What an entry says of the day itself. */
 /** @typedef {readonly Entry[]} MonthEntries Always 31; the first is the 1st of the month. */
 /** @typedef {ReadonlyMap<Month, MonthEntries>} Journal */
 

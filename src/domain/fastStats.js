@@ -1,4 +1,4 @@
-import { addDays, toDayNumber } from './days.js';
+import { addDays } from './days.js';
 import { entryOf } from './entries.js';
 import { countedFast } from './fasts.js';
 import { RAMAZAN, fromHijri, hijriMonthLength, isSameHijriMonth } from './hijri.js';
@@ -30,7 +30,7 @@ function daysOf(month, { journal, offset, today }) {
   const candidates = Array.from({ length: length + 2 * MARGIN }, (_, index) => {
     const day = addDays(first, index - MARGIN);
     const entry = entryOf(journal, day);
-    const tableDate = toDayNumber(day) - toDayNumber(first) + 1;
+    const tableDate = index - MARGIN + 1;
     return { day, entry, tableDate, marked: entry.fast?.hijri ?? entry.exempt };
   });
 

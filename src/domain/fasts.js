@@ -1,7 +1,7 @@
 import { RAMAZAN, SEVVAL, ZILHICCE } from './hijri.js';
 
 /**
- * @import { Entry } from './entries.js'
+ * @import { Marks } from './entries.js'
  * @import { HijriDate } from './hijri.js'
  */
 
@@ -30,7 +30,7 @@ export function isFastAllowed(status, hijri) {
 }
 
 /** The day's fast as it counts: an unmarked "Özel hâl" day in Ramazan is excused.
- * @param {Entry} entry @returns {FastMark | null} */
+ * @param {Marks} entry @returns {FastMark | null} */
 export function countedFast({ fast, exempt }) {
   if (fast) return fast;
   return exempt?.month === RAMAZAN ? { status: 'excused', hijri: exempt } : null;

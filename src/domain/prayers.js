@@ -2,7 +2,7 @@ import { isFriday } from './days.js';
 
 /**
  * @import { Day } from './days.js'
- * @import { Entry } from './entries.js'
+ * @import { Marks } from './entries.js'
  */
 
 /** @typedef {'male' | 'female'} Gender */
@@ -129,7 +129,7 @@ export const isPrayed = (ticks, prayer) => (ticks & SETTLED_BY[DUE_PRAYERS.index
 export const countPrayedTimes = (ticks) => TIMES.filter((time) => isPrayed(ticks, time)).length;
 
 /** Whether the day's unticked prayers are owed once it is tracked and over.
- * @param {Entry} entry */
+ * @param {Marks} entry */
 export const owesUnticked = (entry) => !entry.exempt && !entry.unreadable;
 
 /** @param {Day} day @param {Day | null} trackingStart @param {Day} today */

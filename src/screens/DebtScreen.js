@@ -7,10 +7,9 @@ import { ScreenFrame } from '../components/ScreenFrame.js';
 import { StartingDebtDialog } from '../components/StartingDebtDialog.js';
 import { Text } from '../components/Text.js';
 import { prayersOwed } from '../domain/debt.js';
-import { entryOf } from '../domain/entries.js';
 import { DUE_PRAYERS } from '../domain/prayers.js';
 import { useActions, useSelect } from '../store/hooks.js';
-import { selectDebts, selectJournal } from '../store/selectors.js';
+import { selectDebts, selectEntry } from '../store/selectors.js';
 import { debtNames, debtText, formatCount, screenTitles } from '../strings.js';
 
 /** @import { DebtKind } from '../domain/debt.js' */
@@ -19,7 +18,7 @@ import { debtNames, debtText, formatCount, screenTitles } from '../strings.js';
 export function DebtScreen({ navigation }) {
   const actions = useActions();
   const debts = useSelect(selectDebts);
-  const makeUps = useSelect((state) => entryOf(selectJournal(state), state.today).makeUps) ?? [];
+  const makeUps = useSelect((state) => selectEntry(state, state.today).makeUps) ?? [];
   const [editing, setEditing] = useState(/** @type {DebtKind | null} */ (null));
   const [tappedAtZero, setTappedAtZero] = useState(/** @type {DebtKind | null} */ (null));
 

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button.js';
 import { Card } from '../components/Card.js';
-import { ChoiceGroup } from '../components/ChoiceGroup.js';
-import { Field } from '../components/Field.js';
+import { ChoiceField } from '../components/ChoiceField.js';
 import { Note } from '../components/Note.js';
 import { ProfileFields } from '../components/ProfileFields.js';
 import { ScreenFrame } from '../components/ScreenFrame.js';
@@ -52,25 +51,19 @@ export function SettingsScreen({ navigation }) {
         />
       </Card>
       <Card style={styles.card}>
-        <Field label={settingsText.theme}>
-          <ChoiceGroup
-            label={settingsText.theme}
-            choices={THEMES}
-            value={theme}
-            onChoose={actions.setTheme}
-          />
-        </Field>
-        <Field
+        <ChoiceField
+          label={settingsText.theme}
+          choices={THEMES}
+          value={theme}
+          onChoose={actions.setTheme}
+        />
+        <ChoiceField
           label={settingsText.hijriOffset}
           hint={hijri ? settingsText.hijriToday(hijri) : undefined}
-        >
-          <ChoiceGroup
-            label={settingsText.hijriOffset}
-            choices={OFFSETS}
-            value={hijriOffset}
-            onChoose={actions.setHijriOffset}
-          />
-        </Field>
+          choices={OFFSETS}
+          value={hijriOffset}
+          onChoose={actions.setHijriOffset}
+        />
       </Card>
       <Button
         kind="tonal"

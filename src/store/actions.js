@@ -1,5 +1,4 @@
 import { monthOf } from '../domain/days.js';
-import { entryOf } from '../domain/entries.js';
 import { isFastAllowed } from '../domain/fasts.js';
 import { toHijri } from '../domain/hijri.js';
 import { offersCuma, withAllDue, withPart } from '../domain/prayers.js';
@@ -7,7 +6,7 @@ import { CLEARED, DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, monthKey } from '
 import { editExempt, editFast, editMakeUp, editTicks, findMakeUpId } from './monthPage.js';
 import {
   selectDebts,
-  selectJournal,
+  selectEntry,
   selectPage,
   selectSettings,
   selectStartingDebts,
@@ -39,10 +38,13 @@ export function createActions({ getState, change, readClock, makeId }) {
   const hijriOf = (day) => toHijri(day, settings().hijriOffset);
 
   /** @param {Day} day */
-  const ticksOf = (day) => entryOf(selectJournal(getState()), day).ticks;
+  const ticksOf = (day) => selectEntry(getState(), day).ticks;
 
   /** @param {Day} day @param {Edit} edit */
   const changeDay = (day, edit) => day <= getState().today && change(monthKey(monthOf(day)), edit);
+
+  /** @param {Day} day @param {(ticks: Ticks) => Ticks} update */
+  const changeTicks = (day, update) => changeDay(day, editTicks(day, update));
 
   /** A value equal to the one in force is not written, so no default is ever stored.
    * @param {string} key @param {string} field @param {string | number} value
@@ -71,29 +73,18 @@ export function createActions({ getState, change, readClock, makeId }) {
     setFast,
 
     /** @param {Day} day @param {Part} part @param {boolean} ticked */
-    setPart: (day, part, ticked) =>
-      changeDay(
-        day,
-        editTicks(day, (ticks) => withPart(ticks, part, ticked)),
-      ),
+    setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
 
     /** @param {Day} day @returns {Ticks} what it added, which `untick` takes back */
     tickAllDue(day) {
       const before = ticksOf(day);
       const withCuma = offersCuma(day, settings().gender);
-      changeDay(
-        day,
-        editTicks(day, (ticks) => withAllDue(ticks, withCuma)),
-      );
+      changeTicks(day, (ticks) => withAllDue(ticks, withCuma));
       return ticksOf(day) & ~before;
     },
 
     /** @param {Day} day @param {Ticks} added */
-    untick: (day, added) =>
-      changeDay(
-        day,
-        editTicks(day, (ticks) => ticks & ~added),
-      ),
+    untick: (day, added) => changeTicks(day, (ticks) => ticks & ~added),
 
     /** @param {Day} day @param {boolean} exempt */
     setExempt: (day, exempt) => changeDay(day, editExempt(day, exempt ? hijriOf(day) : null)),

@@ -1,5 +1,5 @@
 import { DEBT_KINDS, countDebts, owesLastNight, prayersOwed } from '../domain/debt.js';
-import { UNREADABLE_MONTH } from '../domain/entries.js';
+import { UNREADABLE_MONTH, entryOf } from '../domain/entries.js';
 import { CLEARED, DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, monthOfKey } from './format.js';
 import { decodeMonth } from './monthPage.js';
 import { EMPTY_PAGE, readValue } from './pages.js';
@@ -98,6 +98,9 @@ export const selectJournal = remembered(
     return journal;
   },
 );
+
+/** @param {State} state @param {Day} day */
+export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 
 export const selectDebtInput = remembered(
   /** @param {State} state @returns {DebtInput} */ (state) => ({

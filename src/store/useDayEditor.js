@@ -1,11 +1,10 @@
 import { useCallback, useState } from 'react';
 import { addDays } from '../domain/days.js';
-import { entryOf } from '../domain/entries.js';
 import { isFasted } from '../domain/fasts.js';
 import { toHijri } from '../domain/hijri.js';
 import { isNightPart } from '../domain/prayers.js';
 import { useActions, useSelect, useToday } from './hooks.js';
-import { selectJournal, selectOffersLastNight, selectSettings } from './selectors.js';
+import { selectEntry, selectOffersLastNight, selectSettings } from './selectors.js';
 
 /**
  * @import { Day } from '../domain/days.js'
@@ -23,7 +22,7 @@ import { selectJournal, selectOffersLastNight, selectSettings } from './selector
 export function useDayEditor(day) {
   const actions = useActions();
   const today = useToday();
-  const entry = useSelect((state) => entryOf(selectJournal(state), day));
+  const entry = useSelect((state) => selectEntry(state, day));
   const { gender, hijriOffset } = useSelect(selectSettings);
   const asksWhichDay = useSelect((state) => day === state.today && selectOffersLastNight(state));
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
