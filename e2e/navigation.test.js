@@ -70,7 +70,7 @@ test('a touch swipe turns the calendar each way, and no drag opens a day', async
   const page = await open('/takvim');
   await swipe(page, 'left');
   await seesText(page, 'Şubat 2027');
-  await swipe(page, 'right');
+  await swipe(page, 'right', { rest: true });
   await seesText(page, 'Ocak 2027');
   for (const distance of [25, 200]) {
     await page.mouse.move(80, 340);

@@ -76,8 +76,11 @@ export async function openFromMenu(page, name) {
   await tap(page.getByRole('navigation'), 'button', name);
 }
 
-/** A real touch swipe, which Playwright has no call for. */
-export async function swipe(page, direction, y = 300) {
+/**
+ * A real touch swipe, which Playwright has no call for. Chromium spends the first tap after a flick
+ * on stopping it, so a test that taps next lets the finger `rest` before it lifts.
+ */
+export async function swipe(page, direction, { rest = false } = {}) {
   const cdp = await page.context().newCDPSession(page);
   const xs = Array.from(
     { length: 11 },
@@ -86,8 +89,9 @@ export async function swipe(page, direction, y = 300) {
   for (const [step, x] of xs.entries()) {
     await cdp.send('Input.dispatchTouchEvent', {
       type: step ? 'touchMove' : 'touchStart',
-      touchPoints: [{ x, y }],
+      touchPoints: [{ x, y: 300 }],
     });
   }
+  if (rest) await page.waitForTimeout(200);
   await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
