@@ -2,20 +2,45 @@ import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
-const ASYNC_STORAGE = {
-  group: ['@react-native-async-storage/*'],
-  message: 'Only src/store touches storage.',
+// The layers that each one may not import. Paths are resolved, so depth makes no difference.
+const FORBIDDEN_LAYERS = {
+  core: ['src'],
+  'core/domain': ['core/journal'],
+  'src/App.js': ['src/services'],
+  'src/routes': ['src/App.js', 'src/services'],
+  'src/screens': ['src/App.js', 'src/services', 'src/routes'],
+  'src/components': ['src/App.js', 'src/services', 'src/routes', 'src/screens', 'src/store'],
+  'src/store': ['src/App.js', 'src/services', 'src/routes', 'src/screens', 'src/components'],
+  'src/services': ['src/App.js', 'src/routes', 'src/screens', 'src/components', 'src/store'],
+  'src/strings': [
+    'src/App.js',
+    'src/services',
+    'src/routes',
+    'src/screens',
+    'src/components',
+    'src/store',
+  ],
+};
+
+const zones = Object.entries(FORBIDDEN_LAYERS).map(([target, from]) => ({
+  target,
+  from,
+  message: 'Imports run routes → screens → components and store → core. See docs/layout.md.',
+}));
+
+const DEVICE = {
+  regex:
+    '^(@react-native-async-storage/|expo-(crypto|document-picker|file-system|haptics|localization|sharing))',
+  message: 'Only src/services touches the device.',
 };
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'This layer knows no navigation.' };
-const PACKAGES_AND_PARENTS = { regex: '^(?!\\./)', message: 'The domain imports only itself.' };
+const PLATFORM = {
+  regex: '^(@?react|@?expo|node:|zustand)',
+  message: 'core has no React and no I/O.',
+};
 
-const layers = (...names) => ({
-  group: names.map((name) => `../${name}`),
-  message: 'Imports run routes → screens → components and store → domain.',
-});
-
-const restrictImports = (folder, ...patterns) => ({
-  files: [`src/${folder}`],
+const restrictPackages = (files, ...patterns) => ({
+  files: [files],
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
@@ -29,28 +54,23 @@ const NOT_ON_HERMES = [
 const CLOCK = [
   'MemberExpression[object.name="Date"][property.name="now"]',
   'NewExpression[callee.name="Date"][arguments.length=0]',
-].map((selector) => ({ selector, message: 'The domain is handed the date.' }));
+].map((selector) => ({ selector, message: 'core is handed the date.' }));
 
 export default defineConfig([
   { ignores: ['dist/', 'dist-phones/', '.expo/'] },
   expo,
-  { rules: { eqeqeq: 'error', 'prefer-const': 'error' } },
-  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] } },
   {
-    files: ['src/domain/**'],
-    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK] },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+    },
   },
-  restrictImports('*.js', ASYNC_STORAGE),
-  restrictImports('routes/**', ASYNC_STORAGE, layers('App.js')),
-  restrictImports('screens/**', ASYNC_STORAGE, layers('App.js', 'routes')),
-  restrictImports(
-    'components/**',
-    ASYNC_STORAGE,
-    NAVIGATION,
-    layers('App.js', 'routes', 'screens', 'store'),
-  ),
-  restrictImports('store/**', NAVIGATION, layers('App.js', 'routes', 'screens', 'components')),
-  restrictImports('domain/**', PACKAGES_AND_PARENTS),
+  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] } },
+  { files: ['core/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK] } },
+  restrictPackages('src/{*.js,routes/**,screens/**}', DEVICE),
+  restrictPackages('src/{components,store,strings}/**', DEVICE, NAVIGATION),
+  restrictPackages('core/**', PLATFORM),
   { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: ['*.cjs', 'scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
 ]);

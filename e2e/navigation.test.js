@@ -101,19 +101,22 @@ for (const [time, arrow, lastDay] of [
 test('the last seven days’ farz take 15 taps from Today', async () => {
   const page = await open('/', { journal: await journalOf({ since: '2026-12-29' }) });
   await sees(page, 'button', 'Kaza borcu: 42');
-  const tickAll = ['button', 'Farzları ve vitri kıldım'];
-  const taps = [
-    ['tab', 'Takvim'],
-    ['button', '4 Ocak 2027'],
-    tickAll,
-    ...Array(6)
-      .fill([['button', 'Önceki gün'], tickAll])
-      .flat(),
-  ];
-  for (const target of taps) await tap(page, ...target);
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('pointerup', () => window.taps++, { capture: true });
+  });
+  await tap(page, 'tab', 'Takvim');
+  await tap(page, 'button', '4 Ocak 2027');
+  await tap(page, 'button', 'Farzları ve vitri kıldım');
+  while (!page.url().endsWith('2026-12-29')) {
+    const from = page.url();
+    await tap(page, 'button', 'Önceki gün');
+    await page.waitForURL((url) => url.href !== from);
+    await tap(page, 'button', 'Farzları ve vitri kıldım');
+  }
+  assert.equal(await page.evaluate(() => window.taps), 15);
   await page.goto('/');
   await sees(page, 'button', 'Kaza borcu: 0');
-  assert.equal(taps.length, 15);
 });
 
 test('Fasting reaches other years, and "Ramazan" stays in the year on view', async () => {

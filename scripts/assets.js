@@ -1,7 +1,7 @@
 // Remakes everything in assets/: the two subset fonts, the icons' names and the app icons.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
-import { ARCH_PATH, starPath } from '../src/components/motifs.js';
+import { ARCH_PATH, starPath } from '../src/components/ui/motifs.js';
 import { launchChromium } from './browser.js';
 
 // Names from Material Design Icons.

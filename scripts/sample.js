@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
-import { addDays, isDay } from '../src/domain/days.js';
-import { toHijri } from '../src/domain/hijri.js';
-import { deviceClock } from '../src/store/clock.js';
+import { addDays, isDay } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { deviceClock } from '../src/services/clock.js';
 import { MAX_MAKE_UPS, sampleJournal } from './sampleJournal.js';
 
 const USAGE = 'Usage: npm run -s sample -- --years N [--make-ups M] [--today YYYY-MM-DD]';

@@ -1,16 +1,22 @@
 // A seeded, realistic journal, written with the store's own edits.
+import { addDays, monthOf, toDayNumber, weekdayOf } from '@ibadet/core/domain/calendar/days.js';
+import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { isFastAllowed, owesFast } from '@ibadet/core/domain/fasting/fasts.js';
+import { MAX_STARTING_DEBT } from '@ibadet/core/domain/input/typedInput.js';
+import {
+  DUE_PRAYERS,
+  TIMES,
+  offersCuma,
+  partsOf,
+  withPart,
+} from '@ibadet/core/domain/prayer/prayers.js';
+import { monthKey } from '@ibadet/core/journal/format.js';
+import { idFromBytes } from '@ibadet/core/journal/ids.js';
+import { editFast, editMakeUp, editTicks } from '@ibadet/core/journal/monthPage.js';
+import { EMPTY_PAGE, applyEdit, serialisePage } from '@ibadet/core/journal/pages.js';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { addDays, monthOf, toDayNumber, weekdayOf } from '../src/domain/days.js';
-import { isFastAllowed, owesFast } from '../src/domain/fasts.js';
-import { RAMAZAN, toHijri } from '../src/domain/hijri.js';
-import { DUE_PRAYERS, TIMES, offersCuma, partsOf, withPart } from '../src/domain/prayers.js';
-import { MAX_STARTING_DEBT } from '../src/domain/typedInput.js';
 import { createStore } from '../src/store/createStore.js';
-import { monthKey } from '../src/store/format.js';
-import { idFromBytes } from '../src/store/ids.js';
-import { editFast, editMakeUp, editTicks } from '../src/store/monthPage.js';
-import { EMPTY_PAGE, applyEdit, serialisePage } from '../src/store/pages.js';
 import { manualClock, memoryStorage } from './standIns.js';
 
 export const MAX_MAKE_UPS = MAX_STARTING_DEBT * DUE_PRAYERS.length;

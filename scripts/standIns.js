@@ -1,5 +1,5 @@
 // Storage and a clock that live in memory, for the sample journal and the tests.
-import { toDayNumber } from '../src/domain/days.js';
+import { toDayNumber } from '@ibadet/core/domain/calendar/days.js';
 
 const MS_PER_HOUR = 3_600_000;
 

@@ -72,6 +72,18 @@ export const navigationColors = (palette) => ({
 export const DISPLAY_FONT = 'Literata';
 export const TOUCH_SIZE = 48;
 export const GUTTER = 14;
+export const RADIUS = {
+  tight: 6,
+  box: 10,
+  control: 12,
+  card: 16,
+  dialog: 20,
+  pill: 22,
+  arch: 26,
+  round: 999,
+};
+export const DISABLED_LOOK = { opacity: 0.45 };
+export const PRESSED_LOOK = { opacity: 0.6 };
 export const CONTENT_WIDTH = 560;
 export const IS_NARROW = Dimensions.get('window').width < 375;
 

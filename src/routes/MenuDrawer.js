@@ -1,25 +1,23 @@
 import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
 import { Platform } from 'react-native';
-import { Menu } from '../components/Menu.js';
-import { common, screenTitles } from '../strings.js';
+import { Menu } from '../components/frame/Menu.js';
+import { common } from '../strings/common.js';
 import { MainStack } from './MainStack.js';
-import { ROUTE_ICONS } from './routeIcons.js';
-import { TAB_PATHS } from './routeList.js';
+import { ROUTE_LIST } from './routeTable.js';
 
-/** @type {ReturnType<typeof createDrawerNavigator<import('./routeList.js').DrawerRoutes>>} */
 const Drawer = createDrawerNavigator();
 
-const MENU_ROUTES = /** @type {(keyof typeof ROUTE_ICONS)[]} */ (Object.keys(ROUTE_ICONS));
+const MENU_ROUTES = ROUTE_LIST.filter(({ icon }) => icon);
 
 /** @param {import('@react-navigation/drawer').DrawerContentComponentProps} props */
 function renderMenu({ state, navigation }) {
   // A browser would let the keyboard into the closed drawer.
   if (Platform.OS === 'web' && getDrawerStatusFromState(state) === 'closed') return null;
-  const items = MENU_ROUTES.map((screen) => ({
-    label: screenTitles[screen],
-    icon: ROUTE_ICONS[screen],
+  const items = MENU_ROUTES.map(({ name: screen, title, icon, isTab }) => ({
+    label: title,
+    icon,
     onPress() {
-      const target = screen in TAB_PATHS ? { screen: 'Tabs', params: { screen } } : { screen };
+      const target = isTab ? { screen: 'Tabs', params: { screen } } : { screen };
       navigation.closeDrawer();
       // An open drawer is an entry in the browser's history. Closing it and navigating in one step
       // would replace the screen beneath, and the back button would then leave the app.

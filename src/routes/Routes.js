@@ -1,17 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
-import { common, screenTitles } from '../strings.js';
+import { common } from '../strings/common.js';
 import { navigationColors, usePalette } from '../theme.js';
+import { linking } from './linking.js';
 import { MenuDrawer } from './MenuDrawer.js';
-import { linking } from './routeList.js';
+import { ROUTE_LIST } from './routeTable.js';
 
 const HOME = { routes: [{ name: 'Main' }] };
 
 /** @type {import('@react-navigation/native').DocumentTitleOptions} */
 const documentTitle = {
   formatter(_, route) {
-    const title = screenTitles[/** @type {keyof typeof screenTitles} */ (route?.name)];
+    const title = ROUTE_LIST.find(({ name }) => name === route?.name)?.title;
     return title ? `${title} · ${common.appName}` : common.appName;
   },
 };

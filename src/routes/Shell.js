@@ -1,11 +1,11 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice } from '../components/Notice.js';
+import { Toast } from '../components/ui/Toast.js';
+import { StorageAlerts } from '../screens/problems/StorageAlerts.js';
 import { useActions, useSelect } from '../store/hooks.js';
-import { problemText } from '../strings.js';
+import { problemText } from '../strings/problems.js';
 import { usePalette } from '../theme.js';
-import { StorageAlerts } from '../screens/StorageAlerts.js';
 
 /** Keeps every screen clear of the status bar and the keyboard, under any storage alerts.
  * @param {{ children: import('react').ReactNode }} props */
@@ -25,9 +25,9 @@ export function Shell({ children }) {
       <StorageAlerts />
       {children}
       {editRefused && (
-        <Notice isError onDismiss={dismissRefusal}>
+        <Toast isError onDismiss={dismissRefusal}>
           {problemText.editRefused}
-        </Notice>
+        </Toast>
       )}
     </KeyboardAvoidingView>
   );

@@ -1,9 +1,21 @@
-import { monthOf } from '../domain/days.js';
-import { isFastAllowed } from '../domain/fasts.js';
-import { toHijri } from '../domain/hijri.js';
-import { offersCuma, withAllDue, withPart } from '../domain/prayers.js';
-import { CLEARED, DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, monthKey } from './format.js';
-import { editExempt, editFast, editMakeUp, editTicks, findMakeUpId } from './monthPage.js';
+import { monthOf } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { fastOnExemptDay, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
+import { offersCuma, withAllDue, withPart } from '@ibadet/core/domain/prayer/prayers.js';
+import {
+  CLEARED,
+  DEVICE_KEY,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
+  monthKey,
+} from '@ibadet/core/journal/format.js';
+import {
+  editExempt,
+  editFast,
+  editMakeUp,
+  editTicks,
+  findMakeUpId,
+} from '@ibadet/core/journal/monthPage.js';
 import {
   selectDebts,
   selectEntry,
@@ -14,13 +26,13 @@ import {
 } from './selectors.js';
 
 /**
- * @import { Day } from '../domain/days.js'
- * @import { DebtKind } from '../domain/debt.js'
- * @import { FastStatus } from '../domain/fasts.js'
- * @import { DuePrayer, Gender, Part, Ticks } from '../domain/prayers.js'
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { DebtKind } from '@ibadet/core/domain/debt.js'
+ * @import { FastStatus } from '@ibadet/core/domain/fasting/fasts.js'
+ * @import { DuePrayer, Part, Ticks } from '@ibadet/core/domain/prayer/prayers.js'
  * @import { State } from './createStore.js'
- * @import { Edit } from './pages.js'
- * @import { ThemeChoice } from './selectors.js'
+ * @import { Edit } from '@ibadet/core/journal/pages.js'
+ * @import { Gender, Theme } from '@ibadet/core/domain/preferences.js'
  */
 
 /**
@@ -89,6 +101,13 @@ export function createActions({ getState, change, readClock, makeId }) {
     /** @param {Day} day @param {boolean} exempt */
     setExempt: (day, exempt) => changeDay(day, editExempt(day, exempt ? hijriOf(day) : null)),
 
+    /** Records "Özel hâl" and a fast on one day.
+     * @param {Day} day @param {FastStatus} status @param {boolean} completed */
+    setExemptWithFast(day, status, completed) {
+      changeDay(day, editExempt(day, hijriOf(day)));
+      setFast(day, fastOnExemptDay(status, completed));
+    },
+
     /** @param {DuePrayer} prayer @returns {boolean} false if nothing was owed */
     addMakeUp(prayer) {
       const today = readClock();
@@ -115,7 +134,7 @@ export function createActions({ getState, change, readClock, makeId }) {
     setHijriOffset: (offset) =>
       setValue(SETTINGS_KEY, 'hijriOffset', offset, settings().hijriOffset),
 
-    /** @param {ThemeChoice} theme */
+    /** @param {Theme} theme */
     setTheme: (theme) => setValue(DEVICE_KEY, 'theme', theme, selectTheme(getState())),
 
     /** @param {Gender} gender @param {string | null} city */

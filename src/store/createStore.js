@@ -4,9 +4,9 @@ import { createPersistence } from './persistence.js';
 
 /**
  * @import { StoreApi } from 'zustand/vanilla'
- * @import { Day } from '../domain/days.js'
- * @import { Clock } from './clock.js'
- * @import { Fault, Page } from './pages.js'
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Clock } from '../services/clock.js'
+ * @import { Fault, Page } from '@ibadet/core/journal/pages.js'
  */
 
 /**

@@ -1,10 +1,16 @@
+import { isJournalKey, setAsideKey } from '@ibadet/core/journal/format.js';
+import {
+  EMPTY_PAGE,
+  applyEdit,
+  mergePages,
+  parsePage,
+  serialisePage,
+} from '@ibadet/core/journal/pages.js';
 import { shallow } from 'zustand/vanilla/shallow';
-import { isJournalKey, setAsideKey } from './format.js';
-import { EMPTY_PAGE, applyEdit, mergePages, parsePage, serialisePage } from './pages.js';
 
 /**
  * @import { StoreApi } from 'zustand/vanilla'
- * @import { Edit, Fault, Page } from './pages.js'
+ * @import { Edit, Fault, Page } from '@ibadet/core/journal/pages.js'
  * @import { Services, State } from './createStore.js'
  */
 
@@ -38,7 +44,7 @@ export function createPersistence({ getState, setState }, { storage, clock, make
 
   /** Takes in what another tab may have written. Returns null if the key must be left alone.
    * @param {string} key */
-  async function pull(key) {
+  async function readAndMerge(key) {
     const stored = parsePage(key, await storage.getItem(key));
     const { [key]: knownFault, ...otherFaults } = getState().faults;
     if (stored.fault !== knownFault) {
@@ -54,11 +60,11 @@ export function createPersistence({ getState, setState }, { storage, clock, make
 
   /** @param {string} key @returns {Promise<boolean>} whether it was written */
   async function write(key) {
-    const pulled = await pull(key);
-    if (!pulled) return false;
-    await storage.setItem(key, serialisePage(pulled.page, pulled.fields));
-    saved.set(key, pulled.page);
-    const later = waiting.get(key)?.slice(pulled.editCount) ?? [];
+    const current = await readAndMerge(key);
+    if (!current) return false;
+    await storage.setItem(key, serialisePage(current.page, current.fields));
+    saved.set(key, current.page);
+    const later = waiting.get(key)?.slice(current.editCount) ?? [];
     if (later.length) waiting.set(key, later);
     else waiting.delete(key);
     return true;
@@ -92,7 +98,7 @@ export function createPersistence({ getState, setState }, { storage, clock, make
       await storage.setItem(setAsideKey(key, makeId()), text);
       await storage.setItem(key, serialisePage(saved.get(key) ?? EMPTY_PAGE));
     }
-    await pull(key);
+    await readAndMerge(key);
   }
 
   const save = () => enqueue(writeWaiting, { saveFailed: true });
@@ -127,7 +133,7 @@ export function createPersistence({ getState, setState }, { storage, clock, make
     /** A failure here costs nothing: the key is read again before its next write.
      * @param {string} key */
     reread(key) {
-      if (isJournalKey(key)) enqueue(async () => void (await pull(key)), {});
+      if (isJournalKey(key)) enqueue(async () => void (await readAndMerge(key)), {});
     },
 
     /** @param {string} key */

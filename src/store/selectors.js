@@ -1,19 +1,23 @@
-import { DEBT_KINDS, countDebts, owesLastNight, prayersOwed } from '../domain/debt.js';
-import { UNREADABLE_MONTH, entryOf } from '../domain/entries.js';
-import { CLEARED, DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, monthOfKey } from './format.js';
-import { decodeMonth } from './monthPage.js';
-import { EMPTY_PAGE, readValue } from './pages.js';
+import { DEBT_KINDS, countDebts, owesLastNight, prayersOwed } from '@ibadet/core/domain/debt.js';
+import { UNREADABLE_MONTH, entryOf } from '@ibadet/core/domain/entries.js';
+import {
+  CLEARED,
+  DEVICE_KEY,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
+  monthOfKey,
+} from '@ibadet/core/journal/format.js';
+import { decodeMonth } from '@ibadet/core/journal/monthPage.js';
+import { EMPTY_PAGE, readValue } from '@ibadet/core/journal/pages.js';
 
 /**
- * @import { Day } from '../domain/days.js'
- * @import { DebtInput, DebtKind } from '../domain/debt.js'
- * @import { Journal } from '../domain/entries.js'
- * @import { Gender } from '../domain/prayers.js'
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { DebtInput, DebtKind } from '@ibadet/core/domain/debt.js'
+ * @import { Journal } from '@ibadet/core/domain/entries.js'
+ * @import { Gender, Theme } from '@ibadet/core/domain/preferences.js'
  * @import { State } from './createStore.js'
- * @import { Page } from './pages.js'
+ * @import { Page } from '@ibadet/core/journal/pages.js'
  */
-
-/** @typedef {'system' | 'light' | 'dark'} ThemeChoice */
 
 /**
  * @typedef {object} Settings
@@ -29,7 +33,7 @@ import { EMPTY_PAGE, readValue } from './pages.js';
  * @template Result
  * @param {(input: Input) => Result} compute @returns {(input: Input) => Result}
  */
-function remembered(compute) {
+function cachePerInput(compute) {
   const results = new WeakMap();
   return (input) => {
     if (!results.has(input)) results.set(input, compute(input));
@@ -40,7 +44,7 @@ function remembered(compute) {
 /** @param {State} state @param {string} key */
 export const selectPage = (state, key) => state.pages.get(key) ?? EMPTY_PAGE;
 
-const settingsOf = remembered(
+const settingsOf = cachePerInput(
   /** @param {Page} page @returns {Settings} */ (page) => {
     /** @param {string} field */
     const read = (field) => readValue(SETTINGS_KEY, page, field);
@@ -53,7 +57,7 @@ const settingsOf = remembered(
   },
 );
 
-const startingDebtsOf = remembered(
+const startingDebtsOf = cachePerInput(
   /** @param {Page} page */ (page) =>
     /** @type {Record<DebtKind, number>} */ (
       Object.fromEntries(
@@ -62,7 +66,7 @@ const startingDebtsOf = remembered(
     ),
 );
 
-const entriesOfPage = remembered(decodeMonth);
+const entriesOfPage = cachePerInput(decodeMonth);
 
 /** @param {State} state */
 export const selectSettings = (state) => settingsOf(selectPage(state, SETTINGS_KEY));
@@ -72,18 +76,17 @@ export const selectStartingDebts = (state) => startingDebtsOf(selectPage(state, 
 
 /** @param {State} state */
 export const selectTheme = (state) =>
-  /** @type {ThemeChoice} */ (
-    readValue(DEVICE_KEY, selectPage(state, DEVICE_KEY), 'theme') ?? 'system'
-  );
+  /** @type {Theme} */ (readValue(DEVICE_KEY, selectPage(state, DEVICE_KEY), 'theme') ?? 'system');
 
-/** The guide's end writes two keys, and either may have failed. An unreadable one proves use.
+/** Finishing the guide writes two keys, so it shows until both are stored. If either exists but
+ * cannot be read, this is no first launch.
  * @param {State} state */
 export function selectNeedsGuide(state) {
   if (state.faults[DEVICE_KEY] || state.faults[SETTINGS_KEY]) return false;
   return !selectPage(state, DEVICE_KEY).guideDone || !selectSettings(state).trackingStart;
 }
 
-export const selectJournal = remembered(
+export const selectJournal = cachePerInput(
   /** @param {State} state @returns {Journal} */ ({ pages, faults }) => {
     const journal = new Map();
     for (const key of Object.keys(faults)) {
@@ -102,7 +105,7 @@ export const selectJournal = remembered(
 /** @param {State} state @param {Day} day */
 export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 
-export const selectDebtInput = remembered(
+export const selectDebtInput = cachePerInput(
   /** @param {State} state @returns {DebtInput} */ (state) => ({
     journal: selectJournal(state),
     startingDebts: selectStartingDebts(state),
@@ -111,7 +114,7 @@ export const selectDebtInput = remembered(
   }),
 );
 
-export const selectDebts = remembered(
+export const selectDebts = cachePerInput(
   /** @param {State} state */ (state) => countDebts(selectDebtInput(state)),
 );
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as debtCard from '../../src/components/DebtCard.js';
+import * as debtCard from '../../src/components/debt/DebtCard.js';
 import { begin } from '../support/journal.js';
 import { control, openApp, press, queryControl } from '../support/phone.js';
 

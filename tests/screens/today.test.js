@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as touchable from '../../src/components/Touchable.js';
+import * as touchable from '../../src/components/ui/Touchable.js';
 import { PART } from '../support/journal.js';
 import { control, openApp, press, queryControl, settle } from '../support/phone.js';
 

@@ -1,7 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
+import { BLANK_ENTRY } from '@ibadet/core/domain/entries.js';
+import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { memoryStorage } from '../../scripts/standIns.js';
-import { BLANK_ENTRY } from '../../src/domain/entries.js';
-import { DUE_PRAYERS } from '../../src/domain/prayers.js';
 import { selectDebts, selectNeedsGuide } from '../../src/store/selectors.js';
 import { each, launch } from '../support/journal.js';
 

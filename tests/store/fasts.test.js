@@ -1,7 +1,7 @@
+import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
+import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
 import * as fc from 'fast-check';
-import { addDays } from '../../src/domain/days.js';
-import { fastingYear } from '../../src/domain/fastStats.js';
-import { countedFast } from '../../src/domain/fasts.js';
 import { selectJournal, selectSettings } from '../../src/store/selectors.js';
 import { begin, each } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';

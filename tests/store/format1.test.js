@@ -1,6 +1,6 @@
 // The fixture is what release 0.1.0 stored. Never regenerate it: every later release must open it.
+import { isTicked } from '@ibadet/core/domain/prayer/prayers.js';
 import { memoryStorage } from '../../scripts/standIns.js';
-import { isTicked } from '../../src/domain/prayers.js';
 import {
   selectDebts,
   selectNeedsGuide,

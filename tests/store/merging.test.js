@@ -1,7 +1,7 @@
+import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
+import { mergePages, parsePage, serialisePage } from '@ibadet/core/journal/pages.js';
 import * as fc from 'fast-check';
 import { memoryStorage } from '../../scripts/standIns.js';
-import { BIT } from '../../src/domain/prayers.js';
-import { mergePages, parsePage, serialisePage } from '../../src/store/pages.js';
 import { selectSettings } from '../../src/store/selectors.js';
 import { PART, begin, launch } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';

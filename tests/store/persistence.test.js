@@ -1,7 +1,7 @@
+import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
 import * as fc from 'fast-check';
 import { sampleJournal } from '../../scripts/sampleJournal.js';
 import { memoryStorage } from '../../scripts/standIns.js';
-import { BIT } from '../../src/domain/prayers.js';
 import {
   selectJournal,
   selectNeedsGuide,
@@ -145,11 +145,13 @@ describe('a failed write', () => {
 
   test('of the settings alone brings the guide back rather than a journal with no start', async () => {
     const journal = await launch();
-    jest
-      .spyOn(journal.storage, 'setItem')
-      .mockImplementation((key) => (key === 'pft:settings' ? refuse() : null));
+    const { setItem } = journal.storage;
+    journal.storage.setItem = (key, text) =>
+      key === 'pft:settings' ? refuse() : setItem(key, text);
     journal.finishGuide('male', null);
-    expect((await journal.restart()).select(selectNeedsGuide)).toBe(true);
+    const reopened = await journal.restart();
+    expect(Object.keys(journal.storage.dump())).toEqual(['pft:device']);
+    expect(reopened.select(selectNeedsGuide)).toBe(true);
   });
 });
 

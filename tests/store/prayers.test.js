@@ -1,6 +1,6 @@
+import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
+import { BIT, TIMES, isTicked, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import * as fc from 'fast-check';
-import { summariseDay } from '../../src/domain/daySummary.js';
-import { BIT, TIMES, isTicked, partsOf } from '../../src/domain/prayers.js';
 import {
   selectDebts,
   selectOffersLastNight,

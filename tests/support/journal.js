@@ -1,6 +1,6 @@
+import { entryOf } from '@ibadet/core/domain/entries.js';
+import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { manualClock, memoryStorage } from '../../scripts/standIns.js';
-import { entryOf } from '../../src/domain/entries.js';
-import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '../../src/domain/prayers.js';
 import { createStore } from '../../src/store/createStore.js';
 import { selectDebts, selectJournal } from '../../src/store/selectors.js';
 

@@ -1,7 +1,7 @@
 // Random runs of what a user can do, and a naive model of what they should add up to.
+import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import * as fc from 'fast-check';
-import { addDays } from '../../src/domain/days.js';
-import { toHijri } from '../../src/domain/hijri.js';
 import { PART } from './journal.js';
 
 export const SEEDED = { seed: 1448, numRuns: 150 };

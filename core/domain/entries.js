@@ -1,0 +1,37 @@
+import { dateOf, monthOf } from './calendar/days.js';
+
+/**
+ * @import { Day, Month } from './calendar/days.js'
+ * @import { FastMark } from './fasting/fasts.js'
+ * @import { HijriDate } from './calendar/hijri.js'
+ * @import { Ticks } from './prayer/prayers.js'
+ */
+
+/**
+ * What the user entered for one day. Nothing here is computed.
+ * @typedef {object} Entry
+ * @property {Ticks} ticks
+ * @property {FastMark | null} fast
+ * @property {HijriDate | null} exempt The Hijri date under which "Özel hâl" was marked.
+ * @property {readonly number[] | null} makeUps Prayers made up, in the order of `DUE_PRAYERS`.
+ * @property {boolean} unreadable The day's records could not be read, so nothing is known of it.
+ */
+
+/** @typedef {Omit<Entry, 'makeUps'>} Marks What an entry says of the day itself. */
+/** @typedef {readonly Entry[]} MonthEntries Always 31; the first is the 1st of the month. */
+/** @typedef {ReadonlyMap<Month, MonthEntries>} Journal */
+
+/** @type {Entry} */
+export const BLANK_ENTRY = { ticks: 0, fast: null, exempt: null, makeUps: null, unreadable: false };
+
+/** @type {MonthEntries} */
+export const BLANK_MONTH = Array(31).fill(BLANK_ENTRY);
+
+/** @type {MonthEntries} */
+export const UNREADABLE_MONTH = Array(31).fill({ ...BLANK_ENTRY, unreadable: true });
+
+/** @param {Journal} journal @param {Month} month */
+export const entriesOf = (journal, month) => journal.get(month) ?? BLANK_MONTH;
+
+/** @param {Journal} journal @param {Day} day */
+export const entryOf = (journal, day) => entriesOf(journal, monthOf(day))[dateOf(day) - 1];

@@ -1,0 +1,48 @@
+import { parseStartingDebt } from '@ibadet/core/domain/input/typedInput.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { common } from '../../strings/common.js';
+import { debtText } from '../../strings/debt.js';
+import { formatCount } from '../../strings/numbers.js';
+import { Field } from '../forms/Field.js';
+import { TextBox } from '../forms/TextBox.js';
+import { Button } from '../ui/Button.js';
+import { Dialog } from '../ui/Dialog.js';
+import { Row } from '../ui/Row.js';
+
+/** @param {{ name: string, current: number, onSave: (count: number) => void, onClose: () => void }} props */
+export function StartingDebtDialog({ name, current, onSave, onClose }) {
+  const [text, setText] = useState(current ? formatCount(current) : '');
+  const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
+
+  function save() {
+    const parsed = parseStartingDebt(text);
+    if (parsed.cause) return setError(debtText.refusals[parsed.cause]);
+    onSave(parsed.value);
+    onClose();
+  }
+
+  return (
+    <Dialog title={name} onClose={onClose}>
+      <Field label={debtText.startingField} hint={debtText.startingHint} error={error}>
+        <TextBox
+          aria-label={debtText.startingField}
+          autoFocus
+          value={text}
+          invalid={Boolean(error)}
+          onSubmitEditing={save}
+          onChangeText={(typed) => {
+            setText(typed);
+            setError(undefined);
+          }}
+        />
+      </Field>
+      <Row style={styles.actions}>
+        <Button kind="plain" label={common.cancel} onPress={onClose} />
+        <Button label={common.save} onPress={save} />
+      </Row>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });

@@ -1,0 +1,37 @@
+import { ScrollView } from 'react-native';
+import { themedStyles } from '../../theme.js';
+import { Button } from '../ui/Button.js';
+import { Icon } from '../ui/Icon.js';
+import { Text } from '../ui/Text.js';
+
+/** Fills the screen with what went wrong and the way on.
+ * @param {{ title: string, body: string, action: string, onAction: () => void }} props */
+export function ProblemPage({ title, body, action, onAction }) {
+  const styles = useStyles();
+  return (
+    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
+      <Icon name="alert-circle-outline" size={44} tone="gold" />
+      <Text role="heading" variant="title" style={styles.text}>
+        {title}
+      </Text>
+      <Text role="alert" variant="lead" tone="onSurfaceVariant" style={styles.text}>
+        {body}
+      </Text>
+      <Button label={action} onPress={onAction} style={styles.action} />
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { backgroundColor: palette.background },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 28,
+    paddingVertical: 56,
+  },
+  text: { maxWidth: 400, width: '100%', textAlign: 'center' },
+  action: { marginTop: 8, paddingHorizontal: 28 },
+}));

@@ -1,0 +1,47 @@
+import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const TONES = /** @type {const} */ ({ filled: 'onPrimary', tonal: 'primary', plain: 'primary' });
+
+/**
+ * Unlike Paper's, it wraps its label when text is enlarged.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {() => void} props.onPress
+ * @param {string} [props.spoken]
+ * @param {keyof typeof TONES} [props.kind]
+ * @param {import('./Icon.js').IconName} [props.icon]
+ * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
+ */
+export function Button({ label, onPress, spoken = label, kind = 'filled', icon, style }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={spoken} onPress={onPress} style={[styles.button, styles[kind], style]}>
+      {icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
+      <Text variant="label" tone={TONES[kind]} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: RADIUS.control,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  filled: { backgroundColor: palette.primary },
+  tonal: { backgroundColor: palette.primaryContainer },
+  plain: { paddingHorizontal: 10 },
+}));

@@ -1,0 +1,49 @@
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { Surface } from 'react-native-paper';
+import { RADIUS, themedStyles } from '../../theme.js';
+import { Text } from './Text.js';
+
+/** Built on `Modal`, which holds the keyboard's focus where Paper's dialog does not.
+ * @param {{ title: string, onClose: () => void, children: import('react').ReactNode }} props */
+export function Dialog({ title, onClose, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <Surface elevation={3} style={styles.dialog}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            {children}
+          </Surface>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  backdrop: { flex: 1, backgroundColor: palette.backdrop },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: 56,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    gap: 12,
+    padding: 20,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { RADIUS, themedStyles } from '../../theme.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+const KINDS = /** @type {const} */ ({
+  hint: { icon: 'information-outline', tone: 'onSurfaceVariant' },
+  highlight: { icon: 'information-outline', tone: 'onSurface' },
+  error: { icon: 'alert-circle-outline', tone: 'error' },
+});
+
+/** A line of help or an error, in the flow of the page.
+ * @param {{ kind?: keyof typeof KINDS, children: string }} props */
+export function InlineNote({ kind = 'hint', children }) {
+  const styles = useStyles();
+  const { icon, tone } = KINDS[kind];
+  return (
+    <View style={[styles.note, kind === 'highlight' && styles.highlight]}>
+      <Icon name={icon} size={17} tone={tone} />
+      <Text
+        {...(kind === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
+        variant="small"
+        tone={tone}
+        style={styles.text}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  highlight: { padding: 10, borderRadius: RADIUS.control, backgroundColor: palette.goldContainer },
+  text: { flex: 1 },
+}));

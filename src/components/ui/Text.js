@@ -1,0 +1,35 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { DISPLAY_FONT, fontSize, usePalette } from '../../theme.js';
+
+/** @typedef {keyof import('../../theme.js').Palette} Tone */
+
+/** Seven calendar cells share the screen's width, so their text cannot grow without limit. */
+const CELL_MAX_SCALE = 1.2;
+
+/** @param {import('react-native').TextProps & { variant?: keyof typeof variants, tone?: Tone }} props */
+export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant.startsWith('cell') ? CELL_MAX_SCALE : undefined}
+      style={[variants[variant], { color: usePalette()[tone] }, style]}
+      {...props}
+    />
+  );
+}
+
+const variants = StyleSheet.create({
+  figure: { fontFamily: DISPLAY_FONT, fontSize: fontSize(34) },
+  count: { fontFamily: DISPLAY_FONT, fontSize: fontSize(25) },
+  title: { fontFamily: DISPLAY_FONT, fontSize: fontSize(21) },
+  subtitle: { fontFamily: DISPLAY_FONT, fontSize: fontSize(18) },
+  heading: { fontFamily: DISPLAY_FONT, fontSize: fontSize(16) },
+  lead: { fontSize: fontSize(16), lineHeight: fontSize(24) },
+  body: { fontSize: fontSize(15) },
+  label: { fontSize: fontSize(15), fontWeight: '600' },
+  smallLabel: { fontSize: fontSize(13), fontWeight: '600' },
+  small: { fontSize: fontSize(13) },
+  tiny: { fontSize: fontSize(11.5) },
+  cellDate: { fontSize: fontSize(15, CELL_MAX_SCALE), fontWeight: '600' },
+  cellWeekday: { fontSize: fontSize(12, CELL_MAX_SCALE), fontWeight: '600' },
+  cellHijri: { fontSize: fontSize(10, CELL_MAX_SCALE), letterSpacing: -0.2 },
+});

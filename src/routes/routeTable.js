@@ -1,0 +1,101 @@
+import { calendarText } from '../strings/calendar.js';
+import { dayText } from '../strings/day.js';
+import { debtText } from '../strings/debt.js';
+import { fastText } from '../strings/fasting.js';
+import { guideText } from '../strings/guide.js';
+import { problemText } from '../strings/problems.js';
+import { settingsText } from '../strings/settings.js';
+
+/**
+ * @import { DrawerNavigationProp } from '@react-navigation/drawer'
+ * @import { CompositeNavigationProp, NavigatorScreenParams, ParamListBase, RouteProp } from '@react-navigation/native'
+ * @import { StackNavigationOptions, StackNavigationProp } from '@react-navigation/stack'
+ */
+
+/**
+ * @typedef {object} Route
+ * @property {string} path
+ * @property {string} title
+ * @property {() => import('react').ComponentType<any>} load Runs the screen's module on first use.
+ * @property {import('../components/ui/Icon.js').IconName} [icon] With one, the menu lists it.
+ * @property {boolean} [isTab] Otherwise it opens over the tabs.
+ * @property {StackNavigationOptions} [options]
+ */
+
+/** @typedef {'Today' | 'Calendar' | 'Day' | 'Debt' | 'Fasting' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
+
+/**
+ * What each route is opened with.
+ * @typedef {Record<Exclude<RouteName, 'Day'>, undefined> & {
+ *   Day: { day: string },
+ *   Tabs: NavigatorScreenParams<ParamListBase> | undefined,
+ * }} RouteParams
+ */
+
+/**
+ * @template {RouteName} Name
+ * @typedef {object} ScreenProps
+ * @property {CompositeNavigationProp<
+ *   StackNavigationProp<RouteParams, Name>,
+ *   DrawerNavigationProp<RouteParams>
+ * >} navigation
+ * @property {RouteProp<RouteParams, Name>} route
+ */
+
+/** Every screen, in the order of the tabs and the menu. @type {Record<RouteName, Route>} */
+export const ROUTES = {
+  Today: {
+    path: '',
+    title: dayText.todayTitle,
+    icon: 'mosque-outline',
+    isTab: true,
+    load: () => require('../screens/today/TodayScreen.js').TodayScreen,
+  },
+  Calendar: {
+    path: 'takvim',
+    title: calendarText.title,
+    icon: 'calendar-month-outline',
+    isTab: true,
+    load: () => require('../screens/calendar/CalendarScreen.js').CalendarScreen,
+  },
+  Day: {
+    path: 'gun/:day',
+    title: dayText.title,
+    load: () => require('../screens/day/DayScreen.js').DayScreen,
+  },
+  Debt: {
+    path: 'kaza',
+    title: debtText.title,
+    icon: 'history',
+    load: () => require('../screens/debt/DebtScreen.js').DebtScreen,
+  },
+  Fasting: {
+    path: 'oruc',
+    title: fastText.title,
+    icon: 'moon-waning-crescent',
+    load: () => require('../screens/fasting/FastingScreen.js').FastingScreen,
+  },
+  Settings: {
+    path: 'ayarlar',
+    title: settingsText.title,
+    icon: 'cog-outline',
+    load: () => require('../screens/settings/SettingsScreen.js').SettingsScreen,
+  },
+  Guide: {
+    path: 'rehber',
+    title: guideText.title,
+    icon: 'book-open-page-variant-outline',
+    // iOS's swipe back would fight the page swipe.
+    options: { gestureEnabled: false },
+    load: () => require('../screens/guide/GuideScreen.js').GuideScreen,
+  },
+  NotFound: {
+    path: '*',
+    title: problemText.notFoundTitle,
+    load: () => require('../screens/problems/NotFoundScreen.js').NotFoundScreen,
+  },
+};
+
+export const ROUTE_LIST = Object.entries(ROUTES).map(([name, route]) => ({ name, ...route }));
+export const TAB_ROUTES = ROUTE_LIST.filter(({ isTab }) => isTab);
+export const STACK_ROUTES = ROUTE_LIST.filter(({ isTab }) => !isTab);

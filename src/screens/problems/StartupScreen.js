@@ -1,0 +1,29 @@
+import { ActivityIndicator } from 'react-native';
+import { ProblemPage } from '../../components/frame/ProblemPage.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { common } from '../../strings/common.js';
+import { problemText } from '../../strings/problems.js';
+import { usePalette } from '../../theme.js';
+
+/** Stands in for the routes until the journal has been read. */
+export function StartupScreen() {
+  const { load } = useActions();
+  const palette = usePalette();
+  if (useSelect((state) => state.status === 'failed')) {
+    return (
+      <ProblemPage
+        title={problemText.readFailedTitle}
+        body={problemText.readFailed}
+        action={common.retry}
+        onAction={load}
+      />
+    );
+  }
+  return (
+    <ActivityIndicator
+      aria-label={common.loading}
+      color={palette.primary}
+      style={{ flex: 1, backgroundColor: palette.background }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'İbadet Defteri',
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  confirm: 'Onayla',
+  yes: 'Evet',
+  no: 'Hayır',
+  done: 'Tamam',
+  save: 'Kaydet',
+  undo: 'Geri al',
+  retry: 'Yeniden dene',
+  goHome: 'Bugüne dön',
+  loading: 'Yükleniyor',
+  menu: 'Menü',
+  closeMenu: 'Menüyü kapat',
+};

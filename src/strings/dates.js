@@ -1,0 +1,85 @@
+import { dateOf, monthNumberOf, weekdayOf, yearOf } from '@ibadet/core/domain/calendar/days.js';
+
+/**
+ * @import { Day, Month } from '@ibadet/core/domain/calendar/days.js'
+ * @import { HijriDate, HijriMonth } from '@ibadet/core/domain/calendar/hijri.js'
+ */
+
+export const MONTHS = [
+  'Ocak',
+  'Şubat',
+  'Mart',
+  'Nisan',
+  'Mayıs',
+  'Haziran',
+  'Temmuz',
+  'Ağustos',
+  'Eylül',
+  'Ekim',
+  'Kasım',
+  'Aralık',
+];
+export const HIJRI_MONTHS = [
+  'Muharrem',
+  'Safer',
+  'Rebiülevvel',
+  'Rebiülahir',
+  'Cemaziyelevvel',
+  'Cemaziyelahir',
+  'Recep',
+  'Şaban',
+  'Ramazan',
+  'Şevval',
+  'Zilkade',
+  'Zilhicce',
+];
+const SHORT_HIJRI_MONTHS = [
+  'Muh',
+  'Saf',
+  'R.ev',
+  'R.ah',
+  'C.ev',
+  'C.ah',
+  'Rec',
+  'Şab',
+  'Ram',
+  'Şev',
+  'Z.ka',
+  'Z.hi',
+];
+const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
+export const SHORT_WEEKDAYS = ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'];
+
+/** @param {Month} month */
+export const formatMonth = (month) => `${MONTHS[monthNumberOf(month) - 1]} ${yearOf(month)}`;
+
+/** @param {Day} day */
+export const formatDay = (day) => `${dateOf(day)} ${formatMonth(day)}`;
+
+/** @param {Day} day */
+export const formatDayWithWeekday = (day) => `${formatDay(day)}, ${WEEKDAYS[weekdayOf(day)]}`;
+
+/** @param {Day} day */
+export const formatDayOfYear = (day) => `${dateOf(day)} ${MONTHS[monthNumberOf(day) - 1]}`;
+
+/** @param {Day} day */
+export const formatTypedDay = (day) => day.split('-').reverse().join('.');
+
+/** @param {HijriMonth} hijri */
+export const formatHijriMonth = ({ year, month }) => `${HIJRI_MONTHS[month - 1]} ${year}`;
+
+/** @param {HijriDate} hijri */
+export const formatHijri = (hijri) => `${hijri.date} ${formatHijriMonth(hijri)}`;
+
+/** @param {HijriDate} hijri */
+export const formatShortHijri = ({ month, date }) => `${date} ${SHORT_HIJRI_MONTHS[month - 1]}`;
+
+/** "Recep – Şaban 1448", naming each year once. @param {HijriMonth[]} months */
+export const formatHijriSpan = (months) =>
+  months
+    .map((hijri, index) =>
+      months[index + 1]?.year === hijri.year
+        ? HIJRI_MONTHS[hijri.month - 1]
+        : formatHijriMonth(hijri),
+    )
+    .join(' – ');

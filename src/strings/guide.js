@@ -1,0 +1,31 @@
+export const guideText = {
+  title: 'Rehber',
+  next: 'İleri',
+  previous: 'Önceki',
+  skip: 'Atla',
+  start: 'Başla',
+  /** @param {number} step @param {number} count */
+  progress: (step, count) => `Adım ${step}/${count}`,
+  pages: {
+    prayer: {
+      title: 'Her vakit, tek dokunuş',
+      body: 'Kıldığınız farza, sünnete ya da vitre dokunun; yeniden dokunursanız işaret kalkar. Günün farzlarını tek düğmeyle de işaretleyebilirsiniz.',
+    },
+    debt: {
+      title: 'Kazalar kendiliğinden sayılır',
+      body: 'Gün bitince işaretlenmeyen farzlar ve vitir kaza borcuna eklenir. Eski borcunuzu yazın, kıldıkça birer birer azaltın.',
+    },
+    fasting: {
+      title: 'Oruçlarınız bir arada',
+      body: 'Tuttuğunuz günleri işaretleyin, ayın doluşunu izleyin. Ramazan’da tutulamayan oruçlar borca eklenir, kaza ettikçe azalır.',
+    },
+    calendar: {
+      title: 'İki takvim, tek bakış',
+      body: 'Miladi ve hicri günler yan yana. Aylar arasında kaydırarak gezin; eksik kalan bir güne dokunup tamamlayın.',
+    },
+  },
+  profile: {
+    title: 'Son bir adım',
+    body: 'Hesap yok, reklam yok. Kayıtlarınız yalnızca sizindir.',
+  },
+};

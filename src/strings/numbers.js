@@ -1,0 +1,2 @@
+/** @param {number} count */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, '.');

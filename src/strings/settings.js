@@ -1,0 +1,51 @@
+import { EARLIEST_TRACKING_YEAR } from '@ibadet/core/domain/input/typedInput.js';
+import { formatDay, formatHijri } from './dates.js';
+import { debtText } from './debt.js';
+import { formatCount } from './numbers.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { HijriDate } from '@ibadet/core/domain/calendar/hijri.js'
+ */
+
+export const profileText = {
+  gender: 'Cinsiyet',
+  genders: { male: 'Erkek', female: 'Kadın' },
+  genderHint: 'Erkeklere Cuma namazı, kadınlara özel hâl seçeneği gösterilir.',
+  genderMissing: 'Başlamak için cinsiyetinizi seçin.',
+  city: 'Şehir',
+  noCity: 'Seçilmedi',
+  abroad: 'Yurt dışı',
+};
+
+export const settingsText = {
+  title: 'Ayarlar',
+  theme: 'Tema',
+  themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  hijriOffset: 'Hicri tarih düzeltmesi',
+  offsets: { '-1': '1 gün geri', 0: 'Düzeltme yok', 1: '1 gün ileri' },
+  /** @param {HijriDate} hijri */
+  hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}`,
+  trackingStart: 'Kaza takibi başlangıcı',
+  trackingHint:
+    'Bu günden itibaren işaretlenmeyen farzlar ve vitir borç sayılır. Gün.ay.yıl olarak yazın.',
+  /** @param {Day} day @param {number} before @param {number} after */
+  trackingPreview: (day, before, after) =>
+    before === after
+      ? `Takip ${formatDay(day)} günü başlarsa kaza borcunuz değişmez: ${formatCount(after)}.`
+      : `Takip ${formatDay(day)} günü başlarsa kaza borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur.`,
+  /** @param {Day} day */
+  trackingSaved: (day) => `Takip başlangıcı artık ${formatDay(day)}.`,
+  /** @type {Record<import('@ibadet/core/domain/input/typedInput.js').DayCause, string>} */
+  refusals: {
+    empty: 'Alan boş. Tarihi 04.01.2027 gibi yazın.',
+    tooLong: debtText.refusals.tooLong,
+    format: 'Tarih anlaşılamadı. Gün, ay ve yılı 04.01.2027 gibi yazın.',
+    shortYear: 'Yılı dört rakamla yazın. Örnek: 2027.',
+    noSuchDay: 'Takvimde böyle bir gün yok. Önce günü, sonra ayı yazın.',
+    future: 'Başlangıç gelecekte olamaz. Bugünü ya da geçmiş bir günü yazın.',
+    tooEarly: `Başlangıç ${EARLIEST_TRACKING_YEAR} yılından önce olamaz.`,
+  },
+  openGuide: 'Rehberi aç',
+  whereKept: 'Kayıtlarınız bu cihazda ve, açıksa, telefonun kendi yedeğinde saklanır.',
+};
