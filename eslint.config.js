@@ -51,6 +51,15 @@ const NOT_ON_HERMES = [
   'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
 ].map((selector) => ({ selector, message: 'Hermes lacks this, or it differs between phones.' }));
 
+// These work in a browser and do nothing on a phone.
+const WEB_ONLY = [
+  {
+    selector: 'Property[key.name="minWidth"][value.value="auto"]',
+    message: 'Yoga has no automatic minimum. Size from the content, with a numeric minWidth.',
+  },
+  { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS ignores it. Use LiveRegion.' },
+];
+
 const CLOCK = [
   'MemberExpression[object.name="Date"][property.name="now"]',
   'NewExpression[callee.name="Date"][arguments.length=0]',
@@ -66,7 +75,10 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
     },
   },
-  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] } },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...WEB_ONLY] },
+  },
   { files: ['core/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK] } },
   restrictPackages('src/{*.js,routes/**,screens/**}', DEVICE),
   restrictPackages('src/{components,store,strings}/**', DEVICE, NAVIGATION),

@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App.js';
 import { createStore } from './src/store/createStore.js';
-import { deviceServices } from './src/services/device.js';
+// With no ending, so that the web build finds device.web.js.
+import { deviceServices } from './src/services/device';
 
 const store = createStore(deviceServices);
 

@@ -41,6 +41,7 @@ const VIEWS = [
   ['/ayarlar'],
   ['/rehber'],
   ['/rehber', 'Atla'],
+  ['/rehber', 'Kayıtlarım var'],
 ];
 
 /** Runs `inspect` on every view, and returns all that it finds. */

@@ -1,7 +1,18 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sampleJournal } from '../scripts/sampleJournal.js';
-import { control, journalOf, open, sees, seesAlert, seesText, stored, tap } from './support.js';
+import {
+  control,
+  journalOf,
+  open,
+  sees,
+  seesAlert,
+  seesText,
+  stored,
+  takeLogged,
+  tap,
+} from './support.js';
 
 const JANUARY = 'pft:month:2027-01';
 
@@ -40,7 +51,7 @@ test('20 quick taps on one spot all count, and survive a restart', async () => {
 });
 
 test('with 50 years stored, a tick changes only its toggle and one key', async () => {
-  const journal = await sampleJournal({ years: 50, makeUps: 100_000, today: '2027-01-05' });
+  const journal = sampleJournal({ years: 50, makeUps: 100_000, today: '2027-01-05' });
   const page = await open('/', { journal });
   await control(page, 'checkbox', 'İkindi farz').evaluate((toggle) => {
     window.changedElsewhere = 0;
@@ -83,6 +94,37 @@ test('two tabs used in turn keep the ticks and make-ups of both', async () => {
   assert.equal(await second.getByRole('checkbox', { checked: true }).count(), 3);
 });
 
+test('two tabs that tick one day in the same instant keep both ticks', async () => {
+  const first = await open('/');
+  const second = await first.context().newPage();
+  await second.goto('/');
+  const pairs = [
+    ['Sabah farz', 'Öğle farz'],
+    ['Yatsı farz', 'Vitir namazı'],
+    ['Akşam farz', 'İkindi farz'],
+  ];
+  for (const names of pairs) {
+    const toggles = await Promise.all(
+      [first, second].map((page, place) => control(page, 'checkbox', names[place]).elementHandle()),
+    );
+    await Promise.all(toggles.map((toggle) => toggle.evaluate((element) => element.click())));
+  }
+  for (const page of [first, second])
+    for (const name of pairs.flat()) await sees(page, 'checkbox', name, { checked: true });
+  await first.reload();
+  for (const name of pairs.flat()) await sees(first, 'checkbox', name, { checked: true });
+});
+
+test('a journal of 0.1.0 opens with its counts, and is stored in format 2', async () => {
+  const journal = JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'));
+  const page = await open('/', { journal, time: '2027-02-13T13:00' });
+  await sees(page, 'button', 'Kaza borcu: 12.526');
+  assert.deepEqual(
+    Object.values(await stored(page)).map((text) => JSON.parse(text).v),
+    [2, 2, 2, 2, 2],
+  );
+});
+
 test('full storage is told in Turkish, and a retry saves the tick', async () => {
   const page = await open('/');
   await page.evaluate(() => {
@@ -115,6 +157,7 @@ test('a failed read offers a retry and writes nothing', async () => {
   }
   const page = await open('/', { journal, init });
   await sees(page, 'heading', 'Kayıtlar okunamadı');
+  assert.match(takeLogged().join(), /^Error: denied/);
   assert.deepEqual(await stored(page), journal);
   await page.evaluate(() => void (Storage.prototype.getItem = window.getItem));
   await tap(page, 'button', 'Yeniden dene');
@@ -124,7 +167,7 @@ test('a failed read offers a retry and writes nothing', async () => {
 for (const [kind, text, message] of [
   ['a truncated key', '{"v":1,"sabah":"040mz', 'Okunamayan kayıt var: Ocak 2027'],
   ['JSON of the wrong shape', '{"v":1,"sabah":[true]}', 'Okunamayan kayıt var: Ocak 2027'],
-  ['a newer format', '{"v":2}', 'uygulamayı güncelleyin'],
+  ['a newer format', '{"v":3}', 'uygulamayı güncelleyin'],
 ]) {
   test(`${kind} is told and left alone, while other months work`, async () => {
     const journal = { ...(await journalOf({ since: '2026-12-30' })), [JANUARY]: text };
@@ -144,7 +187,7 @@ for (const [kind, text, message] of [
 test('a damaged month can be entered afresh, and its bytes are kept', async () => {
   const page = await open('/', { journal: { ...(await journalOf()), [JANUARY]: '{"v":1,"sab' } });
   await tap(page, 'button', 'Yeniden gir');
-  await tap(page, 'button', 'Boş olarak aç');
+  await tap(page, 'button', 'Onayla');
   await tap(page, 'checkbox', 'Sabah farz');
   await page.reload();
   await sees(page, 'checkbox', 'Sabah farz', { checked: true });

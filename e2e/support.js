@@ -8,6 +8,9 @@ export const [browser, server] = await Promise.all([launchChromium(), serve()]);
 /** Anything logged as an error, or requested from elsewhere, fails the test that caused it. */
 const complaints = [];
 
+/** Takes what has been logged so far, for a test that expects it. */
+export const takeLogged = () => complaints.splice(0);
+
 afterEach(async () => {
   await Promise.all(browser.contexts().map((context) => context.close()));
   assert.deepEqual(complaints.splice(0), []);
@@ -45,7 +48,7 @@ export async function open(
   context.on('weberror', (error) => complaints.push(error.error().message));
   context.on(
     'request',
-    (request) => request.url().startsWith(`${origin}/`) || complaints.push(request.url()),
+    (request) => new URL(request.url()).origin === origin || complaints.push(request.url()),
   );
   await context.clock.install({ time: new Date(`${time}:00+03:00`) });
   if (init) await context.addInitScript(init);
@@ -74,6 +77,19 @@ export const isAt = (page, path) => page.waitForURL((url) => url.pathname + url.
 export async function openFromMenu(page, name) {
   await tap(page, 'button', 'Menü');
   await tap(page.getByRole('navigation'), 'button', name);
+}
+
+/** Taps "Yedekten yükle" and chooses a file with these bytes. */
+export async function pickFile(page, content, name = 'yedek.json') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'button', 'Yedekten yükle'),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
 
 /**

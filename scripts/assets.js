@@ -9,7 +9,7 @@ const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline ca
   calendar-today check-all check-bold checkbox-blank-outline checkbox-marked chevron-down
   chevron-left chevron-right close cog-outline help history information-outline menu
   moon-waning-crescent mosque-outline pause pencil-outline radiobox-blank radiobox-marked
-  undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
+  tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
   white-balance-sunny`.split(/\s+/);
 
 const ICON_SOURCE = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';

@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
-import { addDays, isDay } from '@ibadet/core/domain/calendar/days.js';
+import { addDays, isDay, localTime } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { deviceClock } from '../src/services/clock.js';
 import { MAX_MAKE_UPS, sampleJournal } from './sampleJournal.js';
 
 const USAGE = 'Usage: npm run -s sample -- --years N [--make-ups M] [--today YYYY-MM-DD]';
@@ -12,7 +11,10 @@ function readOptions() {
     options: {
       years: { type: 'string', default: '' },
       'make-ups': { type: 'string', default: '0' },
-      today: { type: 'string', default: deviceClock.local().day },
+      today: {
+        type: 'string',
+        default: localTime(Date.now(), -new Date().getTimezoneOffset()).day,
+      },
     },
   });
   const wholeNumber = (name, max) => {
@@ -31,7 +33,7 @@ function readOptions() {
 }
 
 try {
-  console.log(JSON.stringify(await sampleJournal(readOptions())));
+  console.log(JSON.stringify(sampleJournal(readOptions())));
 } catch (error) {
   console.error(`${error.message}\n${USAGE}`);
   process.exitCode = 2;

@@ -1,61 +1,74 @@
 // A seeded, realistic journal, written with the store's own edits.
-import { addDays, monthOf, toDayNumber, weekdayOf } from '@ibadet/core/domain/calendar/days.js';
+import { addDays, toDayNumber, weekdayOf } from '@ibadet/core/domain/calendar/days.js';
 import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { isFastAllowed, owesFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { MAX_STARTING_DEBT } from '@ibadet/core/domain/input/typedInput.js';
+import { DUE_PRAYERS, TIMES, offersCuma, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import {
-  DUE_PRAYERS,
-  TIMES,
-  offersCuma,
-  partsOf,
-  withPart,
-} from '@ibadet/core/domain/prayer/prayers.js';
-import { monthKey } from '@ibadet/core/journal/format.js';
-import { idFromBytes } from '@ibadet/core/journal/ids.js';
-import { editFast, editMakeUp, editTicks } from '@ibadet/core/journal/monthPage.js';
-import { EMPTY_PAGE, applyEdit, serialisePage } from '@ibadet/core/journal/pages.js';
+  DEVICE_KEY,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
+  dayId,
+  monthKey,
+} from '@ibadet/core/journal/keys.js';
+import {
+  DEVICE_ID_LENGTH,
+  editDeviceId,
+  markGuideDone,
+} from '@ibadet/core/journal/kinds/device.js';
+import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
+import { addMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
+import { beginJournal, editSetting } from '@ibadet/core/journal/kinds/settings.js';
+import { editStartingDebt } from '@ibadet/core/journal/kinds/startingDebts.js';
+import { inTurn, pageAt, serialisePage, setValue } from '@ibadet/core/journal/pages.js';
+import { DEFAULT_VALUE } from '@ibadet/core/journal/tables.js';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { createStore } from '../src/store/createStore.js';
-import { manualClock, memoryStorage } from './standIns.js';
+import { manualClock, seededIds } from './standIns.js';
 
 export const MAX_MAKE_UPS = MAX_STARTING_DEBT * DUE_PRAYERS.length;
 
 const ISTANBUL = '34';
 const MONDAY = 0;
 
-/** The guide finished on `start`, with enough starting debt for every make-up to count. */
-async function settingKeys(start, makeUps) {
-  const storage = memoryStorage();
-  const { actions } = createStore({ storage, clock: manualClock(start) });
-  await actions.load();
-  actions.finishGuide('male', ISTANBUL);
-  for (const prayer of DUE_PRAYERS) {
-    actions.setStartingDebt(prayer, Math.ceil(makeUps / DUE_PRAYERS.length));
-  }
-  await actions.settled();
-  return storage.dump();
-}
+const HOUR_MS = 3_600_000;
 
-/** Returns an object of storage key → stored string. Make-ups are spread over the past days. */
-export async function sampleJournal({ years, makeUps = 0, today, seed = 1448 }) {
+/**
+ * Returns an object of storage key → stored string. Each part is ticked at its own moment, and
+ * make-ups are spread over the past days. With `complete`, no part of any day is left out.
+ */
+export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete = false }) {
   const generator = xoroshiro128plus(seed);
-  const chance = (percent) => uniformInt(generator, 1, 100) <= percent;
-  const makeId = () => idFromBytes((bytes) => bytes.map(() => uniformInt(generator, 0, 255)));
+  const chance = (percent) => complete || uniformInt(generator, 1, 100) <= percent;
+  const makeId = seededIds(seed);
   const start = addDays(today, -Math.round(years * 365.25));
   const dayCount = toDayNumber(today) - toDayNumber(start);
+  const clock = manualClock(start);
 
   const pages = new Map();
-  function record(day, edit) {
-    const key = monthKey(monthOf(day));
-    pages.set(key, applyEdit(key, pages.get(key) ?? EMPTY_PAGE, edit, manualClock(day).now()));
+  function record(key, edit) {
+    clock.advance(uniformInt(generator, 0, HOUR_MS));
+    pages.set(key, edit(pageAt(pages, key), clock.now()));
   }
 
-  const ticksFor = (day) =>
+  const deviceId = makeId().slice(0, DEVICE_ID_LENGTH);
+  record(DEVICE_KEY, inTurn([markGuideDone, editDeviceId(deviceId)]));
+  record(
+    SETTINGS_KEY,
+    inTurn([
+      editSetting('gender', 'male'),
+      editSetting('city', ISTANBUL),
+      beginJournal(makeId(), start),
+    ]),
+  );
+  // Enough for every make-up to count.
+  const owed = Math.ceil(makeUps / DUE_PRAYERS.length);
+  record(STARTING_DEBT_KEY, inTurn(DUE_PRAYERS.map((prayer) => editStartingDebt(prayer, owed))));
+
+  const partsPrayedOn = (day) =>
     TIMES.filter(() => chance(95))
       .flatMap((time) => partsOf(time, 0, offersCuma(day, 'male')))
-      .filter((part) => part.rank !== 'sunnah' || chance(98))
-      .reduce((ticks, part) => withPart(ticks, part, true), 0);
+      .filter((part) => part.rank !== 'sunnah' || chance(98));
 
   let fastsOwed = 0;
   function fastFor(day) {
@@ -74,18 +87,16 @@ export async function sampleJournal({ years, makeUps = 0, today, seed = 1448 }) 
   let madeUp = 0;
   for (let index = 0; index < dayCount; index++) {
     const day = addDays(start, index);
-    const ticks = ticksFor(day);
-    record(
-      day,
-      editTicks(day, () => ticks),
-    );
+    const key = monthKey(day);
+    clock.set(day, 6);
+    for (const { id } of partsPrayedOn(day)) record(key, setValue(id, dayId(day), DEFAULT_VALUE));
     const fast = fastFor(day);
-    if (fast) record(day, editFast(day, fast));
+    if (fast) record(key, editFast(day, fast));
+    const writer = deviceId + makeId().slice(DEVICE_ID_LENGTH);
     for (; madeUp < Math.round((makeUps * (index + 1)) / dayCount); madeUp++) {
-      record(day, editMakeUp(day, DUE_PRAYERS[madeUp % DUE_PRAYERS.length], makeId(), 'made'));
+      record(key, addMakeUps(day, DUE_PRAYERS[madeUp % DUE_PRAYERS.length], writer, 1));
     }
   }
 
-  const months = [...pages].map(([key, page]) => [key, serialisePage(page)]);
-  return { ...(await settingKeys(start, makeUps)), ...Object.fromEntries(months) };
+  return Object.fromEntries([...pages].map(([key, page]) => [key, serialisePage(page)]));
 }

@@ -11,7 +11,7 @@ const SHOTS = [
 ];
 
 const [browser, server] = await Promise.all([launchChromium(), serve()]);
-const journal = await sampleJournal({ years: 1, makeUps: 60, today: TODAY });
+const journal = sampleJournal({ years: 1, makeUps: 60, today: TODAY });
 
 const images = [];
 for (const [path, colorScheme] of SHOTS) {

@@ -1,7 +1,10 @@
-// Storage and a clock that live in memory, for the sample journal and the tests.
-import { toDayNumber } from '@ibadet/core/domain/calendar/days.js';
+// A device that lives in memory, for the sample journal and the tests.
+import { MS_PER_MINUTE, toDayNumber } from '@ibadet/core/domain/calendar/days.js';
+import { idFromBytes } from '@ibadet/core/journal/ids.js';
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-const MS_PER_HOUR = 3_600_000;
+const TURKEY = 180;
 
 export function memoryStorage(initial = {}) {
   const items = new Map(Object.entries(initial));
@@ -14,11 +17,25 @@ export function memoryStorage(initial = {}) {
   };
 }
 
+export function memoryFile(text = null) {
+  return { read: async () => text, replace: async (newText) => void (text = newText) };
+}
+
+/** A clock in Turkey's time zone that moves only when told to. */
 export function manualClock(day, hour = 12) {
-  let time = { day, hour };
+  const instant = (newDay, newHour) =>
+    Math.round((toDayNumber(newDay) * 24 + newHour) * 60 - TURKEY) * MS_PER_MINUTE;
+  let now = instant(day, hour);
   return {
-    now: () => (toDayNumber(time.day) * 24 + time.hour) * MS_PER_HOUR,
-    local: () => time,
-    set: (newDay, newHour = 12) => (time = { day: newDay, hour: newHour }),
+    now: () => now,
+    utcOffset: () => TURKEY,
+    set: (newDay, newHour = 12) => void (now = instant(newDay, newHour)),
+    advance: (ms) => void (now += ms),
   };
+}
+
+/** @returns ids that depend on the seed alone */
+export function seededIds(seed) {
+  const generator = xoroshiro128plus(seed);
+  return () => idFromBytes((bytes) => bytes.map(() => uniformInt(generator, 0, 255)));
 }

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,13 +11,12 @@ import { Routes } from './routes/Routes.js';
 import { RecoveryScreen } from './screens/problems/RecoveryScreen.js';
 import { StartupScreen } from './screens/problems/StartupScreen.js';
 import { StoreContext, useSelect } from './store/hooks.js';
-import { selectTheme } from './store/selectors.js';
-import { useLifecycle } from './store/useLifecycle.js';
+import { selectTheme } from './store/settings.js';
 import { paperThemes } from './theme.js';
 
 /** @param {{ store: import('./store/createStore.js').Store }} props */
 export function App({ store }) {
-  useLifecycle(store);
+  useEffect(() => store.start(), [store]);
   return (
     <StoreContext value={store}>
       <GestureHandlerRootView>

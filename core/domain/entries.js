@@ -14,7 +14,7 @@ import { dateOf, monthOf } from './calendar/days.js';
  * @property {FastMark | null} fast
  * @property {HijriDate | null} exempt The Hijri date under which "Özel hâl" was marked.
  * @property {readonly number[] | null} makeUps Prayers made up, in the order of `DUE_PRAYERS`.
- * @property {boolean} unreadable The day's records could not be read, so nothing is known of it.
+ * @property {boolean} unreadable Records of the day may be missing, so a blank says nothing.
  */
 
 /** @typedef {Omit<Entry, 'makeUps'>} Marks What an entry says of the day itself. */
@@ -27,8 +27,9 @@ export const BLANK_ENTRY = { ticks: 0, fast: null, exempt: null, makeUps: null, 
 /** @type {MonthEntries} */
 export const BLANK_MONTH = Array(31).fill(BLANK_ENTRY);
 
-/** @type {MonthEntries} */
-export const UNREADABLE_MONTH = Array(31).fill({ ...BLANK_ENTRY, unreadable: true });
+/** @param {Entry} entry */
+export const isMarked = ({ ticks, fast, exempt, makeUps }) =>
+  Boolean(ticks || fast || exempt || makeUps);
 
 /** @param {Journal} journal @param {Month} month */
 export const entriesOf = (journal, month) => journal.get(month) ?? BLANK_MONTH;

@@ -1,8 +1,7 @@
-import { MAKE_UP } from './format.js';
+import { DIGITS } from './stamps.js';
 
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
+export const ID_LENGTH = 6;
 
-/** 36 random bits: an id need only be unique among one day's make-ups of one prayer.
- * @param {(bytes: Uint8Array) => Uint8Array} randomise */
+/** An id of 36 random bits. @param {(bytes: Uint8Array) => Uint8Array} randomise */
 export const idFromBytes = (randomise) =>
-  Array.from(randomise(new Uint8Array(MAKE_UP.idLength)), (byte) => ALPHABET[byte % 64]).join('');
+  Array.from(randomise(new Uint8Array(ID_LENGTH)), (byte) => DIGITS[byte % DIGITS.length]).join('');

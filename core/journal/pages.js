@@ -1,80 +1,74 @@
-import { VERSION, schemaOf } from './format.js';
-import { findRecord, isSoundTable, makeRecord, mergeTables, valueOf } from './records.js';
+import { stampAfter } from './stamps.js';
+import { decodeRecord, encodeRecord, findRecord, mergeTables, splitTable } from './tables.js';
 
-/** @typedef {Readonly<Record<string, string>>} Page One key's tables, by field name. */
-/** @typedef {'damaged' | 'newer'} Fault Why a key cannot be read. */
+/** @typedef {ReadonlyMap<string, string>} Page What one storage key holds: its tables, by field. */
+/** @typedef {ReadonlyMap<string, Page>} Pages By storage key. */
 
-/**
- * A change, kept as a function so that it can be applied again to whatever storage holds by the
- * time it is written. It returns the same page if there is nothing to change.
- * @typedef {(page: Page, put: Put) => Page} Edit
- */
+/** A change to a page at the time `now`. It returns the same page if there is nothing to change.
+ * @typedef {(page: Page, now: number) => Page} Edit */
 
-/** @typedef {(page: Page, field: string, id: string, value: string) => Page} Put */
+export const VERSION = 2;
 
 /** @type {Page} */
-export const EMPTY_PAGE = {};
+export const EMPTY_PAGE = new Map();
 
-/** @param {string} text @returns {Record<string, unknown> | null} */
-function parseObject(text) {
-  try {
-    return Object(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
+/** @param {Pages} pages @param {string} key */
+export const pageAt = (pages, key) => pages.get(key) ?? EMPTY_PAGE;
 
-/**
- * @param {string} key @param {string | null} text
- * @returns {{ fault: Fault } | { fault?: undefined, page: Page, fields: object }}
- *   `fields` is all that the key holds, including what this version does not know.
- */
-export function parsePage(key, text) {
-  if (text === null) return { page: EMPTY_PAGE, fields: {} };
-  const fields = parseObject(text);
-  if (typeof fields?.v === 'number' && fields.v > VERSION) return { fault: 'newer' };
-  if (fields?.v !== VERSION) return { fault: 'damaged' };
-
-  const schema = schemaOf(key);
-  /** @type {Record<string, string>} */
-  const page = {};
-  for (const field of Object.keys(schema)) {
-    const table = fields[field];
-    if (table === undefined) continue;
-    if (typeof table !== 'string' || !isSoundTable(schema[field], table)) {
-      return { fault: 'damaged' };
-    }
-    page[field] = table;
-  }
-  return { page, fields };
-}
-
-/** @param {Page} page @param {object} [storedFields] Carried over, so unknown ones survive. */
-export const serialisePage = (page, storedFields) =>
-  JSON.stringify({ v: VERSION, ...storedFields, ...page });
-
-/** @param {string} key @param {Page} a @param {Page} b @returns {Page} */
-export const mergePages = (key, a, b) =>
-  Object.fromEntries(
-    Object.entries(schemaOf(key))
-      .map(([field, spec]) => [field, mergeTables(spec, a[field] ?? '', b[field] ?? '')])
-      .filter(([, table]) => table !== ''),
-  );
-
-/** @param {string} key @param {Page} page @param {string} field @param {string} [id] */
-export function readValue(key, page, field, id = '') {
-  const record = findRecord(page[field], id);
-  return record === undefined ? null : valueOf(schemaOf(key)[field], record);
-}
-
-/** @param {string} key @param {Page} start @param {Edit} edit @param {number} now */
-export const applyEdit = (key, start, edit, now) =>
-  edit(start, (page, field, id, value) => {
-    const spec = schemaOf(key)[field];
-    const previous = findRecord(page[field], id);
-    if (previous !== undefined && valueOf(spec, previous) === value) return page;
-    const record = makeRecord(spec, id, value, previous, now);
-    // Storing a record that cannot be read back would cost the user the whole key.
-    if (!isSoundTable(spec, record)) throw new Error(`Unsound ${field} record: ${record}`);
-    return { ...page, [field]: mergeTables(spec, page[field] ?? '', record) };
+/** The merge that tabs, the second copy and backup files all go through. It knows no field.
+ * @param {Page} page @param {Page} other @returns {Page} `page` itself if `other` adds nothing */
+export function mergePages(page, other) {
+  if (page.size === 0 && other.size > 0) return other;
+  /** @type {Map<string, string> | undefined} */
+  let merged;
+  other.forEach((table, field) => {
+    const own = page.get(field) ?? '';
+    const both = mergeTables(own, table);
+    if (both !== own) (merged ??= new Map(page)).set(field, both);
   });
+  return merged ?? page;
+}
+
+/** Whether merging `other` into `page` would change nothing. @param {Page} page @param {Page} other */
+export const holdsAllOf = (page, other) => page === other || mergePages(page, other) === page;
+
+/** @param {Pages} pages @param {Pages} other @returns {Pages} `pages` itself if `other` adds nothing */
+export function mergeJournals(pages, other) {
+  /** @type {Map<string, Page> | undefined} */
+  let merged;
+  other.forEach((page, key) => {
+    const own = pageAt(pages, key);
+    const both = mergePages(own, page);
+    if (both !== own) (merged ??= new Map(pages)).set(key, both);
+  });
+  return merged ?? pages;
+}
+
+/** @param {Page} page @param {string} field @param {string} [id] */
+export const readValue = (page, field, id = '') => findRecord(page.get(field), id)?.value ?? null;
+
+/** Tombstones included. @param {Page} page @param {string} field */
+export const readRecords = (page, field) => splitTable(page.get(field)).map(decodeRecord);
+
+/** @param {Page} page @param {string} field @param {import('./tables.js').StoredRecord} record */
+export const withRecord = (page, field, record) =>
+  mergePages(page, new Map([[field, encodeRecord(record)]]));
+
+/** Gives a record a value, or clears it with null. @param {string} field @param {string} id
+ * @param {string | null} value @returns {Edit} */
+export const setValue = (field, id, value) => (page, now) => {
+  const previous = findRecord(page.get(field), id);
+  if ((previous?.value ?? null) === value) return page;
+  return withRecord(page, field, { id, value, stamp: stampAfter(previous?.stamp ?? 0, now) });
+};
+
+/** @param {Edit[]} edits @returns {Edit} */
+export const inTurn = (edits) => (start, now) =>
+  edits.reduce((page, edit) => edit(page, now), start);
+
+/** The fields are sorted, so that equal pages give equal text. @param {Page} page */
+export const pageToObject = (page) =>
+  Object.fromEntries([...page].sort(([a], [b]) => (a < b ? -1 : 1)));
+
+/** @param {Page} page */
+export const serialisePage = (page) => JSON.stringify({ v: VERSION, ...pageToObject(page) });

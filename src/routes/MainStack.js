@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelect } from '../store/hooks.js';
-import { selectNeedsGuide } from '../store/selectors.js';
+import { selectNeedsGuide } from '../store/settings.js';
 import { STACK_ROUTES } from './routeTable.js';
 import { Shell } from './Shell.js';
 import { Tabs } from './Tabs.js';

@@ -1,11 +1,15 @@
-import { idFromBytes } from '@ibadet/core/journal/ids.js';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomValues } from 'expo-crypto';
-import { deviceClock } from './clock.js';
+// A phone's services. The web build takes device.web.js in this file's place.
+import { createPhoneClock } from './phone/clock.js';
+import { copyFile } from './phone/copyFile.js';
+import { phoneFiles } from './phone/files.js';
+import { confirmByTouch } from './phone/haptics.js';
+import { sharedServices } from './shared.js';
 
-/** @type {import('../store/createStore.js').Services} */
+/** @type {import('../store/services.js').Services} */
 export const deviceServices = {
-  storage: AsyncStorage,
-  clock: deviceClock,
-  makeId: () => idFromBytes(getRandomValues),
+  ...sharedServices,
+  clock: createPhoneClock(),
+  files: phoneFiles,
+  copyFile,
+  confirmByTouch,
 };

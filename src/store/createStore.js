@@ -1,77 +1,85 @@
+import { monthKey } from '@ibadet/core/journal/keys.js';
 import { createStore as createVanillaStore } from 'zustand/vanilla';
-import { createActions } from './actions.js';
-import { createPersistence } from './persistence.js';
+import { backupActions } from './backup.js';
+import { debtActions } from './debts.js';
+import { fastActions } from './fasts.js';
+import { createPersistence } from './persistence/persistence.js';
+import { BEFORE_LOADING } from './persistence/storageState.js';
+import { prayerActions } from './prayers.js';
+import { settingsActions } from './settings.js';
+import { createTimekeeper, readTime } from './time.js';
 
 /**
- * @import { StoreApi } from 'zustand/vanilla'
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { Clock } from '../services/clock.js'
- * @import { Fault, Page } from '@ibadet/core/journal/pages.js'
+ * @import { Edit } from '@ibadet/core/journal/pages.js'
+ * @import { StorageState } from './persistence/storageState.js'
+ * @import { Services } from './services.js'
+ * @import { Time } from './time.js'
  */
 
-/**
- * The part of AsyncStorage that the journal uses. It has no way to remove a key.
- * @typedef {object} Storage
- * @property {() => Promise<readonly string[]>} getAllKeys
- * @property {(keys: string[]) => Promise<readonly (readonly [string, string | null])[]>} multiGet
- * @property {(key: string) => Promise<string | null>} getItem
- * @property {(key: string, text: string) => Promise<void>} setItem
- */
-
-/** @typedef {{ storage: Storage, clock: Clock, makeId: () => string }} Services */
-
-/**
- * @typedef {object} State
- * @property {'loading' | 'ready' | 'failed'} status
- * @property {ReadonlyMap<string, Page>} pages
- * @property {Readonly<Record<string, Fault>>} faults The keys that cannot be read.
- * @property {boolean} saveFailed
- * @property {boolean} editRefused The user tried to change an unreadable key.
- * @property {Day} today
- * @property {boolean} beforeDawn
- */
-
+/** @typedef {StorageState & Time & { launchId: string }} State */
+/** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
 /** @typedef {ReturnType<typeof createStore>} Store */
 
-const DAWN_HOUR = 6;
+/**
+ * What each subject's actions are built from.
+ * @typedef {object} Tools
+ * @property {() => State} getState
+ * @property {Services} services
+ * @property {() => Day} readClock Brings the state's time up to date, and returns today.
+ * @property {ReturnType<typeof createPersistence>} persistence
+ * @property {(key: string, edit: Edit) => boolean} change False if the edit was refused.
+ * @property {(day: Day, edit: Edit) => boolean} changeDay It refuses a future day too.
+ */
 
 /** @param {Services} services */
 export function createStore(services) {
-  function readTime() {
-    const { day, hour } = services.clock.local();
-    return { today: day, beforeDawn: hour < DAWN_HOUR };
+  /** @type {StateApi} */
+  const state = createVanillaStore(() => ({
+    ...BEFORE_LOADING,
+    ...readTime(services.clock),
+    launchId: services.makeId(),
+  }));
+  const { getState } = state;
+  const { readClock, followClock } = createTimekeeper(state, services.clock);
+  const persistence = createPersistence(state, services);
+  const { change } = persistence;
+
+  /** @type {Tools} */
+  const tools = {
+    getState,
+    services,
+    readClock,
+    persistence,
+    change,
+    changeDay: (day, edit) => day <= getState().today && change(monthKey(day), edit),
+  };
+
+  /** Loads the journal, and keeps it in step with the device until the result is called. */
+  function start() {
+    persistence.actions.load();
+    const stops = [
+      followClock(),
+      services.onOtherTabWrite?.(persistence.takeFromOtherTab),
+      services.onAppStateChange(() => {
+        readClock();
+        persistence.actions.flush();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop?.());
   }
-
-  /** @type {StoreApi<State>} */
-  const state = createVanillaStore(
-    /** @returns {State} */ () => ({
-      status: 'loading',
-      pages: new Map(),
-      faults: {},
-      saveFailed: false,
-      editRefused: false,
-      ...readTime(),
-    }),
-  );
-  const { getState, setState } = state;
-
-  function readClock() {
-    const time = readTime();
-    const { today, beforeDawn } = getState();
-    if (time.today !== today || time.beforeDawn !== beforeDawn) setState(time);
-    return time.today;
-  }
-
-  const { change, ...storageActions } = createPersistence(state, services);
 
   return {
     state,
-    clock: services.clock,
+    start,
     actions: {
-      ...storageActions,
-      ...createActions({ getState, change, readClock, makeId: services.makeId }),
       readClock,
-      dismissRefusal: () => setState({ editRefused: false }),
+      ...persistence.actions,
+      ...prayerActions(tools),
+      ...fastActions(tools),
+      ...debtActions(tools),
+      ...settingsActions(tools),
+      ...backupActions(tools),
     },
   };
 }

@@ -12,6 +12,13 @@ export const debtText = {
   badge: (count) => `Kaza borcu: ${formatCount(count)}`,
   /** @param {string} name @param {number} count */
   owed: (name, count) => `${name} borcu: ${formatCount(count)}`,
+  prayerDebt: 'Namaz borcu',
+  fastDebt: 'Oruç borcu',
+  /** @param {number} before @param {number} after */
+  change: (before, after) =>
+    before === after
+      ? `${formatCount(after)}, değişmez`
+      : `${formatCount(before)} yerine ${formatCount(after)}`,
   total: 'Kalan kaza namazı',
   /** @param {number} count */
   madeUpTodayTotal: (count) => `Bugün ${formatCount(count)} kaza kılındı`,
@@ -32,6 +39,8 @@ export const debtText = {
   hint: 'Bugünün namazı, vakti geçtikten sonra kılınsa da Bugün ekranında işaretlenir.',
   /** @param {string} name */
   nothingOwed: (name) => `${name} borcunuz yok. Bugünün namazını Bugün ekranında işaretleyin.`,
+  countUnknown:
+    'Kaza kaydedildi. Bazı kayıtlar okunamadığı için borç sayısı eksik görünüyor olabilir.',
   fastHint: 'Kaza orucunu, tuttuğunuz günü “Kaza tuttum” diye işaretleyerek kaydedin.',
   startingField: 'Başlangıç borcu',
   startingHint: 'Takibe başlamadan önceki borcunuz. Örnek: 1.250',

@@ -24,6 +24,11 @@ export const guideText = {
       body: 'Miladi ve hicri günler yan yana. Aylar arasında kaydırarak gezin; eksik kalan bir güne dokunup tamamlayın.',
     },
   },
+  haveRecords: 'Kayıtlarım var',
+  restore: {
+    title: 'Kayıtlarınızı getirin',
+    body: 'Eski cihazınızda Ayarlar’dan bir yedek kaydedin, dosyayı bu cihaza gönderin ve buradan seçin.',
+  },
   profile: {
     title: 'Son bir adım',
     body: 'Hesap yok, reklam yok. Kayıtlarınız yalnızca sizindir.',

@@ -1,21 +1,60 @@
+import {
+  DEVICE_KEY,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
+  isPageKey,
+  monthOfKey,
+} from '@ibadet/core/journal/keys.js';
+import { formatMonth } from './dates.js';
+
+/** @import { Failure } from '../store/persistence/failures.js' */
+
+/** @type {Record<string, string | undefined>} */
+const KEY_NAMES = {
+  [SETTINGS_KEY]: 'Ayarlar',
+  [STARTING_DEBT_KEY]: 'Başlangıç borçları',
+  [DEVICE_KEY]: 'Cihaz tercihleri',
+};
+
+/** @param {string} key */
+function nameKey(key) {
+  const month = isPageKey(key) && monthOfKey(key);
+  return month ? formatMonth(month) : (KEY_NAMES[key] ?? 'Diğer kayıtlar');
+}
+
+/** Names the parts of the journal that these storage keys hold. @param {readonly string[]} keys */
+export function nameKeys(keys) {
+  const names = [...new Set([...keys].sort().map(nameKey))];
+  const rest = names.length > 3 ? ` ve ${names.length - 3} bölüm daha` : '';
+  return names.slice(0, 3).join(', ') + rest;
+}
+
 export const problemText = {
-  saveFailed:
-    'Son değişiklikler kaydedilemedi. Cihazda yer kalmamış olabilir. Uygulamayı kapatmadan yer açıp yeniden deneyin.',
+  /** @param {Failure & { retries: number }} failure */
+  saveFailed({ cause, detail, retries }) {
+    const what =
+      retries > 0 ? `${retries + 1}. denemede de kaydedilemedi` : 'Son değişiklikler kaydedilemedi';
+    return cause === 'full'
+      ? `${what}: cihazda yer yok. Uygulamayı kapatmadan yer açıp yeniden deneyin.`
+      : `${what}. Uygulamayı kapatmadan yeniden deneyin; olmazsa Ayarlar’dan bir yedek kaydedin. Hata: ${detail.slice(0, 80)}`;
+  },
+  restored:
+    'Telefonun deposundan bazı kayıtlar silinmişti. Uygulamanın sakladığı ikinci kopyadan geri getirildi.',
+  keysForgotten:
+    'Bazı kayıtlara ulaşılamıyor. Uygulamayı tamamen kapatıp yeniden açın; çoğu zaman geri gelirler. Onlarsız açarsanız kaybolurlar.',
+  openWithout: 'Onlarsız aç',
   readFailedTitle: 'Kayıtlar okunamadı',
   readFailed: 'Kayıtlarınıza dokunulmadı. Yeniden deneyin; olmazsa uygulamayı kapatıp açın.',
   crashTitle: 'Bir sorun oluştu',
   crash: 'Ekran gösterilemedi. Kayıtlarınız yerinde duruyor.',
   notFoundTitle: 'Sayfa bulunamadı',
   notFound: 'Bu adreste bir sayfa yok.',
-  keyNames: { settings: 'Ayarlar', startingDebt: 'Başlangıç borçları', device: 'Cihaz tercihleri' },
-  /** @param {string[]} names */
-  list: (names) =>
-    names.length > 3
-      ? `${names.slice(0, 3).join(', ')} ve ${names.length - 3} bölüm daha`
-      : names.join(', '),
   /** @param {string} names */
   damaged: (names) =>
-    `Okunamayan kayıt var: ${names}. Silinmedi, ancak borç sayılarına katılmıyor.`,
+    `Bozulmuş bir kayıt atlandı: ${names}. Diğerleri yerinde; bu bölümü gözden geçirin.`,
+  /** @param {string} names */
+  unreadable: (names) =>
+    `Okunamayan kayıt var: ${names}. Silinmedi, ancak borç sayıları eksik olabilir. Yedeğiniz varsa Ayarlar’dan yükleyin.`,
   /** @param {string} names */
   newer: (names) =>
     `Daha yeni bir sürümle yazılmış kayıt var: ${names}. Görmek ve borca katmak için uygulamayı güncelleyin.`,
@@ -24,7 +63,6 @@ export const problemText = {
   setAsideTitle: 'Kayıtlar yeniden girilsin mi?',
   /** @param {string} names */
   setAsideBody: (names) =>
-    `Şunlar boş olarak açılır: ${names}. Boş günlerin namazları, siz işaretleyene kadar borç sayılır. Okunamayan kaydın bir kopyası cihazda saklanır.`,
+    `Şunlar yalnızca okunabilen kayıtlarıyla açılır: ${names}. Boş günlerin namazları, siz işaretleyene kadar borç sayılır. Okunamayan kaydın bir kopyası cihazda saklanır.`,
   setAsideSettings: 'Ardından kaza takibi başlangıcını Ayarlar’da yeniden yazın.',
-  setAsideConfirm: 'Boş olarak aç',
 };

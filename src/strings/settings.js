@@ -47,5 +47,4 @@ export const settingsText = {
     tooEarly: `Başlangıç ${EARLIEST_TRACKING_YEAR} yılından önce olamaz.`,
   },
   openGuide: 'Rehberi aç',
-  whereKept: 'Kayıtlarınız bu cihazda ve, açıksa, telefonun kendi yedeğinde saklanır.',
 };

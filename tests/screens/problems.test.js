@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as debtCard from '../../src/components/debt/DebtCard.js';
 import { begin } from '../support/journal.js';
 import { control, openApp, press, queryControl } from '../support/phone.js';
@@ -11,6 +11,26 @@ test('a failed write is told and retried', async () => {
   await press('button', 'Yeniden dene');
   expect(screen.queryByRole('alert')).toBeNull();
   expect(storage.dump()).toHaveProperty(['pft:month:2027-01']);
+});
+
+test('with storage still full, a retry says so, and Settings claims nothing', async () => {
+  const { storage } = await openApp({ path: 'ayarlar' });
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('database or disk is full'));
+  fireEvent.changeText(screen.getByLabelText('Kaza takibi başlangıcı'), '1.1.2027');
+  await press('button', 'Kaydet');
+  expect(screen.queryByText(/başlangıcı artık/)).toBeNull();
+  await press('button', 'Yeniden dene');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /^2. denemede de kaydedilemedi: cihazda yer yok/,
+  );
+});
+
+test('a write that fails for another reason does not blame the storage’s size', async () => {
+  const { storage } = await openApp();
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new TypeError('x is undefined'));
+  await press('checkbox', 'Sabah farz');
+  expect(screen.getByRole('alert')).toHaveTextContent(/TypeError: x is undefined$/);
+  expect(screen.queryByText(/yer yok/)).toBeNull();
 });
 
 test('a failed read offers a retry, not the guide', async () => {

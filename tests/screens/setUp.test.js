@@ -17,7 +17,7 @@ test('the first launch shows the guide whatever the link, and needs a gender', a
   if (Platform.OS === 'ios') await press('button', 'Tamam');
   await press('button', 'Başla');
   expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
-  expect(JSON.parse(storage.dump()['pft:settings']).city).toMatch(/34$/);
+  expect(JSON.parse(storage.dump()['pft:settings']).city).toMatch(/=34$/);
 });
 
 test('reopening the guide resets nothing', async () => {

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
 // What Expo would write into the native projects; no phone SDK is involved.
-function introspect(variant) {
-  const env = { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+function introspect() {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const { android, ios } = JSON.parse(execFileSync(process.execPath, command, { env }))._internal
     .modResults;
@@ -11,14 +11,18 @@ function introspect(variant) {
     granted: permissions
       .filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name']),
+    storageCap: android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB')
+      ?.value,
     androidBackup: application[0].$['android:allowBackup'],
     iosBackup: !(ios.infoPlist.RCTAsyncStorageExcludeFromBackup ?? true),
   };
 }
 
-test.each([
-  ['production', []],
-  ['development', ['android.permission.INTERNET']],
-])('a %s build is in the phone’s backup and asks Android for %j', (variant, granted) => {
-  expect(introspect(variant)).toEqual({ granted, androidBackup: 'true', iosBackup: true });
+test('a build is in the phone’s backup, has room for a lifetime, and asks Android only for the network', () => {
+  expect(introspect()).toEqual({
+    granted: ['android.permission.INTERNET'],
+    storageCap: '64',
+    androidBackup: 'true',
+    iosBackup: true,
+  });
 });

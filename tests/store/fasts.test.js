@@ -2,7 +2,8 @@ import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
 import * as fc from 'fast-check';
-import { selectJournal, selectSettings } from '../../src/store/selectors.js';
+import { selectJournal } from '../../src/store/journal.js';
+import { selectSettings } from '../../src/store/settings.js';
 import { begin, each } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 

@@ -2,18 +2,14 @@ import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
 import * as fc from 'fast-check';
 import { sampleJournal } from '../../scripts/sampleJournal.js';
 import { memoryStorage } from '../../scripts/standIns.js';
-import {
-  selectJournal,
-  selectNeedsGuide,
-  selectSettings,
-  selectStartingDebts,
-  selectTheme,
-} from '../../src/store/selectors.js';
+import { selectStartingDebts } from '../../src/store/debts.js';
+import { selectJournal } from '../../src/store/journal.js';
+import { selectNeedsGuide, selectSettings, selectTheme } from '../../src/store/settings.js';
 import { PART, begin, each, launch } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 
 const TODAY = '2027-01-05';
-const [DECEMBER, JANUARY] = ['pft:month:2026-12', 'pft:month:2027-01'];
+const JANUARY = 'pft:month:2027-01';
 const refuse = () => Promise.reject(new Error('storage refused'));
 
 const contents = (journal) =>
@@ -37,7 +33,7 @@ test('any run of actions reads back the same after a restart, however the writes
 
 test('a tick shows before it is written, then writes one key and leaves other months untouched', async () => {
   const journal = await launch({
-    storage: memoryStorage(await sampleJournal({ years: 3, today: TODAY })),
+    storage: memoryStorage(sampleJournal({ years: 3, today: TODAY })),
   });
   const december = journal.select(selectJournal).get('2026-12');
   const setItem = jest.spyOn(journal.storage, 'setItem');
@@ -59,19 +55,25 @@ test('defaults are never stored', async () => {
 });
 
 test('unknown keys and fields survive a write', async () => {
-  const storage = memoryStorage({
-    'pft:zakat': 'later',
-    [JANUARY]: '{"v":1,"notes":{"05":["x"]}}',
-  });
+  const later = '{"v":2,"notes":"x1GT_o4W=a%20b"}';
+  const storage = memoryStorage({ 'pft:zakat': later, [JANUARY]: later, other: 'not ours' });
   const journal = await launch({ storage });
   journal.tickAllDue(TODAY);
   await journal.settled();
-  expect(storage.dump()['pft:zakat']).toBe('later');
+  expect(storage.dump()).toMatchObject({ 'pft:zakat': later, other: 'not ours' });
   expect(JSON.parse(storage.dump()[JANUARY])).toMatchObject({
-    notes: { '05': ['x'] },
-    sabah: expect.any(String),
+    notes: 'x1GT_o4W=a%20b',
+    sabahFarz: expect.any(String),
   });
-  expect(journal.state().faults).toEqual({});
+  expect([journal.state().locked, journal.state().damaged]).toEqual([{}, []]);
+});
+
+test('a browser is asked to keep the storage once there is something in it', async () => {
+  const askToKeepStorage = jest.fn();
+  const journal = await launch({ askToKeepStorage });
+  expect(askToKeepStorage).toHaveBeenCalledTimes(0);
+  journal.finishGuide('male', '34');
+  expect(askToKeepStorage).toHaveBeenCalledTimes(1);
 });
 
 describe('a failed write', () => {
@@ -87,8 +89,8 @@ describe('a failed write', () => {
     (journal) => journal.setExempt('2026-12-30', true),
     (journal) => journal.setTheme('dark'),
   ];
-  // Finishing the guide writes two keys.
-  const WRITES = Array.from({ length: RUN.length + 1 }, (_, index) => index + 1);
+  // Finishing the guide writes two keys, and so does the first make-up.
+  const WRITES = Array.from({ length: RUN.length + 2 }, (_, index) => index + 1);
 
   describe.each([
     ['before', false],
@@ -118,14 +120,14 @@ describe('a failed write', () => {
               page,
             );
           }
-          expect(after.state().faults).toEqual({});
-          if (journal.state().saveFailed) {
+          expect(after.state().locked).toEqual({});
+          if (journal.state().saveFailure) {
             told++;
             brokenKey = null;
             await journal.save();
           }
         }
-        expect([told, journal.state().saveFailed]).toEqual([1, false]);
+        expect([told, journal.state().saveFailure]).toEqual([1, null]);
         expect(contents(await journal.restart())).toEqual(contents(unharmed));
       },
     );
@@ -137,10 +139,35 @@ describe('a failed write', () => {
     RUN.forEach((act) => act(journal));
     await journal.save();
     const shown = contents(journal);
-    expect([journal.state().saveFailed, journal.storage.dump()]).toEqual([true, {}]);
+    expect([await journal.retrySave(), journal.storage.dump()]).toEqual([false, {}]);
+    expect(journal.state().saveFailure.retries).toBe(1);
     full.mockRestore();
     await journal.save();
     expect(contents(await journal.restart())).toEqual(shown);
+  });
+
+  test('stays in view when the journal is loaded again, and is then stored', async () => {
+    const journal = await begin(TODAY);
+    const full = jest.spyOn(journal.storage, 'setItem').mockImplementation(refuse);
+    journal.setPart(TODAY, PART.sabahFarz, true);
+    await journal.load();
+    expect(journal.entry(TODAY).ticks).toBe(BIT.sabahFarz);
+    full.mockRestore();
+    await journal.load();
+    expect((await journal.restart()).entry(TODAY).ticks).toBe(BIT.sabahFarz);
+  });
+
+  test.each([
+    [new DOMException('Setting the value exceeded the quota.', 'QuotaExceededError'), 'full'],
+    [new Error('database or disk is full (code 13 SQLITE_FULL)'), 'full'],
+    [new Error('Failed to write value.Error Domain=NSCocoaErrorDomain Code=640'), 'full'],
+    [new TypeError('x is not a function'), 'unknown'],
+  ])('with %s has the cause "%s"', async (error, cause) => {
+    const journal = await begin(TODAY);
+    jest.spyOn(journal.storage, 'setItem').mockRejectedValue(error);
+    expect(await journal.setTrackingStart('2027-01-01')).toBe(false);
+    expect(journal.state().saveFailure).toMatchObject({ cause, detail: String(error) });
+    expect(journal.errors.includes(error)).toBe(cause === 'unknown');
   });
 
   test('of the settings alone brings the guide back rather than a journal with no start', async () => {
@@ -176,83 +203,9 @@ describe('a failed read', () => {
     jest.spyOn(journal.storage, 'getItem').mockImplementationOnce(refuse);
     journal.tickAllDue(TODAY);
     await journal.settled();
-    expect([journal.state().saveFailed, journal.storage.dump()[JANUARY]]).toEqual([
-      true,
+    expect([journal.state().saveFailure.cause, journal.storage.dump()[JANUARY]]).toEqual([
+      'unknown',
       undefined,
-    ]);
-  });
-});
-
-describe('an unreadable key', () => {
-  async function launchWith(key, text) {
-    const { storage } = await begin('2026-12-20');
-    await storage.setItem(key, text);
-    return launch({ storage });
-  }
-
-  test.each([
-    ['{"v":1,"sabah":"200mk13z4', 'damaged'],
-    ['', 'damaged'],
-    ['null', 'damaged'],
-    ['[1,2]', 'damaged'],
-    ['{"days":{}}', 'damaged'],
-    ['{"v":"1"}', 'damaged'],
-    ['{"v":1,"sabah":7}', 'damaged'],
-    ['{"v":1,"sabah":"200mk13z400"}', 'damaged'],
-    ['{"v":1,"sabah":"990mk13z4002"}', 'damaged'],
-    ['{"v":1,"fast":"200mk13z400x14480711"}', 'damaged'],
-    ['{"v":2,"sabah":[]}', 'newer'],
-  ])('%j is %s: kept, never counted as missed, and the rest works', async (text, fault) => {
-    const journal = await launchWith(DECEMBER, text);
-    journal.tickAllDue('2026-12-25');
-    journal.tickAllDue('2027-01-01');
-    const reopened = await journal.restart();
-    expect(journal.state()).toMatchObject({ faults: { [DECEMBER]: fault }, editRefused: true });
-    expect(journal.storage.dump()[DECEMBER]).toBe(text);
-    expect(reopened.owed()).toEqual(each(3));
-  });
-
-  test.each(['pft:settings', 'pft:device'])('%s does not look like a first launch', async (key) => {
-    const journal = await launchWith(key, '{"v":1,"gen');
-    journal.finishGuide('female', '06');
-    await journal.settled();
-    expect([journal.select(selectNeedsGuide), journal.storage.dump()[key]]).toEqual([
-      false,
-      '{"v":1,"gen',
-    ]);
-  });
-
-  test('that goes bad while the app is open is not overwritten, and can be restored from memory', async () => {
-    const journal = await begin(TODAY);
-    journal.setPart(TODAY, PART.sabahFarz, true);
-    await journal.settled();
-    await journal.storage.setItem(JANUARY, '{"v":1,');
-    journal.setPart(TODAY, PART.vitir, true);
-    await journal.settled();
-    expect([journal.state().saveFailed, journal.storage.dump()[JANUARY]]).toEqual([
-      true,
-      '{"v":1,',
-    ]);
-    await journal.setAside(JANUARY);
-    expect((await journal.restart()).entry(TODAY).ticks).toBe(BIT.sabahFarz | BIT.vitir);
-  });
-
-  test('can be set aside, which keeps its bytes and frees the month', async () => {
-    const journal = await launchWith(JANUARY, '{"v":1,');
-    await journal.setAside(JANUARY);
-    journal.setPart(TODAY, PART.sabahFarz, true);
-    const reopened = await journal.restart();
-    expect([reopened.state().faults, reopened.entry(TODAY).ticks]).toEqual([{}, BIT.sabahFarz]);
-    expect(Object.values(journal.storage.dump())).toContain('{"v":1,');
-  });
-
-  test('is not replaced if the copy fails, or if it is of a newer format', async () => {
-    const [damaged, newer] = [await launchWith(JANUARY, '{'), await launchWith(JANUARY, '{"v":2}')];
-    jest.spyOn(damaged.storage, 'setItem').mockImplementationOnce(refuse);
-    await Promise.all([damaged.setAside(JANUARY), newer.setAside(JANUARY)]);
-    expect([damaged, newer].map(({ storage }) => storage.dump()[JANUARY])).toEqual([
-      '{',
-      '{"v":2}',
     ]);
   });
 });

@@ -1,12 +1,9 @@
 import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
 import { BIT, TIMES, isTicked, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import * as fc from 'fast-check';
-import {
-  selectDebts,
-  selectOffersLastNight,
-  selectPrayersOwed,
-  selectSettings,
-} from '../../src/store/selectors.js';
+import { selectDebts, selectPrayersOwed } from '../../src/store/debts.js';
+import { selectOffersLastNight } from '../../src/store/prayers.js';
+import { selectSettings } from '../../src/store/settings.js';
 import { PART, begin, each } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, naiveModel, perform, steps } from '../support/steps.js';
 
@@ -70,7 +67,7 @@ describe('debt', () => {
     const journal = await begin(TUESDAY);
     journal.setStartingDebt('sabah', 20);
     const taken = Array.from({ length: 21 }, () => journal.addMakeUp('sabah'));
-    expect(taken.lastIndexOf(true)).toBe(19);
+    expect(taken.lastIndexOf('recorded')).toBe(19);
     expect((await journal.restart()).select(selectDebts).sabah).toMatchObject({
       owed: 0,
       madeUp: 20,

@@ -1,8 +1,11 @@
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
-import { manualClock, memoryStorage } from '../../scripts/standIns.js';
+import { readBackup, writeBackup } from '@ibadet/core/journal/backupFile.js';
+import { manualClock, memoryStorage, seededIds } from '../../scripts/standIns.js';
+import { previewBackup } from '../../src/store/backup.js';
 import { createStore } from '../../src/store/createStore.js';
-import { selectDebts, selectJournal } from '../../src/store/selectors.js';
+import { selectDebts } from '../../src/store/debts.js';
+import { selectJournal } from '../../src/store/journal.js';
 
 /** Every toggle, by id; `ogleInstead` is the quieter one on a man's Friday. */
 export const PART = {
@@ -13,8 +16,7 @@ export const PART = {
   ogleInstead: OGLE_INSTEAD_OF_CUMA,
 };
 
-let idCount = 0;
-export const makeId = () => (idCount++).toString(36).padStart(6, '0');
+export const makeId = seededIds(1448);
 
 /** Starts the app's store on `storage`, as a launch does. */
 export async function launch({
@@ -22,14 +24,25 @@ export async function launch({
   hour,
   storage = memoryStorage(),
   clock = manualClock(today, hour),
+  ...services
 } = {}) {
-  const store = createStore({ storage, clock, makeId });
+  const errors = [];
+  const store = createStore({
+    storage,
+    clock,
+    makeId,
+    logError: (error) => errors.push(error),
+    onAppStateChange: () => () => {},
+    ...services,
+  });
   await store.actions.load();
   const select = (selector) => selector(store.state.getState());
   return {
     ...store.actions,
+    start: store.start,
     storage,
     clock,
+    errors,
     select,
     state: store.state.getState,
     entry: (day) => entryOf(select(selectJournal), day),
@@ -43,17 +56,27 @@ export async function launch({
     },
     async restart() {
       await store.actions.settled();
-      return launch({ storage, clock });
+      return launch({ storage, clock, ...services });
     },
   };
 }
 
 /** A journal whose guide was finished today. */
-export async function begin(today, gender = 'male') {
-  const journal = await launch({ today });
+export async function begin(today, gender = 'male', services = {}) {
+  const journal = await launch({ today, ...services });
   journal.finishGuide(gender, '34');
   await journal.settled();
   return journal;
+}
+
+/** The text of the backup file that a journal would save now. */
+export const backupOf = (journal) => writeBackup(journal.state().pages, journal.state().today);
+
+/** Loads a backup file, keeping the basis of `side` if there is a choice. */
+export function loadText(journal, text, side) {
+  const backup = readBackup(text).value;
+  const { outcomes } = previewBackup(journal.state(), backup);
+  return journal.loadBackup(backup, outcomes.length > 1 ? side : outcomes[0].side);
 }
 
 export const each = (count, fast = 0) => ({

@@ -2,10 +2,15 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { manualClock, memoryStorage } from '../../scripts/standIns.js';
 import { App } from '../../src/App.js';
+import { deviceServices } from '../../src/services/device.js';
 import { createStore } from '../../src/store/createStore.js';
 import { begin, makeId } from './journal.js';
+import { resetNative } from './nativeModules.js';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetNative();
+});
 afterEach(() => jest.useRealTimers());
 
 export const settle = (ms = 600) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -27,7 +32,8 @@ export async function press(role, name) {
   await settle();
 }
 
-/** Renders the whole app. Unless `storage` is given, the guide was finished on `since`. */
+/** Renders the whole app on the phone's own services, but for storage and the clock.
+ * Unless `storage` is given, the guide was finished on `since`. */
 export async function openApp({
   path,
   today = '2027-01-05',
@@ -36,6 +42,7 @@ export async function openApp({
   gender,
   storage,
   prepare,
+  services,
 } = {}) {
   if (!storage) {
     const journal = await begin(since, gender);
@@ -51,10 +58,19 @@ export async function openApp({
     return { remove() {} };
   });
   Linking.getInitialURL.mockResolvedValue(path ? `ibadetdefteri://${path}` : null);
-  render(<App store={createStore({ storage, clock, makeId })} />);
+  const store = createStore({
+    ...deviceServices,
+    storage,
+    clock,
+    makeId,
+    logError() {},
+    ...services,
+  });
+  render(<App store={store} />);
   await settle();
   await settle();
   return {
+    store,
     storage,
     clock,
     foreground: () => act(async () => listeners.forEach((listener) => listener('active'))),

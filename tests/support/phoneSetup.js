@@ -3,6 +3,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPicker);
+jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
+jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);
+jest.mock('expo-localization', () => require('./nativeModules.js').localization);
+jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
 
 // React Navigation's own use of a deprecated API would otherwise head every suite's output.
 const { warn } = console;

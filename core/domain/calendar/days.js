@@ -1,7 +1,9 @@
 /** @typedef {string} Day A calendar date, `YYYY-MM-DD`. Days compare as strings. */
 /** @typedef {string} Month A Gregorian month, `YYYY-MM`. */
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_MINUTE = 60_000;
+const MINUTES_PER_DAY = 1440;
+const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const FRIDAY = 4;
 
 /** @param {number} value @param {number} [width] */
@@ -35,6 +37,14 @@ export const fromDayNumber = (dayNumber) =>
 /** @param {string} text */
 export const isDay = (text) =>
   /^\d{4}-\d\d-\d\d$/.test(text) && fromDayNumber(toDayNumber(text)) === text;
+
+/** The wall-clock date and time at an instant.
+ * @param {number} now Milliseconds since 1970. @param {number} utcOffset Minutes ahead of UTC. */
+export function localTime(now, utcOffset) {
+  const minutes = Math.floor(now / MS_PER_MINUTE) + utcOffset;
+  const dayNumber = Math.floor(minutes / MINUTES_PER_DAY);
+  return { day: fromDayNumber(dayNumber), minute: minutes - dayNumber * MINUTES_PER_DAY };
+}
 
 /** @param {Day} day @param {number} count */
 export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);

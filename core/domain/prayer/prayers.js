@@ -26,7 +26,7 @@ export const TIMES = /** @type {const} */ (['sabah', 'ogle', 'ikindi', 'aksam', 
 /** The prayers that are owed when missed. */
 export const DUE_PRAYERS = /** @type {const} */ ([...TIMES, 'vitir']);
 
-/** One hex digit a prayer time. The digits are stored, so these values never change. */
+/** The parts' names are stored, as the names of their fields. */
 export const BIT = {
   sabahSunnah: 0x1,
   sabahFarz: 0x2,
@@ -44,7 +44,7 @@ export const BIT = {
   vitir: 0x80000,
 };
 
-const NOON_FARZ = BIT.ogleFarz | BIT.cuma;
+export const NOON_FARZ = BIT.ogleFarz | BIT.cuma;
 
 /** The ticks that settle each prayer, in the order of `DUE_PRAYERS`. */
 export const SETTLED_BY = [

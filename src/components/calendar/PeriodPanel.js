@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../ui/IconButton.js';
+import { LiveRegion } from '../ui/LiveRegion.js';
 import { Panel } from '../ui/Panel.js';
 import { Text } from '../ui/Text.js';
 
@@ -29,14 +30,14 @@ export function PeriodPanel({ gregorian, hijri, stepper }) {
   return (
     <Panel plain={Boolean(stepper)} style={[styles.panel, stepper && styles.withArrows]}>
       {arrow(-1)}
-      <View aria-live="polite" style={styles.names}>
+      <LiveRegion kind="change" message={`${gregorian}, ${hijri}`} style={styles.names}>
         <Text variant={stepper ? 'subtitle' : 'title'} tone="onPanel" style={align}>
           {gregorian}
         </Text>
         <Text variant={stepper ? 'smallLabel' : 'label'} tone="goldOnPanel" style={align}>
           {hijri}
         </Text>
-      </View>
+      </LiveRegion>
       {arrow(1)}
     </Panel>
   );

@@ -55,7 +55,7 @@ export function FastControl({ entry, hijri, disabled, onFast, onOpenSummary }) {
         label={fastText.title}
         choices={choices}
         value={chosen}
-        basis={fitsOneRow ? '20%' : '40%'}
+        minWidth={fitsOneRow ? '22%' : '48%'}
         onChoose={(status) => onFast(status === chosen ? null : status)}
       />
       {restriction && <InlineNote>{fastText.restrictions[restriction]}</InlineNote>}

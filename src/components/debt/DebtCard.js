@@ -7,6 +7,7 @@ import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { InlineNote } from '../ui/InlineNote.js';
+import { LiveRegion } from '../ui/LiveRegion.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -17,7 +18,7 @@ import { Touchable } from '../ui/Touchable.js';
  * @param {import('@ibadet/core/domain/debt.js').DebtKind} props.kind
  * @param {import('@ibadet/core/domain/debt.js').Debt} props.debt
  * @param {() => void} props.onEditStarting
- * @param {{ today: number, onAdd: () => void, onUndo: () => void }} [props.makeUps] For a prayer.
+ * @param {{ today: number, canUndo: boolean, onAdd: () => void, onUndo: () => void }} [props.makeUps] For a prayer.
  */
 export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
   const styles = useStyles();
@@ -26,23 +27,24 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
   return (
     <Card style={styles.card}>
       <Row style={styles.head}>
-        <View
+        <LiveRegion
+          kind="change"
+          message={debtText.owed(name, debt.owed)}
           accessible
           role="group"
           aria-label={debtText.owed(name, debt.owed)}
-          aria-live="polite"
           style={styles.owed}
         >
           <Text variant="smallLabel" tone="onSurfaceVariant">
             {name}
           </Text>
           <Text variant="count">{formatCount(debt.owed)}</Text>
-        </View>
+        </LiveRegion>
         {makeUps && (
           <>
             {/* The slot is always there, so that "+1" never moves under a tapping thumb. */}
             <View style={styles.undoSlot}>
-              {makeUps.today > 0 && (
+              {makeUps.canUndo && (
                 <Touchable aria-label={spoken.undo} onPress={makeUps.onUndo} style={styles.undo}>
                   <Icon name="undo-variant" size={20} tone="primary" />
                   <Text variant="tiny" tone="primary">
@@ -94,7 +96,7 @@ function Term({ label, count, grow }) {
 const useStyles = themedStyles((palette) => ({
   card: { gap: 4, paddingVertical: 8 },
   head: { columnGap: 2, justifyContent: 'flex-end' },
-  owed: { flexGrow: 1, flexBasis: 84 * TEXT_SCALE, minWidth: 'auto' },
+  owed: { flexGrow: 1, minWidth: 84 * TEXT_SCALE },
   undoSlot: { minWidth: TOUCH_SIZE * TEXT_SCALE },
   undo: {
     minHeight: TOUCH_SIZE,
@@ -105,7 +107,7 @@ const useStyles = themedStyles((palette) => ({
   add: { paddingHorizontal: 10 },
   terms: { columnGap: 12 },
   term: { pointerEvents: 'none' },
-  grow: { flexGrow: 1, flexBasis: 44 * TEXT_SCALE, minWidth: 'auto' },
+  grow: { flexGrow: 1, minWidth: 44 * TEXT_SCALE },
   starting: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingLeft: 8, paddingRight: 28 },
   // Lies under the term, so that a tap on the number edits it.
   edit: {

@@ -1,14 +1,12 @@
 import { parseStartingDebt } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { Field } from '../forms/Field.js';
 import { TextBox } from '../forms/TextBox.js';
-import { Button } from '../ui/Button.js';
 import { Dialog } from '../ui/Dialog.js';
-import { Row } from '../ui/Row.js';
+import { DialogActions } from '../ui/DialogActions.js';
 
 /** @param {{ name: string, current: number, onSave: (count: number) => void, onClose: () => void }} props */
 export function StartingDebtDialog({ name, current, onSave, onClose }) {
@@ -37,12 +35,7 @@ export function StartingDebtDialog({ name, current, onSave, onClose }) {
           }}
         />
       </Field>
-      <Row style={styles.actions}>
-        <Button kind="plain" label={common.cancel} onPress={onClose} />
-        <Button label={common.save} onPress={save} />
-      </Row>
+      <DialogActions label={common.save} onConfirm={save} onCancel={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });

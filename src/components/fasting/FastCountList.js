@@ -39,7 +39,7 @@ export function FastCountList({ counts, withUnrecorded, tone }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * TEXT_SCALE, minWidth: 'auto', gap: 1 },
+  list: { flexGrow: 1, minWidth: 120 * TEXT_SCALE, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexGrow: 1 },
 });

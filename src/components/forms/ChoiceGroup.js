@@ -17,9 +17,9 @@ import { Touchable } from '../ui/Touchable.js';
  * @param {Choice<Value>[]} props.choices
  * @param {Value | null} props.value
  * @param {(value: Value) => void} props.onChoose Called for the chosen one too.
- * @param {import('react-native').DimensionValue} [props.basis] Each radio's width before it grows.
+ * @param {import('react-native').DimensionValue} [props.minWidth] A radio is never narrower than its label either.
  */
-export function ChoiceGroup({ label, choices, value, onChoose, basis = 'auto' }) {
+export function ChoiceGroup({ label, choices, value, onChoose, minWidth }) {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} style={styles.group}>
@@ -37,7 +37,7 @@ export function ChoiceGroup({ label, choices, value, onChoose, basis = 'auto' })
             onPress={() => onChoose(choice.value)}
             style={[
               styles.choice,
-              { flexBasis: basis },
+              { minWidth },
               choice.icon && styles.stacked,
               chosen && styles.chosen,
               choice.disabled && styles.disabled,
@@ -62,7 +62,6 @@ const useStyles = themedStyles((palette) => ({
   group: { alignItems: 'stretch' },
   choice: {
     flexGrow: 1,
-    minWidth: 'auto',
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

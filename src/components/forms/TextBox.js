@@ -7,7 +7,11 @@ export function TextBox({ invalid, style, ...props }) {
   const styles = useStyles();
   return (
     <TextInput
-      inputMode="numeric"
+      // iOS's number pad has no dot, and no key that closes it.
+      {...(Platform.OS === 'ios'
+        ? { keyboardType: 'numbers-and-punctuation' }
+        : { inputMode: 'decimal' })}
+      enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
       // A browser would select a moment late, and the first keys typed would be lost.

@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native';
 import { themedStyles } from '../../theme.js';
 import { Button } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
+import { LiveRegion } from '../ui/LiveRegion.js';
 import { Text } from '../ui/Text.js';
 
 /** Fills the screen with what went wrong and the way on.
@@ -11,12 +12,14 @@ export function ProblemPage({ title, body, action, onAction }) {
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
       <Icon name="alert-circle-outline" size={44} tone="gold" />
-      <Text role="heading" variant="title" style={styles.text}>
+      <Text role="heading" variant="title" style={[styles.column, styles.text]}>
         {title}
       </Text>
-      <Text role="alert" variant="lead" tone="onSurfaceVariant" style={styles.text}>
-        {body}
-      </Text>
+      <LiveRegion kind="alert" message={body} style={styles.column}>
+        <Text variant="lead" tone="onSurfaceVariant" style={styles.text}>
+          {body}
+        </Text>
+      </LiveRegion>
       <Button label={action} onPress={onAction} style={styles.action} />
     </ScrollView>
   );
@@ -32,6 +35,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 28,
     paddingVertical: 56,
   },
-  text: { maxWidth: 400, width: '100%', textAlign: 'center' },
+  column: { maxWidth: 400, width: '100%' },
+  text: { textAlign: 'center' },
   action: { marginTop: 8, paddingHorizontal: 28 },
 }));

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../strings/common.js';
 import { CONTENT_WIDTH, GUTTER, themedStyles } from '../../theme.js';
@@ -37,6 +37,7 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, toast, chil
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
         contentContainerStyle={[styles.column, styles.content, !footer && foot]}
       >
         {children}

@@ -3,6 +3,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme.js';
 import { ARCH_PATH, starPath } from '../ui/motifs.js';
 
+/** @typedef {'prayer' | 'debt' | 'fasting' | 'calendar' | 'backup'} Scene */
 /** @typedef {{ gold: string, cream: string }} Inks */
 
 /** @param {number} count */
@@ -18,7 +19,7 @@ const around = (turn, radius, y) => ({
 /** @param {string} ink @param {boolean} filled */
 const bead = (ink, filled) => ({ fill: filled ? ink : 'none', stroke: ink, strokeWidth: 1.5 });
 
-/** @type {Record<keyof typeof import('../../strings/guide.js').guideText.pages, (inks: Inks) => import('react').ReactNode>} */
+/** @type {Record<Scene, (inks: Inks) => import('react').ReactNode>} */
 const SCENES = {
   // The five times along the sun's path.
   prayer: ({ gold, cream }) => (
@@ -82,9 +83,20 @@ const SCENES = {
         {...bead(index === 17 ? cream : gold, index <= 17 && index !== 9)}
       />
     )),
+  // A notebook, and an arrow that brings it in.
+  backup: ({ gold, cream }) => (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path
+        d="M100 168C86 157 64 155 46 160V204C64 199 86 201 100 212C114 201 136 199 154 204V160C136 155 114 157 100 168V212"
+        stroke={gold}
+        strokeWidth={3}
+      />
+      <Path d="M100 98v46M85 130l15 15l15-15" stroke={cream} strokeWidth={5} />
+    </G>
+  ),
 };
 
-/** @param {{ scene: keyof typeof SCENES }} props */
+/** @param {{ scene: Scene }} props */
 export function GuidePicture({ scene }) {
   const palette = usePalette();
   const height = Math.min(300, useWindowDimensions().height * 0.34);

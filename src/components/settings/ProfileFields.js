@@ -36,7 +36,7 @@ export function ProfileFields({ gender, city, genderError, onGender, onCity }) {
         choices={GENDER_CHOICES}
         value={gender}
         onChoose={onGender}
-        basis="40%"
+        minWidth="45%"
       />
       <Field label={profileText.city}>
         <Select

@@ -1,6 +1,6 @@
 import { parseTrackingStart } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { MONTHS, formatTypedDay } from '../../strings/dates.js';
 import { settingsText } from '../../strings/settings.js';
@@ -21,18 +21,21 @@ const UNFINISHED = ['empty', 'format', 'shortYear'];
  * @param {Day | null} props.current
  * @param {Day} props.today
  * @param {(start: Day | null) => number} props.owedFrom The prayers owed under a given start.
- * @param {(start: Day) => boolean} props.onSave Returns whether it was taken.
+ * @param {(start: Day) => Promise<boolean>} props.onSave Resolves with whether it is stored.
  */
 export function TrackingStartForm({ current, today, owedFrom, onSave }) {
   const [draft, setDraft] = useState(/** @type {string | null} */ (null));
   const [submitted, setSubmitted] = useState(false);
+  const [savedStart, setSavedStart] = useState(/** @type {Day | null} */ (null));
   const text = draft ?? (current ? formatTypedDay(current) : '');
   const { value, cause } = parseTrackingStart(text, today, MONTHS);
   const showsError = cause && (submitted || (draft !== null && !UNFINISHED.includes(cause)));
 
-  function save() {
+  async function save() {
     setSubmitted(true);
-    if (value && onSave(value)) setDraft(null);
+    if (!value || !(await onSave(value))) return;
+    setSavedStart(value);
+    setDraft((latest) => (latest === draft ? null : latest));
   }
 
   return (
@@ -55,14 +58,13 @@ export function TrackingStartForm({ current, today, owedFrom, onSave }) {
         />
         <Button label={common.save} kind={draft === null ? 'tonal' : 'filled'} onPress={save} />
       </Row>
-      {value && (value !== current || submitted) && (
-        <View role="status" aria-live="polite">
-          <InlineNote kind="highlight">
-            {value === current
-              ? settingsText.trackingSaved(value)
-              : settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))}
-          </InlineNote>
-        </View>
+      {value && value !== current && (
+        <InlineNote kind="status">
+          {settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))}
+        </InlineNote>
+      )}
+      {submitted && value && value === current && value === savedStart && (
+        <InlineNote kind="status">{settingsText.trackingSaved(value)}</InlineNote>
       )}
     </Field>
   );

@@ -1,5 +1,6 @@
 import { GUTTER, TEXT_SCALE, themedStyles } from '../../theme.js';
 import { Button } from './Button.js';
+import { LiveRegion } from './LiveRegion.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
@@ -9,9 +10,9 @@ export function AlertBanner({ children, action }) {
   const styles = useStyles();
   return (
     <Row style={styles.banner}>
-      <Text role="alert" aria-live="assertive" variant="small" style={styles.text}>
-        {children}
-      </Text>
+      <LiveRegion kind="alert" message={children} style={styles.text}>
+        <Text variant="small">{children}</Text>
+      </LiveRegion>
       {action && <Button kind="plain" {...action} />}
     </Row>
   );

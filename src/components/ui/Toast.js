@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { RADIUS } from '../../theme.js';
+import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
 
 const DURATION_MS = 4000;
@@ -16,9 +17,9 @@ export function Toast({ children, onDismiss, isError }) {
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      <Text role={isError ? 'alert' : 'status'} tone="inverseOnSurface">
-        {children}
-      </Text>
+      <LiveRegion kind={isError ? 'alert' : 'status'} message={children}>
+        <Text tone="inverseOnSurface">{children}</Text>
+      </LiveRegion>
     </Snackbar>
   );
 }

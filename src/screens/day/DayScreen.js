@@ -7,7 +7,7 @@ import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Toast } from '../../components/ui/Toast.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectSettings } from '../../store/selectors.js';
+import { selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
 import { formatDayWithWeekday, formatHijri } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';

@@ -4,7 +4,9 @@ import { mayBeVoided } from '@ibadet/core/domain/fasting/fasts.js';
 import { isNightPart } from '@ibadet/core/domain/prayer/prayers.js';
 import { useCallback, useState } from 'react';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectEntry, selectOffersLastNight, selectSettings } from '../../store/selectors.js';
+import { selectEntry } from '../../store/journal.js';
+import { selectOffersLastNight } from '../../store/prayers.js';
+import { selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
 import { dayText } from '../../strings/day.js';
 

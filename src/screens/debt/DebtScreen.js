@@ -1,6 +1,7 @@
 import { prayersOwed } from '@ibadet/core/domain/debt.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { DebtCard } from '../../components/debt/DebtCard.js';
 import { StartingDebtDialog } from '../../components/debt/StartingDebtDialog.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
@@ -8,12 +9,16 @@ import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Text } from '../../components/ui/Text.js';
 import { Toast } from '../../components/ui/Toast.js';
+import { selectDebts, selectUndoableMakeUps } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectDebts, selectEntry } from '../../store/selectors.js';
+import { selectEntry } from '../../store/journal.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 
-/** @import { DebtKind } from '@ibadet/core/domain/debt.js' */
+/**
+ * @import { DebtKind } from '@ibadet/core/domain/debt.js'
+ * @import { DuePrayer } from '@ibadet/core/domain/prayer/prayers.js'
+ */
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Debt'>} props */
 export function DebtScreen({ navigation }) {
@@ -21,16 +26,24 @@ export function DebtScreen({ navigation }) {
   const debts = useSelect(selectDebts);
   const makeUps = useSelect((state) => selectEntry(state, state.today).makeUps) ?? [];
   const [editing, setEditing] = useState(/** @type {DebtKind | null} */ (null));
-  const [tappedAtZero, setTappedAtZero] = useState(/** @type {DebtKind | null} */ (null));
+  const undoable = useSelect(useShallow(selectUndoableMakeUps));
+  const [remark, setRemark] = useState(/** @type {string | null} */ (null));
+
+  /** @param {DuePrayer} prayer */
+  function addMakeUp(prayer) {
+    const outcome = actions.addMakeUp(prayer);
+    if (outcome === 'nothingOwed') setRemark(debtText.nothingOwed(nameOfDebt(prayer)));
+    else setRemark(outcome === 'countUnknown' ? debtText.countUnknown : null);
+  }
 
   return (
     <ScreenFrame
       title={debtText.title}
       onBack={navigation.goBack}
       toast={
-        tappedAtZero && (
-          <Toast key={tappedAtZero} onDismiss={() => setTappedAtZero(null)}>
-            {debtText.nothingOwed(nameOfDebt(tappedAtZero))}
+        remark && (
+          <Toast key={remark} onDismiss={() => setRemark(null)}>
+            {remark}
           </Toast>
         )
       }
@@ -55,7 +68,8 @@ export function DebtScreen({ navigation }) {
           onEditStarting={() => setEditing(prayer)}
           makeUps={{
             today: makeUps[place] ?? 0,
-            onAdd: () => setTappedAtZero(actions.addMakeUp(prayer) ? null : prayer),
+            canUndo: undoable.includes(prayer),
+            onAdd: () => addMakeUp(prayer),
             onUndo: () => actions.undoMakeUp(prayer),
           }}
         />

@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
-import { GuidePicture } from '../../components/guide/GuidePicture.js';
+import { GuidePage } from '../../components/guide/GuidePage.js';
 import { StepDots } from '../../components/guide/StepDots.js';
 import { ProfileFields } from '../../components/settings/ProfileFields.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { Row } from '../../components/ui/Row.js';
 import { Swipeable } from '../../components/ui/Swipeable.js';
-import { Text } from '../../components/ui/Text.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectNeedsGuide, selectSettings } from '../../store/selectors.js';
+import { selectNeedsGuide, selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
 import { guideText } from '../../strings/guide.js';
 import { profileText } from '../../strings/settings.js';
+import { BackupControls } from '../backup/BackupControls.js';
+import { useAndroidBack } from './useAndroidBack.js';
 
 const PAGES = /** @type {const} */ (['prayer', 'debt', 'fasting', 'calendar']);
 const LAST_STEP = PAGES.length;
@@ -28,16 +29,30 @@ export function GuideScreen({ navigation }) {
   const [city, setCity] = useState(settings.city);
   const [triedToStart, setTriedToStart] = useState(false);
   const isLast = step === LAST_STEP;
-  const { title, body } = isLast ? guideText.profile : guideText.pages[PAGES[step]];
+  const [isRestoring, setRestoring] = useState(false);
 
   /** @param {number} count */
   const turn = (count) => setStep((from) => Math.min(Math.max(from + count, 0), LAST_STEP));
+
+  const closeRestore = () => setRestoring(false);
+  const goBack = isRestoring ? closeRestore : () => turn(-1);
+  useAndroidBack(isRestoring || step > 0 ? goBack : null);
 
   function start() {
     if (!gender) return setTriedToStart(true);
     finishGuide(gender, city);
     // On first launch the routes change by themselves.
     if (!isFirstLaunch) navigation.popTo('Tabs', { screen: 'Today' });
+  }
+
+  if (isRestoring) {
+    return (
+      <ScreenFrame title={guideText.haveRecords} onBack={closeRestore}>
+        <GuidePage scene="backup" {...guideText.restore}>
+          <BackupControls loadOnly />
+        </GuidePage>
+      </ScreenFrame>
+    );
   }
 
   return (
@@ -51,8 +66,14 @@ export function GuideScreen({ navigation }) {
         <>
           <StepDots step={step} count={LAST_STEP + 1} />
           <Row>
-            {step > 0 && (
-              <Button kind="tonal" label={guideText.previous} onPress={() => turn(-1)} />
+            {step > 0 ? (
+              <Button kind="tonal" label={guideText.previous} onPress={goBack} />
+            ) : (
+              <Button
+                kind="tonal"
+                label={guideText.haveRecords}
+                onPress={() => setRestoring(true)}
+              />
             )}
             <Button
               label={isLast ? guideText.start : guideText.next}
@@ -64,17 +85,8 @@ export function GuideScreen({ navigation }) {
       }
     >
       <Swipeable onTurn={turn}>
-        <View style={styles.page}>
-          {!isLast && <GuidePicture scene={PAGES[step]} />}
-          <View aria-live="polite" style={[styles.words, !isLast && styles.evenHeight]}>
-            <Text role="heading" aria-level={2} variant="title" style={styles.centred}>
-              {title}
-            </Text>
-            <Text variant="lead" tone="onSurfaceVariant" style={styles.centred}>
-              {body}
-            </Text>
-          </View>
-          {isLast && (
+        {isLast ? (
+          <GuidePage {...guideText.profile}>
             <Card style={styles.form}>
               <ProfileFields
                 gender={gender}
@@ -84,25 +96,16 @@ export function GuideScreen({ navigation }) {
                 onCity={setCity}
               />
             </Card>
-          )}
-        </View>
+          </GuidePage>
+        ) : (
+          <GuidePage scene={PAGES[step]} {...guideText.pages[PAGES[step]]} />
+        )}
       </Swipeable>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 28,
-    paddingVertical: 8,
-  },
-  words: { alignSelf: 'stretch', gap: 10, paddingHorizontal: 12 },
-  // Keeps the picture still from page to page.
-  evenHeight: { minHeight: 150 },
-  centred: { textAlign: 'center' },
-  form: { alignSelf: 'stretch', gap: 18, paddingVertical: 14 },
+  form: { gap: 18, paddingVertical: 14 },
   forward: { flexGrow: 1 },
 });

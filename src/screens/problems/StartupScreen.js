@@ -7,17 +7,19 @@ import { usePalette } from '../../theme.js';
 
 /** Stands in for the routes until the journal has been read. */
 export function StartupScreen() {
-  const { load } = useActions();
+  const { load, loadWithoutForgotten } = useActions();
   const palette = usePalette();
-  if (useSelect((state) => state.status === 'failed')) {
-    return (
-      <ProblemPage
-        title={problemText.readFailedTitle}
-        body={problemText.readFailed}
-        action={common.retry}
-        onAction={load}
-      />
-    );
+  const failure = useSelect((state) => (state.status === 'failed' ? state.readFailure : null));
+  if (failure) {
+    const way =
+      failure.cause === 'keysForgotten'
+        ? {
+            body: problemText.keysForgotten,
+            action: problemText.openWithout,
+            onAction: loadWithoutForgotten,
+          }
+        : { body: problemText.readFailed, action: common.retry, onAction: load };
+    return <ProblemPage title={problemText.readFailedTitle} {...way} />;
   }
   return (
     <ActivityIndicator

@@ -1,63 +1,64 @@
-import {
-  DEVICE_KEY,
-  SETTINGS_KEY,
-  STARTING_DEBT_KEY,
-  monthOfKey,
-} from '@ibadet/core/journal/format.js';
+import { SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AlertBanner } from '../../components/ui/AlertBanner.js';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { common } from '../../strings/common.js';
-import { formatMonth } from '../../strings/dates.js';
-import { problemText } from '../../strings/problems.js';
+import { nameKeys, problemText } from '../../strings/problems.js';
 
-/** @type {Record<string, string>} */
-const KEY_NAMES = {
-  [SETTINGS_KEY]: problemText.keyNames.settings,
-  [STARTING_DEBT_KEY]: problemText.keyNames.startingDebt,
-  [DEVICE_KEY]: problemText.keyNames.device,
-};
-
-/** @param {string[]} keys */
-const nameKeys = (keys) =>
-  problemText.list(keys.map((key) => KEY_NAMES[key] ?? formatMonth(monthOfKey(key) ?? key)));
-
-/** The strip above every screen that tells of failed writes and unreadable keys. */
+/** The strip above every screen that tells of failed writes and of lost or unreadable records. */
 export function StorageAlerts() {
-  const { save, setAside } = useActions();
-  const saveFailed = useSelect((state) => state.saveFailed);
-  const faults = useSelect((state) => state.faults);
+  const { retrySave, acceptDamage, dismissRestored } = useActions();
+  const saveFailure = useSelect((state) => state.saveFailure);
+  const locked = useSelect((state) => state.locked);
+  const damaged = useSelect((state) => state.damaged);
+  const restored = useSelect((state) => state.restored);
   const [isAsking, setAsking] = useState(false);
-  const keys = Object.keys(faults).sort();
-  const damaged = keys.filter((key) => faults[key] === 'damaged');
-  const newer = keys.filter((key) => faults[key] === 'newer');
-  if (!saveFailed && keys.length === 0) return null;
-  const warning = problemText.setAsideBody(nameKeys(damaged));
+  const unreadable = Object.keys(locked).filter((key) => locked[key] === 'unreadable');
+  const newer = Object.keys(locked).filter((key) => locked[key] === 'newer');
 
+  const alerts = [
+    saveFailure && {
+      text: problemText.saveFailed(saveFailure),
+      action: { label: common.retry, onPress: retrySave },
+    },
+    newer.length > 0 && { text: problemText.newer(nameKeys(newer)) },
+    unreadable.length > 0 && {
+      text: problemText.unreadable(nameKeys(unreadable)),
+      action: { label: problemText.setAside, onPress: () => setAsking(true) },
+    },
+    damaged.length > 0 && {
+      text: problemText.damaged(nameKeys(damaged)),
+      action: { label: common.done, onPress: () => acceptDamage(damaged) },
+    },
+    restored && {
+      text: problemText.restored,
+      action: { label: common.done, onPress: dismissRestored },
+    },
+  ];
+  if (!alerts.some(Boolean)) return null;
+
+  const warning = problemText.setAsideBody(nameKeys(unreadable));
   return (
     <ScrollView style={styles.strip}>
-      {saveFailed && (
-        <AlertBanner action={{ label: common.retry, onPress: save }}>
-          {problemText.saveFailed}
-        </AlertBanner>
-      )}
-      {newer.length > 0 && <AlertBanner>{problemText.newer(nameKeys(newer))}</AlertBanner>}
-      {damaged.length > 0 && (
-        <AlertBanner action={{ label: problemText.setAside, onPress: () => setAsking(true) }}>
-          {problemText.damaged(nameKeys(damaged))}
-        </AlertBanner>
+      {alerts.map(
+        (alert, place) =>
+          alert && (
+            <AlertBanner key={place} action={alert.action}>
+              {alert.text}
+            </AlertBanner>
+          ),
       )}
       {isAsking && (
         <QuestionDialog
           title={problemText.setAsideTitle}
           body={
-            damaged.includes(SETTINGS_KEY) ? `${warning} ${problemText.setAsideSettings}` : warning
+            unreadable.includes(SETTINGS_KEY)
+              ? `${warning} ${problemText.setAsideSettings}`
+              : warning
           }
-          answers={[
-            { label: problemText.setAsideConfirm, onPress: () => damaged.forEach(setAside) },
-          ]}
+          answers={[{ label: common.confirm, onPress: () => acceptDamage(unreadable) }]}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,17 +1,20 @@
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { countDebts, prayersOwed } from '@ibadet/core/domain/debt.js';
 import { HIJRI_OFFSETS, THEMES } from '@ibadet/core/domain/preferences.js';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/forms/ChoiceField.js';
+import { Field } from '../../components/forms/Field.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { ProfileFields } from '../../components/settings/ProfileFields.js';
 import { TrackingStartForm } from '../../components/settings/TrackingStartForm.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
-import { InlineNote } from '../../components/ui/InlineNote.js';
+import { selectDebtInput } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectDebtInput, selectSettings, selectTheme } from '../../store/selectors.js';
+import { selectSettings, selectTheme } from '../../store/settings.js';
+import { backupText } from '../../strings/backup.js';
 import { settingsText } from '../../strings/settings.js';
+import { BackupControls } from '../backup/BackupControls.js';
 
 const THEME_CHOICES = THEMES.map((value) => ({ value, label: settingsText.themes[value] }));
 const OFFSET_CHOICES = HIJRI_OFFSETS.map((value) => ({
@@ -61,13 +64,20 @@ export function SettingsScreen({ navigation }) {
           onChoose={actions.setHijriOffset}
         />
       </Card>
+      <Card style={styles.card}>
+        <Field
+          label={backupText.heading}
+          hint={Platform.OS === 'web' ? backupText.keptInBrowser : backupText.keptOnPhone}
+        >
+          <BackupControls />
+        </Field>
+      </Card>
       <Button
         kind="tonal"
         icon="book-open-page-variant-outline"
         label={settingsText.openGuide}
         onPress={() => navigation.navigate('Guide')}
       />
-      <InlineNote>{settingsText.whereKept}</InlineNote>
     </ScreenFrame>
   );
 }

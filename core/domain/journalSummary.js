@@ -1,0 +1,24 @@
+import { zeroPad } from './calendar/days.js';
+import { entriesOf, isMarked } from './entries.js';
+import { isFasted } from './fasting/fasts.js';
+import { countPrayedTimes } from './prayer/prayers.js';
+
+/** @import { Day } from './calendar/days.js' */
+
+/** What a journal holds, in a few figures. @param {import('./entries.js').Journal} journal */
+export function summariseJournal(journal) {
+  /** @type {Day[]} */
+  const days = [];
+  let [prayers, makeUps, fasts] = [0, 0, 0];
+  for (const month of [...journal.keys()].sort()) {
+    entriesOf(journal, month).forEach((entry, index) => {
+      if (!isMarked(entry)) return;
+      days.push(`${month}-${zeroPad(index + 1)}`);
+      prayers += countPrayedTimes(entry.ticks);
+      makeUps += entry.makeUps?.reduce((sum, count) => sum + count) ?? 0;
+      fasts += Number(isFasted(entry.fast?.status));
+    });
+  }
+  const span = days.length > 0 ? { first: days[0], last: days[days.length - 1] } : null;
+  return { span, dayCount: days.length, prayers, makeUps, fasts };
+}

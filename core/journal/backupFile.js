@@ -1,0 +1,68 @@
+import { isDay } from '../domain/calendar/days.js';
+import { checkPage } from './format.js';
+import { isJournalKey } from './keys.js';
+import { VERSION, pageAt, pageToObject } from './pages.js';
+
+/**
+ * @import { Day } from '../domain/calendar/days.js'
+ * @import { Parsed } from '../domain/input/typedInput.js'
+ * @import { Page, Pages } from './pages.js'
+ */
+
+/** @typedef {{ pages: Pages, savedOn: Day | null, damagedKeys: string[] }} Backup */
+/** @typedef {'tooLarge' | 'empty' | 'cutOff' | 'broken' | 'foreign' | 'newer'} BackupRefusal */
+
+export const MAX_BACKUP_BYTES = 20_000_000;
+
+const APP = 'ibadet-defteri';
+
+/** @param {Day} today */
+export const backupName = (today) => `${APP}-yedek-${today}.json`;
+
+/** The text is plain ASCII, so that no editor's choice of encoding alters it.
+ * @param {Pages} pages @param {Day} today */
+export function writeBackup(pages, today) {
+  const keys = [...pages.keys()].filter(isJournalKey).sort();
+  const journal = Object.fromEntries(keys.map((key) => [key, pageToObject(pageAt(pages, key))]));
+  return `${JSON.stringify({ app: APP, version: VERSION, savedOn: today, journal }, null, 2)}\n`;
+}
+
+/** @param {unknown} value @returns {value is Record<string, unknown>} */
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Why text that is not JSON cannot be loaded. @param {string} text @returns {BackupRefusal} */
+function whyUnparsed(text) {
+  if (text === '') return 'empty';
+  const opening = `{"app":"${APP}"`;
+  const isOurs =
+    text.includes(`"${APP}"`) || opening.startsWith(text.slice(0, 100).replace(/\s/g, ''));
+  if (!isOurs) return 'foreign';
+  return text.split('{').length > text.split('}').length ? 'cutOff' : 'broken';
+}
+
+/** @param {string} fileText @returns {Parsed<Backup, BackupRefusal>} */
+export function readBackup(fileText) {
+  // Trimming also drops a byte-order mark.
+  const text = fileText.trim();
+  /** @type {unknown} */
+  let file;
+  try {
+    file = JSON.parse(text);
+  } catch {
+    return { cause: whyUnparsed(text) };
+  }
+  if (!isObject(file) || file.app !== APP) return { cause: 'foreign' };
+  if (Number(file.version) > VERSION) return { cause: 'newer' };
+  if (file.version !== VERSION || !isObject(file.journal)) return { cause: 'broken' };
+
+  /** @type {Map<string, Page>} */
+  const pages = new Map();
+  const damagedKeys = [];
+  for (const [key, tables] of Object.entries(file.journal)) {
+    const checked = isJournalKey(key) && isObject(tables) && checkPage(key, Object.entries(tables));
+    if (checked && checked.page.size > 0) pages.set(key, checked.page);
+    if (!checked || checked.damaged) damagedKeys.push(key);
+  }
+  const savedOn = typeof file.savedOn === 'string' && isDay(file.savedOn) ? file.savedOn : null;
+  return { value: { pages, savedOn, damagedKeys } };
+}

@@ -1,0 +1,90 @@
+// A field says which records its table may hold. Whatever comes from outside is checked against it.
+import { STAMP_PATTERN } from './stamps.js';
+import { DEFAULT_VALUE, splitTable, tableOf } from './tables.js';
+
+/**
+ * @typedef {object} Field
+ * @property {RegExp} record Matches one sound record.
+ * @property {RegExp} eachRecord Matches the records of a sound table in turn.
+ * @property {number} idLength
+ * @property {(value: string) => boolean} [accepts]
+ */
+
+/** @typedef {Readonly<Record<string, Field>>} Fields By name. */
+
+/**
+ * `id`, `stamp` and `value` are regular expression sources.
+ * @param {object} shape
+ * @param {string} [shape.id] Without one, the table holds a single record.
+ * @param {number} [shape.idLength] Given for long tables with ids of this length, to check them faster.
+ * @param {string} [shape.stamp]
+ * @param {string} [shape.value] Without one, a record can only have the default value.
+ * @param {boolean} [shape.clearable] Whether a record may be a tombstone.
+ * @param {(value: string) => boolean} [shape.accepts] For what a pattern cannot check.
+ * @returns {Field}
+ */
+export function defineField({
+  id = '',
+  idLength = 0,
+  stamp = STAMP_PATTERN,
+  value,
+  clearable = true,
+  accepts,
+}) {
+  const endings = [
+    ...(value ? [`=(?:${value})`] : []),
+    ...(clearable ? ['='] : []),
+    ...(!value || new RegExp(`^(?:${value})$`).test(DEFAULT_VALUE) ? [''] : []),
+  ];
+  const source = `(?:${id})${stamp}(?:${oneOf(endings)})`;
+  return {
+    record: new RegExp(`^${source}$`),
+    eachRecord: new RegExp(`${source}(?: (?!$)|$)`, 'gy'),
+    idLength,
+    accepts,
+  };
+}
+
+/** @param {readonly (string | number)[]} values */
+export const oneOf = (values) => values.join('|');
+
+/** @param {readonly string[]} names @param {Field} field @returns {Fields} */
+export const sameFieldFor = (names, field) =>
+  Object.fromEntries(names.map((name) => [name, field]));
+
+/** Stands for the fields of later versions, which are kept and merged without being understood. */
+export const ANY_FIELD = defineField({ id: '[\\w~-]{0,64}', value: "[\\w.!~*'()%-]+" });
+
+/** Whether the ids rise from record to record, so that none occurs twice. It does not split the
+ * table: a lifetime holds some 300,000 records, and all are checked at start-up.
+ * @param {string} table @param {number} idLength */
+function idsRise(table, idLength) {
+  let previous = 0;
+  for (let at = table.indexOf(' ') + 1; at > 0; at = table.indexOf(' ', at) + 1) {
+    let rise = 0;
+    for (let place = 0; rise === 0 && place < idLength; place++) {
+      rise = table.charCodeAt(at + place) - table.charCodeAt(previous + place);
+    }
+    if (rise <= 0) return false;
+    previous = at;
+  }
+  return true;
+}
+
+/** @param {Field} field @param {string} record */
+function isSound({ record: pattern, accepts }, record) {
+  if (!pattern.test(record)) return false;
+  const [, value] = record.split('=');
+  return !accepts || !value || accepts(value);
+}
+
+/** Keeps a table's sound records, each id once. @param {Field} field @param {string} table */
+export function checkTable(field, table) {
+  const { idLength, eachRecord } = field;
+  if (idLength && table.replace(eachRecord, '') === '' && idsRise(table, idLength)) {
+    return { table, damaged: false };
+  }
+  const records = splitTable(table);
+  const sound = records.filter((record) => isSound(field, record));
+  return { table: tableOf(sound), damaged: sound.length < records.length };
+}

@@ -1,0 +1,41 @@
+import { monthOf } from '../domain/calendar/days.js';
+
+/** @import { Day, Month } from '../domain/calendar/days.js' */
+
+export const SETTINGS_KEY = 'pft:settings';
+export const STARTING_DEBT_KEY = 'pft:startingDebt';
+export const DEVICE_KEY = 'pft:device';
+const MONTH_PREFIX = 'pft:month:';
+
+/** @param {Day | Month} day */
+export const monthKey = (day) => MONTH_PREFIX + monthOf(day);
+
+/** @param {string} key One for which `isPageKey` holds. @returns {Month | null} */
+export const monthOfKey = (key) =>
+  key.startsWith(MONTH_PREFIX) ? key.slice(MONTH_PREFIX.length) : null;
+
+/** Whether the key holds a page, in this version or a later one. @param {string} key */
+export const isPageKey = (key) =>
+  /^pft:(month:\d{4}-(0[1-9]|1[0-2])|(?!month\b)[a-zA-Z]{1,32}(:[\w~-]{1,64})?)$/.test(key);
+
+/** Whether the page travels. `pft:device` and the keys under it stay: the theme, the guide, and
+ * whatever concerns an account or cached prices. @param {string} key */
+export const isJournalKey = (key) => isPageKey(key) && !`${key}:`.startsWith(`${DEVICE_KEY}:`);
+
+/** Where a damaged key's bytes are kept. It is no page key. @param {string} key @param {string} id */
+export const setAsideKey = (key, id) => `${key}:damaged:${id}`;
+
+/** The id of a day's record in its month's page: `01` to `31`. @param {Day} day */
+export const dayId = (day) => day.slice(8);
+
+const ZERO = '0'.charCodeAt(0);
+
+/** The place in its month, from 0, of the day whose id starts at `at`. @param {string} text */
+export const dayIndex = (text, at = 0) =>
+  (text.charCodeAt(at) - ZERO) * 10 + (text.charCodeAt(at + 1) - ZERO) - 1;
+
+export const DAY_ID_LENGTH = 2;
+
+/** A pattern for the day ids of a month of 28 to 31 days. @param {number} length */
+export const dayIdPattern = (length) =>
+  `(?:0[1-9]|1\\d|${length < 30 ? `2[0-${length - 20}]` : `2\\d|3[0-${length - 30}]`})`;

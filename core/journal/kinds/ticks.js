@@ -1,0 +1,67 @@
+// A field a prayer part, and in it a record for each day on which that part was ticked.
+import { zeroPad } from '../../domain/calendar/days.js';
+import { BIT, NOON_FARZ } from '../../domain/prayer/prayers.js';
+import { defineField, sameFieldFor } from '../fields.js';
+import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
+import { inTurn, readValue, setValue } from '../pages.js';
+import { STAMP_LENGTH } from '../stamps.js';
+import { DEFAULT_VALUE, findRecord } from '../tables.js';
+
+/**
+ * @import { Day } from '../../domain/calendar/days.js'
+ * @import { Entry } from '../../domain/entries.js'
+ * @import { PartId, Ticks } from '../../domain/prayer/prayers.js'
+ * @import { Edit, Page } from '../pages.js'
+ */
+
+const PART_IDS = /** @type {PartId[]} */ (Object.keys(BIT));
+const BARE_LENGTH = DAY_ID_LENGTH + STAMP_LENGTH;
+
+/** @param {string} day A pattern for the month's day ids. */
+export const tickFields = (day) =>
+  sameFieldFor(PART_IDS, defineField({ id: day, idLength: DAY_ID_LENGTH }));
+
+/** Two phones may have recorded one Friday as Cuma and as öğle. The later holds.
+ * @param {Page} page @param {string} id @param {Ticks} ticks @returns {Ticks} */
+function withOneNoonFarz(page, id, ticks) {
+  if ((ticks & NOON_FARZ) !== NOON_FARZ) return ticks;
+  /** @param {PartId} part */
+  const stampOf = (part) => findRecord(page.get(part), id)?.stamp ?? 0;
+  return ticks & ~(stampOf('ogleFarz') > stampOf('cuma') ? BIT.cuma : BIT.ogleFarz);
+}
+
+/** Fills in a month's ticks without splitting its tables, as every month is read at start-up.
+ * @param {Page} page @param {Entry[]} entries */
+export function readTicks(page, entries) {
+  for (const part of PART_IDS) {
+    const table = page.get(part) ?? '';
+    const bit = BIT[part];
+    for (let at = 0; at < table.length; at += BARE_LENGTH + 1) {
+      const index = dayIndex(table, at);
+      if (table[at + BARE_LENGTH] === '=') at++;
+      else entries[index].ticks |= bit;
+    }
+  }
+  entries.forEach((entry, index) => {
+    if (entry.ticks & BIT.cuma)
+      entry.ticks = withOneNoonFarz(page, zeroPad(index + 1), entry.ticks);
+  });
+}
+
+/** Writes only the parts that `change` alters, so the others keep their stamps.
+ * @param {Day} day @param {(ticks: Ticks) => Ticks} change @returns {Edit} */
+export const editTicks = (day, change) => (page, now) => {
+  const id = dayId(day);
+  const stored = PART_IDS.reduce(
+    (ticks, part) => ticks | (readValue(page, part, id) ? BIT[part] : 0),
+    0,
+  );
+  const before = withOneNoonFarz(page, id, stored);
+  const after = change(before);
+  // A change to either of Cuma and öğle settles both, or the hidden one would come back.
+  const changed = (before ^ after) & NOON_FARZ ? (before ^ after) | NOON_FARZ : before ^ after;
+  const edits = PART_IDS.filter((part) => changed & BIT[part]).map((part) =>
+    setValue(part, id, after & BIT[part] ? DEFAULT_VALUE : null),
+  );
+  return inTurn(edits)(page, now);
+};

@@ -1,0 +1,43 @@
+// A stamp orders the edits of one record: tenths of a second since 1970, as six base-64 digits.
+
+/** In ASCII order, so that stamps compare as strings. */
+export const DIGITS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ_abcdefghijklmnopqrstuvwxyz~';
+
+export const STAMP_LENGTH = 6;
+
+/** Matches the stamps up to the year 2129. */
+export const STAMP_PATTERN = '[0-9A-Z_a-j][\\w~]{5}';
+
+const MS_PER_STAMP = 100;
+
+// Thirty years short of the last valid stamp, so that a wild clock leaves room for later edits.
+const LATEST_CLOCK = Date.UTC(2100, 0);
+
+/** @param {number} time Milliseconds since 1970. */
+export const stampAt = (time) =>
+  Math.floor(Math.min(Math.max(time, 0), LATEST_CLOCK) / MS_PER_STAMP);
+
+/** @param {number} stamp */
+export function encodeStamp(stamp) {
+  let text = '';
+  for (let rest = stamp; text.length < STAMP_LENGTH; rest = Math.floor(rest / DIGITS.length)) {
+    text = DIGITS[rest % DIGITS.length] + text;
+  }
+  return text;
+}
+
+/** @param {string} text @param {number} [at] Where in the text the stamp starts. */
+export function decodeStamp(text, at = 0) {
+  let stamp = 0;
+  for (let place = at; place < at + STAMP_LENGTH; place++) {
+    stamp = stamp * DIGITS.length + DIGITS.indexOf(text[place]);
+  }
+  return stamp;
+}
+
+const LAST_STAMP = decodeStamp('j~~~~~');
+
+/** The stamp of an edit that replaces `previous`, even if the clock has been set back since.
+ * @param {number} previous @param {number} now */
+export const stampAfter = (previous, now) =>
+  Math.min(Math.max(stampAt(now), previous + 1), LAST_STAMP);

@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { LoadBackupDialog } from '../../components/backup/LoadBackupDialog.js';
+import { Button } from '../../components/ui/Button.js';
+import { InlineNote } from '../../components/ui/InlineNote.js';
+import { Row } from '../../components/ui/Row.js';
+import { previewBackup } from '../../store/backup.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { backupText } from '../../strings/backup.js';
+import { nameKeys } from '../../strings/problems.js';
+import { useOneAtATime } from './useOneAtATime.js';
+
+/**
+ * @import { Backup } from '@ibadet/core/journal/backupFile.js'
+ * @import { Side } from '@ibadet/core/journal/meeting.js'
+ */
+
+/** @typedef {{ kind: 'status' | 'error', children: string }} Result */
+
+/** A download is over at once, so without a pause a double tap would start two. */
+const DOWNLOAD_PAUSE_MS = 700;
+
+/** Saving and loading the backup file, in Settings and in the guide.
+ * @param {{ loadOnly?: boolean }} props */
+export function BackupControls({ loadOnly }) {
+  const actions = useActions();
+  const [picked, setPicked] = useState(/** @type {Backup | null} */ (null));
+  const [result, setResult] = useState(/** @type {Result | null} */ (null));
+
+  const save = useOneAtATime(async () => {
+    setResult(null);
+    const name = await actions.saveBackup();
+    if (!name) setResult({ kind: 'error', children: backupText.saveFailed });
+    // A share sheet does not tell whether the user went on to save the file.
+    else if (Platform.OS === 'web')
+      setResult({ kind: 'status', children: backupText.downloading(name) });
+  }, DOWNLOAD_PAUSE_MS);
+
+  const pick = useOneAtATime(async () => {
+    setResult(null);
+    const file = await actions.pickBackup();
+    if (file?.cause) setResult({ kind: 'error', children: backupText.refusals[file.cause] });
+    else if (file) setPicked(file.value);
+  });
+
+  /** @param {Backup} backup @param {Side | undefined} side */
+  async function load(backup, side) {
+    setPicked(null);
+    const isStored = await actions.loadBackup(backup, side);
+    setResult(
+      isStored
+        ? { kind: 'status', children: backupText.loaded }
+        : { kind: 'error', children: backupText.loadedUnsaved },
+    );
+  }
+
+  return (
+    <>
+      <Row>
+        {!loadOnly && (
+          <Button
+            kind="tonal"
+            icon="tray-arrow-down"
+            label={backupText.save}
+            onPress={save}
+            style={styles.button}
+          />
+        )}
+        <Button
+          kind={loadOnly ? 'filled' : 'tonal'}
+          icon="tray-arrow-up"
+          label={backupText.load}
+          onPress={pick}
+          style={styles.button}
+        />
+      </Row>
+      {result && <InlineNote {...result} />}
+      {picked && (
+        <LivePreview
+          backup={picked}
+          onConfirm={(side) => load(picked, side)}
+          onClose={() => setPicked(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Follows the journal, which midnight or another tab may change while the question is open.
+ * @param {{ backup: Backup, onConfirm: (side: Side | undefined) => void, onClose: () => void }} props */
+function LivePreview({ backup, ...handlers }) {
+  const state = useSelect((current) => current);
+  const preview = useMemo(() => previewBackup(state, backup), [state, backup]);
+  const damagedParts = backup.damagedKeys.length > 0 ? nameKeys(backup.damagedKeys) : null;
+  return <LoadBackupDialog preview={preview} damagedParts={damagedParts} {...handlers} />;
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 10 } });

@@ -1,0 +1,16 @@
+import { useRef } from 'react';
+
+/** Wraps a task so that taps do nothing while it runs, and for `pauseMs` after.
+ * @param {() => Promise<void>} task */
+export function useOneAtATime(task, pauseMs = 0) {
+  const isBusy = useRef(false);
+  return async () => {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    try {
+      await task();
+    } finally {
+      setTimeout(() => (isBusy.current = false), pauseMs);
+    }
+  };
+}

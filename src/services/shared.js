@@ -1,0 +1,19 @@
+// The services that phones and browsers have in common.
+import { idFromBytes } from '@ibadet/core/journal/ids.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+export const sharedServices = {
+  storage: AsyncStorage,
+  makeId: () => idFromBytes(getRandomValues),
+
+  /** To the device's own log. Nothing is sent anywhere. @param {unknown} error */
+  logError: (error) => console.error(error),
+
+  /** @param {() => void} listener */
+  onAppStateChange(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,138 @@
+import { applyEdit } from '@ibadet/core/journal/format.js';
+import { isPageKey } from '@ibadet/core/journal/keys.js';
+import { mergeJournals, pageAt } from '@ibadet/core/journal/pages.js';
+import { describeFailure } from './failures.js';
+import { createLaunchReader } from './launchReader.js';
+import { createSecondCopy } from './secondCopy.js';
+import { withoutLocks } from './storageState.js';
+import { createStoredKeys } from './storedKeys.js';
+
+/**
+ * @import { Edit, Pages } from '@ibadet/core/journal/pages.js'
+ * @import { StateApi } from '../createStore.js'
+ * @import { Services } from '../services.js'
+ */
+
+/** Shows each change at once, and does all reading and writing in one queue behind it.
+ * @param {StateApi} store @param {Services} services */
+export function createPersistence(store, services) {
+  const { getState, setState } = store;
+  const { takeIn, markUnsaved, writeUnsaved } = createStoredKeys(store, services);
+  const secondCopy = createSecondCopy(store, services);
+  const readAtLaunch = createLaunchReader(services, secondCopy.read);
+  /** @type {Promise<unknown>} */
+  let queue = Promise.resolve();
+  let hasAskedToKeep = false;
+
+  /** @template Result @param {() => Promise<Result>} job It must not reject. */
+  const enqueue = (job) => /** @type {Promise<Result>} */ (queue = queue.then(job));
+
+  /** @param {unknown} error */
+  function noteFailure(error) {
+    const failure = describeFailure(error);
+    if (failure.cause === 'unknown') services.logError(error);
+    return failure;
+  }
+
+  /** @param {number} [retries] @returns {Promise<boolean>} whether everything is stored */
+  const save = (retries = 0) =>
+    enqueue(async () => {
+      if (getState().status !== 'ready') return false;
+      const errors = await writeUnsaved();
+      const earlier = getState().saveFailure;
+      if (errors.length > 0) {
+        const count = (earlier?.retries ?? 0) + retries;
+        setState({ saveFailure: { ...noteFailure(errors[0]), retries: count } });
+      } else if (earlier) {
+        setState({ saveFailure: null });
+      }
+      return errors.length === 0;
+    });
+
+  /** Loading again only adds to what is in memory. @param {boolean} acceptLoss */
+  function load(acceptLoss) {
+    if (getState().status === 'failed') setState({ status: 'loading' });
+    const loaded = enqueue(async () => {
+      try {
+        const { stored, fromCopy } = await readAtLaunch(acceptLoss);
+        const isFirstLoad = getState().status !== 'ready';
+        setState({ pages: mergeJournals(getState().pages, fromCopy) });
+        const lacked = takeIn(stored);
+        if (isFirstLoad) setState({ status: 'ready', readFailure: null, restored: lacked });
+      } catch (error) {
+        const readFailure = noteFailure(error);
+        if (getState().status !== 'ready') setState({ status: 'failed', readFailure });
+      }
+    });
+    save();
+    return loaded;
+  }
+
+  /** Puts `pages` in place of memory's, all of which they must hold, and opens the keys that they mend.
+   * @param {Pages} pages @param {readonly string[]} mendedKeys */
+  function adopt(pages, mendedKeys) {
+    const { pages: before, locked, damaged } = getState();
+    pages.forEach((page, key) => page === before.get(key) || markUnsaved(key));
+    mendedKeys.filter((key) => locked[key] || damaged.includes(key)).forEach(markUnsaved);
+    setState({
+      pages,
+      locked: withoutLocks(locked, mendedKeys),
+      damaged: damaged.filter((key) => !mendedKeys.includes(key)),
+    });
+  }
+
+  return {
+    adopt,
+
+    /** @param {string} key @param {Edit} edit @returns {boolean} false if the key is locked */
+    change(key, edit) {
+      const { status, pages, locked } = getState();
+      if (status !== 'ready' || locked[key]) {
+        setState({ editRefused: true });
+        return false;
+      }
+      const before = pageAt(pages, key);
+      const after = applyEdit(key, before, edit, services.clock.now());
+      if (after === before) return true;
+      markUnsaved(key);
+      setState({ pages: new Map(pages).set(key, after) });
+      save();
+      if (!hasAskedToKeep) services.askToKeepStorage?.();
+      hasAskedToKeep = true;
+      return true;
+    },
+
+    /** If two tabs wrote one key at once, each finds the other's text short, and writes both.
+     * @param {string} key @param {string | null} text */
+    takeFromOtherTab(key, text) {
+      if (isPageKey(key) && takeIn([[key, text]])) save();
+    },
+
+    actions: {
+      load: () => load(false),
+      loadWithoutForgotten: () => load(true),
+      save: () => save(),
+      retrySave: () => save(1),
+
+      /** Writes all that waits, the second copy too: the app may be about to be closed. */
+      flush: () => Promise.all([save(), secondCopy.write()]),
+
+      /** Goes on with the sound records of these keys. Their old bytes are set aside.
+       * @param {readonly string[]} keys */
+      acceptDamage(keys) {
+        const { pages, locked } = getState();
+        adopt(
+          pages,
+          keys.filter((key) => locked[key] !== 'newer'),
+        );
+        return save();
+      },
+
+      dismissRestored: () => setState({ restored: false }),
+      dismissRefusal: () => setState({ editRefused: false }),
+
+      /** Resolves once everything queued so far has been tried. */
+      settled: () => queue,
+    },
+  };
+}

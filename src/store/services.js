@@ -1,0 +1,46 @@
+// What the store needs of the device. `src/services` has the real ones, and tests bring their own.
+
+/**
+ * The part of AsyncStorage that the journal uses. It has no way to remove a key.
+ * @typedef {object} Storage
+ * @property {() => Promise<readonly string[]>} getAllKeys
+ * @property {(keys: string[]) => Promise<readonly (readonly [string, string | null])[]>} multiGet
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, text: string) => Promise<void>} setItem
+ */
+
+/**
+ * @typedef {object} Clock
+ * @property {() => number} now Milliseconds since 1970.
+ * @property {() => number} utcOffset The minutes by which the device's time zone is now ahead of UTC.
+ */
+
+/**
+ * @typedef {object} CopyFile
+ * @property {() => Promise<string | null>} read Null if there is none.
+ * @property {(text: string) => Promise<void>} replace A kill leaves the old text or the new.
+ */
+
+/**
+ * @typedef {object} Files
+ * @property {(name: string, text: string) => Promise<void>} save Hands a JSON file to the user.
+ * @property {() => Promise<{ size: number, text: () => Promise<string> } | null>} pick Null if cancelled.
+ */
+
+/** @typedef {() => void} Unsubscribe */
+
+/**
+ * @typedef {object} Services
+ * @property {Storage} storage
+ * @property {Clock} clock
+ * @property {Files} files
+ * @property {() => string} makeId
+ * @property {(error: unknown) => void} logError
+ * @property {(listener: () => void) => Unsubscribe} onAppStateChange
+ * @property {CopyFile} [copyFile] On phones.
+ * @property {() => void} [confirmByTouch] On phones.
+ * @property {(listener: (key: string, text: string | null) => void) => Unsubscribe} [onOtherTabWrite]
+ * @property {() => void} [askToKeepStorage] In browsers, which may evict a site's data.
+ */
+
+export {};

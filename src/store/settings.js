@@ -1,0 +1,79 @@
+import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
+import {
+  DEVICE_ID_LENGTH,
+  editTheme,
+  markGuideDone,
+  readDevice,
+} from '@ibadet/core/journal/kinds/device.js';
+import {
+  beginJournal,
+  editHijriOffset,
+  editSetting,
+  readSettings,
+} from '@ibadet/core/journal/kinds/settings.js';
+import { selectPage } from './journal.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Gender, Theme } from '@ibadet/core/domain/preferences.js'
+ * @import { State, Tools } from './createStore.js'
+ */
+
+const settingsOf = cachePerInput(readSettings);
+const deviceOf = cachePerInput(readDevice);
+
+/** @param {State} state */
+export const selectSettings = (state) => settingsOf(selectPage(state, SETTINGS_KEY));
+
+/** @param {State} state */
+const selectDevice = (state) => deviceOf(selectPage(state, DEVICE_KEY));
+
+/** @param {State} state */
+export const selectTheme = (state) => selectDevice(state).theme;
+
+/** @param {State} state */
+export const selectDeviceId = (state) =>
+  selectDevice(state).deviceId ?? state.launchId.slice(0, DEVICE_ID_LENGTH);
+
+/** Finishing the guide writes two keys, so it shows until both are stored. If either exists but
+ * cannot be read, this is no first launch.
+ * @param {State} state */
+export function selectNeedsGuide(state) {
+  if (state.locked[DEVICE_KEY] || state.locked[SETTINGS_KEY]) return false;
+  return !selectDevice(state).guideDone || !selectSettings(state).trackingStart;
+}
+
+/** @param {Tools} tools */
+export function settingsActions({ getState, change, readClock, persistence, services }) {
+  /** @param {Gender} gender */
+  const setGender = (gender) => change(SETTINGS_KEY, editSetting('gender', gender));
+
+  /** @param {string | null} city */
+  const setCity = (city) => change(SETTINGS_KEY, editSetting('city', city));
+
+  return {
+    setGender,
+    setCity,
+
+    /** @param {Day} day @returns {Promise<boolean>} whether it is stored */
+    setTrackingStart: async (day) =>
+      change(SETTINGS_KEY, editSetting('trackingStart', day)) && persistence.actions.save(),
+
+    /** @param {number} offset */
+    setHijriOffset: (offset) => change(SETTINGS_KEY, editHijriOffset(offset)),
+
+    /** @param {Theme} theme */
+    setTheme: (theme) => change(DEVICE_KEY, editTheme(theme)),
+
+    /** @param {Gender} gender @param {string | null} city */
+    finishGuide(gender, city) {
+      setGender(gender);
+      setCity(city);
+      if (!selectSettings(getState()).trackingStart) {
+        change(SETTINGS_KEY, beginJournal(services.makeId(), readClock()));
+      }
+      change(DEVICE_KEY, markGuideDone);
+    },
+  };
+}
