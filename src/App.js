@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONTS } from './components/ui/fonts.js';
@@ -19,11 +18,9 @@ export function App({ store }) {
   useEffect(() => store.start(), [store]);
   return (
     <StoreContext value={store}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <ThemedApp />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemedApp />
+      </SafeAreaProvider>
     </StoreContext>
   );
 }

@@ -70,6 +70,7 @@ export const navigationColors = (palette) => ({
 });
 
 export const DISPLAY_FONT = 'Literata';
+export const ICON_FONT = 'icons';
 export const TOUCH_SIZE = 48;
 export const GUTTER = 14;
 export const RADIUS = {
@@ -114,3 +115,11 @@ export function themedStyles(define) {
     return sheet;
   };
 }
+
+/** A text colour for each name in the palette. */
+export const useToneStyles = themedStyles(
+  (palette) =>
+    /** @type {Record<keyof Palette, { color: string }>} */ (
+      Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }]))
+    ),
+);

@@ -90,13 +90,18 @@ function changesIn(month, { journal, trackingStart, today }) {
   return /** @type {DebtChange[]} */ (bySpan.get(span));
 }
 
+/** The last run of tracked months asked for, since a tick never changes it. */
+let tracked = { first: '', last: '', months: /** @type {Month[]} */ ([]) };
+
 /** Every month that is tracked or has records, in order. @param {DebtInput} input */
 function monthsToCount({ journal, trackingStart, today }) {
-  const months = new Set(journal.keys());
-  for (let month = monthOf(trackingStart ?? today); month < today; month = addMonths(month, 1)) {
-    months.add(month);
+  const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
+  if (first !== tracked.first || last !== tracked.last) {
+    tracked = { first, last, months: [] };
+    for (let month = first; month <= last; month = addMonths(month, 1)) tracked.months.push(month);
   }
-  return [...months].sort();
+  const untracked = [...journal.keys()].filter((month) => month < first || month > last);
+  return untracked.length > 0 ? [...untracked, ...tracked.months].sort() : tracked.months;
 }
 
 /** @param {DebtInput} input @returns {Debts} */

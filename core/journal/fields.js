@@ -1,5 +1,5 @@
 // A field says which records its table may hold. Whatever comes from outside is checked against it.
-import { STAMP_PATTERN } from './stamps.js';
+import { STAMP_LENGTH, STAMP_PATTERN } from './stamps.js';
 import { DEFAULT_VALUE, splitTable, tableOf } from './tables.js';
 
 /**
@@ -55,18 +55,23 @@ export const sameFieldFor = (names, field) =>
 /** Stands for the fields of later versions, which are kept and merged without being understood. */
 export const ANY_FIELD = defineField({ id: '[\\w~-]{0,64}', value: "[\\w.!~*'()%-]+" });
 
+const SPACE = ' '.charCodeAt(0);
+
 /** Whether the ids rise from record to record, so that none occurs twice. It does not split the
  * table: a lifetime holds some 300,000 records, and all are checked at start-up.
  * @param {string} table @param {number} idLength */
 function idsRise(table, idLength) {
-  let previous = 0;
-  for (let at = table.indexOf(' ') + 1; at > 0; at = table.indexOf(' ', at) + 1) {
+  const shortest = idLength + STAMP_LENGTH;
+  for (let previous = 0, end = shortest; end < table.length; end++) {
+    if (table.charCodeAt(end) !== SPACE) continue;
+    const at = end + 1;
     let rise = 0;
     for (let place = 0; rise === 0 && place < idLength; place++) {
       rise = table.charCodeAt(at + place) - table.charCodeAt(previous + place);
     }
     if (rise <= 0) return false;
     previous = at;
+    end += shortest;
   }
   return true;
 }

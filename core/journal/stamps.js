@@ -3,6 +3,9 @@
 /** In ASCII order, so that stamps compare as strings. */
 export const DIGITS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ_abcdefghijklmnopqrstuvwxyz~';
 
+/** Each digit's value, by its character code. */
+const VALUES = Array.from({ length: 128 }, (_, code) => DIGITS.indexOf(String.fromCharCode(code)));
+
 export const STAMP_LENGTH = 6;
 
 /** Matches the stamps up to the year 2129. */
@@ -30,7 +33,7 @@ export function encodeStamp(stamp) {
 export function decodeStamp(text, at = 0) {
   let stamp = 0;
   for (let place = at; place < at + STAMP_LENGTH; place++) {
-    stamp = stamp * DIGITS.length + DIGITS.indexOf(text[place]);
+    stamp = stamp * DIGITS.length + VALUES[text.charCodeAt(place)];
   }
   return stamp;
 }

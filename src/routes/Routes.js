@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { common } from '../strings/common.js';
 import { navigationColors, usePalette } from '../theme.js';
@@ -17,8 +17,17 @@ const documentTitle = {
   },
 };
 
+const PRELOAD_DELAY_MS = 250;
+
+/** Runs the other screens' modules once the first screen is up, so that neither waits for them. */
+function preloadScreens() {
+  const timer = setTimeout(() => ROUTE_LIST.forEach(({ load }) => load()), PRELOAD_DELAY_MS);
+  return () => clearTimeout(timer);
+}
+
 /** @param {{ startAtHome: boolean }} props After a crash, the URL may name the screen that failed. */
 export function Routes({ startAtHome }) {
+  useEffect(preloadScreens, []);
   const { dark } = useTheme();
   const palette = usePalette();
   const theme = useMemo(

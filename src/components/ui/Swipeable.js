@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IsSwipingContext } from './Touchable.js';
 
 const START_DISTANCE = 14;
@@ -56,13 +56,15 @@ export function Swipeable({ onTurn, children }) {
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.fill}>
-        <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
-          <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView style={styles.fill}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
+            <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

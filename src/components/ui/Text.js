@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { DISPLAY_FONT, fontSize, usePalette } from '../../theme.js';
+import { DISPLAY_FONT, fontSize, useToneStyles } from '../../theme.js';
 
 /** @typedef {keyof import('../../theme.js').Palette} Tone */
 
@@ -11,7 +11,7 @@ export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) 
   return (
     <NativeText
       maxFontSizeMultiplier={variant.startsWith('cell') ? CELL_MAX_SCALE : undefined}
-      style={[variants[variant], { color: usePalette()[tone] }, style]}
+      style={[variants[variant], useToneStyles()[tone], style]}
       {...props}
     />
   );

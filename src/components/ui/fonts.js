@@ -1,4 +1,6 @@
-import { DISPLAY_FONT } from '../../theme.js';
-import { ICON_FONT } from './Icon.js';
+import { DISPLAY_FONT, ICON_FONT } from '../../theme.js';
 
-export const FONTS = { [DISPLAY_FONT]: require('../../../assets/literata.ttf'), ...ICON_FONT };
+export const FONTS = {
+  [DISPLAY_FONT]: require('../../../assets/literata.ttf'),
+  [ICON_FONT]: require('../../../assets/icons.ttf'),
+};
