@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { findLayoutFaults } from './layoutFaults.js';
-import { control, isAt, journalOf, open, sees, tap } from './support.js';
+import { control, isAt, journalOf, open, sees, seesText, tap } from './support.js';
 
 // A Friday in Ramazan, before dawn, with long counts and every kind of mark.
 const time = '2027-02-19T01:00';
@@ -29,15 +29,17 @@ const journal = await journalOf({
 const VIEWS = [
   ['/'],
   ['/', 'Menü'],
-  ['/', 'Farzları ve vitri kıldım'],
+  ['/', 'Dünün farzlarını ve vitrini kıldım'],
   ['/gun/2027-02-11'],
   ['/gun/2027-02-20'],
   ['/gun/2027-02-30'],
   ['/takvim'],
   ['/takvim', 'Önceki ay', 'Önceki ay', 'Önceki ay'],
+  ['/takvim', 'Şubat 2027'],
   ['/kaza'],
   ['/kaza', 'Sabah: başlangıç borcu'],
   ['/oruc'],
+  ['/oruc', 'Şaban ayı: Kaza 1'],
   ['/ayarlar'],
   ['/rehber'],
   ['/rehber', 'Atla'],
@@ -90,13 +92,14 @@ for (const [width, textScale] of [
   });
 }
 
-test('Today’s five cards fit without scrolling, even on a Friday before dawn', async () => {
-  const page = await open('/', { journal, time });
-  await sees(page, 'button', 'Dünün yatsısı');
+test('Today’s five cards fit without scrolling, even on a Ramazan Friday before dawn', async () => {
+  const page = await open('/', { journal, time: '2027-03-05T01:00' });
+  await sees(page, 'heading', 'Dün gecenin yatsısı');
+  await seesText(page, 'Bu gece Kadir Gecesi');
   const vitir = await control(page, 'checkbox', 'Vitir namazı').boundingBox();
   const tabs = await page.getByRole('tablist').boundingBox();
   assert.ok(
-    vitir.y + vitir.height + 7 <= tabs.y,
+    vitir.y + vitir.height + 6 <= tabs.y,
     `the last card ends at ${vitir.y + vitir.height}`,
   );
 });

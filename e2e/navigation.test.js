@@ -103,7 +103,9 @@ test('the last seven days’ farz take 15 taps from Today', async () => {
   await sees(page, 'button', 'Kaza borcu: 42');
   await page.evaluate(() => {
     window.taps = 0;
-    window.addEventListener('pointerup', () => window.taps++, { capture: true });
+    document
+      .getElementById('root')
+      .addEventListener('click', () => window.taps++, { capture: true });
   });
   await tap(page, 'tab', 'Takvim');
   await tap(page, 'button', '4 Ocak 2027');
@@ -119,13 +121,41 @@ test('the last seven days’ farz take 15 taps from Today', async () => {
   await sees(page, 'button', 'Kaza borcu: 0');
 });
 
-test('Fasting reaches other years, and "Ramazan" stays in the year on view', async () => {
-  const page = await open('/oruc');
-  await control(page, 'combobox', 'Hicri yıl').selectOption('1446');
-  await control(page, 'combobox', 'Hicri ay').selectOption('Safer');
-  await sees(page, 'img', 'Safer 1446: 0/30 gün');
+test('Fasting reaches any month, and its shortcuts scroll to what they show', async () => {
+  const page = await open('/oruc', { viewport: { width: 360, height: 640 } });
+  const isInView = async (role, name) => {
+    const { y, height } = await control(page, role, name).boundingBox();
+    return y > 0 && y + height < 640;
+  };
+  await control(page, 'combobox', 'Hicri yıl').selectOption('1447');
+  await tap(page, 'button', 'Ramazan ayı: İşaretsiz 29');
+  assert.ok(await isInView('img', 'Ramazan 1447: 0/29 gün'));
+  await seesText(page, 'İşaretsiz günler borç sayılmaz');
+  await sees(page, 'button', '1 Ramazan, 19 Şubat');
+  await control(page, 'button', '29 Ramazan, 19 Mart').scrollIntoViewIfNeeded();
   await tap(page, 'button', 'Ramazan');
-  await sees(page, 'img', 'Ramazan 1446: 0/29 gün');
+  assert.ok(await isInView('img', 'Ramazan 1448: 0/29 gün'));
+  await tap(page, 'button', 'Oruç borcu: 0');
+  await page.waitForFunction(() => {
+    const { top, bottom } = document
+      .querySelector('[aria-label="Oruç: başlangıç borcu"]')
+      .getBoundingClientRect();
+    return top > 0 && bottom < innerHeight;
+  });
+});
+
+test('Today’s date opens this month, and the calendar jumps to any other', async () => {
+  const page = await open('/', { time: '2027-01-22T13:00' });
+  await tap(page, 'button', '22 Ocak 2027, Cuma, 14 Şaban 1448, İstanbul, Bu gece Berat Kandili');
+  await isAt(page, '/takvim');
+  await sees(page, 'button', '4 Ocak 2027, 26 Recep 1448, 0/5 vakit, Miraç Kandili');
+  await tap(page, 'button', 'Ocak 2027');
+  await control(page, 'combobox', 'Yıl').selectOption('2026');
+  await tap(page, 'button', 'Mart');
+  await seesText(page, '20–22 Mart Ramazan Bayramı');
+  await tap(page, 'tab', 'Bugün');
+  await tap(page, 'button', '22 Ocak 2027, Cuma');
+  await sees(page, 'button', 'Ocak 2027');
 });
 
 test('dist/, copied elsewhere, runs on a static server with no rewrites', async (t) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { launchChromium, newPhone, serve } from '../scripts/browser.js';
 import { begin } from '../tests/support/journal.js';
 
@@ -66,7 +67,20 @@ const nameOf = (name) => new RegExp(`^${name.replace(/[+.]/g, '\\$&')}(,|$)`);
 
 export const control = (page, role, name, state) =>
   page.getByRole(role, { name: nameOf(name), ...state });
-export const tap = (page, role, name) => control(page, role, name).tap();
+
+let lastTap = { name: '', x: 0, y: 0 };
+
+/** A deliberate tap: on the spot of the last one but another control, it first takes a breath. */
+export async function tap(page, role, name) {
+  const target = control(page, role, name);
+  await target.tap({ trial: true });
+  const box = await target.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  if (name !== lastTap.name && Math.hypot(x - lastTap.x, y - lastTap.y) < 40) await pause(500);
+  lastTap = { name, x, y };
+  await target.tap();
+}
+
 export const sees = (page, role, name, state) => control(page, role, name, state).waitFor();
 export const seesText = (page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();

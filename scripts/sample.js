@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { addDays, isDay, localTime } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { TABLE_CALENDARS } from '@ibadet/core/domain/calendar/tables.js';
 import { MAX_MAKE_UPS, sampleJournal } from './sampleJournal.js';
 
 const USAGE = 'Usage: npm run -s sample -- --years N [--make-ups M] [--today YYYY-MM-DD]';
@@ -26,7 +27,10 @@ function readOptions() {
   const { today } = values;
   if (makeUps > 0 && years === 0) throw new Error('--make-ups needs at least one year.');
   if (!isDay(today)) throw new Error('--today must be a real day, written YYYY-MM-DD.');
-  if (!toHijri(today, 0) || !toHijri(addDays(today, -years * 366), 0)) {
+  if (
+    !toHijri(today, TABLE_CALENDARS.diyanet) ||
+    !toHijri(addDays(today, -years * 366), TABLE_CALENDARS.diyanet)
+  ) {
     throw new Error('The journal must lie within the Hijri table, 1937-03-14 to 2077-11-16.');
   }
   return { years, makeUps, today };

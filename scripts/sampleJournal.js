@@ -1,6 +1,7 @@
 // A seeded, realistic journal, written with the store's own edits.
 import { addDays, toDayNumber, weekdayOf } from '@ibadet/core/domain/calendar/days.js';
 import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { TABLE_CALENDARS } from '@ibadet/core/domain/calendar/tables.js';
 import { isFastAllowed, owesFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { MAX_STARTING_DEBT } from '@ibadet/core/domain/input/typedInput.js';
 import { DUE_PRAYERS, TIMES, offersCuma, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
@@ -72,16 +73,16 @@ export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete
 
   let fastsOwed = 0;
   function fastFor(day) {
-    const hijri = toHijri(day, 0);
+    const hijri = toHijri(day, TABLE_CALENDARS.diyanet);
     if (hijri.month === RAMAZAN) {
-      const mark = { status: chance(94) ? 'kept' : chance(70) ? 'excused' : 'missed', hijri };
-      if (owesFast(mark)) fastsOwed++;
+      const mark = chance(94) ? 'kept' : chance(70) ? 'excused' : 'missed';
+      if (owesFast(mark, hijri)) fastsOwed++;
       return mark;
     }
     if (weekdayOf(day) !== MONDAY || !isFastAllowed('kept', hijri) || !chance(10)) return null;
-    if (fastsOwed === 0) return { status: 'kept', hijri };
+    if (fastsOwed === 0) return 'kept';
     fastsOwed--;
-    return { status: 'madeUp', hijri };
+    return 'madeUp';
   }
 
   let madeUp = 0;

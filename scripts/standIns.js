@@ -1,10 +1,8 @@
 // A device that lives in memory, for the sample journal and the tests.
-import { MS_PER_MINUTE, toDayNumber } from '@ibadet/core/domain/calendar/days.js';
+import { MS_PER_MINUTE, TURKEY_OFFSET, toDayNumber } from '@ibadet/core/domain/calendar/days.js';
 import { idFromBytes } from '@ibadet/core/journal/ids.js';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-
-const TURKEY = 180;
 
 export function memoryStorage(initial = {}) {
   const items = new Map(Object.entries(initial));
@@ -24,11 +22,11 @@ export function memoryFile(text = null) {
 /** A clock in Turkey's time zone that moves only when told to. */
 export function manualClock(day, hour = 12) {
   const instant = (newDay, newHour) =>
-    Math.round((toDayNumber(newDay) * 24 + newHour) * 60 - TURKEY) * MS_PER_MINUTE;
+    Math.round((toDayNumber(newDay) * 24 + newHour) * 60 - TURKEY_OFFSET) * MS_PER_MINUTE;
   let now = instant(day, hour);
   return {
     now: () => now,
-    utcOffset: () => TURKEY,
+    utcOffset: () => TURKEY_OFFSET,
     set: (newDay, newHour = 12) => void (now = instant(newDay, newHour)),
     advance: (ms) => void (now += ms),
   };

@@ -11,6 +11,7 @@ const light = {
   onSurfaceVariant: '#56615A',
   inverseSurface: '#22302A',
   inverseOnSurface: '#F7F3EA',
+  inversePrimary: '#9BE0BD',
   outline: '#7C877F',
   outlineVariant: '#E4DECF',
   primary: '#14513C',
@@ -36,6 +37,7 @@ const dark = {
   onSurfaceVariant: '#A3B0A8',
   inverseSurface: '#DDE6DF',
   inverseOnSurface: '#14201A',
+  inversePrimary: '#14513C',
   outline: '#6C7A72',
   outlineVariant: '#26322C',
   primary: '#86D0AB',
@@ -93,6 +95,9 @@ export const TEXT_SCALE =
   Platform.OS === 'web'
     ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
     : PixelRatio.getFontScale();
+
+/** The height of a line of small text. */
+export const SMALL_LINE_HEIGHT = 17 * TEXT_SCALE;
 
 /** Phones enlarge text by themselves; browsers leave pixel sizes alone. @param {number} size */
 export const fontSize = (size, maxScale = Infinity) =>

@@ -1,17 +1,14 @@
-import { addDays, addMonths, dateOf, monthLength, monthOf } from './calendar/days.js';
-import { entriesOf, entryOf } from './entries.js';
+import { cachePerInput } from './cachePerInput.js';
+import { addMonths, dateOf, dayAt, monthLength, monthOf } from './calendar/days.js';
+import { toHijri } from './calendar/hijri.js';
+import { entriesOf } from './entries.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
-import {
-  DUE_PRAYERS,
-  SETTLED_BY,
-  isPrayed,
-  isTrackedAndOver,
-  owesUnticked,
-} from './prayer/prayers.js';
+import { DUE_PRAYERS, SETTLED_BY, owesUnticked } from './prayer/prayers.js';
+import { firstUncountedDay } from './wrongClock.js';
 
 /**
  * @import { Day, Month } from './calendar/days.js'
- * @import { Journal, MonthEntries } from './entries.js'
+ * @import { Journal } from './entries.js'
  */
 
 /** @typedef {(typeof DEBT_KINDS)[number]} DebtKind */
@@ -34,6 +31,7 @@ import {
  * @property {Record<DebtKind, number>} startingDebts
  * @property {Day | null} trackingStart
  * @property {Day} today
+ * @property {import('./calendar/hijri.js').HijriCalendar} calendar
  */
 
 /**
@@ -53,41 +51,57 @@ function addDay(change, madeUp, missed) {
   change.missed += missed;
 }
 
-/** Prayers can be missed at the indexes from `from` up to, but not including, `to`.
- * @param {MonthEntries} entries @param {number} from @param {number} to @returns {DebtChange[]} */
-function sumUpMonth(entries, from, to) {
+/**
+ * Which days of a month count, as indexes that end before their limit: prayers can be missed
+ * `from` … `to`, and records count up to `end`.
+ * @typedef {{ from: number, to: number, end: number }} Span
+ */
+
+/** @param {Month} month @param {Span} span @param {DebtInput} input @returns {DebtChange[]} */
+function sumUpMonth(month, { from, to, end }, { journal, calendar }) {
+  const entries = entriesOf(journal, month);
   const changes = DEBT_KINDS.map(() => ({ missed: 0, madeUp: 0, floor: 0 }));
-  entries.forEach((entry, index) => {
+  for (let index = 0; index < end; index++) {
+    const entry = entries[index];
     const due = index >= from && index < to && owesUnticked(entry);
     for (let prayer = 0; prayer < FAST; prayer++) {
       const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
       const missed = due && !(entry.ticks & SETTLED_BY[prayer]) ? 1 : 0;
       if (madeUp || missed) addDay(changes[prayer], madeUp, missed);
     }
-    const fast = countedFast(entry);
-    if (fast) addDay(changes[FAST], Number(fast.status === 'madeUp'), Number(owesFast(fast)));
-  });
+    const hijri = (entry.fast || entry.exempt) && toHijri(dayAt(month, index), calendar);
+    if (hijri) {
+      const fast = countedFast(entry, hijri);
+      addDay(changes[FAST], Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
+    }
+  }
   return changes;
 }
 
-/** @type {WeakMap<MonthEntries, Map<number, DebtChange[]>>} */
-const summedMonths = new WeakMap();
+/** For each calendar and each month's entries, the sums by span. */
+const summedMonths = cachePerInput(() =>
+  cachePerInput(() => /** @type {Map<number, DebtChange[]>} */ (new Map())),
+);
 
-/** @param {Month} month @param {DebtInput} input */
-function changesIn(month, { journal, trackingStart, today }) {
+/** @param {Month} month @param {Day} uncounted @param {DebtInput} input */
+function changesIn(month, uncounted, input) {
+  const { journal, trackingStart, today, calendar } = input;
+  const length = monthLength(month);
   /** How many of the month's days come before `day`. @param {Day} day */
   const daysBefore = (day) => {
-    if (monthOf(day) === month) return dateOf(day) - 1;
-    return day > month ? monthLength(month) : 0;
+    if (day.startsWith(month)) return dateOf(day) - 1;
+    return day > month ? length : 0;
   };
-  const entries = entriesOf(journal, month);
-  const from = daysBefore(trackingStart ?? today);
-  const to = daysBefore(today);
-
-  const bySpan = summedMonths.get(entries) ?? new Map();
-  const span = from * 32 + to;
-  if (!bySpan.has(span)) summedMonths.set(entries, bySpan.set(span, sumUpMonth(entries, from, to)));
-  return /** @type {DebtChange[]} */ (bySpan.get(span));
+  const span = {
+    from: daysBefore(trackingStart ?? today),
+    to: daysBefore(today),
+    end: daysBefore(uncounted),
+  };
+  const bySpan = summedMonths(calendar)(entriesOf(journal, month));
+  const key = (span.from * 32 + span.to) * 32 + span.end;
+  const changes = bySpan.get(key) ?? sumUpMonth(month, span, input);
+  bySpan.set(key, changes);
+  return changes;
 }
 
 /** The last run of tracked months asked for, since a tick never changes it. */
@@ -106,7 +120,8 @@ function monthsToCount({ journal, trackingStart, today }) {
 
 /** @param {DebtInput} input @returns {Debts} */
 export function countDebts(input) {
-  const months = monthsToCount(input).map((month) => changesIn(month, input));
+  const uncounted = firstUncountedDay(input.today);
+  const months = monthsToCount(input).map((month) => changesIn(month, uncounted, input));
   const debts = DEBT_KINDS.map((kind, index) => {
     const starting = input.startingDebts[kind];
     let [owed, missed, madeUp] = [starting, 0, 0];
@@ -124,17 +139,3 @@ export function countDebts(input) {
 /** @param {Debts} debts */
 export const prayersOwed = (debts) =>
   DUE_PRAYERS.reduce((sum, prayer) => sum + debts[prayer].owed, 0);
-
-/** Whether yesterday's yatsı or vitir, which may be prayed until dawn, is still owed.
- * @param {DebtInput} input @param {Debts} debts */
-export function owesLastNight({ journal, trackingStart, today }, debts) {
-  const yesterday = addDays(today, -1);
-  const entry = entryOf(journal, yesterday);
-  return (
-    isTrackedAndOver(yesterday, trackingStart, today) &&
-    owesUnticked(entry) &&
-    /** @type {const} */ (['yatsi', 'vitir']).some(
-      (prayer) => !isPrayed(entry.ticks, prayer) && debts[prayer].owed > 0,
-    )
-  );
-}

@@ -2,8 +2,7 @@ import { dateOf, monthOf } from './calendar/days.js';
 
 /**
  * @import { Day, Month } from './calendar/days.js'
- * @import { FastMark } from './fasting/fasts.js'
- * @import { HijriDate } from './calendar/hijri.js'
+ * @import { FastStatus } from './fasting/fasts.js'
  * @import { Ticks } from './prayer/prayers.js'
  */
 
@@ -11,8 +10,8 @@ import { dateOf, monthOf } from './calendar/days.js';
  * What the user entered for one day. Nothing here is computed.
  * @typedef {object} Entry
  * @property {Ticks} ticks
- * @property {FastMark | null} fast
- * @property {HijriDate | null} exempt The Hijri date under which "Özel hâl" was marked.
+ * @property {FastStatus | null} fast
+ * @property {boolean} exempt "Özel hâl".
  * @property {readonly number[] | null} makeUps Prayers made up, in the order of `DUE_PRAYERS`.
  * @property {boolean} unreadable Records of the day may be missing, so a blank says nothing.
  */
@@ -22,10 +21,19 @@ import { dateOf, monthOf } from './calendar/days.js';
 /** @typedef {ReadonlyMap<Month, MonthEntries>} Journal */
 
 /** @type {Entry} */
-export const BLANK_ENTRY = { ticks: 0, fast: null, exempt: null, makeUps: null, unreadable: false };
+export const BLANK_ENTRY = {
+  ticks: 0,
+  fast: null,
+  exempt: false,
+  makeUps: null,
+  unreadable: false,
+};
 
 /** @type {MonthEntries} */
 export const BLANK_MONTH = Array(31).fill(BLANK_ENTRY);
+
+/** @param {Entry} entry */
+export const countMakeUps = ({ makeUps }) => makeUps?.reduce((sum, count) => sum + count) ?? 0;
 
 /** @param {Entry} entry */
 export const isMarked = ({ ticks, fast, exempt, makeUps }) =>

@@ -1,5 +1,5 @@
-import { zeroPad } from './calendar/days.js';
-import { entriesOf, isMarked } from './entries.js';
+import { dayAt } from './calendar/days.js';
+import { countMakeUps, entriesOf, isMarked } from './entries.js';
 import { isFasted } from './fasting/fasts.js';
 import { countPrayedTimes } from './prayer/prayers.js';
 
@@ -13,10 +13,10 @@ export function summariseJournal(journal) {
   for (const month of [...journal.keys()].sort()) {
     entriesOf(journal, month).forEach((entry, index) => {
       if (!isMarked(entry)) return;
-      days.push(`${month}-${zeroPad(index + 1)}`);
+      days.push(dayAt(month, index));
       prayers += countPrayedTimes(entry.ticks);
-      makeUps += entry.makeUps?.reduce((sum, count) => sum + count) ?? 0;
-      fasts += Number(isFasted(entry.fast?.status));
+      makeUps += countMakeUps(entry);
+      fasts += Number(isFasted(entry.fast));
     });
   }
   const span = days.length > 0 ? { first: days[0], last: days[days.length - 1] } : null;

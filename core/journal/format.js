@@ -2,6 +2,7 @@
 import { monthLength } from '../domain/calendar/days.js';
 import { ANY_FIELD, checkTable } from './fields.js';
 import { DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, dayIdPattern, monthOfKey } from './keys.js';
+import { CALENDAR_FIELDS, KEPT_RAMAZAN_FIELDS } from './kinds/calendar.js';
 import { DEVICE_FIELDS } from './kinds/device.js';
 import { fastFields } from './kinds/fasts.js';
 import { makeUpFields } from './kinds/makeUps.js';
@@ -18,7 +19,7 @@ import { tickFields } from './kinds/ticks.js';
 const byName = (fields) => new Map(Object.entries(fields));
 
 const FIELDS_BY_KEY = new Map([
-  [SETTINGS_KEY, byName(SETTINGS_FIELDS)],
+  [SETTINGS_KEY, byName({ ...SETTINGS_FIELDS, ...CALENDAR_FIELDS })],
   [STARTING_DEBT_KEY, byName(STARTING_DEBT_FIELDS)],
   [DEVICE_KEY, byName(DEVICE_FIELDS)],
 ]);
@@ -26,7 +27,15 @@ const FIELDS_BY_KEY = new Map([
 const FIELDS_BY_MONTH_LENGTH = new Map(
   [28, 29, 30, 31].map((length) => {
     const day = dayIdPattern(length);
-    return [length, byName({ ...tickFields(day), ...makeUpFields(day), ...fastFields(day) })];
+    return [
+      length,
+      byName({
+        ...tickFields(day),
+        ...makeUpFields(day),
+        ...fastFields(day),
+        ...KEPT_RAMAZAN_FIELDS,
+      }),
+    ];
   }),
 );
 

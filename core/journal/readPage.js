@@ -1,5 +1,5 @@
 import { checkPage } from './format.js';
-import { migrateFormat1 } from './format1.js';
+import { migrateFormat1 } from './format1/migrate.js';
 import { EMPTY_PAGE, VERSION } from './pages.js';
 
 /** @import { Page } from './pages.js' */
@@ -45,14 +45,15 @@ function open(text) {
 /**
  * Reads what a storage key holds, in any released format.
  * @param {string} key @param {string | null} text
+ * @param {import('../domain/calendar/days.js').Day} today The migration asks which Ramazans are over.
  * @returns {{ page: Page, fault?: Fault, outdated?: boolean }} `page` has every sound record.
  */
-export function readPage(key, text) {
+export function readPage(key, text, today) {
   if (text === null) return { page: EMPTY_PAGE };
   const { version, tables, fault } = open(text);
   if (typeof version === 'number' && version > VERSION) return { page: EMPTY_PAGE, fault: 'newer' };
   const outdated = version === 1;
-  const { page, damaged } = outdated ? migrateFormat1(key, tables) : checkPage(key, tables);
+  const { page, damaged } = outdated ? migrateFormat1(key, tables, today) : checkPage(key, tables);
   const isKnown = outdated || version === VERSION;
   if (!isKnown || (damaged && page.size === 0)) return { page, fault: 'unreadable' };
   return { page, outdated, fault: fault ?? (damaged ? 'damaged' : undefined) };

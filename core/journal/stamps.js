@@ -21,6 +21,9 @@ export const stampAt = (time) =>
   Math.floor(Math.min(Math.max(time, 0), LATEST_CLOCK) / MS_PER_STAMP);
 
 /** @param {number} stamp */
+export const timeOf = (stamp) => stamp * MS_PER_STAMP;
+
+/** @param {number} stamp */
 export function encodeStamp(stamp) {
   let text = '';
   for (let rest = stamp; text.length < STAMP_LENGTH; rest = Math.floor(rest / DIGITS.length)) {

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useSelect } from '../store/hooks.js';
 import { selectNeedsGuide } from '../store/settings.js';
 import { STACK_ROUTES } from './routeTable.js';
+import { ScreenLayout } from './ScreenLayout.js';
 import { Shell } from './Shell.js';
 import { Tabs } from './Tabs.js';
 
@@ -15,7 +16,10 @@ export function MainStack() {
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {!needsGuide && <Stack.Screen name="Tabs" component={Tabs} />}
         {/* The changing key drops the first launch's guide from the stack once it is finished. */}
-        <Stack.Group navigationKey={needsGuide ? 'firstLaunch' : 'journal'}>
+        <Stack.Group
+          navigationKey={needsGuide ? 'firstLaunch' : 'journal'}
+          screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+        >
           {routes.map(({ name, load, options }) => (
             <Stack.Screen key={name} name={name} getComponent={load} options={options} />
           ))}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/frame/TabBar.js';
 import { TAB_ROUTES } from './routeTable.js';
+import { ScreenLayout } from './ScreenLayout.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,7 +18,11 @@ function renderTabBar({ state, navigation }) {
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenLayout isTab>{children}</ScreenLayout>}
+    >
       {TAB_ROUTES.map(({ name, load }) => (
         <Tab.Screen key={name} name={name} getComponent={load} />
       ))}

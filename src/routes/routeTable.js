@@ -26,8 +26,10 @@ import { settingsText } from '../strings/settings.js';
 
 /**
  * What each route is opened with.
- * @typedef {Record<Exclude<RouteName, 'Day'>, undefined> & {
+ * @typedef {Record<Exclude<RouteName, 'Day' | 'Debt' | 'Calendar'>, undefined> & {
  *   Day: { day: string },
+ *   Debt: { borc: 'oruc' } | undefined,
+ *   Calendar: {} | undefined,
  *   Tabs: NavigatorScreenParams<ParamListBase> | undefined,
  * }} RouteParams
  */

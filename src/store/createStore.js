@@ -1,6 +1,7 @@
 import { monthKey } from '@ibadet/core/journal/keys.js';
 import { createStore as createVanillaStore } from 'zustand/vanilla';
 import { backupActions } from './backup.js';
+import { calendarActions } from './calendarChanges.js';
 import { debtActions } from './debts.js';
 import { fastActions } from './fasts.js';
 import { createPersistence } from './persistence/persistence.js';
@@ -8,16 +9,19 @@ import { BEFORE_LOADING } from './persistence/storageState.js';
 import { prayerActions } from './prayers.js';
 import { settingsActions } from './settings.js';
 import { createTimekeeper, readTime } from './time.js';
+import { toastActions } from './toast.js';
+import { wrongClockActions } from './wrongClock.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { LocalTime } from '@ibadet/core/domain/prayer/prayerTimes.js'
  * @import { Edit } from '@ibadet/core/journal/pages.js'
  * @import { StorageState } from './persistence/storageState.js'
  * @import { Services } from './services.js'
- * @import { Time } from './time.js'
+ * @import { ToastMessage } from './toast.js'
  */
 
-/** @typedef {StorageState & Time & { launchId: string }} State */
+/** @typedef {StorageState & LocalTime & { launchId: string, toast: ToastMessage | null }} State */
 /** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
 /** @typedef {ReturnType<typeof createStore>} Store */
 
@@ -39,6 +43,7 @@ export function createStore(services) {
     ...BEFORE_LOADING,
     ...readTime(services.clock),
     launchId: services.makeId(),
+    toast: null,
   }));
   const { getState } = state;
   const { readClock, followClock } = createTimekeeper(state, services.clock);
@@ -63,6 +68,7 @@ export function createStore(services) {
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
       services.onAppStateChange(() => {
         readClock();
+        state.setState({ toast: null });
         persistence.actions.flush();
       }),
     ];
@@ -77,6 +83,9 @@ export function createStore(services) {
       ...persistence.actions,
       ...prayerActions(tools),
       ...fastActions(tools),
+      ...calendarActions(tools),
+      ...wrongClockActions(tools),
+      ...toastActions(state),
       ...debtActions(tools),
       ...settingsActions(tools),
       ...backupActions(tools),

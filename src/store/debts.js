@@ -10,6 +10,7 @@ import {
 import { DEVICE_ID_LENGTH, editDeviceId } from '@ibadet/core/journal/kinds/device.js';
 import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
+import { selectCalendar } from './calendar.js';
 import { selectJournal, selectPage } from './journal.js';
 import { selectDeviceId, selectSettings } from './settings.js';
 
@@ -33,6 +34,7 @@ export const selectDebtInput = cachePerInput(
     startingDebts: selectStartingDebts(state),
     trackingStart: selectSettings(state).trackingStart,
     today: state.today,
+    calendar: selectCalendar(state),
   }),
 );
 
@@ -56,23 +58,25 @@ export function selectUndoableMakeUps(state) {
   );
 }
 
-/** @param {Tools} tools */
-export function debtActions({ getState, change, changeDay, readClock, services }) {
-  /** The phone's id, which is stored when first needed, and then the rest of this launch's. */
-  function claimWriterId() {
-    const { launchId, locked } = getState();
-    const deviceId = selectDeviceId(getState());
-    if (!locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
-    return deviceId + launchId.slice(DEVICE_ID_LENGTH);
-  }
+/** The phone's id, which is stored when first needed, and then the rest of this launch's.
+ * @param {Tools} tools */
+export function claimWriterId({ getState, change }) {
+  const { launchId, locked } = getState();
+  const deviceId = selectDeviceId(getState());
+  if (!locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
+  return deviceId + launchId.slice(DEVICE_ID_LENGTH);
+}
 
+/** @param {Tools} tools */
+export function debtActions(tools) {
+  const { getState, change, changeDay, readClock, services } = tools;
   return {
     /** @param {DuePrayer} prayer @returns {MakeUpOutcome} */
     addMakeUp(prayer) {
       const today = readClock();
       const isOwed = selectDebts(getState())[prayer].owed > 0;
       if (!isOwed && !selectCountsInDoubt(getState())) return 'nothingOwed';
-      if (!changeDay(today, addMakeUps(today, prayer, claimWriterId(), 1))) return 'refused';
+      if (!changeDay(today, addMakeUps(today, prayer, claimWriterId(tools), 1))) return 'refused';
       services.confirmByTouch?.();
       return isOwed ? 'recorded' : 'countUnknown';
     },

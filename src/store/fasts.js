@@ -1,7 +1,7 @@
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { fastOnExemptDay, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { editExempt, editFast } from '@ibadet/core/journal/kinds/fasts.js';
-import { selectSettings } from './settings.js';
+import { selectCalendar } from './calendar.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -10,19 +10,14 @@ import { selectSettings } from './settings.js';
 
 /** @param {import('./createStore.js').Tools} tools */
 export function fastActions({ getState, changeDay }) {
-  /** @param {Day} day */
-  const hijriOf = (day) => toHijri(day, selectSettings(getState()).hijriOffset);
-
   /** @param {Day} day @param {FastStatus | null} status */
   function setFast(day, status) {
-    const hijri = hijriOf(day);
-    if (status === null) changeDay(day, editFast(day, null));
-    else if (hijri && isFastAllowed(status, hijri))
-      changeDay(day, editFast(day, { status, hijri }));
+    const hijri = toHijri(day, selectCalendar(getState()));
+    if (!status || (hijri && isFastAllowed(status, hijri))) changeDay(day, editFast(day, status));
   }
 
   /** @param {Day} day @param {boolean} exempt */
-  const setExempt = (day, exempt) => changeDay(day, editExempt(day, exempt ? hijriOf(day) : null));
+  const setExempt = (day, exempt) => changeDay(day, editExempt(day, exempt));
 
   return {
     setFast,

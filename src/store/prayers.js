@@ -1,9 +1,8 @@
-import { owesLastNight } from '@ibadet/core/domain/debt.js';
 import { offersCuma, withAllDue, withPart } from '@ibadet/core/domain/prayer/prayers.js';
+import { currentTime, isBeforeDawn } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
-import { selectDebtInput, selectDebts } from './debts.js';
 import { selectEntry } from './journal.js';
-import { selectSettings } from './settings.js';
+import { selectProvince, selectSettings } from './settings.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -12,8 +11,10 @@ import { selectSettings } from './settings.js';
  */
 
 /** @param {State} state */
-export const selectOffersLastNight = (state) =>
-  state.beforeDawn && owesLastNight(selectDebtInput(state), selectDebts(state));
+export const selectIsBeforeDawn = (state) => isBeforeDawn(state, selectProvince(state));
+
+/** @param {State} state */
+export const selectCurrentTime = (state) => currentTime(state, selectProvince(state));
 
 /** @param {Tools} tools */
 export function prayerActions({ getState, changeDay, services }) {
@@ -29,15 +30,13 @@ export function prayerActions({ getState, changeDay, services }) {
     /** @param {Day} day @param {Part} part @param {boolean} ticked */
     setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
 
-    /** @param {Day} day @returns {Ticks} what it added, which `untick` takes back */
+    /** @param {Day} day @returns {(() => void) | null} what takes it back; null if it added nothing */
     tickAllDue(day) {
       const before = ticksOf(day);
       const withCuma = offersCuma(day, selectSettings(getState()).gender);
       changeTicks(day, (ticks) => withAllDue(ticks, withCuma));
-      return ticksOf(day) & ~before;
+      const added = ticksOf(day) & ~before;
+      return added ? () => changeTicks(day, (ticks) => ticks & ~added) : null;
     },
-
-    /** @param {Day} day @param {Ticks} added */
-    untick: (day, added) => changeTicks(day, (ticks) => ticks & ~added),
   };
 }

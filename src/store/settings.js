@@ -1,4 +1,6 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { provinceOf } from '@ibadet/core/domain/prayer/provinces.js';
+import { isPlausibleToday } from '@ibadet/core/domain/wrongClock.js';
 import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import {
   DEVICE_ID_LENGTH,
@@ -6,12 +8,8 @@ import {
   markGuideDone,
   readDevice,
 } from '@ibadet/core/journal/kinds/device.js';
-import {
-  beginJournal,
-  editHijriOffset,
-  editSetting,
-  readSettings,
-} from '@ibadet/core/journal/kinds/settings.js';
+import { beginJournal, editSetting, readSettings } from '@ibadet/core/journal/kinds/settings.js';
+import { selectCalendar } from './calendar.js';
 import { selectPage } from './journal.js';
 
 /**
@@ -28,6 +26,9 @@ export const selectSettings = (state) => settingsOf(selectPage(state, SETTINGS_K
 
 /** @param {State} state */
 const selectDevice = (state) => deviceOf(selectPage(state, DEVICE_KEY));
+
+/** @param {State} state */
+export const selectProvince = (state) => provinceOf(selectSettings(state).city);
 
 /** @param {State} state */
 export const selectTheme = (state) => selectDevice(state).theme;
@@ -60,20 +61,20 @@ export function settingsActions({ getState, change, readClock, persistence, serv
     setTrackingStart: async (day) =>
       change(SETTINGS_KEY, editSetting('trackingStart', day)) && persistence.actions.save(),
 
-    /** @param {number} offset */
-    setHijriOffset: (offset) => change(SETTINGS_KEY, editHijriOffset(offset)),
-
     /** @param {Theme} theme */
     setTheme: (theme) => change(DEVICE_KEY, editTheme(theme)),
 
-    /** @param {Gender} gender @param {string | null} city */
+    /** @param {Gender} gender @param {string | null} city
+     * @returns {boolean} false, with nothing stored, if the device's date cannot be right */
     finishGuide(gender, city) {
+      const today = readClock();
+      const isNew = !selectSettings(getState()).trackingStart;
+      if (isNew && !isPlausibleToday(today, selectCalendar(getState()))) return false;
       setGender(gender);
       setCity(city);
-      if (!selectSettings(getState()).trackingStart) {
-        change(SETTINGS_KEY, beginJournal(services.makeId(), readClock()));
-      }
+      if (isNew) change(SETTINGS_KEY, beginJournal(services.makeId(), today));
       change(DEVICE_KEY, markGuideDone);
+      return true;
     },
   };
 }

@@ -1,26 +1,24 @@
 import { MS_PER_MINUTE, localTime } from '@ibadet/core/domain/calendar/days.js';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /**
- * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { LocalTime } from '@ibadet/core/domain/prayer/prayerTimes.js'
  * @import { Clock } from './services.js'
  */
 
-/** @typedef {{ today: Day, beforeDawn: boolean }} Time */
-
-const DAWN = 6 * 60;
-
-/** @param {Clock} clock @returns {Time} */
+/** @param {Clock} clock @returns {LocalTime} */
 export function readTime(clock) {
-  const { day, minute } = localTime(clock.now(), clock.utcOffset());
-  return { today: day, beforeDawn: minute < DAWN };
+  const utcOffset = clock.utcOffset();
+  const { day, minute } = localTime(clock.now(), utcOffset);
+  return { today: day, minute, utcOffset };
 }
 
 /** @param {import('./createStore.js').StateApi} state @param {Clock} clock */
 export function createTimekeeper({ getState, setState }, clock) {
   function readClock() {
     const time = readTime(clock);
-    const { today, beforeDawn } = getState();
-    if (time.today !== today || time.beforeDawn !== beforeDawn) setState(time);
+    const { today, minute, utcOffset } = getState();
+    if (!shallow(time, { today, minute, utcOffset })) setState(time);
     return time.today;
   }
 

@@ -16,6 +16,8 @@ const prayersAndFasts = (prayers, fasts) =>
 
 export const backupText = {
   heading: 'Yedek',
+  file: 'Yedek dosyası',
+  fileHint: 'Adı genellikle “ibadet-defteri-yedek” ile başlar.',
   save: 'Yedeği kaydet',
   load: 'Yedekten yükle',
   keptOnPhone:

@@ -1,3 +1,8 @@
+import { dateOf } from '@ibadet/core/domain/calendar/days.js';
+import { formatDayOfYear } from './dates.js';
+
+/** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
+
 export const calendarText = {
   title: 'Takvim',
   previous: 'Önceki ay',
@@ -7,7 +12,15 @@ export const calendarText = {
   unreadable: 'kayıt okunamadı',
   /** @param {string} status */
   fast: (status) => `oruç: ${status}`,
-  dotOrder: 'Noktalar sırayla: sabah, öğle, ikindi, akşam, yatsı.',
+  dotOrder: 'İşaretler sırayla: sabah, öğle, ikindi, akşam, yatsı ve oruç.',
+  gap: 'Eksiği olan gün',
+  ramazan: 'Ramazan',
+  namedDay: 'Dinî gün',
+  jump: 'Ay ve yıl seç',
+  year: 'Yıl',
+  /** @param {Day} first @param {Day} last */
+  run: (first, last) =>
+    first === last ? formatDayOfYear(first) : `${dateOf(first)}–${formatDayOfYear(last)}`,
   dots: {
     prayed: 'Kılındı',
     missed: 'Kılınmadı',

@@ -7,6 +7,7 @@ export const common = {
   no: 'Hayır',
   done: 'Tamam',
   save: 'Kaydet',
+  pickDate: 'Tarih seç',
   undo: 'Geri al',
   retry: 'Yeniden dene',
   goHome: 'Bugüne dön',

@@ -1,4 +1,10 @@
-import { dateOf, monthNumberOf, weekdayOf, yearOf } from '@ibadet/core/domain/calendar/days.js';
+import {
+  dateOf,
+  monthNumberOf,
+  weekdayOf,
+  yearOf,
+  zeroPad,
+} from '@ibadet/core/domain/calendar/days.js';
 
 /**
  * @import { Day, Month } from '@ibadet/core/domain/calendar/days.js'
@@ -33,20 +39,6 @@ export const HIJRI_MONTHS = [
   'Zilkade',
   'Zilhicce',
 ];
-const SHORT_HIJRI_MONTHS = [
-  'Muh',
-  'Saf',
-  'R.ev',
-  'R.ah',
-  'C.ev',
-  'C.ah',
-  'Rec',
-  'Şab',
-  'Ram',
-  'Şev',
-  'Z.ka',
-  'Z.hi',
-];
 const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
 export const SHORT_WEEKDAYS = ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'];
 
@@ -71,8 +63,8 @@ export const formatHijriMonth = ({ year, month }) => `${HIJRI_MONTHS[month - 1]}
 /** @param {HijriDate} hijri */
 export const formatHijri = (hijri) => `${hijri.date} ${formatHijriMonth(hijri)}`;
 
-/** @param {HijriDate} hijri */
-export const formatShortHijri = ({ month, date }) => `${date} ${SHORT_HIJRI_MONTHS[month - 1]}`;
+/** @param {number} minute Since midnight. */
+export const formatTime = (minute) => `${zeroPad(Math.floor(minute / 60))}:${zeroPad(minute % 60)}`;
 
 /** "Recep – Şaban 1448", naming each year once. @param {HijriMonth[]} months */
 export const formatHijriSpan = (months) =>

@@ -1,3 +1,8 @@
+import { formatDay } from './dates.js';
+import { formatCount } from './numbers.js';
+
+/** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
+
 export const dayText = {
   todayTitle: 'Bugün',
   title: 'Günün kaydı',
@@ -7,21 +12,30 @@ export const dayText = {
   unreadable: 'Bu ayın kayıtları okunamadığı için gün değiştirilemiyor.',
   untracked: 'Bu gün kaza takibinden önce; boş kalan namazlar borç sayılmaz.',
   firstDay: 'Takip bugün başladı. Bugün kıldığınız namazları işaretleyin.',
-  lastNight: 'Dünün yatsısı',
-  lastNightHint: 'Yatsı ve vitir imsak vaktine kadar kılınabilir.',
-  tickedYesterday: 'Dün için işaretlendi.',
+  openCalendar: 'takvimi aç',
+  /** @param {string} province */
+  inTurkeyTime: (province) => `${province} (Türkiye saati)`,
+  daysAhead: 'İleri tarihli kayıt var',
+  /** @param {Day[]} days */
+  daysAheadHint: (days) =>
+    `${formatDay(days[0])}${days.length > 1 ? ` ve ${formatCount(days.length - 1)} gün daha` : ''}; borca katılmıyor. Cihazın tarihini denetleyin.`,
+  startAhead: 'Kaza takibi ileri bir tarihte başlıyor',
+  /** @param {Day} start */
+  startAheadHint: (start) =>
+    `${formatDay(start)} gününe kadar borç sayılmaz. Düzeltmek için dokunun.`,
+  aheadNote:
+    'Bu günün kayıtları, cihazın tarihi ileriyken girilmiş. Günü gelene kadar borca katılmaz.',
+  clearDay: 'Bu günün kayıtlarını sil',
+  /** @param {Day} day */
+  cleared: (day) => `${formatDay(day)} kayıtları silindi.`,
+  /** @param {number} count */
+  makeUps: (count) => `Bu güne yazılmış ${formatCount(count)} kaza var.`,
   exempt: 'Özel hâl',
   exemptHint: 'Bu günün kılınmayan namazları borç sayılmaz.',
   impossibleTitle: 'Böyle bir gün yok',
   impossible:
     'Bu tarih takvimde bulunmuyor. Takvim, 14 Mart 1937 ile 16 Kasım 2077 arasını kapsar.',
   clockTitle: 'Cihazın tarihini denetleyin',
-  whichDay: {
-    title: 'Hangi gün için?',
-    body: 'Saat gece yarısını geçti ve dünün yatsısı ya da vitri henüz işaretlenmedi.',
-    forYesterday: 'Dün için',
-    forToday: 'Bugün için',
-  },
   fastCompleted: {
     title: 'Oruç iftara kadar tamamlandı mı?',
     body: 'Özel hâl iftardan önce başladıysa oruç “Mazeretli” olarak kaydedilir.',

@@ -1,14 +1,24 @@
-import { formatHijri, formatHijriMonth } from './dates.js';
+import { formatHijriMonth, formatTime } from './dates.js';
 
-/** @import { HijriDate, HijriMonth } from '@ibadet/core/domain/calendar/hijri.js' */
+/** @import { HijriMonth } from '@ibadet/core/domain/calendar/hijri.js' */
+
+const STATUSES = {
+  kept: 'Tuttum',
+  missed: 'Tutmadım',
+  excused: 'Mazeretli',
+  madeUp: 'Kaza tuttum',
+};
 
 export const fastText = {
   title: 'Oruç',
-  statuses: { kept: 'Tuttum', missed: 'Tutmadım', excused: 'Mazeretli', madeUp: 'Kaza tuttum' },
+  statuses: STATUSES,
+  /** What one day's row or cell says. */
+  dayOutcomes: { ...STATUSES, voluntary: 'Nafile', forbidden: 'Sayılmaz', unrecorded: 'İşaretsiz' },
   outcomes: {
     kept: 'Tutulan',
     missed: 'Tutulmayan',
     excused: 'Mazeretli',
+    voluntary: 'Nafile',
     madeUp: 'Kaza',
     unrecorded: 'İşaretsiz',
   },
@@ -18,8 +28,16 @@ export const fastText = {
     sacrificeFeast: 'Kurban Bayramı’nın dört gününde oruç tutulmaz.',
   },
   countsAsExcused: 'Özel hâl nedeniyle bu gün “Mazeretli” sayılır.',
-  /** @param {HijriDate} hijri */
-  markedUnder: (hijri) => `Bu kayıt ${formatHijri(hijri)} için yapıldı ve o tarihe göre sayılır.`,
+  countsAsKept: 'Bu gün Ramazan’a denk geldiği için kaza orucunuz “Tuttum” sayılır.',
+  countsForNothing:
+    'Bu gün bayrama denk geldiği için oruç sayılmaz. İşareti kaldırmak için üzerine dokunun.',
+  /** @param {number} imsak @param {number} iftar */
+  hours: (imsak, iftar) => `İmsak\u00a0${formatTime(imsak)}   İftar\u00a0${formatTime(iftar)}`,
+  unrecordedHint:
+    'İşaretsiz günler borç sayılmaz. Tutmadığınız bir gün varsa o günü açıp işaretleyin.',
+  noneDue: 'Bu ayda farz oruç yok.',
+  daysFasted: 'gün oruç',
+  thisMonth: 'Bu ay',
   openSummary: 'Aylık özet',
   monthPicker: 'Hicri ay',
   yearPicker: 'Hicri yıl',

@@ -1,3 +1,5 @@
+import { formatDay } from './dates.js';
+
 export const guideText = {
   title: 'Rehber',
   next: 'İleri',
@@ -24,6 +26,9 @@ export const guideText = {
       body: 'Miladi ve hicri günler yan yana. Aylar arasında kaydırarak gezin; eksik kalan bir güne dokunup tamamlayın.',
     },
   },
+  /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today */
+  wrongClock: (today) =>
+    `Cihazın tarihi ${formatDay(today)} görünüyor. Borç bu tarihten sayılacağı için önce cihazın tarihini ayarlayın.`,
   haveRecords: 'Kayıtlarım var',
   restore: {
     title: 'Kayıtlarınızı getirin',

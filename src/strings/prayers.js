@@ -1,3 +1,5 @@
+import { formatDayOfYear, formatTime } from './dates.js';
+
 export const prayerNames = {
   sabah: 'Sabah',
   ogle: 'Öğle',
@@ -30,4 +32,12 @@ export const prayerText = {
   vacip: 'vacip',
   ogleInstead: 'Cuma yerine öğle farzını kıldım',
   tickAll: 'Farzları ve vitri kıldım',
+  tickAllYesterday: 'Dünün farzlarını ve vitrini kıldım',
+  /** @param {import('@ibadet/core/domain/calendar/days.js').Day} day */
+  tickedAll: (day) => `${formatDayOfYear(day)}: farzlar ve vitir işaretlendi.`,
+  lastNight: 'Dün gecenin yatsısı',
+  moments: { ...prayerNames, imsak: 'İmsak', gunes: 'Güneş' },
+  /** @param {string} name @param {number} minute */
+  spokenTime: (name, minute) => `${name} vakti: ${formatTime(minute)}`,
+  now: 'şimdiki vakit',
 };

@@ -14,6 +14,8 @@ export const profileText = {
   genderHint: 'Erkeklere Cuma namazı, kadınlara özel hâl seçeneği gösterilir.',
   genderMissing: 'Başlamak için cinsiyetinizi seçin.',
   city: 'Şehir',
+  cityHint:
+    'Namaz vakitleri bu şehre göre, internetsiz hesaplanır. Yurt dışı için vakit gösterilmez.',
   noCity: 'Seçilmedi',
   abroad: 'Yurt dışı',
 };
@@ -22,10 +24,16 @@ export const settingsText = {
   title: 'Ayarlar',
   theme: 'Tema',
   themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  hijriTable: 'Hicri takvim',
+  tables: { diyanet: 'Diyanet', ummAlQura: 'Ümmülkura' },
+  calendarQuestion: 'Takvim değişsin mi?',
+  /** @param {number} before @param {number} after */
+  calendarEffect: (before, after) =>
+    `İşaretlediğiniz bazı günlerin hicri tarihi kayar; oruç borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur.`,
   hijriOffset: 'Hicri tarih düzeltmesi',
   offsets: { '-1': '1 gün geri', 0: 'Düzeltme yok', 1: '1 gün ileri' },
   /** @param {HijriDate} hijri */
-  hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}`,
+  hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}\nDüzeltme bu aydan itibaren geçerlidir.`,
   trackingStart: 'Kaza takibi başlangıcı',
   trackingHint:
     'Bu günden itibaren işaretlenmeyen farzlar ve vitir borç sayılır. Gün.ay.yıl olarak yazın.',
@@ -46,5 +54,10 @@ export const settingsText = {
     future: 'Başlangıç gelecekte olamaz. Bugünü ya da geçmiş bir günü yazın.',
     tooEarly: `Başlangıç ${EARLIEST_TRACKING_YEAR} yılından önce olamaz.`,
   },
+  unsavedStart: {
+    title: 'Kaydetmeden çıkılsın mı?',
+    body: 'Yazdığınız takip başlangıcı kaydedilmedi. Çıkarsanız eski tarih geçerli kalır.',
+  },
+  credits: 'Vakitler il merkezine göredir. Koordinatlar: GeoNames (CC BY 4.0).',
   openGuide: 'Rehberi aç',
 };

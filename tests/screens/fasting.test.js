@@ -18,7 +18,7 @@ test('tapping the chosen fast clears it, and a choice not allowed shows its reas
 test('on the feast day fasting is disabled, with the reason', async () => {
   await openApp({ today: '2027-03-09' });
   expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(2);
-  expect(screen.getByText(/Ramazan Bayramı/)).toBeOnTheScreen();
+  expect(screen.getByText(/Ramazan Bayramı’nın ilk günü/)).toBeOnTheScreen();
 });
 
 describe.each([
@@ -52,20 +52,57 @@ describe.each([
   });
 });
 
-test('marks that would no longer be offered can still be cleared', async () => {
+test('a change of offset that alters the fast debt asks first, and the moved mark says how it counts', async () => {
   await openApp({
+    path: 'ayarlar',
     today: '2027-02-07',
     prepare(journal) {
+      journal.setStartingDebt('fast', 3);
       journal.setFast('2027-02-07', 'madeUp');
-      journal.setExempt('2027-02-07', true);
-      journal.setHijriOffset(1);
     },
   });
-  expect(screen.getByText(/30 Şaban 1448 için yapıldı/)).toBeOnTheScreen();
-  await press('radio', 'Kaza tuttum');
+  await press('radio', '1 gün ileri');
+  await press('button', 'Vazgeç');
+  expect(control('radio', 'Düzeltme yok')).toBeChecked();
+  await press('radio', '1 gün ileri');
+  expect(screen.getByText(/oruç borcunuz 2 yerine 3 olur/)).toBeOnTheScreen();
+  await press('button', 'Onayla');
+  await press('button', 'Geri');
+  expect(control('radio', 'Tuttum')).toBeChecked();
+  expect(screen.getByText(/kaza orucunuz “Tuttum” sayılır/)).toBeOnTheScreen();
+});
+
+test('marks that would no longer be offered say so, and can be cleared', async () => {
+  await openApp({
+    today: '2027-03-08',
+    prepare(journal) {
+      journal.setFast('2027-03-08', 'kept');
+      journal.setExempt('2027-03-08', true);
+      journal.changeCalendar({ offset: 1 });
+    },
+  });
+  expect(screen.getByText(/bayrama denk geldiği için oruç sayılmaz/)).toBeOnTheScreen();
+  await press('radio', 'Tuttum');
   await press('switch', 'Özel hâl');
-  expect(control('radio', 'Kaza tuttum')).toBeDisabled();
+  expect(control('radio', 'Tuttum')).toBeDisabled();
   expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('Calendar and Fasting follow the date into a new month, also after being turned', async () => {
+  const { clock, foreground } = await openApp({ path: 'takvim', today: '2027-01-31' });
+  await press('button', 'Önceki ay');
+  await press('button', 'Sonraki ay');
+  clock.set('2027-02-01');
+  await foreground();
+  expect(screen.getByText('Şubat 2027')).toBeOnTheScreen();
+  await press('tab', 'Bugün');
+  await press('button', 'Aylık özet');
+  await press('button', 'Safer ayı: kayıt yok');
+  await press('button', 'Bu ay');
+  expect(screen.getByLabelText('Şaban 1448: 0/30 gün')).toBeOnTheScreen();
+  clock.set('2027-02-08');
+  await foreground();
+  expect(screen.getByLabelText('Ramazan 1448: 0/29 gün')).toBeOnTheScreen();
 });
 
 test('Fasting jumps to Ramazan, opens a day, and shows the change', async () => {

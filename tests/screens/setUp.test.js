@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
 import { memoryStorage } from '../../scripts/standIns.js';
+import { native } from '../support/nativeModules.js';
 import { control, openApp, press, queryControl } from '../support/phone.js';
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -56,6 +57,36 @@ test('the tracking start previews the debt while typing, and saves with no quest
   await press('button', 'Geri');
   expect(control('button', 'Kaza borcu: 12')).toBeOnTheScreen();
   expect(screen.getByText('28 Recep 1448')).toBeOnTheScreen();
+});
+
+test('the tracking start can be picked, and leaving it unsaved asks first', async () => {
+  await openApp({ path: 'ayarlar' });
+  await press('button', 'Tarih seç');
+  expect(native.datePicker).toMatchObject({
+    timeZoneName: 'UTC',
+    maximumDate: new Date('2027-01-05T12:00Z'),
+  });
+  act(() => native.datePicker.onValueChange({}, new Date('2027-01-02T12:00Z')));
+  if (Platform.OS === 'ios') await press('button', 'Tamam');
+  await press('button', 'Geri');
+  await press('button', 'Vazgeç');
+  expect(screen.getByLabelText('Kaza takibi başlangıcı')).toHaveDisplayValue('02.01.2027');
+  await press('button', 'Geri');
+  await press('button', 'Onayla');
+  expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
+});
+
+test('the guide says why it asks for the city, and waits for a believable date', async () => {
+  const { clock } = await openApp({ storage: memoryStorage(), today: '2001-01-01' });
+  await press('button', 'Atla');
+  expect(screen.getByText(/^Namaz vakitleri bu şehre göre/)).toBeOnTheScreen();
+  await press('radio', 'Erkek');
+  await press('button', 'Başla');
+  expect(screen.getByRole('alert')).toHaveTextContent(/1 Ocak 2001 görünüyor/);
+  await press('button', 'Tamam');
+  clock.set('2027-01-05');
+  await press('button', 'Başla');
+  expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
 });
 
 test('the status bar follows the theme', async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { BIT, isTicked } from '@ibadet/core/domain/prayer/prayers.js';
 import { memoryStorage } from '../../scripts/standIns.js';
+import { selectCalendarSettings } from '../../src/store/calendar.js';
 import { selectDebts } from '../../src/store/debts.js';
 import { selectNeedsGuide, selectSettings, selectTheme } from '../../src/store/settings.js';
 import frozen from '../fixtures/format-1.json';
@@ -16,8 +17,9 @@ test('format 1 opens with its settings', async () => {
   expect([selectNeedsGuide, selectTheme, selectSettings].map(journal.select)).toEqual([
     false,
     'dark',
-    { gender: 'female', city: '35', hijriOffset: -1, trackingStart: '2027-01-29' },
+    { gender: 'female', city: '35', trackingStart: '2027-01-29' },
   ]);
+  expect(journal.select(selectCalendarSettings).offset).toBe(-1);
 });
 
 test('format 1 opens with its counts', async () => {
@@ -50,13 +52,9 @@ test('format 1 opens with every kind of mark', async () => {
   expect(ticked('2027-02-05')).toContain('ogleInstead');
   expect(ticked('2027-01-31')).toEqual([]);
   expect(
-    ['01-31', '02-01', '02-08', '02-09', '02-10'].map((day) => entry(`2027-${day}`).fast?.status),
-  ).toEqual(['madeUp', undefined, 'kept', 'missed', 'excused']);
-  expect(entry('2027-02-08').fast.hijri).toEqual({ year: 1448, month: 9, date: 1 });
-  expect([entry('2027-02-11').exempt, entry('2027-02-12').exempt]).toEqual([
-    { year: 1448, month: 9, date: 4 },
-    null,
-  ]);
+    ['01-31', '02-01', '02-08', '02-09', '02-10'].map((day) => entry(`2027-${day}`).fast),
+  ).toEqual(['madeUp', null, 'kept', 'missed', 'excused']);
+  expect([entry('2027-02-11').exempt, entry('2027-02-12').exempt]).toEqual([true, false]);
 });
 
 // Written by 0.1.0's own store over ten years of use, with the marks and counts that it then showed.
@@ -65,7 +63,7 @@ const tenYears = JSON.parse(gunzipSync(readFileSync('tests/fixtures/format-1-ten
 function marksOf(journal, days) {
   return days.map((day) => {
     const { ticks, fast, exempt, makeUps } = journal.entry(day);
-    return [ticks, fast?.status ?? null, exempt !== null, makeUps];
+    return [ticks, fast, exempt, makeUps];
   });
 }
 

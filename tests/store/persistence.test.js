@@ -47,7 +47,7 @@ test('a tick shows before it is written, then writes one key and leaves other mo
 test('defaults are never stored', async () => {
   const journal = await launch();
   journal.setTheme('system');
-  journal.setHijriOffset(0);
+  journal.changeCalendar({ offset: 0 });
   journal.setCity(null);
   journal.setStartingDebt('sabah', 0);
   await journal.settled();

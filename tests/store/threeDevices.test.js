@@ -32,7 +32,7 @@ const events = fc.array(
 );
 
 const valueOf = (journal, { day, id }) =>
-  id ? (journal.entry(day).ticks & BIT[id]) !== 0 : (journal.entry(day).fast?.status ?? null);
+  id ? (journal.entry(day).ticks & BIT[id]) !== 0 : journal.entry(day).fast;
 
 async function simulate(run) {
   const origin = await begin(TODAY);

@@ -1,8 +1,10 @@
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { readBackup, writeBackup } from '@ibadet/core/journal/backupFile.js';
 import { manualClock, memoryStorage, seededIds } from '../../scripts/standIns.js';
 import { previewBackup } from '../../src/store/backup.js';
+import { selectCalendar } from '../../src/store/calendar.js';
 import { createStore } from '../../src/store/createStore.js';
 import { selectDebts } from '../../src/store/debts.js';
 import { selectJournal } from '../../src/store/journal.js';
@@ -46,6 +48,7 @@ export async function launch({
     select,
     state: store.state.getState,
     entry: (day) => entryOf(select(selectJournal), day),
+    hijri: (day) => toHijri(day, select(selectCalendar)),
     owed: () =>
       Object.fromEntries(
         Object.entries(select(selectDebts)).map(([kind, { owed }]) => [kind, owed]),

@@ -12,6 +12,7 @@ export function resetNative() {
     toPick: null,
     timeZone: 'UTC',
     haptics: [],
+    datePicker: null,
     /** File operations left until the process is killed. */
     stepsLeft: Infinity,
   });
@@ -99,6 +100,14 @@ export const documentPicker = {
     if (copyToCacheDirectory) native.files.set(uri, native.toPick);
     return { canceled: false, assets: [{ uri, name: 'picked' }] };
   },
+};
+
+/** Android opens a dialog by a call, and iOS draws a view. Both answer through `onValueChange`. */
+const showPicker = (props) => void (native.datePicker = props);
+export const datePicker = {
+  __esModule: true,
+  default: showPicker,
+  DateTimePickerAndroid: { open: showPicker },
 };
 
 export const localization = { getCalendars: () => [{ timeZone: native.timeZone }] };

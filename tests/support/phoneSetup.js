@@ -4,6 +4,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => require('./nativeModules.js').datePicker);
 jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPicker);
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);

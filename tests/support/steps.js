@@ -1,6 +1,5 @@
 // Random runs of what a user can do, and a naive model of what they should add up to.
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import * as fc from 'fast-check';
 import { PART } from './journal.js';
 
@@ -25,8 +24,9 @@ export const steps = fc.array(
     step('starting', { kind: fc.constantFrom(...PRAYERS, 'fast'), count: fc.nat(4) }),
     step('trackingStart', { back: fc.nat(45) }),
     step('offset', { offset: fc.constantFrom(-1, 0, 1) }),
+    step('table', { table: fc.constantFrom('diyanet', 'ummAlQura') }),
     step('gender', { gender: fc.constantFrom('male', 'female') }),
-    step('travel', { days: fc.integer({ min: -1, max: 9 }) }),
+    step('travel', { days: fc.integer({ min: -3, max: 9 }) }),
   ),
   { maxLength: 80, size: 'max' },
 );
@@ -43,27 +43,35 @@ export function perform(journal, action) {
     undo: () => journal.undoMakeUp(action.prayer),
     starting: () => journal.setStartingDebt(action.kind, action.count),
     trackingStart: () => journal.setTrackingStart(day),
-    offset: () => journal.setHijriOffset(action.offset),
+    offset: () => journal.changeCalendar({ offset: action.offset }),
+    table: () => journal.changeCalendar({ table: action.table }),
     gender: () => journal.setGender(action.gender),
     travel: () => journal.goTo(addDays(today, action.days)),
   })[action.type]();
 }
 
-/** The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app. */
-export function naiveModel() {
-  let [today, start, offset] = [FIRST_DAY, FIRST_DAY, 0];
+/** The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app.
+ * @param hijriOf The app's calendar, which has tests of its own. */
+export function naiveModel(hijriOf) {
+  let [today, start] = [FIRST_DAY, FIRST_DAY];
   const starting = {};
   const days = {};
-  const on = (day) => (days[day] ??= { prayed: new Set(), makeUps: {}, fast: null, exempt: null });
+  const on = (day) => (days[day] ??= { prayed: new Set(), makeUps: {}, fast: null, exempt: false });
+
+  function isFeast(day) {
+    const { month, date } = hijriOf(day);
+    return (month === 10 && date === 1) || (month === 12 && date >= 10 && date <= 13);
+  }
 
   function owed(kind) {
     const marked = [start, today, ...Object.keys(days)].sort();
     let count = starting[kind] ?? 0;
-    for (let day = marked[0]; day <= marked.at(-1); day = addDays(day, 1)) {
+    for (let day = marked[0]; day <= addDays(today, 1); day = addDays(day, 1)) {
       const { prayed, makeUps, fast, exempt } = on(day);
       if (kind === 'fast') {
-        if (fast?.status === 'madeUp') count = Math.max(0, count - 1);
-        if (fast ? fast.month === 9 && fast.status !== 'kept' : exempt === 9) count++;
+        const isRamazan = hijriOf(day).month === 9;
+        if (fast === 'madeUp' && !isRamazan && !isFeast(day)) count = Math.max(0, count - 1);
+        if (isRamazan && (fast ? ['missed', 'excused'].includes(fast) : exempt)) count++;
       } else {
         count = Math.max(0, count - (makeUps[kind] ?? 0));
         if (day >= start && day < today && !exempt && !prayed.has(kind)) count++;
@@ -86,7 +94,6 @@ export function naiveModel() {
     const day = addDays(today, -(action.back ?? 0));
     if (day > today) return;
     const entry = on(day);
-    const { month, date } = toHijri(day, offset);
     const made = entry.makeUps[action.prayer] ?? 0;
     ({
       part: () => tick(entry, action),
@@ -96,17 +103,17 @@ export function naiveModel() {
         entry.prayed = new Set(PRAYERS);
       },
       fast() {
-        const feast = (month === 10 && date === 1) || (month === 12 && date >= 10 && date <= 13);
-        if (feast && ['kept', 'madeUp'].includes(action.status)) return;
-        if (month === 9 && action.status === 'madeUp') return;
-        entry.fast = action.status && { status: action.status, month };
+        if (isFeast(day) && ['kept', 'madeUp'].includes(action.status)) return;
+        if (hijriOf(day).month === 9 && action.status === 'madeUp') return;
+        entry.fast = action.status;
       },
-      exempt: () => (entry.exempt = action.on ? month : null),
+      exempt: () => (entry.exempt = action.on),
       makeUp: () => owed(action.prayer) > 0 && (entry.makeUps[action.prayer] = made + 1),
       undo: () => (entry.makeUps[action.prayer] = Math.max(0, made - 1)),
       starting: () => (starting[action.kind] = action.count),
       trackingStart: () => (start = day),
-      offset: () => (offset = action.offset),
+      offset() {},
+      table() {},
       gender: () => (gender = action.gender),
       travel: () => (today = addDays(today, action.days)),
     })[action.type]();

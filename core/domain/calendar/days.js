@@ -6,6 +6,9 @@ const MINUTES_PER_DAY = 1440;
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const FRIDAY = 4;
 
+/** Turkey's time, in minutes ahead of UTC. It has no summer time. */
+export const TURKEY_OFFSET = 180;
+
 /** @param {number} value @param {number} [width] */
 export const zeroPad = (value, width = 2) => String(value).padStart(width, '0');
 
@@ -62,8 +65,17 @@ export function addMonths(month, count) {
 }
 
 /** @param {Month} month */
-export const monthLength = (month) =>
-  new Date(Date.UTC(yearOf(month), monthNumberOf(month), 0)).getUTCDate();
+export function monthLength(month) {
+  const [year, number] = [yearOf(month), monthNumberOf(month)];
+  return (Date.UTC(year, number) - Date.UTC(year, number - 1)) / MS_PER_DAY;
+}
+
+/** @param {Month} month @returns {Day[]} */
+export const daysIn = (month) =>
+  Array.from({ length: monthLength(month) }, (_, index) => dayAt(month, index));
+
+/** @param {Month} month @param {number} index From 0. @returns {Day} */
+export const dayAt = (month, index) => `${month}-${zeroPad(index + 1)}`;
 
 /** The month as rows from Monday to Sunday, with null where a neighbouring month's day falls.
  * @param {Month} month @returns {(Day | null)[][]} */
@@ -73,7 +85,7 @@ export function weeksOf(month) {
   return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_, weekday) => {
       const date = week * 7 + weekday - lead + 1;
-      return date >= 1 && date <= length ? `${month}-${zeroPad(date)}` : null;
+      return date >= 1 && date <= length ? dayAt(month, date - 1) : null;
     }),
   );
 }

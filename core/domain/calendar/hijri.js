@@ -1,61 +1,65 @@
-import { fromDayNumber, toDayNumber, weeksOf } from './days.js';
-import { FIRST_DAY, FIRST_YEAR, LONG_MONTHS } from './ummAlQura.js';
+import { daysIn, fromDayNumber, monthOf, toDayNumber } from './days.js';
+import { FIRST_YEAR, LONG_MONTHS } from './ummAlQura.js';
 
 /** @import { Day, Month } from './days.js' */
 /** @typedef {{ year: number, month: number }} HijriMonth `month` is 1–12. */
 /** @typedef {HijriMonth & { date: number }} HijriDate */
 
+/** The day number on which each month starts, from the table's first, and last the day after it ends.
+ * @typedef {readonly number[]} HijriCalendar */
+
+export const MUHARREM = 1;
+export const REBIULEVVEL = 3;
+export const RECEP = 7;
+export const SABAN = 8;
 export const RAMAZAN = 9;
 export const SEVVAL = 10;
 export const ZILHICCE = 12;
 
 export const HIJRI_YEARS = LONG_MONTHS.map((_, index) => FIRST_YEAR + index);
 
-/** The day number on which each month starts, and last the day after the table ends. */
-const monthStarts = [toDayNumber(FIRST_DAY)];
-for (const bits of LONG_MONTHS) {
-  for (let bit = 11; bit >= 0; bit--) {
-    monthStarts.push(monthStarts[monthStarts.length - 1] + 29 + ((bits >> bit) & 1));
-  }
-}
-const END = monthStarts[monthStarts.length - 1];
+/** A month's place in a `HijriCalendar`. @param {HijriMonth} hijri */
+export const monthIndex = ({ year, month }) => (year - FIRST_YEAR) * 12 + month - 1;
 
-/** @param {HijriMonth} hijri */
-const monthIndex = ({ year, month }) => (year - FIRST_YEAR) * 12 + month - 1;
-
-/** @param {Day} day @param {number} offset @returns {HijriDate | null} null outside the table */
-export function toHijri(day, offset) {
-  const dayNumber = toDayNumber(day) + offset;
-  if (dayNumber < monthStarts[0] || dayNumber >= END) return null;
+/** The one source of a day's Hijri date.
+ * @param {Day} day @param {HijriCalendar} starts @returns {HijriDate | null} null outside the table */
+export function toHijri(day, starts) {
+  const dayNumber = toDayNumber(day);
+  if (dayNumber < starts[0] || dayNumber >= starts[starts.length - 1]) return null;
   // No month is longer than 30 days, so this guess never overshoots.
-  let index = Math.floor((dayNumber - monthStarts[0]) / 30);
-  while (monthStarts[index + 1] <= dayNumber) index++;
+  let index = Math.floor((dayNumber - starts[0]) / 30);
+  while (starts[index + 1] <= dayNumber) index++;
   return {
     year: FIRST_YEAR + Math.floor(index / 12),
     month: (index % 12) + 1,
-    date: dayNumber - monthStarts[index] + 1,
+    date: dayNumber - starts[index] + 1,
   };
 }
 
-/** @param {HijriDate} hijri @param {number} offset @returns {Day} */
-export const fromHijri = (hijri, offset) =>
-  fromDayNumber(monthStarts[monthIndex(hijri)] + hijri.date - 1 - offset);
+/** @param {HijriDate} hijri @param {HijriCalendar} starts @returns {Day} */
+export const fromHijri = (hijri, starts) =>
+  fromDayNumber(starts[monthIndex(hijri)] + hijri.date - 1);
 
-/** @param {HijriMonth} hijri */
-export const hijriMonthLength = (hijri) =>
-  monthStarts[monthIndex(hijri) + 1] - monthStarts[monthIndex(hijri)];
-
-/** @param {HijriMonth} a @param {HijriMonth} b */
-export const isSameHijriMonth = (a, b) => a.year === b.year && a.month === b.month;
-
-/** @param {HijriDate} a @param {HijriDate} b */
-export const isSameHijriDate = (a, b) => isSameHijriMonth(a, b) && a.date === b.date;
+/** @param {HijriMonth} hijri @param {HijriCalendar} starts */
+export const hijriMonthLength = (hijri, starts) =>
+  starts[monthIndex(hijri) + 1] - starts[monthIndex(hijri)];
 
 /** The Hijri months that a Gregorian one overlaps; none if it lies outside the table.
- * @param {Month} month @param {number} offset @returns {HijriMonth[]} */
-export function hijriMonthsIn(month, offset) {
-  const dates = weeksOf(month)
-    .flat()
-    .flatMap((day) => (day && toHijri(day, offset)) || []);
+ * @param {Month} month @param {HijriCalendar} starts @returns {HijriMonth[]} */
+export function hijriMonthsIn(month, starts) {
+  const dates = daysIn(month).flatMap((day) => toHijri(day, starts) ?? []);
   return dates.filter(({ date }, index) => index === 0 || date === 1);
 }
+
+/** The first and last Gregorian month that have a Hijri date. @param {HijriCalendar} starts */
+export const monthsCovered = (starts) => ({
+  first: monthOf(fromDayNumber(starts[0])),
+  last: monthOf(fromDayNumber(starts[starts.length - 1] - 1)),
+});
+
+/** The latest Ramazan that has begun or, during Recep and Şaban, the coming one.
+ * @param {HijriMonth} now @returns {HijriMonth} */
+export const nearestRamazan = ({ year, month }) => ({
+  year: month >= RECEP || year === FIRST_YEAR ? year : year - 1,
+  month: RAMAZAN,
+});

@@ -3,7 +3,7 @@
 export const FIRST_YEAR = 1356;
 
 /** The Gregorian date of 1 Muharrem of the first year. */
-export const FIRST_DAY = '1937-03-14';
+export const FIRST_MUHARREM = '1937-03-14';
 
 /** One number a year. Its twelve bits, highest first, are the months: 1 is 30 days, 0 is 29. */
 export const LONG_MONTHS = [

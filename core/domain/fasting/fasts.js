@@ -6,13 +6,19 @@ import { RAMAZAN, SEVVAL, ZILHICCE } from '../calendar/hijri.js';
  */
 
 /** @typedef {(typeof FAST_STATUSES)[number]} FastStatus */
-/** @typedef {{ status: FastStatus, hijri: HijriDate }} FastMark */
+/**
+ * What a mark amounts to on its Hijri date. `kept` is a Ramazan fast and `voluntary` any other;
+ * `forbidden` is one that lies on a feast day, and counts for nothing.
+ * @typedef {FastStatus | 'voluntary' | 'forbidden'} CountedFast
+ */
+
 /** @typedef {'ramazan' | 'ramazanFeast' | 'sacrificeFeast'} FastRestriction */
 
 export const FAST_STATUSES = /** @type {const} */ (['kept', 'missed', 'excused', 'madeUp']);
 
 /** @param {string | null | undefined} status */
-export const isFasted = (status) => status === 'kept' || status === 'madeUp';
+export const isFasted = (status) =>
+  status === 'kept' || status === 'madeUp' || status === 'voluntary';
 
 /** @param {HijriDate} hijri @returns {FastRestriction | null} */
 export function restrictionOn({ month, date }) {
@@ -29,11 +35,14 @@ export function isFastAllowed(status, hijri) {
   return restriction === null || !isFasted(status);
 }
 
-/** The day's fast as it counts: an unmarked "Özel hâl" day in Ramazan is excused.
- * @param {Marks} entry @returns {FastMark | null} */
-export function countedFast({ fast, exempt }) {
-  if (fast) return fast;
-  return exempt?.month === RAMAZAN ? { status: 'excused', hijri: exempt } : null;
+/** A change of calendar can move a mark into Ramazan or onto a feast day.
+ * @param {Marks} entry @param {HijriDate} hijri @returns {CountedFast | null} */
+export function countedFast({ fast, exempt }, hijri) {
+  const restriction = restrictionOn(hijri);
+  if (restriction === 'ramazan')
+    return isFasted(fast) ? 'kept' : (fast ?? (exempt ? 'excused' : null));
+  if (restriction && isFasted(fast)) return 'forbidden';
+  return fast === 'kept' ? 'voluntary' : fast;
 }
 
 /** Bleeding that starts before iftar voids a fast, so such a day needs to know if it was completed.
@@ -44,5 +53,6 @@ export const mayBeVoided = (status, exempt) => exempt && isFasted(status);
  * @returns {FastStatus} */
 export const fastOnExemptDay = (status, completed) => (completed ? status : 'excused');
 
-/** @param {FastMark} mark */
-export const owesFast = ({ status, hijri }) => hijri.month === RAMAZAN && !isFasted(status);
+/** @param {CountedFast | null} fast @param {HijriDate} hijri */
+export const owesFast = (fast, hijri) =>
+  hijri.month === RAMAZAN && (fast === 'missed' || fast === 'excused');

@@ -1,4 +1,3 @@
-import { countedFast } from '../fasting/fasts.js';
 import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
 
 /**
@@ -11,7 +10,7 @@ import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
  * @typedef {'prayed' | 'vitirMissed' | 'missed' | 'exempt' | 'open'} DotState
  */
 
-/** What a calendar cell tells of a day.
+/** What a calendar cell tells of a day's prayers.
  * @param {Day} day @param {Marks} entry @param {Day | null} trackingStart @param {Day} today */
 export function summariseDay(day, entry, trackingStart, today) {
   const owes = isTrackedAndOver(day, trackingStart, today) && owesUnticked(entry);
@@ -23,5 +22,5 @@ export function summariseDay(day, entry, trackingStart, today) {
     if (entry.exempt) return 'exempt';
     return owes ? 'missed' : 'open';
   });
-  return { dots, fast: countedFast(entry)?.status ?? null };
+  return { dots, hasGap: dots.some((dot) => dot === 'missed' || dot === 'vitirMissed') };
 }

@@ -98,9 +98,6 @@ export function partsOf(time, ticks, withCuma) {
 export const ticksAt = (ticks, time) =>
   PARTS[time].reduce((share, { shownFor }) => share | (ticks & shownFor), 0);
 
-/** @param {Part} candidate */
-export const isNightPart = (candidate) => PARTS.yatsi.includes(candidate);
-
 /** @param {Ticks} ticks @param {Part} target */
 export const isTicked = (ticks, target) => (ticks & target.shownFor) !== 0;
 

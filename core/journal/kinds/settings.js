@@ -1,6 +1,6 @@
 import { isDay } from '../../domain/calendar/days.js';
 import { ABROAD, PROVINCES } from '../../domain/prayer/provinces.js';
-import { GENDERS, HIJRI_OFFSETS } from '../../domain/preferences.js';
+import { GENDERS } from '../../domain/preferences.js';
 import { defineField, oneOf } from '../fields.js';
 import { readRecords, readValue, setValue } from '../pages.js';
 
@@ -14,7 +14,6 @@ import { readRecords, readValue, setValue } from '../pages.js';
  * @typedef {object} Settings
  * @property {Gender | null} gender
  * @property {string | null} city A province's plate number, or `ABROAD`.
- * @property {number} hijriOffset
  * @property {Day | null} trackingStart
  */
 
@@ -23,7 +22,6 @@ const DAY = { value: '(?:19|2[01])\\d\\d-\\d\\d-\\d\\d', accepts: isDay };
 export const SETTINGS_FIELDS = {
   gender: defineField({ value: oneOf(GENDERS) }),
   city: defineField({ value: oneOf([...PROVINCES.map(({ plate }) => plate), ABROAD]) }),
-  hijriOffset: defineField({ value: oneOf(HIJRI_OFFSETS) }),
   trackingStart: defineField(DAY),
   // The day on which a journal was begun, under that journal's id. Merged journals have several.
   begun: defineField({ ...DAY, id: '[\\w~]{6,9}', clearable: false }),
@@ -40,7 +38,6 @@ export function readSettings(page) {
   return {
     gender: /** @type {Gender | null} */ (readValue(page, 'gender')),
     city: readValue(page, 'city'),
-    hijriOffset: Number(readValue(page, 'hijriOffset')),
     trackingStart: readChosenStart(page) ?? firstBegun,
   };
 }
@@ -50,10 +47,6 @@ export const readJournalIds = (page) => readRecords(page, 'begun').map(({ id }) 
 
 /** @param {'gender' | 'city' | 'trackingStart'} name @param {string | null} value */
 export const editSetting = (name, value) => setValue(name, '', value);
-
-/** @param {number} offset */
-export const editHijriOffset = (offset) =>
-  setValue('hijriOffset', '', offset ? String(offset) : null);
 
 /** @param {string} journalId @param {Day} day */
 export const beginJournal = (journalId, day) => setValue('begun', journalId, day);

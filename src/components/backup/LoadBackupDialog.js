@@ -33,6 +33,7 @@ export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) 
       {mustChoose ? (
         <Field
           label={backupText.whichBasis}
+          hint={backupText.merges}
           error={triedToConfirm && !outcome ? backupText.chooseBasis : undefined}
         >
           <OptionList
@@ -47,14 +48,17 @@ export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) 
           />
         </Field>
       ) : (
-        <FigureList
-          figures={[
-            [debtText.prayerDebt, debtText.change(before.prayers, outcomes[0].debt.prayers)],
-            [debtText.fastDebt, debtText.change(before.fasts, outcomes[0].debt.fasts)],
-          ]}
-        />
+        <>
+          {' '}
+          <FigureList
+            figures={[
+              [debtText.prayerDebt, debtText.change(before.prayers, outcomes[0].debt.prayers)],
+              [debtText.fastDebt, debtText.change(before.fasts, outcomes[0].debt.fasts)],
+            ]}
+          />
+          <InlineNote>{addsNothing ? backupText.addsNothing : backupText.merges}</InlineNote>
+        </>
       )}
-      <InlineNote>{addsNothing ? backupText.addsNothing : backupText.merges}</InlineNote>
       <DialogActions
         onConfirm={() => (outcome ? onConfirm(outcome.side) : setTriedToConfirm(true))}
         onCancel={onClose}

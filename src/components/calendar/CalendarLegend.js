@@ -3,9 +3,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { fastText } from '../../strings/fasting.js';
+import { RADIUS } from '../../theme.js';
 import { FastIcon } from '../fasting/FastIcon.js';
+import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
+import { useCellLooks } from './DayCell.js';
 import { PrayerDot } from './PrayerDot.js';
 
 const DOT_STATES = /** @type {const} */ (['prayed', 'missed', 'vitirMissed', 'exempt', 'open']);
@@ -23,6 +26,7 @@ function Item({ label, children }) {
 }
 
 export const CalendarLegend = memo(function CalendarLegend() {
+  const looks = useCellLooks();
   return (
     <View style={styles.legend}>
       <Item label={calendarText.dotOrder} />
@@ -41,13 +45,25 @@ export const CalendarLegend = memo(function CalendarLegend() {
           </Item>
         ))}
       </Row>
+      <Row style={styles.items}>
+        <Item label={calendarText.gap}>
+          <View style={[looks.plain, looks.gap, styles.swatch]} />
+        </Item>
+        <Item label={calendarText.ramazan}>
+          <View style={[looks.plain, looks.ramazan, styles.swatch]} />
+        </Item>
+        <Item label={calendarText.namedDay}>
+          <Icon name="star-four-points" size={14} tone="gold" />
+        </Item>
+      </Row>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: { gap: 7, paddingTop: 14 },
+  legend: { gap: 5, paddingTop: 10 },
   items: { columnGap: 10 },
   item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  swatch: { width: 18, height: 18, borderWidth: 1.5, borderRadius: RADIUS.tight },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,19 @@
 import { dateOf } from '@ibadet/core/domain/calendar/days.js';
 import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
+import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
 import { countPrayedTimes } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
-import { formatDay, formatHijri, formatShortHijri } from '../../strings/dates.js';
+import { formatDay, formatHijri } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
 import { fastText } from '../../strings/fasting.js';
-import { RADIUS, TEXT_SCALE, themedStyles } from '../../theme.js';
+import { dayNames } from '../../strings/namedDays.js';
+import { IS_NARROW, RADIUS, themedStyles } from '../../theme.js';
 import { FastIcon } from '../fasting/FastIcon.js';
+import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
@@ -20,7 +24,7 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  * @typedef {object} CalendarProps
  * @property {Day} today
  * @property {Day | null} trackingStart
- * @property {number} hijriOffset
+ * @property {import('@ibadet/core/domain/calendar/hijri.js').HijriCalendar} calendar
  * @property {(day: Day) => void} onOpenDay
  */
 
@@ -28,12 +32,15 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  * @typedef {CalendarProps & import('@ibadet/core/domain/entries.js').Marks & { day: Day }} CellProps */
 
 export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
-  const { day, today, trackingStart, hijriOffset, onOpenDay, ...marks } = props;
+  const { day, today, trackingStart, calendar, onOpenDay, ...marks } = props;
   const styles = useStyles();
-  const hijri = toHijri(day, hijriOffset);
-  if (!hijri) return null;
+  const looks = useCellLooks();
+  const hijri = toHijri(day, calendar);
+  if (!hijri) return <View style={styles.cell} />;
 
-  const { dots, fast } = summariseDay(day, marks, trackingStart, today);
+  const { dots, hasGap } = summariseDay(day, marks, trackingStart, today);
+  const fast = countedFast(marks, hijri);
+  const names = namesOf(day, calendar);
   const isToday = day === today;
   const spoken = [
     formatDay(day),
@@ -43,66 +50,78 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       : calendarText.prayedTimes(countPrayedTimes(marks.ticks)),
     dots.includes('vitirMissed') && calendarText.dots.vitirMissed,
     marks.exempt && dayText.exempt,
-    fast && calendarText.fast(fastText.statuses[fast]),
+    fast && calendarText.fast(fastText.dayOutcomes[fast]),
+    ...names.map((name) => dayNames[name]),
   ];
 
-  // The button covers the cell, but only the number is its label: the rest is abbreviated.
   return (
-    <View style={styles.cell}>
-      <Touchable
-        aria-label={spoken.filter(Boolean).join(', ')}
-        aria-current={isToday ? 'date' : undefined}
-        onPress={() => onOpenDay(day)}
-        style={[styles.button, hijri.month === RAMAZAN && styles.ramazan, isToday && styles.today]}
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={isToday ? 'date' : undefined}
+      onPress={() => onOpenDay(day)}
+      style={[
+        styles.cell,
+        looks.plain,
+        hijri.month === RAMAZAN && looks.ramazan,
+        hasGap && looks.gap,
+        isToday && looks.today,
+      ]}
+    >
+      <Text
+        variant="cellDate"
+        tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
+        style={[styles.date, isToday && styles.todayDate]}
       >
-        <Text
-          variant="cellDate"
-          tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
-          style={[styles.date, isToday && styles.todayDate]}
-        >
-          {dateOf(day)}
-        </Text>
-      </Touchable>
-      <View aria-hidden style={styles.details}>
-        <Text
-          variant="cellHijri"
-          tone={hijri.date === 1 ? 'gold' : 'onSurfaceVariant'}
-          style={[styles.hijri, hijri.date === 1 && styles.firstOfMonth]}
-        >
-          {formatShortHijri(hijri)}
-        </Text>
-        <View style={styles.dots}>
-          {(day <= today || marks.ticks !== 0) &&
-            dots.map((state, place) => <PrayerDot key={place} state={state} />)}
-        </View>
-        <View style={styles.fast}>{fast && <FastIcon outcome={fast} size={15} />}</View>
+        {dateOf(day)}
+      </Text>
+      <Text variant="cellHijri" tone="gold">
+        {hijri.date}
+      </Text>
+      <View style={styles.marks}>
+        {(day <= today || marks.ticks !== 0) &&
+          dots.map((state, place) => <PrayerDot key={place} state={state} />)}
+        {fast && <FastIcon outcome={fast} size={DOT_SIZE + 2} style={styles.fast} />}
       </View>
-    </View>
+      {names.length > 0 && (
+        <Icon name="star-four-points" size={11} tone="gold" style={styles.star} />
+      )}
+    </Touchable>
   );
 });
 
-const useStyles = themedStyles((palette) => ({
-  cell: { flexGrow: 1 },
-  button: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    paddingTop: 5,
-    borderRadius: RADIUS.box,
-    backgroundColor: palette.surface,
-  },
-  details: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingTop: TEXT_SCALE > 1 ? 32 : 28,
-    paddingBottom: 2,
-    pointerEvents: 'none',
-  },
+/** A cell's grounds and outlines, which the legend shows too. */
+export const useCellLooks = themedStyles((palette) => ({
+  plain: { borderRadius: RADIUS.box, borderColor: 'transparent', backgroundColor: palette.surface },
   ramazan: { backgroundColor: palette.goldContainer },
+  gap: { borderColor: palette.onSurfaceVariant },
   today: { backgroundColor: palette.primaryContainer },
-  date: { minWidth: 28, paddingVertical: 2, borderRadius: RADIUS.control, textAlign: 'center' },
+}));
+
+const DOT_GAP = 2;
+const DOT_COLUMNS = DOT_SIZE > (IS_NARROW ? 11 : 13) ? 2 : 3;
+/** @param {number} count */
+const lengthOfDots = (count) => count * (DOT_SIZE + DOT_GAP) - DOT_GAP;
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: 2,
+    paddingBottom: 4,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  date: { minWidth: 24, paddingVertical: 1, borderRadius: RADIUS.control, textAlign: 'center' },
   todayDate: { overflow: 'hidden', backgroundColor: palette.primary },
-  hijri: { flexGrow: 1, textAlign: 'center' },
-  firstOfMonth: { fontWeight: '700' },
-  dots: { height: DOT_SIZE, flexDirection: 'row', alignItems: 'center', gap: 1.25, marginTop: 5 },
-  fast: { height: 21, justifyContent: 'center' },
+  marks: {
+    width: lengthOfDots(DOT_COLUMNS),
+    height: lengthOfDots(6 / DOT_COLUMNS),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: DOT_GAP,
+    marginTop: 'auto',
+    marginBottom: 'auto',
+  },
+  fast: { position: 'absolute', right: -1, bottom: -1 },
+  star: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -1,9 +1,38 @@
 import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SHORT_WEEKDAYS } from '../../strings/dates.js';
-import { IS_NARROW } from '../../theme.js';
+import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
+import { IS_NARROW, TEXT_SCALE } from '../../theme.js';
 import { Text } from '../ui/Text.js';
 import { DayCell } from './DayCell.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { HijriCalendar } from '@ibadet/core/domain/calendar/hijri.js'
+ */
+
+/** Names the Hijri month in full over the day on which it starts, since no cell has room for it.
+ * @param {{ week: (Day | null)[], calendar: HijriCalendar }} props */
+function HijriCaption({ week, calendar }) {
+  const starts = week.flatMap((day, column) => {
+    const hijri = day && toHijri(day, calendar);
+    return day && hijri && (hijri.date === 1 || dateOf(day) === 1) ? { hijri, column } : [];
+  });
+  if (starts.length === 0) return null;
+  const { column } = starts[0];
+  // A long name needs three columns.
+  /** @type {import('react-native').TextStyle} */
+  const place =
+    column > 4 || (starts.length > 1 && column > 2)
+      ? { textAlign: 'right' }
+      : { marginLeft: `${(column * 100) / 7}%` };
+  return (
+    <Text aria-hidden variant="cellWeekday" tone="gold" style={[styles.caption, place]}>
+      {starts.map(({ hijri }) => `${hijri.date} ${HIJRI_MONTHS[hijri.month - 1]}`).join(' … ')}
+    </Text>
+  );
+}
 
 /**
  * @param {import('./DayCell.js').CalendarProps & {
@@ -11,16 +40,17 @@ import { DayCell } from './DayCell.js';
  *   entries: import('@ibadet/core/domain/entries.js').MonthEntries,
  * }} props
  */
-export function MonthGrid({ month, entries, ...calendar }) {
-  /** @param {import('@ibadet/core/domain/calendar/days.js').Day} day */
-  function cell(day) {
+export function MonthGrid({ month, entries, ...shared }) {
+  /** @param {Day | null} day @param {number} column */
+  function cell(day, column) {
+    if (!day) return <View key={column} style={styles.blank} />;
     const { makeUps: _, ...marks } = entries[dateOf(day) - 1];
-    return <DayCell day={day} {...marks} {...calendar} />;
+    return <DayCell key={column} day={day} {...marks} {...shared} />;
   }
 
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+      <View aria-hidden style={styles.row}>
         {SHORT_WEEKDAYS.map((name) => (
           <Text key={name} variant="cellWeekday" tone="onSurfaceVariant" style={styles.weekday}>
             {name}
@@ -29,13 +59,10 @@ export function MonthGrid({ month, entries, ...calendar }) {
       </View>
       {/* Keyed by place, so that turning the month reuses the cells. */}
       {weeksOf(month).map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) => (
-            <View key={column} style={styles.slot}>
-              {day && cell(day)}
-            </View>
-          ))}
-        </View>
+        <Fragment key={row}>
+          <HijriCaption week={week} calendar={shared.calendar} />
+          <View style={[styles.row, styles.week]}>{week.map(cell)}</View>
+        </Fragment>
       ))}
     </View>
   );
@@ -43,8 +70,11 @@ export function MonthGrid({ month, entries, ...calendar }) {
 
 const styles = StyleSheet.create({
   // On the narrowest phones the cells need the margins too.
-  grid: { gap: 3, marginHorizontal: IS_NARROW ? -6 : 0 },
-  week: { flexDirection: 'row', gap: 3 },
-  weekday: { flex: 1, paddingVertical: 4, textAlign: 'center' },
-  slot: { flex: 1 },
+  grid: { flexGrow: 1, gap: 3, marginHorizontal: IS_NARROW ? -6 : 0 },
+  row: { flexDirection: 'row', gap: 3 },
+  week: { flexGrow: 1, maxHeight: 100 * Math.max(TEXT_SCALE, 1) ** 2 },
+  weekday: { flex: 1, paddingVertical: 2, textAlign: 'center' },
+  caption: { paddingHorizontal: 4 },
+  // As wide as a cell, whose outline counts.
+  blank: { flex: 1, borderWidth: 1.5, borderColor: 'transparent' },
 });

@@ -1,8 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../theme.js';
+import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
 import { Panel } from '../ui/Panel.js';
+import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
 
 /**
  * @typedef {object} Stepper
@@ -12,41 +16,96 @@ import { Text } from '../ui/Text.js';
  * @property {(count: number) => void} onStep
  */
 
-/** Names a day or a month in both calendars, with arrows to its neighbours if it has a stepper.
- * @param {{ gregorian: string, hijri: string, stepper?: Stepper }} props */
-export function PeriodPanel({ gregorian, hijri, stepper }) {
+/**
+ * Names a day or a month in both calendars.
+ * @param {object} props
+ * @param {string} props.gregorian
+ * @param {string} props.hijri
+ * @param {string} [props.occasion] A named day.
+ * @param {string} [props.place] Whose prayer times are shown.
+ * @param {Stepper} [props.stepper] For arrows to its neighbours.
+ * @param {{ spoken: string, onPress: () => void }} [props.action] What a tap on the names does.
+ */
+export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action }) {
   /** @param {number} count */
   const arrow = (count) =>
     stepper && (
-      <IconButton
-        icon={count < 0 ? 'chevron-left' : 'chevron-right'}
-        spoken={count < 0 ? stepper.previous : stepper.next}
-        tone="onPanel"
-        disabled={!stepper.canStep(count)}
-        onPress={() => stepper.onStep(count)}
-      />
+      <View style={styles.arrow}>
+        <IconButton
+          icon={count < 0 ? 'chevron-left' : 'chevron-right'}
+          spoken={count < 0 ? stepper.previous : stepper.next}
+          tone="onPanel"
+          disabled={!stepper.canStep(count)}
+          onPress={() => stepper.onStep(count)}
+        />
+      </View>
     );
   const align = stepper && styles.centred;
-  return (
-    <Panel plain={Boolean(stepper)} style={[styles.panel, stepper && styles.withArrows]}>
-      {arrow(-1)}
-      <LiveRegion kind="change" message={`${gregorian}, ${hijri}`} style={styles.names}>
-        <Text variant={stepper ? 'subtitle' : 'title'} tone="onPanel" style={align}>
+  const spoken = [gregorian, hijri, place, occasion].filter(Boolean).join(', ');
+  const names = (
+    <LiveRegion kind="change" message={spoken}>
+      <View style={[styles.line, stepper && styles.centredLine]}>
+        <Text
+          variant={stepper ? 'subtitle' : 'title'}
+          tone="onPanel"
+          style={[styles.shrink, align]}
+        >
           {gregorian}
         </Text>
-        <Text variant={stepper ? 'smallLabel' : 'label'} tone="goldOnPanel" style={align}>
+        {stepper && action && <Icon name="chevron-down" size={20} tone="onPanel" />}
+      </View>
+      <Row style={[styles.secondLine, stepper && styles.centredLine]}>
+        <Text
+          variant={stepper ? 'smallLabel' : 'label'}
+          tone="goldOnPanel"
+          style={[styles.shrink, align]}
+        >
           {hijri}
         </Text>
-      </LiveRegion>
+        {place && (
+          <Text variant="small" tone="onPanel" style={[styles.shrink, align]}>
+            {place}
+          </Text>
+        )}
+      </Row>
+      {occasion ? (
+        <Text variant="smallLabel" tone="onPanel" style={align}>
+          {occasion}
+        </Text>
+      ) : null}
+    </LiveRegion>
+  );
+
+  return (
+    <Panel plain={Boolean(stepper)} style={styles.panel}>
+      {arrow(-1)}
+      {action ? (
+        <Touchable
+          aria-label={`${spoken}, ${action.spoken}`}
+          onPress={action.onPress}
+          style={[styles.names, !stepper && styles.padded]}
+        >
+          {names}
+        </Touchable>
+      ) : (
+        <View style={styles.names}>{names}</View>
+      )}
       {arrow(1)}
     </Panel>
   );
 }
 
+const HEIGHT = 76;
+
 const styles = StyleSheet.create({
-  // Tall enough for a name that wraps, so that the arrows stay under the thumb.
-  panel: { minHeight: 74, flexDirection: 'row', alignItems: 'center' },
-  withArrows: { paddingHorizontal: 0, paddingVertical: 2 },
-  names: { flex: 1 },
+  panel: { minHeight: HEIGHT, flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0 },
+  // Fixed from the top, so that the arrows stay under the thumb when a name wraps.
+  arrow: { paddingTop: (HEIGHT - TOUCH_SIZE) / 2 },
+  names: { flex: 1, justifyContent: 'center', paddingVertical: 4 },
+  padded: { paddingHorizontal: 16 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  secondLine: { alignItems: 'baseline', columnGap: 10, rowGap: 0 },
+  centredLine: { justifyContent: 'center' },
+  shrink: { flexShrink: 1 },
   centred: { textAlign: 'center' },
 });

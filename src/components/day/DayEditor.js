@@ -1,94 +1,109 @@
-import { TIMES, offersCuma, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
+import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
+import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet, View } from 'react-native';
-import { common } from '../../strings/common.js';
 import { dayText } from '../../strings/day.js';
 import { prayerText } from '../../strings/prayers.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { SwitchRow } from '../forms/SwitchRow.js';
 import { Button } from '../ui/Button.js';
-import { InlineNote } from '../ui/InlineNote.js';
-import { QuestionDialog } from '../ui/QuestionDialog.js';
-import { Row } from '../ui/Row.js';
 import { FastControl } from './FastControl.js';
+import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
+
+/**
+ * @import { Time } from '@ibadet/core/domain/prayer/prayers.js'
+ * @import { ReactNode } from 'react'
+ */
+
+/**
+ * One day's prayers, and what a tap on them does.
+ * @typedef {object} PrayerDay
+ * @property {import('@ibadet/core/domain/entries.js').Entry} entry
+ * @property {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} times
+ * @property {boolean} withCuma
+ * @property {boolean} disabled
+ * @property {import('./PartToggle.js').ToggleProps['onTick']} onTick
+ * @property {() => void} onTickAll
+ */
 
 /**
  * One day's controls, the same on Today and in the day editor.
  * @param {object} props
- * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
- * @param {import('@ibadet/core/domain/calendar/days.js').Day} props.day
- * @param {import('@ibadet/core/domain/calendar/days.js').Day} props.today
+ * @param {PrayerDay} props.prayers
+ * @param {PrayerDay | null} [props.lastNight] Before dawn, it has the yatsı card and the all-farz button.
+ * @param {Time | null} props.currentTime
  * @param {import('@ibadet/core/domain/calendar/hijri.js').HijriDate} props.hijri
- * @param {import('@ibadet/core/domain/preferences.js').Gender | null} props.gender
- * @param {import('../ui/QuestionDialog.js').Question | null} props.question
- * @param {import('./PartToggle.js').ToggleProps['onTick']} props.onTick
- * @param {() => void} props.onTickAll
- * @param {(() => void) | null} props.onUndoTickAll
+ * @param {boolean} props.offersExempt
+ * @param {ReactNode} [props.closedNote] In place of the all-farz button, on a day that takes no edit.
+ * @param {ReactNode} [props.note] Under the prayers.
  * @param {(status: import('@ibadet/core/domain/fasting/fasts.js').FastStatus | null) => void} props.onFast
  * @param {(exempt: boolean) => void} props.onExempt
- * @param {() => void} props.onCloseQuestion
  * @param {() => void} [props.onOpenFasting]
  */
-export function DayEditor({ entry, day, today, hijri, gender, question, ...on }) {
-  const disabled = day > today || entry.unreadable;
-  const withCuma = offersCuma(day, gender);
-  const allPrayed = withAllDue(entry.ticks, withCuma) === entry.ticks;
+export function DayEditor({
+  prayers,
+  lastNight,
+  currentTime,
+  hijri,
+  offersExempt,
+  closedNote,
+  note,
+  ...on
+}) {
+  const { entry, times, disabled } = prayers;
+  const bulkDay = lastNight ?? prayers;
+  const allPrayed = withAllDue(bulkDay.entry.ticks, bulkDay.withCuma) === bulkDay.entry.ticks;
+  const fastsFirst = hijri.month === RAMAZAN;
+  const fast = (
+    <FastControl
+      {...{ entry, hijri, times, disabled }}
+      onFast={on.onFast}
+      onOpenSummary={on.onOpenFasting}
+    />
+  );
 
   return (
-    <>
-      {disabled ? (
-        <InlineNote kind="highlight">
-          {day > today ? dayText.future : dayText.unreadable}
-        </InlineNote>
-      ) : (
-        <Row style={styles.bulk}>
-          <Button
-            label={prayerText.tickAll}
-            icon={allPrayed ? 'check-all' : undefined}
-            kind="tonal"
-            onPress={on.onTickAll}
-            style={styles.tickAll}
-          />
-          {on.onUndoTickAll && (
-            <Button kind="plain" label={common.undo} onPress={on.onUndoTickAll} />
-          )}
-        </Row>
+    <View style={styles.cards}>
+      {closedNote}
+      {fastsFirst && fast}
+      {!closedNote && (
+        <Button
+          label={lastNight ? prayerText.tickAllYesterday : prayerText.tickAll}
+          icon={allPrayed ? 'check-all' : 'check'}
+          kind="tonal"
+          onPress={bulkDay.onTickAll}
+          style={styles.tickAll}
+        />
       )}
-      <View style={styles.cards}>
-        {TIMES.map((time) => (
+      {TIMES.map((time) => {
+        const day = (time === 'yatsi' && lastNight) || prayers;
+        return (
           <PrayerCard
             key={time}
             time={time}
-            ticks={ticksAt(entry.ticks, time)}
-            withCuma={withCuma}
-            disabled={disabled}
-            onTick={on.onTick}
+            times={day.times}
+            ticks={ticksAt(day.entry.ticks, time)}
+            isCurrent={time === currentTime}
+            isLastNight={day === lastNight}
+            withCuma={day.withCuma}
+            disabled={day.disabled}
+            onTick={day.onTick}
           />
-        ))}
-      </View>
-      <FastControl
-        entry={entry}
-        hijri={hijri}
-        disabled={disabled}
-        onFast={on.onFast}
-        onOpenSummary={on.onOpenFasting}
-      />
-      {(gender === 'female' || entry.exempt) && (
+        );
+      })}
+      {note}
+      {!fastsFirst && fast}
+      <FastNote entry={entry} hijri={hijri} />
+      {(offersExempt || entry.exempt) && (
         <SwitchRow
           label={dayText.exempt}
           hint={dayText.exemptHint}
-          on={entry.exempt !== null}
+          on={entry.exempt}
           disabled={disabled}
           onChange={on.onExempt}
         />
       )}
-      {question && <QuestionDialog {...question} onClose={on.onCloseQuestion} />}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bulk: { justifyContent: 'flex-end' },
-  tickAll: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * TEXT_SCALE, paddingHorizontal: 8 },
-  cards: { gap: 6 },
-});
+const styles = StyleSheet.create({ tickAll: { paddingHorizontal: 6 }, cards: { gap: 6 } });

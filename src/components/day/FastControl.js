@@ -1,51 +1,50 @@
-import { isSameHijriDate } from '@ibadet/core/domain/calendar/hijri.js';
-import {
-  FAST_STATUSES,
-  countedFast,
-  isFastAllowed,
-  restrictionOn,
-} from '@ibadet/core/domain/fasting/fasts.js';
+import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
+import { FAST_STATUSES, countedFast, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
-import { TEXT_SCALE } from '../../theme.js';
+import { TEXT_SCALE, TOUCH_SIZE } from '../../theme.js';
 import { FAST_ICONS } from '../fasting/FastIcon.js';
 import { ChoiceGroup } from '../forms/ChoiceGroup.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
-import { InlineNote } from '../ui/InlineNote.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 
-/** @import { FastStatus } from '@ibadet/core/domain/fasting/fasts.js' */
+/**
+ * @import { FastStatus } from '@ibadet/core/domain/fasting/fasts.js'
+ * @import { HijriDate } from '@ibadet/core/domain/calendar/hijri.js'
+ */
 
-const WIDTH_FOR_ONE_ROW = 380;
+const WIDTH_FOR_ONE_ROW = 356;
 
 /**
  * @param {object} props
  * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
- * @param {import('@ibadet/core/domain/calendar/hijri.js').HijriDate} props.hijri
+ * @param {HijriDate} props.hijri
+ * @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} props.times
  * @param {boolean} props.disabled
  * @param {(status: FastStatus | null) => void} props.onFast
  * @param {() => void} [props.onOpenSummary]
  */
-export function FastControl({ entry, hijri, disabled, onFast, onOpenSummary }) {
+export function FastControl({ entry, hijri, times, disabled, onFast, onOpenSummary }) {
   const fitsOneRow = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW * TEXT_SCALE;
-  const chosen = entry.fast?.status ?? null;
-  const counted = countedFast(entry);
-  const restriction = restrictionOn(hijri);
+  const chosen = entry.fast && countedFast(entry, hijri) === 'kept' ? 'kept' : entry.fast;
   const choices = FAST_STATUSES.map((status) => ({
     value: status,
     label: fastText.statuses[status],
     icon: FAST_ICONS[status],
-    // A mark made under another Hijri offset can still be cleared.
+    // A mark that a change of calendar has put on a feast day can still be cleared.
     disabled: disabled || (status !== chosen && !isFastAllowed(status, hijri)),
   }));
 
   return (
     <Card style={styles.card}>
-      <Row spread style={styles.head}>
-        <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+      <Row style={styles.head}>
+        <Text role="heading" aria-level={2} variant="heading">
           {fastText.title}
+        </Text>
+        <Text variant="smallLabel" tone="gold" style={styles.hours}>
+          {times && hijri.month === RAMAZAN && fastText.hours(times.imsak, times.aksam)}
         </Text>
         {onOpenSummary && (
           <Button kind="plain" label={fastText.openSummary} onPress={onOpenSummary} />
@@ -58,17 +57,12 @@ export function FastControl({ entry, hijri, disabled, onFast, onOpenSummary }) {
         minWidth={fitsOneRow ? '22%' : '48%'}
         onChoose={(status) => onFast(status === chosen ? null : status)}
       />
-      {restriction && <InlineNote>{fastText.restrictions[restriction]}</InlineNote>}
-      {counted && !chosen && <InlineNote>{fastText.countsAsExcused}</InlineNote>}
-      {counted && !isSameHijriDate(counted.hijri, hijri) && (
-        <InlineNote>{fastText.markedUnder(counted.hijri)}</InlineNote>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 8, paddingTop: 0 },
-  head: { minHeight: 44, alignContent: 'center', marginBottom: -8 },
-  title: { paddingLeft: 6 },
+  card: { gap: 0, padding: 5, paddingTop: 0 },
+  head: { minHeight: TOUCH_SIZE, alignContent: 'center', columnGap: 8, rowGap: 0, paddingLeft: 9 },
+  hours: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * TEXT_SCALE },
 });

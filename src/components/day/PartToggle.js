@@ -90,8 +90,8 @@ export function QuietPartToggle({ label, ...props }) {
 const useStyles = themedStyles((palette) => ({
   toggle: {
     flexGrow: 1,
-    flexBasis: 48 * TEXT_SCALE,
-    minHeight: 52,
+    flexBasis: 47 * TEXT_SCALE,
+    minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: 4,

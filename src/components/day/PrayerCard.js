@@ -1,46 +1,33 @@
 import { OGLE_INSTEAD_OF_CUMA, isTicked, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { prayerNames, prayerText } from '../../strings/prayers.js';
-import { TEXT_SCALE } from '../../theme.js';
+import { prayerText } from '../../strings/prayers.js';
+import { TEXT_SCALE, themedStyles } from '../../theme.js';
 import { Card } from '../ui/Card.js';
-import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
-import { Text } from '../ui/Text.js';
 import { PartToggle, QuietPartToggle } from './PartToggle.js';
+import { PrayerHeading } from './PrayerHeading.js';
 
-/** @import { Part, Ticks, Time } from '@ibadet/core/domain/prayer/prayers.js' */
-
-const ICONS = /** @type {const} */ ({
-  sabah: 'weather-sunset-up',
-  ogle: 'white-balance-sunny',
-  ikindi: 'weather-sunny',
-  aksam: 'weather-sunset-down',
-  yatsi: 'weather-night',
-});
+/** @import { Part, Ticks } from '@ibadet/core/domain/prayer/prayers.js' */
 
 /**
- * @typedef {object} Props
- * @property {Time} time
- * @property {Ticks} ticks
- * @property {boolean} withCuma
- * @property {boolean} disabled
- * @property {(part: Part, ticked: boolean) => void} onTick
+ * @typedef {import('./PrayerHeading.js').HeadingProps & {
+ *   ticks: Ticks,
+ *   withCuma: boolean,
+ *   disabled: boolean,
+ *   onTick: (part: Part, ticked: boolean) => void,
+ * }} Props
  */
 
 export const PrayerCard = memo(function PrayerCard(/** @type {Props} */ props) {
-  const { time, ticks, withCuma, disabled, onTick } = props;
+  const { ticks, withCuma, disabled, onTick, ...heading } = props;
+  const { time } = heading;
+  const styles = useStyles();
   /** @param {Part} part */
   const toggleProps = (part) => ({ part, ticked: isTicked(ticks, part), disabled, onTick });
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, heading.isCurrent && styles.current]}>
       <Row style={styles.row}>
-        <View style={styles.name}>
-          <Icon name={ICONS[time]} size={20} tone="gold" />
-          <Text role="heading" aria-level={2} variant="heading">
-            {prayerNames[time]}
-          </Text>
-        </View>
+        <PrayerHeading {...heading} />
         <Row style={styles.toggles}>
           {partsOf(time, ticks, withCuma).map((part) => (
             <PartToggle key={part.id} {...toggleProps(part)} />
@@ -54,15 +41,15 @@ export const PrayerCard = memo(function PrayerCard(/** @type {Props} */ props) {
   );
 });
 
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 6 },
-  row: { columnGap: 2 },
-  name: { minWidth: 65 * TEXT_SCALE, flexGrow: 1, alignItems: 'center' },
+const useStyles = themedStyles((palette) => ({
+  current: { borderColor: palette.gold, backgroundColor: palette.goldContainer },
+  card: { gap: 0, padding: 5 },
+  row: { columnGap: 4, alignItems: 'stretch' },
   toggles: {
     flexGrow: 8,
     flexShrink: 1,
-    flexBasis: 208 * TEXT_SCALE,
-    gap: 5,
+    flexBasis: 202 * TEXT_SCALE,
+    gap: 4,
     alignItems: 'stretch',
   },
-});
+}));

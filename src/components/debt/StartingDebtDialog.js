@@ -22,7 +22,12 @@ export function StartingDebtDialog({ name, current, onSave, onClose }) {
 
   return (
     <Dialog title={name} onClose={onClose}>
-      <Field label={debtText.startingField} hint={debtText.startingHint} error={error}>
+      <Field
+        label={debtText.startingField}
+        hint={debtText.startingHint}
+        hintLines={2}
+        error={error}
+      >
         <TextBox
           aria-label={debtText.startingField}
           autoFocus

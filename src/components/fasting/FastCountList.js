@@ -1,4 +1,3 @@
-import { FAST_STATUSES } from '@ibadet/core/domain/fasting/fasts.js';
 import { StyleSheet, View } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE } from '../../theme.js';
@@ -6,18 +5,16 @@ import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { FAST_ICONS } from './FastIcon.js';
 
-export const FAST_OUTCOMES = /** @type {const} */ ([...FAST_STATUSES, 'unrecorded']);
-
 /**
  * @param {object} props
  * @param {import('@ibadet/core/domain/fasting/fastStats.js').FastCounts} props.counts
- * @param {boolean} props.withUnrecorded
+ * @param {readonly import('@ibadet/core/domain/fasting/fastStats.js').TalliedOutcome[]} props.outcomes
  * @param {import('../ui/Text.js').Tone} props.tone
  */
-export function FastCountList({ counts, withUnrecorded, tone }) {
+export function FastCountList({ counts, outcomes, tone }) {
   return (
     <View style={styles.list}>
-      {(withUnrecorded ? FAST_OUTCOMES : FAST_STATUSES).map((outcome) => (
+      {outcomes.map((outcome) => (
         <View
           key={outcome}
           accessible

@@ -10,8 +10,6 @@ import { FastIcon } from './FastIcon.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
-const OUTCOME_NAMES = { ...fastText.statuses, unrecorded: fastText.outcomes.unrecorded };
-
 /**
  * @param {object} props
  * @param {number} props.month The Hijri month's number.
@@ -25,7 +23,7 @@ export function FastDayList({ month, days, today, onOpenDay }) {
     <Row style={styles.list}>
       {days.map(({ day, hijriDate, outcome }, place) => {
         const title = `${hijriDate} ${HIJRI_MONTHS[month - 1]}`;
-        const details = [formatDayOfYear(day), ...(outcome ? [OUTCOME_NAMES[outcome]] : [])];
+        const details = [formatDayOfYear(day), ...(outcome ? [fastText.dayOutcomes[outcome]] : [])];
         return (
           <Touchable
             key={place}

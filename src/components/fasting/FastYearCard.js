@@ -1,35 +1,36 @@
-import { memo } from 'react';
+import { TALLIED_OUTCOMES } from '@ibadet/core/domain/fasting/fastStats.js';
 import { View } from 'react-native';
 import { HIJRI_MONTHS } from '../../strings/dates.js';
 import { fastText } from '../../strings/fasting.js';
-import { themedStyles } from '../../theme.js';
+import { TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Card } from '../ui/Card.js';
+import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
-import { FAST_OUTCOMES, FastCountList } from './FastCountList.js';
+import { Touchable } from '../ui/Touchable.js';
+import { FastCountList } from './FastCountList.js';
 import { FastIcon } from './FastIcon.js';
 
 /** @typedef {ReturnType<typeof import('@ibadet/core/domain/fasting/fastStats.js').fastingYear>} FastingYear */
 
 /** A Hijri year's totals, which double as the legend for its counts month by month. */
-export const FastYearCard = memo(function FastYearCard(
-  /** @type {{ year: FastingYear }} */ { year },
+export function FastYearCard(
+  /** @type {{ year: FastingYear, onOpenMonth: (month: number) => void }} */ { year, onOpenMonth },
 ) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
       <Row style={styles.totals}>
-        <FastCountList counts={year.counts} withUnrecorded tone="onSurface" />
+        <FastCountList counts={year.counts} outcomes={TALLIED_OUTCOMES} tone="onSurface" />
       </Row>
       {year.months.map(({ counts }, index) => {
         const name = HIJRI_MONTHS[index];
-        const present = FAST_OUTCOMES.filter((outcome) => counts[outcome] > 0);
+        const present = TALLIED_OUTCOMES.filter((outcome) => counts[outcome] > 0);
         const spoken = present.map((outcome) => `${fastText.outcomes[outcome]} ${counts[outcome]}`);
         return (
-          <Row
+          <Touchable
             key={name}
-            accessible
-            role="group"
+            onPress={() => onOpenMonth(index + 1)}
             aria-label={fastText.monthSummary(name, spoken)}
             style={styles.month}
           >
@@ -45,19 +46,25 @@ export const FastYearCard = memo(function FastYearCard(
                 {fastText.noRecord}
               </Text>
             )}
-          </Row>
+            <Icon name="chevron-right" size={18} />
+          </Touchable>
         );
       })}
     </Card>
   );
-});
+}
 
 const useStyles = themedStyles((palette) => ({
   card: { gap: 0, paddingBottom: 0 },
   totals: { paddingBottom: 10 },
   month: {
-    columnGap: 12,
-    paddingVertical: 10,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 10,
+    paddingVertical: 4,
     borderTopWidth: 1,
     borderColor: palette.outlineVariant,
   },

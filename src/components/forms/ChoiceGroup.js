@@ -48,7 +48,7 @@ export function ChoiceGroup({ label, choices, value, onChoose, minWidth }) {
               size={choice.icon ? 18 : 15}
               tone={chosen ? tone : 'onSurfaceVariant'}
             />
-            <Text variant={chosen ? 'smallLabel' : 'small'} tone={tone} style={styles.label}>
+            <Text variant="small" tone={tone} style={styles.label}>
               {choice.label}
             </Text>
           </Touchable>
@@ -72,7 +72,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.outline,
   },
-  stacked: { flexDirection: 'column', gap: 1, minHeight: 52, paddingHorizontal: 1 },
+  stacked: { flexDirection: 'column', gap: 1, paddingHorizontal: 1 },
   chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
   disabled: { borderStyle: 'dashed' },
   label: { textAlign: 'center' },

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../strings/common.js';
@@ -5,6 +6,7 @@ import { CONTENT_WIDTH, GUTTER, themedStyles } from '../../theme.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
+import { CoveredHeightContext } from './MessageDock.js';
 
 /** @import { ReactNode } from 'react' */
 
@@ -16,13 +18,13 @@ import { Text } from '../ui/Text.js';
  * @param {() => void} [props.onBack]
  * @param {ReactNode} [props.action] Shown at the header's end.
  * @param {ReactNode} [props.footer]
- * @param {ReactNode} [props.toast]
+ * @param {import('react').Ref<ScrollView>} [props.scrollRef]
  * @param {ReactNode} props.children
  */
-export function ScreenFrame({ title, onMenu, onBack, action, footer, toast, children }) {
+export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const foot = { paddingBottom: GUTTER + (onMenu ? 0 : bottom) };
+  const foot = { paddingBottom: GUTTER + (onMenu ? 0 : bottom) + useContext(CoveredHeightContext) };
   return (
     <View role="main" style={styles.screen}>
       <View style={[styles.column, styles.header]}>
@@ -36,6 +38,7 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, toast, chil
         </Row>
       </View>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
         contentContainerStyle={[styles.column, styles.content, !footer && foot]}
@@ -43,7 +46,6 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, toast, chil
         {children}
       </ScrollView>
       {footer && <View style={[styles.column, styles.footer, foot]}>{footer}</View>}
-      {toast}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function ProfileFields({ gender, city, genderError, onGender, onCity }) {
         onChoose={onGender}
         minWidth="45%"
       />
-      <Field label={profileText.city}>
+      <Field label={profileText.city} hint={profileText.cityHint}>
         <Select
           label={profileText.city}
           options={CITIES}

@@ -1,14 +1,18 @@
-import { parseTrackingStart } from '@ibadet/core/domain/input/typedInput.js';
+import { makeDay } from '@ibadet/core/domain/calendar/days.js';
+import {
+  EARLIEST_TRACKING_YEAR,
+  parseTrackingStart,
+} from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { MONTHS, formatTypedDay } from '../../strings/dates.js';
 import { settingsText } from '../../strings/settings.js';
 import { TEXT_SCALE } from '../../theme.js';
+import { DatePicker } from '../forms/DatePicker';
 import { Field } from '../forms/Field.js';
 import { TextBox } from '../forms/TextBox.js';
 import { Button } from '../ui/Button.js';
-import { InlineNote } from '../ui/InlineNote.js';
 import { Row } from '../ui/Row.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
@@ -21,28 +25,38 @@ const UNFINISHED = ['empty', 'format', 'shortYear'];
  * @param {Day | null} props.current
  * @param {Day} props.today
  * @param {(start: Day | null) => number} props.owedFrom The prayers owed under a given start.
- * @param {(start: Day) => Promise<boolean>} props.onSave Resolves with whether it is stored.
+ * @param {string | null} props.draft What has been typed and not yet saved.
+ * @param {(text: string) => void} props.onDraft
+ * @param {(start: Day) => void} props.onSave
  */
-export function TrackingStartForm({ current, today, owedFrom, onSave }) {
-  const [draft, setDraft] = useState(/** @type {string | null} */ (null));
+export function TrackingStartForm({ current, today, owedFrom, draft, onDraft, onSave }) {
   const [submitted, setSubmitted] = useState(false);
-  const [savedStart, setSavedStart] = useState(/** @type {Day | null} */ (null));
   const text = draft ?? (current ? formatTypedDay(current) : '');
   const { value, cause } = parseTrackingStart(text, today, MONTHS);
-  const showsError = cause && (submitted || (draft !== null && !UNFINISHED.includes(cause)));
+  const showsError = cause && (submitted || !UNFINISHED.includes(cause));
 
-  async function save() {
+  /** @param {string} typed */
+  function edit(typed) {
+    onDraft(typed);
+    setSubmitted(false);
+  }
+
+  function save() {
     setSubmitted(true);
-    if (!value || !(await onSave(value))) return;
-    setSavedStart(value);
-    setDraft((latest) => (latest === draft ? null : latest));
+    if (value) onSave(value);
   }
 
   return (
     <Field
       label={settingsText.trackingStart}
       hint={settingsText.trackingHint}
+      hintLines={2}
       error={showsError ? settingsText.refusals[cause] : undefined}
+      status={
+        value && value !== current
+          ? settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))
+          : undefined
+      }
     >
       <Row>
         <TextBox
@@ -50,26 +64,22 @@ export function TrackingStartForm({ current, today, owedFrom, onSave }) {
           value={text}
           invalid={Boolean(showsError)}
           onSubmitEditing={save}
-          onChangeText={(typed) => {
-            setDraft(typed);
-            setSubmitted(false);
-          }}
+          onChangeText={edit}
           style={styles.box}
+        />
+        <DatePicker
+          label={common.pickDate}
+          value={value ?? today}
+          earliest={makeDay(EARLIEST_TRACKING_YEAR, 1, 1)}
+          latest={today}
+          onPick={(day) => edit(formatTypedDay(day))}
         />
         <Button label={common.save} kind={draft === null ? 'tonal' : 'filled'} onPress={save} />
       </Row>
-      {value && value !== current && (
-        <InlineNote kind="status">
-          {settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))}
-        </InlineNote>
-      )}
-      {submitted && value && value === current && value === savedStart && (
-        <InlineNote kind="status">{settingsText.trackingSaved(value)}</InlineNote>
-      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * TEXT_SCALE, minWidth: 0 },
+  box: { flexGrow: 1, flexShrink: 1, flexBasis: 115 * TEXT_SCALE, minWidth: 0 },
 });

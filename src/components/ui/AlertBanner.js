@@ -1,4 +1,4 @@
-import { GUTTER, TEXT_SCALE, themedStyles } from '../../theme.js';
+import { GUTTER, RADIUS, TEXT_SCALE, themedStyles } from '../../theme.js';
 import { Button } from './Button.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Row } from './Row.js';
@@ -23,7 +23,8 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
-    borderBottomWidth: 1,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
     borderColor: palette.error,
     backgroundColor: palette.errorContainer,
   },

@@ -3,7 +3,12 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const TONES = /** @type {const} */ ({ filled: 'onPrimary', tonal: 'primary', plain: 'primary' });
+const TONES = /** @type {const} */ ({
+  filled: 'onPrimary',
+  tonal: 'primary',
+  plain: 'primary',
+  inverse: 'inversePrimary',
+});
 
 /**
  * Unlike Paper's, it wraps its label when text is enlarged.
@@ -11,14 +16,20 @@ const TONES = /** @type {const} */ ({ filled: 'onPrimary', tonal: 'primary', pla
  * @param {string} props.label
  * @param {() => void} props.onPress
  * @param {string} [props.spoken]
+ * @param {boolean} [props.disabled]
  * @param {keyof typeof TONES} [props.kind]
  * @param {import('./Icon.js').IconName} [props.icon]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
  */
-export function Button({ label, onPress, spoken = label, kind = 'filled', icon, style }) {
+export function Button({ label, onPress, spoken = label, kind = 'filled', icon, disabled, style }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={spoken} onPress={onPress} style={[styles.button, styles[kind], style]}>
+    <Touchable
+      aria-label={spoken}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, styles[kind], style]}
+    >
       {icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
       <Text variant="label" tone={TONES[kind]} style={styles.label}>
         {label}
@@ -44,4 +55,5 @@ const useStyles = themedStyles((palette) => ({
   filled: { backgroundColor: palette.primary },
   tonal: { backgroundColor: palette.primaryContainer },
   plain: { paddingHorizontal: 10 },
+  inverse: {},
 }));

@@ -5,13 +5,13 @@ import { ICON_FONT, useToneStyles } from '../../theme.js';
 /** @typedef {keyof typeof glyphs} IconName To add one, see `scripts/assets.js`. */
 
 /** Decoration: whatever holds it carries the spoken name.
- * @param {{ name: IconName, size?: number, tone?: import('./Text.js').Tone }} props */
-export function Icon({ name, size = 22, tone = 'onSurfaceVariant' }) {
+ * @param {{ name: IconName, size?: number, tone?: import('./Text.js').Tone, style?: import('react-native').TextStyle }} props */
+export function Icon({ name, size = 22, tone = 'onSurfaceVariant', style }) {
   return (
     <NativeText
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, useToneStyles()[tone], { fontSize: size }]}
+      style={[styles.glyph, useToneStyles()[tone], { fontSize: size }, style]}
     >
       {String.fromCodePoint(glyphs[name])}
     </NativeText>

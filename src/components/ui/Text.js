@@ -4,7 +4,7 @@ import { DISPLAY_FONT, fontSize, useToneStyles } from '../../theme.js';
 /** @typedef {keyof import('../../theme.js').Palette} Tone */
 
 /** Seven calendar cells share the screen's width, so their text cannot grow without limit. */
-const CELL_MAX_SCALE = 1.2;
+const CELL_MAX_SCALE = 1.5;
 
 /** @param {import('react-native').TextProps & { variant?: keyof typeof variants, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) {
@@ -29,7 +29,8 @@ const variants = StyleSheet.create({
   smallLabel: { fontSize: fontSize(13), fontWeight: '600' },
   small: { fontSize: fontSize(13) },
   tiny: { fontSize: fontSize(11.5) },
+  micro: { fontSize: fontSize(11), letterSpacing: -0.1 },
   cellDate: { fontSize: fontSize(15, CELL_MAX_SCALE), fontWeight: '600' },
   cellWeekday: { fontSize: fontSize(12, CELL_MAX_SCALE), fontWeight: '600' },
-  cellHijri: { fontSize: fontSize(10, CELL_MAX_SCALE), letterSpacing: -0.2 },
+  cellHijri: { fontSize: fontSize(12, CELL_MAX_SCALE) },
 });

@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useId } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { DISABLED_LOOK, PRESSED_LOOK } from '../../theme.js';
+import { isAimedAt } from './doubleTaps.js';
 
 /**
  * @import { ComponentProps } from 'react'
@@ -16,6 +17,8 @@ export const IsSwipingContext = createContext(/** @type {() => boolean} */ (() =
  */
 export function Touchable({ role = 'button', style, onPress, ...props }) {
   const isSwiping = useContext(IsSwipingContext);
+  // A button that changes its name, as "İleri" does to "Başla", has become another control.
+  const control = useId() + props['aria-label']?.split(',')[0];
 
   /** react-native-web answers the space bar only on buttons. @param {KeyboardEvent} event */
   function onKeyDown(event) {
@@ -27,7 +30,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
-      onPress={() => isSwiping() || onPress()}
+      onPress={(event) => !isSwiping() && isAimedAt(control, event) && onPress()}
       style={({ pressed }) => [style, pressed && PRESSED_LOOK, props.disabled && DISABLED_LOOK]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...props}

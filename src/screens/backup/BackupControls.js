@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { LoadBackupDialog } from '../../components/backup/LoadBackupDialog.js';
+import { Field } from '../../components/forms/Field.js';
 import { Button } from '../../components/ui/Button.js';
-import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Row } from '../../components/ui/Row.js';
 import { previewBackup } from '../../store/backup.js';
 import { useActions, useSelect } from '../../store/hooks.js';
@@ -15,10 +15,12 @@ import { useOneAtATime } from './useOneAtATime.js';
  * @import { Side } from '@ibadet/core/journal/meeting.js'
  */
 
-/** @typedef {{ kind: 'status' | 'error', children: string }} Result */
+/** @typedef {{ status?: string, error?: string }} Result */
 
 /** A download is over at once, so without a pause a double tap would start two. */
 const DOWNLOAD_PAUSE_MS = 700;
+
+const WHERE_KEPT = Platform.OS === 'web' ? backupText.keptInBrowser : backupText.keptOnPhone;
 
 /** Saving and loading the backup file, in Settings and in the guide.
  * @param {{ loadOnly?: boolean }} props */
@@ -30,16 +32,15 @@ export function BackupControls({ loadOnly }) {
   const save = useOneAtATime(async () => {
     setResult(null);
     const name = await actions.saveBackup();
-    if (!name) setResult({ kind: 'error', children: backupText.saveFailed });
+    if (!name) setResult({ error: backupText.saveFailed });
     // A share sheet does not tell whether the user went on to save the file.
-    else if (Platform.OS === 'web')
-      setResult({ kind: 'status', children: backupText.downloading(name) });
+    else if (Platform.OS === 'web') setResult({ status: backupText.downloading(name) });
   }, DOWNLOAD_PAUSE_MS);
 
   const pick = useOneAtATime(async () => {
     setResult(null);
     const file = await actions.pickBackup();
-    if (file?.cause) setResult({ kind: 'error', children: backupText.refusals[file.cause] });
+    if (file?.cause) setResult({ error: backupText.refusals[file.cause] });
     else if (file) setPicked(file.value);
   });
 
@@ -47,34 +48,36 @@ export function BackupControls({ loadOnly }) {
   async function load(backup, side) {
     setPicked(null);
     const isStored = await actions.loadBackup(backup, side);
-    setResult(
-      isStored
-        ? { kind: 'status', children: backupText.loaded }
-        : { kind: 'error', children: backupText.loadedUnsaved },
-    );
+    setResult(isStored ? { status: backupText.loaded } : { error: backupText.loadedUnsaved });
   }
 
   return (
     <>
-      <Row>
-        {!loadOnly && (
+      <Field
+        label={loadOnly ? backupText.file : backupText.heading}
+        hint={loadOnly ? backupText.fileHint : WHERE_KEPT}
+        hintLines={3}
+        {...result}
+      >
+        <Row>
+          {!loadOnly && (
+            <Button
+              kind="tonal"
+              icon="tray-arrow-down"
+              label={backupText.save}
+              onPress={save}
+              style={styles.button}
+            />
+          )}
           <Button
-            kind="tonal"
-            icon="tray-arrow-down"
-            label={backupText.save}
-            onPress={save}
+            kind={loadOnly ? 'filled' : 'tonal'}
+            icon="tray-arrow-up"
+            label={backupText.load}
+            onPress={pick}
             style={styles.button}
           />
-        )}
-        <Button
-          kind={loadOnly ? 'filled' : 'tonal'}
-          icon="tray-arrow-up"
-          label={backupText.load}
-          onPress={pick}
-          style={styles.button}
-        />
-      </Row>
-      {result && <InlineNote {...result} />}
+        </Row>
+      </Field>
       {picked && (
         <LivePreview
           backup={picked}

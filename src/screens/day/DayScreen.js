@@ -1,17 +1,20 @@
 import { addDays, isDay } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
 import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
-import { DayEditor } from '../../components/day/DayEditor.js';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
-import { Toast } from '../../components/ui/Toast.js';
-import { useSelect } from '../../store/hooks.js';
+import { selectCalendar } from '../../store/calendar.js';
+import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
 import { formatDayWithWeekday, formatHijri } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
-import { useDayEditor } from './useDayEditor.js';
+import { announceNames } from '../../strings/namedDays.js';
+import { DayAheadNote } from './DayAheadNote.js';
+import { LiveDayEditor } from './LiveDayEditor.js';
+import { useTimesPlace } from './useTimesPlace.js';
 
 /** @typedef {import('../../routes/routeTable.js').ScreenProps<'Day'>} Props */
 
@@ -35,28 +38,40 @@ function ImpossibleDay({ navigation }) {
 /** @param {Props} props */
 function EditableDay({ navigation, route }) {
   const { day } = route.params;
-  const { hijri, tickedYesterday, onDismissToast, ...editor } = useDayEditor(day);
-  const { trackingStart, hijriOffset } = useSelect(selectSettings);
+  const { dismissToast } = useActions();
+  const today = useToday();
+  const calendar = useSelect(selectCalendar);
+  const { trackingStart } = useSelect(selectSettings);
+  const place = useTimesPlace();
+  const hijri = toHijri(day, calendar);
   if (!hijri) return <ImpossibleDay navigation={navigation} route={route} />;
 
+  /** @param {number} count */
+  function onStep(count) {
+    dismissToast();
+    navigation.setParams({ day: addDays(day, count) });
+  }
+
   return (
-    <ScreenFrame
-      title={dayText.title}
-      onBack={navigation.goBack}
-      toast={tickedYesterday && <Toast onDismiss={onDismissToast}>{dayText.tickedYesterday}</Toast>}
-    >
+    <ScreenFrame title={dayText.title} onBack={navigation.goBack}>
       <PeriodPanel
         gregorian={formatDayWithWeekday(day)}
         hijri={formatHijri(hijri)}
+        occasion={announceNames(namesOf(day, calendar))}
+        place={place}
         stepper={{
           previous: dayText.previous,
           next: dayText.next,
-          canStep: (count) => toHijri(addDays(day, count), hijriOffset) !== null,
-          onStep: (count) => navigation.setParams({ day: addDays(day, count) }),
+          canStep: (count) => toHijri(addDays(day, count), calendar) !== null,
+          onStep,
         }}
       />
-      <DayEditor {...editor} hijri={hijri} />
-      {trackingStart && day < trackingStart && <InlineNote>{dayText.untracked}</InlineNote>}
+      <LiveDayEditor
+        day={day}
+        hijri={hijri}
+        closedNote={day > today && <DayAheadNote day={day} />}
+        note={trackingStart && day < trackingStart && <InlineNote>{dayText.untracked}</InlineNote>}
+      />
     </ScreenFrame>
   );
 }

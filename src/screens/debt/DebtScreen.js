@@ -1,6 +1,7 @@
 import { prayersOwed } from '@ibadet/core/domain/debt.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { DebtCard } from '../../components/debt/DebtCard.js';
 import { StartingDebtDialog } from '../../components/debt/StartingDebtDialog.js';
@@ -8,7 +9,6 @@ import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Text } from '../../components/ui/Text.js';
-import { Toast } from '../../components/ui/Toast.js';
 import { selectDebts, selectUndoableMakeUps } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
@@ -21,33 +21,25 @@ import { formatCount } from '../../strings/numbers.js';
  */
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Debt'>} props */
-export function DebtScreen({ navigation }) {
+export function DebtScreen({ navigation, route }) {
   const actions = useActions();
   const debts = useSelect(selectDebts);
   const makeUps = useSelect((state) => selectEntry(state, state.today).makeUps) ?? [];
   const [editing, setEditing] = useState(/** @type {DebtKind | null} */ (null));
   const undoable = useSelect(useShallow(selectUndoableMakeUps));
-  const [remark, setRemark] = useState(/** @type {string | null} */ (null));
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+  const opensAtFasts = route.params?.borc === 'oruc';
 
   /** @param {DuePrayer} prayer */
   function addMakeUp(prayer) {
     const outcome = actions.addMakeUp(prayer);
-    if (outcome === 'nothingOwed') setRemark(debtText.nothingOwed(nameOfDebt(prayer)));
-    else setRemark(outcome === 'countUnknown' ? debtText.countUnknown : null);
+    if (outcome === 'nothingOwed')
+      actions.showToast({ text: debtText.nothingOwed(nameOfDebt(prayer)) });
+    if (outcome === 'countUnknown') actions.showToast({ text: debtText.countUnknown });
   }
 
   return (
-    <ScreenFrame
-      title={debtText.title}
-      onBack={navigation.goBack}
-      toast={
-        remark && (
-          <Toast key={remark} onDismiss={() => setRemark(null)}>
-            {remark}
-          </Toast>
-        )
-      }
-    >
+    <ScreenFrame title={debtText.title} onBack={navigation.goBack} scrollRef={scroller}>
       <Panel accessible>
         <Text variant="small" tone="onPanel">
           {debtText.total}
@@ -74,7 +66,13 @@ export function DebtScreen({ navigation }) {
           }}
         />
       ))}
-      <DebtCard kind="fast" debt={debts.fast} onEditStarting={() => setEditing('fast')} />
+      <View
+        onLayout={
+          opensAtFasts ? () => scroller.current?.scrollToEnd({ animated: false }) : undefined
+        }
+      >
+        <DebtCard kind="fast" debt={debts.fast} onEditStarting={() => setEditing('fast')} />
+      </View>
       {editing && (
         <StartingDebtDialog
           name={nameOfDebt(editing)}

@@ -1,7 +1,13 @@
-import { HIJRI_YEARS, RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  HIJRI_YEARS,
+  RAMAZAN,
+  nearestRamazan,
+  toHijri,
+} from '@ibadet/core/domain/calendar/hijri.js';
+import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
+import { fastingYear, outcomesTalliedIn } from '@ibadet/core/domain/fasting/fastStats.js';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FastCountList } from '../../components/fasting/FastCountList.js';
 import { FastDayList } from '../../components/fasting/FastDayList.js';
 import { FastYearCard } from '../../components/fasting/FastYearCard.js';
@@ -9,18 +15,20 @@ import { ProgressRing } from '../../components/fasting/ProgressRing.js';
 import { Select } from '../../components/forms/Select.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
+import { InlineNote } from '../../components/ui/InlineNote.js';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Row } from '../../components/ui/Row.js';
 import { Text } from '../../components/ui/Text.js';
+import { selectCalendar } from '../../store/calendar.js';
 import { selectDebts } from '../../store/debts.js';
 import { useSelect, useToday } from '../../store/hooks.js';
 import { selectJournal } from '../../store/journal.js';
-import { selectSettings } from '../../store/settings.js';
 import { HIJRI_MONTHS } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE } from '../../theme.js';
+import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
 
 /** @import { HijriMonth } from '@ibadet/core/domain/calendar/hijri.js' */
 
@@ -31,33 +39,47 @@ const YEAR_OPTIONS = HIJRI_YEARS.map((year) => ({ value: String(year), label: St
 export function FastingScreen({ navigation }) {
   const today = useToday();
   const journal = useSelect(selectJournal);
-  const { hijriOffset: offset } = useSelect(selectSettings);
+  const calendar = useSelect(selectCalendar);
   const owed = useSelect((state) => selectDebts(state).fast.owed);
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
-  const [shown, setShown] = useState(
-    /** @type {HijriMonth} */ (toHijri(today, offset) ?? { year: HIJRI_YEARS[0], month: 1 }),
-  );
+  const { year: thisYear, month: thisMonth } = toHijri(today, calendar) ?? {
+    year: HIJRI_YEARS[0],
+    month: 1,
+  };
+  const current = { year: thisYear, month: thisMonth };
+  const [shown, turnTo] = useTurnedPeriod(current);
   const year = useMemo(
-    () => fastingYear(shown.year, { journal, offset, today }),
-    [shown.year, journal, offset, today],
+    () => fastingYear(shown.year, { journal, calendar, today }),
+    [shown.year, journal, calendar, today],
   );
-  const { days, counts, fasted, length } = year.months[shown.month - 1];
+  const { days, counts, fasted } = year.months[shown.month - 1];
+  const isRamazan = shown.month === RAMAZAN;
+
+  /** @param {HijriMonth} month */
+  function show(month) {
+    turnTo(month);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
 
   /** @param {number} month */
-  const showMonth = (month) => setShown({ year: shown.year, month });
+  const showMonth = (month) => show({ year: shown.year, month });
 
   return (
     <ScreenFrame
       title={fastText.title}
       onBack={navigation.goBack}
-
+      scrollRef={scroller}
       action={
-        <Button
-          kind="plain"
-          icon="moon-waning-crescent"
-          label={fastText.ramazan}
-          onPress={() => showMonth(RAMAZAN)}
-        />
+        <Row style={styles.shortcuts}>
+          <Button kind="plain" label={fastText.thisMonth} onPress={() => show(current)} />
+          <Button
+            kind="plain"
+            icon="moon-waning-crescent"
+            label={fastText.ramazan}
+            onPress={() => show(nearestRamazan(current))}
+          />
+        </Row>
       }
     >
       <Row>
@@ -72,24 +94,36 @@ export function FastingScreen({ navigation }) {
           label={fastText.yearPicker}
           options={YEAR_OPTIONS}
           value={String(shown.year)}
-          onChange={(chosen) => setShown({ year: Number(chosen), month: shown.month })}
+          onChange={(chosen) => show({ year: Number(chosen), month: shown.month })}
           style={styles.year}
         />
       </Row>
       <Panel plain>
         <Row style={styles.summary}>
           <ProgressRing
-            done={fasted}
-            total={length}
-            spoken={fastText.ring(shown, fasted, length)}
+            fasted={days.map(({ outcome }) => isFasted(outcome))}
+            isDue={isRamazan}
+            spoken={fastText.ring(shown, fasted, days.length)}
           />
-          <FastCountList counts={counts} withUnrecorded={shown.month === RAMAZAN} tone="onPanel" />
+          <View style={styles.counts}>
+            <FastCountList
+              counts={counts}
+              outcomes={outcomesTalliedIn(shown.month)}
+              tone="onPanel"
+            />
+            {!isRamazan && (
+              <Text variant="small" tone="goldOnPanel">
+                {fastText.noneDue}
+              </Text>
+            )}
+          </View>
         </Row>
       </Panel>
+      {counts.unrecorded > 0 && <InlineNote>{fastText.unrecordedHint}</InlineNote>}
       <LinkRow
         icon="history"
         label={debtText.owed(fastText.title, owed)}
-        onPress={() => navigation.navigate('Debt')}
+        onPress={() => navigation.navigate('Debt', { borc: 'oruc' })}
       />
       <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
         {fastText.days}
@@ -103,7 +137,7 @@ export function FastingScreen({ navigation }) {
       <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
         {fastText.year(shown.year)}
       </Text>
-      <FastYearCard year={year} />
+      <FastYearCard year={year} onOpenMonth={showMonth} />
     </ScreenFrame>
   );
 }
@@ -112,5 +146,7 @@ const styles = StyleSheet.create({
   month: { flexGrow: 3, flexShrink: 1, flexBasis: 160 * TEXT_SCALE },
   year: { flexGrow: 1, flexBasis: 116 * TEXT_SCALE },
   summary: { justifyContent: 'center', columnGap: 14, paddingVertical: 4 },
+  shortcuts: { gap: 0, flexShrink: 1 },
+  counts: { flexGrow: 1, flexBasis: 120 * TEXT_SCALE, gap: 6 },
   section: { marginTop: 8, paddingLeft: 2 },
 });

@@ -6,11 +6,14 @@ import { StepDots } from '../../components/guide/StepDots.js';
 import { ProfileFields } from '../../components/settings/ProfileFields.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
+import { Dialog } from '../../components/ui/Dialog.js';
+import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Row } from '../../components/ui/Row.js';
 import { Swipeable } from '../../components/ui/Swipeable.js';
-import { useActions, useSelect } from '../../store/hooks.js';
+import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectNeedsGuide, selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
+import { dayText } from '../../strings/day.js';
 import { guideText } from '../../strings/guide.js';
 import { profileText } from '../../strings/settings.js';
 import { BackupControls } from '../backup/BackupControls.js';
@@ -28,6 +31,8 @@ export function GuideScreen({ navigation }) {
   const [gender, setGender] = useState(settings.gender);
   const [city, setCity] = useState(settings.city);
   const [triedToStart, setTriedToStart] = useState(false);
+  const [isClockWrong, setClockWrong] = useState(false);
+  const today = useToday();
   const isLast = step === LAST_STEP;
   const [isRestoring, setRestoring] = useState(false);
 
@@ -40,7 +45,7 @@ export function GuideScreen({ navigation }) {
 
   function start() {
     if (!gender) return setTriedToStart(true);
-    finishGuide(gender, city);
+    if (!finishGuide(gender, city)) return setClockWrong(true);
     // On first launch the routes change by themselves.
     if (!isFirstLaunch) navigation.popTo('Tabs', { screen: 'Today' });
   }
@@ -101,6 +106,12 @@ export function GuideScreen({ navigation }) {
           <GuidePage scene={PAGES[step]} {...guideText.pages[PAGES[step]]} />
         )}
       </Swipeable>
+      {isClockWrong && (
+        <Dialog title={dayText.clockTitle} onClose={() => setClockWrong(false)}>
+          <InlineNote kind="error">{guideText.wrongClock(today)}</InlineNote>
+          <Button label={common.done} onPress={() => setClockWrong(false)} />
+        </Dialog>
+      )}
     </ScreenFrame>
   );
 }

@@ -7,7 +7,7 @@ import { useActions, useSelect } from '../../store/hooks.js';
 import { common } from '../../strings/common.js';
 import { nameKeys, problemText } from '../../strings/problems.js';
 
-/** The strip above every screen that tells of failed writes and of lost or unreadable records. */
+/** Tells of failed writes and of lost or unreadable records. */
 export function StorageAlerts() {
   const { retrySave, acceptDamage, dismissRestored } = useActions();
   const saveFailure = useSelect((state) => state.saveFailure);
@@ -41,7 +41,7 @@ export function StorageAlerts() {
 
   const warning = problemText.setAsideBody(nameKeys(unreadable));
   return (
-    <ScrollView style={styles.strip}>
+    <ScrollView contentContainerStyle={styles.list}>
       {alerts.map(
         (alert, place) =>
           alert && (
@@ -66,4 +66,4 @@ export function StorageAlerts() {
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' } });
+const styles = StyleSheet.create({ list: { gap: 6 } });

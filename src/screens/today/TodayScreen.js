@@ -1,20 +1,23 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { isKandil, namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
 import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
-import { DayEditor } from '../../components/day/DayEditor.js';
 import { DebtBadge } from '../../components/debt/DebtBadge.js';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
-import { LinkRow } from '../../components/ui/LinkRow.js';
-import { Toast } from '../../components/ui/Toast.js';
+import { selectCalendar } from '../../store/calendar.js';
 import { selectPrayersOwed } from '../../store/debts.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectOffersLastNight } from '../../store/prayers.js';
+import { selectIsBeforeDawn } from '../../store/prayers.js';
 import { selectSettings } from '../../store/settings.js';
 import { common } from '../../strings/common.js';
 import { formatDayWithWeekday, formatHijri } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
-import { useDayEditor } from '../day/useDayEditor.js';
+import { announceNames } from '../../strings/namedDays.js';
+import { LiveDayEditor } from '../day/LiveDayEditor.js';
+import { useTimesPlace } from '../day/useTimesPlace.js';
+import { ClockNotices } from './ClockNotices.js';
 
 /** Subscribes by itself, so that a make-up or a past day's tick does not repaint Today.
  * @param {{ onPress: () => void }} props */
@@ -26,10 +29,11 @@ function LiveDebtBadge({ onPress }) {
 export function TodayScreen({ navigation }) {
   const today = useToday();
   const { readClock } = useActions();
-  const { hijri, tickedYesterday, onDismissToast, ...editor } = useDayEditor(today);
-
-  const offersLastNight = useSelect(selectOffersLastNight);
+  const calendar = useSelect(selectCalendar);
+  const isNightStill = useSelect(selectIsBeforeDawn);
   const { trackingStart } = useSelect(selectSettings);
+  const place = useTimesPlace();
+  const hijri = toHijri(today, calendar);
 
   if (!hijri) {
     return (
@@ -42,24 +46,38 @@ export function TodayScreen({ navigation }) {
     );
   }
 
+  // A blessed night lasts until dawn.
+  const lastEvening = isNightStill ? namesOf(addDays(today, -1), calendar).filter(isKandil) : [];
+
   return (
     <ScreenFrame
       title={dayText.todayTitle}
       onMenu={navigation.openDrawer}
       action={<LiveDebtBadge onPress={() => navigation.navigate('Debt')} />}
-      toast={tickedYesterday && <Toast onDismiss={onDismissToast}>{dayText.tickedYesterday}</Toast>}
     >
-      <PeriodPanel gregorian={formatDayWithWeekday(today)} hijri={formatHijri(hijri)} />
-      {trackingStart === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>}
-      {offersLastNight && (
-        <LinkRow
-          icon="weather-night"
-          label={dayText.lastNight}
-          hint={dayText.lastNightHint}
-          onPress={() => navigation.navigate('Day', { day: addDays(today, -1) })}
-        />
-      )}
-      <DayEditor {...editor} hijri={hijri} onOpenFasting={() => navigation.navigate('Fasting')} />
+      <PeriodPanel
+        gregorian={formatDayWithWeekday(today)}
+        hijri={formatHijri(hijri)}
+        occasion={announceNames([...lastEvening, ...namesOf(today, calendar)])}
+        place={place}
+        action={{
+          spoken: dayText.openCalendar,
+          onPress: () => navigation.navigate('Calendar', {}),
+        }}
+      />
+      <ClockNotices
+        onOpenDay={(day) => navigation.navigate('Day', { day })}
+        onOpenSettings={() => navigation.navigate('Settings')}
+      />
+      <LiveDayEditor
+        day={today}
+        hijri={hijri}
+        withLastNight={isNightStill}
+        note={
+          trackingStart === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>
+        }
+        onOpenFasting={() => navigation.navigate('Fasting')}
+      />
     </ScreenFrame>
   );
 }

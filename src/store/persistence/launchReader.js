@@ -12,8 +12,9 @@ export function createLaunchReader({ storage, logError }, readCopy) {
   /** The keys that storage has listed in any attempt. @type {Set<string>} */
   const listed = new Set();
 
-  /** @param {boolean} acceptLoss Go on even if keys have gone since an earlier attempt. */
-  return async function readAtLaunch(acceptLoss) {
+  /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today
+   * @param {boolean} acceptLoss Go on even if keys have gone since an earlier attempt. */
+  return async function readAtLaunch(today, acceptLoss) {
     const keys = (await storage.getAllKeys()).filter(isPageKey);
     for (const key of keys) listed.add(key);
     const stored = new Map(await storage.multiGet(keys));
@@ -33,7 +34,7 @@ export function createLaunchReader({ storage, logError }, readCopy) {
     const fromCopy = new Map();
     for (const [key, text] of copy) {
       if (!isPageKey(key) || text === stored.get(key)) continue;
-      fromCopy.set(key, readPage(key, text).page);
+      fromCopy.set(key, readPage(key, text, today).page);
       if (!stored.has(key)) stored.set(key, null);
     }
     return { stored, fromCopy };

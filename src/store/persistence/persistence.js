@@ -54,7 +54,7 @@ export function createPersistence(store, services) {
     if (getState().status === 'failed') setState({ status: 'loading' });
     const loaded = enqueue(async () => {
       try {
-        const { stored, fromCopy } = await readAtLaunch(acceptLoss);
+        const { stored, fromCopy } = await readAtLaunch(getState().today, acceptLoss);
         const isFirstLoad = getState().status !== 'ready';
         setState({ pages: mergeJournals(getState().pages, fromCopy) });
         const lacked = takeIn(stored);

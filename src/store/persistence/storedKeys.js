@@ -30,7 +30,7 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
     ];
     let lacked = false;
     for (const [key, text] of items) {
-      const { page: stored, fault, outdated } = readPage(key, text);
+      const { page: stored, fault, outdated } = readPage(key, text, before.today);
       const known = pageAt(pages, key);
       const isKnownWhole = known.size > 0 && !locked[key];
       const merged = mergePages(known, stored);

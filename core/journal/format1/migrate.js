@@ -1,14 +1,16 @@
 // Turns a key of format 1 into a page. Each key stands alone, so a kill between two writes leaves
 // a journal that still opens whole. docs/format.md describes both formats.
-import { checkPage } from './format.js';
-import { DAY_ID_LENGTH, monthOfKey } from './keys.js';
-import { FORMAT_1_MARK, removalsField, tallyOf } from './kinds/makeUps.js';
-import { stampAt } from './stamps.js';
-import { DEFAULT_VALUE, encodeRecord, splitTable } from './tables.js';
+import { checkPage } from '../format.js';
+import { DAY_ID_LENGTH, monthOfKey } from '../keys.js';
+import { FORMAT_1_MARK, removalsField, tallyOf } from '../kinds/makeUps.js';
+import { stampAt } from '../stamps.js';
+import { DEFAULT_VALUE, encodeRecord, splitTable } from '../tables.js';
+import { migrateDatedMark, migrateOffset } from './hijriDates.js';
 
 /**
- * @import { PartId } from '../domain/prayer/prayers.js'
- * @import { StoredRecord } from './tables.js'
+ * @import { Day, Month } from '../../domain/calendar/days.js'
+ * @import { PartId } from '../../domain/prayer/prayers.js'
+ * @import { StoredRecord } from '../tables.js'
  */
 
 /** @typedef {[field: string, record: StoredRecord]} Migrated */
@@ -55,28 +57,31 @@ function migrateMakeUp(field, text) {
   return fields.map((name) => [name, tally]);
 }
 
-/** @param {string} field @param {string} text @returns {Migrated[] | null} null if it is unsound */
-function migrateMonthRecord(field, text) {
+/** @param {string} field @param {string} text @param {Month} month @param {Day} today
+ * @returns {Migrated[] | null} null if it is unsound */
+function migrateMonthRecord(field, text, month, today) {
   const parts = PARTS_BY_BIT.get(field);
   if (parts) return migrateTicks(parts, text);
   if (field.endsWith('MakeUps')) return migrateMakeUp(field, text);
   const record = readStamped(text, DAY_ID_LENGTH);
-  return record && [[field, record]];
+  return record && migrateDatedMark(field, record, month, today);
 }
 
-/** @param {string} field @param {string} text @param {string} journalId @returns {Migrated[] | null} */
-function migrateSetting(field, text, journalId) {
+/** @param {string} field @param {string} text @param {string} journalId @param {Day} today
+ * @returns {Migrated[] | null} */
+function migrateSetting(field, text, journalId, today) {
   if (field === 'guideFinishedOn') return [['begun', { id: journalId, stamp: 0, value: text }]];
   const record = readStamped(text, 0);
+  if (record && field === 'hijriOffset') return migrateOffset(record, today);
   return record && [[field, record]];
 }
 
-/** @param {string} key @param {[string, unknown][]} tables */
-export function migrateFormat1(key, tables) {
+/** @param {string} key @param {[string, unknown][]} tables @param {Day} today */
+export function migrateFormat1(key, tables, today) {
   // Format 1 had no name for a journal. The moment at which its gender was chosen tells it apart.
   const gender = tables.find(([field]) => field === 'gender')?.[1];
   const journalId = /^[0-9a-z]{9}/.exec(String(gender))?.[0] ?? '000000000';
-  const migrate = monthOfKey(key) ? migrateMonthRecord : migrateSetting;
+  const month = monthOfKey(key);
 
   /** @type {Map<string, string[]>} */
   const records = new Map();
@@ -84,7 +89,9 @@ export function migrateFormat1(key, tables) {
   for (const [oldField, table] of tables) {
     unsound ||= typeof table !== 'string';
     for (const text of typeof table === 'string' ? splitTable(table) : []) {
-      const migrated = migrate(oldField, text, journalId);
+      const migrated = month
+        ? migrateMonthRecord(oldField, text, month, today)
+        : migrateSetting(oldField, text, journalId, today);
       unsound ||= !migrated;
       for (const [field, record] of migrated ?? []) {
         if (!records.has(field)) records.set(field, []);
