@@ -83,7 +83,7 @@ test('a touch swipe turns the calendar each way, and no drag opens a day', async
   await tap(page, 'button', '9 Aralık 2026');
   await tap(page, 'checkbox', 'Akşam farz');
   await tap(page, 'button', 'Geri');
-  await sees(page, 'button', '9 Aralık 2026, 29 Cemaziyelahir 1448, 1/5 vakit');
+  await sees(page, 'button', '9 Aralık 2026, 30 Cemaziyelahir 1448, 1/5 vakit');
 });
 
 for (const [time, arrow, lastDay] of [

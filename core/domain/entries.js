@@ -20,14 +20,16 @@ import { dateOf, monthOf } from './calendar/days.js';
 /** @typedef {readonly Entry[]} MonthEntries Always 31; the first is the 1st of the month. */
 /** @typedef {ReadonlyMap<Month, MonthEntries>} Journal */
 
-/** @type {Entry} */
-export const BLANK_ENTRY = {
+/** @returns {Entry} */
+export const blankEntry = () => ({
   ticks: 0,
   fast: null,
   exempt: false,
   makeUps: null,
   unreadable: false,
-};
+});
+
+export const BLANK_ENTRY = blankEntry();
 
 /** @type {MonthEntries} */
 export const BLANK_MONTH = Array(31).fill(BLANK_ENTRY);

@@ -1,5 +1,5 @@
 import { cachePerInput } from '../domain/cachePerInput.js';
-import { BLANK_ENTRY, BLANK_MONTH } from '../domain/entries.js';
+import { BLANK_MONTH, blankEntry } from '../domain/entries.js';
 import { monthOfKey } from './keys.js';
 import { readFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
@@ -13,7 +13,7 @@ import { pageAt } from './pages.js';
 
 const entriesOfPage = cachePerInput(
   /** @param {Page} page @returns {MonthEntries} */ (page) => {
-    const entries = BLANK_MONTH.map(() => ({ ...BLANK_ENTRY }));
+    const entries = BLANK_MONTH.map(blankEntry);
     readTicks(page, entries);
     readMakeUps(page, entries);
     readFasts(page, entries);

@@ -35,8 +35,8 @@ function salvage(text) {
 /** @param {string} text @returns {Opened} */
 function open(text) {
   try {
-    const { v: version, ...tables } = JSON.parse(text);
-    return { version, tables: Object.entries(tables) };
+    const fields = JSON.parse(text);
+    return { version: fields.v, tables: Object.entries(fields).filter(([name]) => name !== 'v') };
   } catch {
     return salvage(text);
   }

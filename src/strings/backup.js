@@ -17,7 +17,7 @@ const prayersAndFasts = (prayers, fasts) =>
 export const backupText = {
   heading: 'Yedek',
   file: 'Yedek dosyası',
-  fileHint: 'Adı genellikle “ibadet-defteri-yedek” ile başlar.',
+  fileHint: 'Dosya genellikle İndirilenler klasöründe durur.',
   save: 'Yedeği kaydet',
   load: 'Yedekten yükle',
   keptOnPhone:

@@ -22,9 +22,9 @@ export const dayText = {
   startAhead: 'Kaza takibi ileri bir tarihte başlıyor',
   /** @param {Day} start */
   startAheadHint: (start) =>
-    `${formatDay(start)} gününe kadar borç sayılmaz. Düzeltmek için dokunun.`,
+    `${formatDay(start)} gününe kadar borç sayılmaz. Cihazın tarihi doğruysa dokunup düzeltin.`,
   aheadNote:
-    'Bu günün kayıtları, cihazın tarihi ileriyken girilmiş. Günü gelene kadar borca katılmaz.',
+    'Cihazın tarihine göre bu gün henüz gelmedi; kayıtları borca katılmıyor. Cihazın tarihi doğruysa bunları silebilirsiniz.',
   clearDay: 'Bu günün kayıtlarını sil',
   /** @param {Day} day */
   cleared: (day) => `${formatDay(day)} kayıtları silindi.`,

@@ -11,7 +11,7 @@ import { ID_LENGTH } from '../ids.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
 import { readRecords, withRecord } from '../pages.js';
 import { STAMP_LENGTH, decodeStamp } from '../stamps.js';
-import { DEFAULT_VALUE, decodeRecord, findRecord, splitTable } from '../tables.js';
+import { DEFAULT_VALUE, findRecord } from '../tables.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -29,6 +29,8 @@ const additionsField = (prayer) => `${prayer}MakeUps`;
 /** @param {string} field The one that holds the additions. */
 export const removalsField = (field) => `${field}Removed`;
 
+const TALLY_ID_LENGTH = DAY_ID_LENGTH + ID_LENGTH;
+const NO_MAKE_UPS = DUE_PRAYERS.map(() => 0);
 const ADDITION_FIELDS = DUE_PRAYERS.map(additionsField);
 const REMOVAL_FIELDS = ADDITION_FIELDS.map(removalsField);
 
@@ -38,7 +40,7 @@ export const makeUpFields = (day) =>
     [...ADDITION_FIELDS, ...REMOVAL_FIELDS],
     defineField({
       id: `${day}[\\w~-]{${ID_LENGTH}}${FORMAT_1_MARK}?`,
-      idLength: DAY_ID_LENGTH + ID_LENGTH,
+      idLength: TALLY_ID_LENGTH,
       stamp: '000[\\w~]{3}',
       clearable: false,
     }),
@@ -50,17 +52,22 @@ export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE 
 /** @param {string | undefined} table @param {string} id */
 const countIn = (table, id) => findRecord(table, id)?.stamp ?? 0;
 
-/** Visits each tally of a prayer with the number of its make-ups that still count.
+/**
+ * Visits each tally of a prayer with the number of its make-ups that still count. It does not split
+ * the table, as every month is read at start-up.
  * @param {Page} page @param {number} place In `DUE_PRAYERS`.
- * @param {(tally: string, count: number) => void} visit */
+ * @param {(table: string, idStart: number, idEnd: number, count: number) => void} visit
+ */
 function eachTally(page, place, visit) {
+  const table = page.get(ADDITION_FIELDS[place]) ?? '';
   const removals = page.has(REMOVAL_FIELDS[place])
     ? new Map(readRecords(page, REMOVAL_FIELDS[place]).map(({ id, stamp }) => [id, stamp]))
     : null;
-  for (const tally of splitTable(page.get(ADDITION_FIELDS[place]))) {
-    const removed = removals?.get(tally.slice(0, -STAMP_LENGTH)) ?? 0;
-    const count = decodeStamp(tally, tally.length - STAMP_LENGTH) - removed;
-    if (count > 0) visit(tally, count);
+  for (let at = 0; at < table.length;) {
+    const idEnd = at + TALLY_ID_LENGTH + Number(table[at + TALLY_ID_LENGTH] === FORMAT_1_MARK);
+    const count = decodeStamp(table, idEnd) - (removals?.get(table.slice(at, idEnd)) ?? 0);
+    if (count > 0) visit(table, at, idEnd, count);
+    at = idEnd + STAMP_LENGTH + 1;
   }
 }
 
@@ -69,9 +76,9 @@ export function readMakeUps(page, entries) {
   /** @type {number[][]} */
   const counts = [];
   DUE_PRAYERS.forEach((_, place) =>
-    eachTally(page, place, (tally, count) => {
-      const index = dayIndex(tally);
-      entries[index].makeUps = counts[index] ??= DUE_PRAYERS.map(() => 0);
+    eachTally(page, place, (table, idStart, _idEnd, count) => {
+      const index = dayIndex(table, idStart);
+      entries[index].makeUps = counts[index] ??= NO_MAKE_UPS.slice();
       counts[index][place] += count;
     }),
   );
@@ -82,8 +89,8 @@ export function readMakeUps(page, entries) {
 export function talliesOn(page, day, prayer, deviceId) {
   /** @type {{ id: string, count: number, own: boolean }[]} */
   const tallies = [];
-  eachTally(page, DUE_PRAYERS.indexOf(prayer), (tally, count) => {
-    const { id } = decodeRecord(tally);
+  eachTally(page, DUE_PRAYERS.indexOf(prayer), (table, idStart, idEnd, count) => {
+    const id = table.slice(idStart, idEnd);
     const own = id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK);
     if (id.startsWith(dayId(day))) tallies.push({ id, count, own });
   });

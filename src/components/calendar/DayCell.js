@@ -14,8 +14,8 @@ import { dayNames } from '../../strings/namedDays.js';
 import { IS_NARROW, RADIUS, themedStyles } from '../../theme.js';
 import { FastIcon } from '../fasting/FastIcon.js';
 import { Icon } from '../ui/Icon.js';
+import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
-import { Touchable } from '../ui/Touchable.js';
 import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
@@ -55,10 +55,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   ];
 
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      aria-current={isToday ? 'date' : undefined}
-      onPress={() => onOpenDay(day)}
+    <View
       style={[
         styles.cell,
         looks.plain,
@@ -68,13 +65,14 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       ]}
     >
       <Text
+        aria-hidden
         variant="cellDate"
         tone={isToday ? 'onPrimary' : day > today ? 'onSurfaceVariant' : 'onSurface'}
         style={[styles.date, isToday && styles.todayDate]}
       >
         {dateOf(day)}
       </Text>
-      <Text variant="cellHijri" tone="gold">
+      <Text aria-hidden variant="cellHijri" tone="gold">
         {hijri.date}
       </Text>
       <View style={styles.marks}>
@@ -85,7 +83,12 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       {names.length > 0 && (
         <Icon name="star-four-points" size={11} tone="gold" style={styles.star} />
       )}
-    </Touchable>
+      <TapCover
+        aria-label={spoken.filter(Boolean).join(', ')}
+        aria-current={isToday ? 'date' : undefined}
+        onPress={() => onOpenDay(day)}
+      />
+    </View>
   );
 });
 

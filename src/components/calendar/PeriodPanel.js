@@ -42,6 +42,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
     );
   const align = stepper && styles.centred;
   const spoken = [gregorian, hijri, place, occasion].filter(Boolean).join(', ');
+  // The spaces keep the texts apart for voice control, which reads them as one.
   const names = (
     <LiveRegion kind="change" message={spoken}>
       <View style={[styles.line, stepper && styles.centredLine]}>
@@ -50,7 +51,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           tone="onPanel"
           style={[styles.shrink, align]}
         >
-          {gregorian}
+          {gregorian}{' '}
         </Text>
         {stepper && action && <Icon name="chevron-down" size={20} tone="onPanel" />}
       </View>
@@ -60,11 +61,11 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           tone="goldOnPanel"
           style={[styles.shrink, align]}
         >
-          {hijri}
+          {hijri}{' '}
         </Text>
         {place && (
           <Text variant="small" tone="onPanel" style={[styles.shrink, align]}>
-            {place}
+            {place}{' '}
           </Text>
         )}
       </Row>

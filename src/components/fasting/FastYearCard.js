@@ -6,8 +6,8 @@ import { TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
+import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
-import { Touchable } from '../ui/Touchable.js';
 import { FastCountList } from './FastCountList.js';
 import { FastIcon } from './FastIcon.js';
 
@@ -28,26 +28,29 @@ export function FastYearCard(
         const present = TALLIED_OUTCOMES.filter((outcome) => counts[outcome] > 0);
         const spoken = present.map((outcome) => `${fastText.outcomes[outcome]} ${counts[outcome]}`);
         return (
-          <Touchable
-            key={name}
-            onPress={() => onOpenMonth(index + 1)}
-            aria-label={fastText.monthSummary(name, spoken)}
-            style={styles.month}
-          >
-            <Text style={styles.name}>{name}</Text>
+          <View key={name} style={styles.month}>
+            <Text aria-hidden style={styles.name}>
+              {name}
+            </Text>
             {present.map((outcome) => (
               <View key={outcome} style={styles.count}>
                 <FastIcon outcome={outcome} size={15} />
-                <Text variant="label">{counts[outcome]}</Text>
+                <Text aria-hidden variant="label">
+                  {counts[outcome]}
+                </Text>
               </View>
             ))}
             {present.length === 0 && (
-              <Text variant="small" tone="onSurfaceVariant">
+              <Text aria-hidden variant="small" tone="onSurfaceVariant">
                 {fastText.noRecord}
               </Text>
             )}
             <Icon name="chevron-right" size={18} />
-          </Touchable>
+            <TapCover
+              aria-label={fastText.monthSummary(name, spoken)}
+              onPress={() => onOpenMonth(index + 1)}
+            />
+          </View>
         );
       })}
     </Card>

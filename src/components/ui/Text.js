@@ -3,14 +3,16 @@ import { DISPLAY_FONT, fontSize, useToneStyles } from '../../theme.js';
 
 /** @typedef {keyof import('../../theme.js').Palette} Tone */
 
-/** Seven calendar cells share the screen's width, so their text cannot grow without limit. */
-const CELL_MAX_SCALE = 1.5;
+/** Seven calendar cells share the screen's width, and a figure is large already. */
+const LIMITED_SCALE = 1.5;
 
 /** @param {import('react-native').TextProps & { variant?: keyof typeof variants, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant.startsWith('cell') ? CELL_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={
+        variant === 'figure' || variant.startsWith('cell') ? LIMITED_SCALE : undefined
+      }
       style={[variants[variant], useToneStyles()[tone], style]}
       {...props}
     />
@@ -18,7 +20,7 @@ export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) 
 }
 
 const variants = StyleSheet.create({
-  figure: { fontFamily: DISPLAY_FONT, fontSize: fontSize(34) },
+  figure: { fontFamily: DISPLAY_FONT, fontSize: fontSize(34, LIMITED_SCALE) },
   count: { fontFamily: DISPLAY_FONT, fontSize: fontSize(25) },
   title: { fontFamily: DISPLAY_FONT, fontSize: fontSize(21) },
   subtitle: { fontFamily: DISPLAY_FONT, fontSize: fontSize(18) },
@@ -30,7 +32,7 @@ const variants = StyleSheet.create({
   small: { fontSize: fontSize(13) },
   tiny: { fontSize: fontSize(11.5) },
   micro: { fontSize: fontSize(11), letterSpacing: -0.1 },
-  cellDate: { fontSize: fontSize(15, CELL_MAX_SCALE), fontWeight: '600' },
-  cellWeekday: { fontSize: fontSize(12, CELL_MAX_SCALE), fontWeight: '600' },
-  cellHijri: { fontSize: fontSize(12, CELL_MAX_SCALE) },
+  cellDate: { fontSize: fontSize(15, LIMITED_SCALE), fontWeight: '600' },
+  cellWeekday: { fontSize: fontSize(12, LIMITED_SCALE), fontWeight: '600' },
+  cellHijri: { fontSize: fontSize(12, LIMITED_SCALE) },
 });

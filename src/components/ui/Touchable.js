@@ -13,9 +13,15 @@ export const IsSwipingContext = createContext(/** @type {() => boolean} */ (() =
 
 /**
  * The base of every control.
- * @param {Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, onPress: () => void }} props
+ * @param {Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, pressedLook?: ViewStyle, onPress: () => void }} props
  */
-export function Touchable({ role = 'button', style, onPress, ...props }) {
+export function Touchable({
+  role = 'button',
+  style,
+  pressedLook = PRESSED_LOOK,
+  onPress,
+  ...props
+}) {
   const isSwiping = useContext(IsSwipingContext);
   // A button that changes its name, as "İleri" does to "Başla", has become another control.
   const control = useId() + props['aria-label']?.split(',')[0];
@@ -31,7 +37,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
     <Pressable
       role={role}
       onPress={(event) => !isSwiping() && isAimedAt(control, event) && onPress()}
-      style={({ pressed }) => [style, pressed && PRESSED_LOOK, props.disabled && DISABLED_LOOK]}
+      style={({ pressed }) => [style, pressed && pressedLook, props.disabled && DISABLED_LOOK]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...props}
     />
