@@ -45,7 +45,7 @@ import { settingsText } from '../strings/settings.js';
  */
 
 /** Every screen, in the order of the tabs and the menu. @type {Record<RouteName, Route>} */
-export const ROUTES = {
+const ROUTES = {
   Today: {
     path: '',
     title: dayText.todayTitle,

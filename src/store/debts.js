@@ -46,7 +46,7 @@ export const selectDebts = cachePerInput(
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));
 
 /** Whether records that the counts rest on cannot be read. @param {State} state */
-export const selectCountsInDoubt = ({ locked, damaged }) =>
+const selectCountsInDoubt = ({ locked, damaged }) =>
   [...Object.keys(locked), ...damaged].some(isJournalKey);
 
 /** The prayers for which "Geri al" has one of this phone's make-ups of today to take back.
