@@ -52,8 +52,22 @@ export const oneOf = (values) => values.join('|');
 export const sameFieldFor = (names, field) =>
   Object.fromEntries(names.map((name) => [name, field]));
 
-/** Stands for the fields of later versions, which are kept and merged without being understood. */
-export const ANY_FIELD = defineField({ id: '[\\w~-]{0,64}', value: "[\\w.!~*'()%-]+" });
+/** @param {string} value */
+function isDecodable(value) {
+  try {
+    return Boolean(decodeURIComponent(value));
+  } catch {
+    return false;
+  }
+}
+
+/** Takes any text. It stands for fields that hold JSON, and for those of later versions, which are
+ * kept and merged without being understood. */
+export const ANY_FIELD = defineField({
+  id: '[\\w~-]{0,64}',
+  value: "[\\w.!~*'()%-]+",
+  accepts: isDecodable,
+});
 
 const SPACE = ' '.charCodeAt(0);
 

@@ -5,6 +5,11 @@ import { monthOf } from '../domain/calendar/days.js';
 export const SETTINGS_KEY = 'pft:settings';
 export const STARTING_DEBT_KEY = 'pft:startingDebt';
 export const DEVICE_KEY = 'pft:device';
+export const RATES_KEY = 'pft:device:rates';
+export const ZAKAT_KEY = 'pft:zakat';
+
+/** Each calculation has a key of its own, since it repeats every asset. */
+export const CALCULATION_PREFIX = 'pft:calculation:';
 const MONTH_PREFIX = 'pft:month:';
 
 /** @param {Day | Month} day */

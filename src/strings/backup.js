@@ -44,6 +44,11 @@ export const backupText = {
     const days = `${file} ${formatCount(dayCount)} günün kaydı var (${dates})`;
     return counts.length > 0 ? `${days}: ${counts.join(', ')}.` : `${days}.`;
   },
+  /** @param {BackupPreview['zakat']} zakat */
+  zakatContents: ({ assets, calculations, payments }) =>
+    assets + calculations + payments > 0
+      ? ` Zekât: ${formatCount(assets)} varlık, ${formatCount(calculations)} hesap, ${formatCount(payments)} ödeme.`
+      : '',
   /** @param {string} names */
   damaged: (names) => `Yedekte bozulmuş kayıt var: ${names}. Yalnızca sağlam kayıtlar yüklenir.`,
   merges: 'Yedek buradaki kayıtlarla birleştirilir. Daha yeni kayıtlarınız silinmez.',

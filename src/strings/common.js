@@ -8,6 +8,7 @@ export const common = {
   done: 'Tamam',
   save: 'Kaydet',
   pickDate: 'Tarih seç',
+  delete: 'Sil',
   undo: 'Geri al',
   retry: 'Yeniden dene',
   goHome: 'Bugüne dön',

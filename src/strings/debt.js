@@ -1,7 +1,8 @@
-import { MAX_STARTING_DEBT, MAX_TYPED_LENGTH } from '@ibadet/core/domain/input/typedInput.js';
+import { MAX_STARTING_DEBT } from '@ibadet/core/domain/input/typedInput.js';
 import { fastText } from './fasting.js';
 import { formatCount } from './numbers.js';
 import { prayerNames } from './prayers.js';
+import { TOO_LONG } from './typedInput.js';
 
 /** @param {import('@ibadet/core/domain/debt.js').DebtKind} kind */
 export const nameOfDebt = (kind) => (kind === 'fast' ? fastText.title : prayerNames[kind]);
@@ -47,7 +48,7 @@ export const debtText = {
   /** @type {Record<import('@ibadet/core/domain/input/typedInput.js').CountCause, string>} */
   refusals: {
     empty: 'Alan boş. Bir sayı yazın; borcunuz yoksa 0 yazın.',
-    tooLong: `Yazı çok uzun; en çok ${MAX_TYPED_LENGTH} karakter olabilir.`,
+    tooLong: TOO_LONG,
     negative: 'Borç eksi olamaz. 0 ya da daha büyük bir sayı yazın.',
     fraction: 'Borç tam sayı olmalı; küsurat yazılamaz. Binleri noktayla ayırın: 12.500.',
     grouping: 'Basamakların ayrılışı anlaşılamadı. 12500 ya da 12.500 gibi yazın.',

@@ -21,6 +21,10 @@ export const guideText = {
       title: 'Oruçlarınız bir arada',
       body: 'Tuttuğunuz günleri işaretleyin, ayın doluşunu izleyin. Ramazan’da tutulamayan oruçlar borca eklenir, kaza ettikçe azalır.',
     },
+    zakat: {
+      title: 'Zekâtınız satır satır',
+      body: 'Altınınızı, dövizinizi ve birikiminizi girin. Nisabı ve havli defter izler; hesabı saklar, ödediğinizi yazarsınız.',
+    },
     calendar: {
       title: 'İki takvim, tek bakış',
       body: 'Miladi ve hicri günler yan yana. Aylar arasında kaydırarak gezin; eksik kalan bir güne dokunup tamamlayın.',

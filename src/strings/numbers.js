@@ -1,2 +1,2 @@
-/** @param {number} count */
+/** @param {number | string} count */
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, '.');

@@ -1,7 +1,10 @@
 import {
+  CALCULATION_PREFIX,
   DEVICE_KEY,
+  RATES_KEY,
   SETTINGS_KEY,
   STARTING_DEBT_KEY,
+  ZAKAT_KEY,
   isPageKey,
   monthOfKey,
 } from '@ibadet/core/journal/keys.js';
@@ -14,10 +17,13 @@ const KEY_NAMES = {
   [SETTINGS_KEY]: 'Ayarlar',
   [STARTING_DEBT_KEY]: 'Başlangıç borçları',
   [DEVICE_KEY]: 'Cihaz tercihleri',
+  [RATES_KEY]: 'Fiyatlar',
+  [ZAKAT_KEY]: 'Zekât',
 };
 
 /** @param {string} key */
 function nameKey(key) {
+  if (key.startsWith(CALCULATION_PREFIX)) return 'Zekât geçmişi';
   const month = isPageKey(key) && monthOfKey(key);
   return month ? formatMonth(month) : (KEY_NAMES[key] ?? 'Diğer kayıtlar');
 }
@@ -45,6 +51,8 @@ export const problemText = {
   openWithout: 'Onlarsız aç',
   readFailedTitle: 'Kayıtlar okunamadı',
   readFailed: 'Kayıtlarınıza dokunulmadı. Yeniden deneyin; olmazsa uygulamayı kapatıp açın.',
+  notLoadedTitle: 'Bu bölüm yüklenemedi',
+  notLoaded: 'Bağlantınızı denetleyip yeniden deneyin. Kayıtlarınız yerinde duruyor.',
   crashTitle: 'Bir sorun oluştu',
   crash: 'Ekran gösterilemedi. Kayıtlarınız yerinde duruyor.',
   notFoundTitle: 'Sayfa bulunamadı',

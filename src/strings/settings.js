@@ -1,6 +1,4 @@
-import { EARLIEST_TRACKING_YEAR } from '@ibadet/core/domain/input/typedInput.js';
 import { formatDay, formatHijri } from './dates.js';
-import { debtText } from './debt.js';
 import { formatCount } from './numbers.js';
 
 /**
@@ -44,16 +42,6 @@ export const settingsText = {
       : `Takip ${formatDay(day)} günü başlarsa kaza borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur.`,
   /** @param {Day} day */
   trackingSaved: (day) => `Takip başlangıcı artık ${formatDay(day)}.`,
-  /** @type {Record<import('@ibadet/core/domain/input/typedInput.js').DayCause, string>} */
-  refusals: {
-    empty: 'Alan boş. Tarihi 04.01.2027 gibi yazın.',
-    tooLong: debtText.refusals.tooLong,
-    format: 'Tarih anlaşılamadı. Gün, ay ve yılı 04.01.2027 gibi yazın.',
-    shortYear: 'Yılı dört rakamla yazın. Örnek: 2027.',
-    noSuchDay: 'Takvimde böyle bir gün yok. Önce günü, sonra ayı yazın.',
-    future: 'Başlangıç gelecekte olamaz. Bugünü ya da geçmiş bir günü yazın.',
-    tooEarly: `Başlangıç ${EARLIEST_TRACKING_YEAR} yılından önce olamaz.`,
-  },
   unsavedStart: {
     title: 'Kaydetmeden çıkılsın mı?',
     body: 'Yazdığınız takip başlangıcı kaydedilmedi. Çıkarsanız eski tarih geçerli kalır.',

@@ -34,8 +34,10 @@ export const toDayNumber = (day) =>
   Date.UTC(yearOf(day), monthNumberOf(day) - 1, dateOf(day)) / MS_PER_DAY;
 
 /** @param {number} dayNumber @returns {Day} */
-export const fromDayNumber = (dayNumber) =>
-  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
+export function fromDayNumber(dayNumber) {
+  const date = new Date(dayNumber * MS_PER_DAY);
+  return makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+}
 
 /** @param {string} text */
 export const isDay = (text) =>

@@ -11,12 +11,12 @@ import { isDay, makeDay } from '../calendar/days.js';
 /** @typedef {'empty' | 'tooLong' | 'format' | 'shortYear' | 'noSuchDay' | 'future' | 'tooEarly'} DayCause */
 
 export const MAX_STARTING_DEBT = 99_999;
-export const EARLIEST_TRACKING_YEAR = 1950;
+export const EARLIEST_TYPED_YEAR = 1950;
 export const MAX_TYPED_LENGTH = 100;
 
 /** Evens out what keyboards and pasting add: odd spaces, unseen marks, dashes, other digits.
  * @param {string} text */
-const tidy = (text) =>
+export const tidy = (text) =>
   text
 
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
@@ -63,7 +63,7 @@ function splitDate(text, monthNames) {
 
 /** @param {string} typed @param {Day} today @param {readonly string[]} monthNames
  * @returns {Parsed<Day, DayCause>} */
-export function parseTrackingStart(typed, today, monthNames) {
+export function parsePastDay(typed, today, monthNames) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed);
   if (text === '') return { cause: 'empty' };
@@ -71,7 +71,7 @@ export function parseTrackingStart(typed, today, monthNames) {
   if (!/^\d\d? \d\d? \d{1,4}$/.test(fields.join(' '))) return { cause: 'format' };
   if (fields[2].length < 4) return { cause: 'shortYear' };
   const [date, month, year] = fields.map(Number);
-  if (year < EARLIEST_TRACKING_YEAR) return { cause: 'tooEarly' };
+  if (year < EARLIEST_TYPED_YEAR) return { cause: 'tooEarly' };
   const value = makeDay(year, month, date);
   if (!isDay(value)) return { cause: 'noSuchDay' };
   return value > today ? { cause: 'future' } : { value };

@@ -1,11 +1,11 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { parseStartingDebt, parseTrackingStart } from '@ibadet/core/domain/input/typedInput.js';
+import { parsePastDay, parseStartingDebt } from '@ibadet/core/domain/input/typedInput.js';
 import * as fc from 'fast-check';
 import { MONTHS, formatDay, formatTypedDay } from '../../../src/strings/dates.js';
 import { formatCount } from '../../../src/strings/numbers.js';
 import { SEEDED } from '../../support/steps.js';
 
-const parseDay = (text) => parseTrackingStart(text, '2027-01-05', MONTHS);
+const parseDay = (text) => parsePastDay(text, '2027-01-05', MONTHS);
 
 describe('starting debt', () => {
   test.each([

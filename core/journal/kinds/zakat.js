@@ -1,0 +1,147 @@
+// Zakat's records hold JSON. They are checked as they are read, so that start-up needs none of this.
+import * as v from 'valibot';
+import { isDay } from '../../domain/calendar/days.js';
+import { METHODS, VERDICTS } from '../../domain/zakat/assessment.js';
+import { ASSET_TYPES, PRICE_KEYS, kindOf, subtypesOf } from '../../domain/zakat/assets.js';
+import { PositiveDecimal, RatesSchema } from '../../protocol.js';
+import { readRecords, setValue } from '../pages.js';
+
+/**
+ * @import { Method } from '../../domain/zakat/assessment.js'
+ * @import { Asset, PriceKey } from '../../domain/zakat/assets.js'
+ * @import { Calculation, Payment } from '../../domain/zakat/calculations.js'
+ * @import { Price, Prices } from '../../domain/zakat/prices.js'
+ * @import { Rates } from '../../protocol.js'
+ * @import { Page } from '../pages.js'
+ */
+
+/** @template Value @typedef {{ id: string, value: Value }} Saved */
+
+const day = v.pipe(v.string(), v.check(isDay));
+const decimal = v.pipe(v.string(), v.regex(/^\d{1,40}(\.\d{1,40})?$/));
+
+// Loose, so that an edit keeps what a later version has added.
+const AssetSchema = v.pipe(
+  v.looseObject({
+    type: v.picklist(ASSET_TYPES),
+    subtype: v.string(),
+    quantity: PositiveDecimal,
+    acquiredOn: day,
+    note: v.string(),
+    own: v.optional(v.object({ name: v.string(), price: PositiveDecimal, pricedOn: day })),
+  }),
+  v.check(
+    (asset) =>
+      subtypesOf(asset.type).includes(asset.subtype) &&
+      (kindOf(asset).price !== 'own' || Boolean(asset.own)),
+  ),
+);
+
+const PriceSchema = v.object({ value: PositiveDecimal, typedOn: v.optional(day) });
+const PaymentSchema = v.looseObject({
+  amount: PositiveDecimal,
+  paidOn: day,
+  calculationId: v.nullable(v.string()),
+});
+
+const CalculationSchema = v.object({
+  day,
+  savedAt: RatesSchema.entries.fetchedAt,
+  method: v.picklist(METHODS),
+  lines: v.array(
+    v.object({
+      asset: AssetSchema,
+      price: decimal,
+      value: decimal,
+      hawlOn: v.nullable(day),
+      hawlDone: v.boolean(),
+    }),
+  ),
+  prices: v.record(v.picklist(PRICE_KEYS), PriceSchema),
+  live: v.nullable(v.pick(RatesSchema, ['fetchedAt', 'source'])),
+  sums: v.object({
+    gross: decimal,
+    debts: decimal,
+    total: decimal,
+    eligible: decimal,
+    nisab: decimal,
+    base: decimal,
+    due: decimal,
+  }),
+  verdict: v.picklist(VERDICTS),
+});
+
+/** @param {string} text */
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** A field's live records. One that fails the schema stays stored, and is counted in `unsound`.
+ * @template Value @param {Page} page @param {string} field @param {v.GenericSchema<unknown, Value>} schema */
+function readField(page, field, schema) {
+  const checked = readRecords(page, field).flatMap(({ id, value }) =>
+    value ? { id, result: v.safeParse(schema, parseJson(value)) } : [],
+  );
+  /** @type {Saved<Value>[]} */
+  const records = checked.flatMap(({ id, result }) =>
+    result.success ? { id, value: result.output } : [],
+  );
+  return { records, unsound: checked.length - records.length };
+}
+
+/** @param {string} field @param {string} id @param {unknown} value Null deletes the record. */
+const editJson = (field, id, value) =>
+  setValue(field, id, value === null ? null : JSON.stringify(value));
+
+/** @param {Page} page The one at `ZAKAT_KEY`. */
+export function readZakat(page) {
+  const fields = {
+    assets: readField(page, 'assets', AssetSchema),
+    payments: readField(page, 'payments', PaymentSchema),
+    prices: readField(page, 'typedPrices', PriceSchema),
+    debts: readField(page, 'debts', PositiveDecimal),
+    method: readField(page, 'method', v.picklist(METHODS)),
+  };
+  return {
+    /** @type {Saved<Asset>[]} */
+    assets: fields.assets.records,
+    /** @type {Saved<Payment>[]} */
+    payments: fields.payments.records,
+    /** @type {Prices} */
+    typedPrices: Object.fromEntries(fields.prices.records.map(({ id, value }) => [id, value])),
+    debts: fields.debts.records[0]?.value ?? '0',
+    method: fields.method.records[0]?.value ?? METHODS[0],
+    unsound: Object.values(fields).reduce((sum, field) => sum + field.unsound, 0),
+  };
+}
+
+/** @param {Page} page @returns {{ records: Saved<Calculation>[], unsound: number }} */
+export const readCalculation = (page) => readField(page, 'calculation', CalculationSchema);
+
+/** @param {Page} page The one at `RATES_KEY`. @returns {Rates | null} */
+export const readRates = (page) => readField(page, 'rates', RatesSchema).records[0]?.value ?? null;
+
+/** @param {string} id @param {Asset | null} asset */
+export const editAsset = (id, asset) => editJson('assets', id, asset);
+
+/** @param {string} id @param {Payment | null} payment */
+export const editPayment = (id, payment) => editJson('payments', id, payment);
+
+/** @param {PriceKey} key @param {Price | null} price */
+export const editTypedPrice = (key, price) => editJson('typedPrices', key, price);
+
+/** @param {string} amount */
+export const editDebts = (amount) => editJson('debts', '', amount === '0' ? null : amount);
+
+/** @param {Method} method */
+export const editMethod = (method) => editJson('method', '', method === METHODS[0] ? null : method);
+
+/** @param {Calculation | null} calculation */
+export const editCalculation = (calculation) => editJson('calculation', '', calculation);
+
+/** @param {Rates} rates */
+export const editRates = (rates) => editJson('rates', '', rates);
