@@ -4,7 +4,9 @@ import globals from 'globals';
 
 // The layers that each one may not import. Paths are resolved, so depth makes no difference.
 const FORBIDDEN_LAYERS = {
-  core: ['src'],
+  core: ['src', 'server'],
+  server: ['src'],
+  src: ['server'],
   'core/domain': ['core/journal'],
   'src/App.js': ['src/services'],
   'src/routes': ['src/App.js', 'src/services'],
@@ -66,12 +68,14 @@ const CLOCK = [
 ].map((selector) => ({ selector, message: 'core is handed the date.' }));
 
 export default defineConfig([
-  { ignores: ['dist/', 'dist-phones/', '.expo/'] },
+  { ignores: ['dist/', 'dist-phones/', '.expo/', 'data/'] },
   expo,
   {
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
+      // big.js exports Big both ways, and its types know only the default.
+      'import/no-named-as-default': 'off',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
     },
   },
@@ -84,5 +88,8 @@ export default defineConfig([
   restrictPackages('src/{components,store,strings}/**', DEVICE, NAVIGATION),
   restrictPackages('core/**', PLATFORM),
   { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ['*.cjs', 'scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.cjs', 'server/**', 'scripts/**', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
 ]);

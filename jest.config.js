@@ -2,6 +2,11 @@ const screensOn = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+  // FlashList ships as ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation))',
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneSetup.js'],
 });
@@ -12,7 +17,7 @@ export default {
     {
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/tests/screens/'],
+      testPathIgnorePatterns: ['<rootDir>/tests/(screens|server)/'],
     },
     screensOn('android'),
     screensOn('ios'),

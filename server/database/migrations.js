@@ -1,0 +1,26 @@
+/** In order. One that has been released is never changed. */
+const MIGRATIONS = [
+  `create table rates (
+     only_row boolean primary key default true check (only_row),
+     asked_at timestamptz not null,
+     snapshot jsonb
+   )`,
+];
+
+/** Any number that nothing else in the database locks. */
+const LOCK = 1448;
+
+/** Each is one statement, and so one transaction, under a lock: servers may start together.
+ * @param {import('./database.js').Database} database */
+export async function migrate(database) {
+  for (const [version, sql] of MIGRATIONS.entries()) {
+    await database.query(`do $migration$ begin
+      perform pg_advisory_xact_lock(${LOCK});
+      create table if not exists migrations (version integer primary key);
+      if not exists (select from migrations where version = ${version}) then
+        ${sql};
+        insert into migrations values (${version});
+      end if;
+    end $migration$`);
+  }
+}

@@ -1,0 +1,65 @@
+import { RatesSchema } from '@ibadet/core/protocol.js';
+import * as v from 'valibot';
+
+/**
+ * @import { Rates } from '@ibadet/core/protocol.js'
+ * @import { Database } from '../database/database.js'
+ * @import { Source } from './sources.js'
+ */
+
+const ASK_EVERY_MS = 5 * 60_000;
+
+/** A source that is dated further ahead would outrank every true price from then on. */
+const CLOCK_SLACK_MS = 60 * 60_000;
+
+/** @param {Rates} rates */
+const isComplete = ({ silverGram, usd, eur, gbp }) => Boolean(silverGram && usd && eur && gbp);
+
+/** A complete set of prices beats a partial one, and then the later wins.
+ * @param {Rates} rates @param {Rates | null} held */
+const isBetter = (rates, held) =>
+  !held ||
+  (isComplete(rates) === isComplete(held) ? rates.fetchedAt >= held.fetchedAt : isComplete(rates));
+
+/**
+ * Makes the function that gives the last good prices. The database says whose turn it is to ask the
+ * sources, so they are asked once in five minutes however many users and servers there are.
+ * @param {{ database: Database, sources: Source[], now: () => number, warn: (error: unknown) => void }} services
+ * @returns {() => Promise<Rates | null>}
+ */
+export function createLatestRates({ database, sources, now, warn }) {
+  async function claimTurn() {
+    const { rows } = await database.query(
+      `insert into rates (asked_at) values ($1)
+       on conflict (only_row) do update set asked_at = $1 where rates.asked_at not between $2 and $3
+       returning only_row`,
+      [0, 1 - ASK_EVERY_MS, ASK_EVERY_MS].map((shift) => new Date(now() + shift)),
+    );
+    return rows.length > 0;
+  }
+
+  /** @param {Rates | null} held */
+  async function askSources(held) {
+    let best = held;
+    for (const source of sources) {
+      const rates = await source().catch((error) => void warn(error));
+      if (!rates || rates.fetchedAt > now() + CLOCK_SLACK_MS) continue;
+      if (isBetter(rates, best)) best = rates;
+      if (isComplete(rates)) break;
+    }
+    return best;
+  }
+
+  async function load() {
+    const isOurTurn = await claimTurn();
+    const { rows } = await database.query('select snapshot from rates');
+    const held = v.parse(v.nullable(RatesSchema), rows[0].snapshot);
+    const best = isOurTurn ? await askSources(held) : held;
+    if (best !== held) await database.query('update rates set snapshot = $1', [best]);
+    return best;
+  }
+
+  /** Requests that come meanwhile share it. @type {Promise<Rates | null> | null} */
+  let loading = null;
+  return () => (loading ??= load().finally(() => (loading = null)));
+}

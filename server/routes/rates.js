@@ -1,0 +1,13 @@
+import { RATES_PATH } from '@ibadet/core/protocol.js';
+
+/** It needs no sign-in, and learns nothing of what the user holds.
+ * @param {import('fastify').FastifyInstance} app
+ * @param {{ latestRates: ReturnType<typeof import('../rates/latestRates.js').createLatestRates> }} services */
+export async function ratesRoute(app, { latestRates }) {
+  app.get(RATES_PATH, async (_, reply) => {
+    const rates = await latestRates();
+    // A web build that is hosted elsewhere may ask too.
+    reply.headers({ 'cache-control': 'no-store', 'access-control-allow-origin': '*' });
+    return rates ?? reply.code(503).send({ error: 'No price source has answered yet.' });
+  });
+}

@@ -1,0 +1,24 @@
+import fastifyStatic from '@fastify/static';
+
+/** Such a file's name has a hash of its content. */
+const HASHED = /[.-][0-9a-f]{32}\.\w+$/;
+
+/** Serves the web export, and its page for any other address that a browser opens.
+ * @param {import('fastify').FastifyInstance} app @param {{ webDir: string }} options */
+export async function webRoutes(app, { webDir }) {
+  await app.register(fastifyStatic, {
+    root: webDir,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      response.setHeader(
+        'cache-control',
+        HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  app.setNotFoundHandler((request, reply) =>
+    request.method === 'GET' && request.headers.accept?.includes('text/html')
+      ? reply.sendFile('index.html')
+      : reply.code(404).send({ error: 'Not found.' }),
+  );
+}
