@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
+import { NOTE, OLD, assetOf } from '../tests/support/zakat.js';
 import { findLayoutFaults } from './layoutFaults.js';
 import { control, isAt, journalOf, open, sees, seesText, tap } from './support.js';
 
@@ -9,7 +10,20 @@ const time = '2027-02-19T01:00';
 const journal = await journalOf({
   since: '2027-02-03',
   today: '2027-02-19',
-  act({ setStartingDebt, tickAllDue, setFast, setExempt, addMakeUp }) {
+  act({ setStartingDebt, tickAllDue, setFast, setExempt, addMakeUp, zakat }) {
+    zakat.setTypedPrice('gold24Gram', '3000');
+    zakat.setAsset('asset1', assetOf('gold', 'ziynetCeyrek', '150000', OLD, { note: NOTE }));
+    zakat.setAsset(
+      'asset2',
+      assetOf('stock', 'stock', '1000', '2027-01-01', {
+        own: { name: 'ASELS', price: '250.5', pricedOn: '2027-01-02' },
+      }),
+    );
+    zakat.setPayment('paid01', {
+      amount: '123456789.5',
+      paidOn: '2027-01-02',
+      calculationId: null,
+    });
     for (const kind of ['sabah', 'ogle', 'vitir', 'fast']) setStartingDebt(kind, 99_999);
     for (const date of ['08', '09', '19']) tickAllDue(`2027-02-${date}`);
     for (const [date, status] of [
@@ -40,6 +54,13 @@ const VIEWS = [
   ['/kaza', 'Sabah: başlangıç borcu'],
   ['/oruc'],
   ['/oruc', 'Şaban ayı: Kaza 1'],
+  ['/zekat', 'Hesapla'],
+  ['/zekat', 'Fiyatı elle gir'],
+  ['/zekat/varlik/asset2'],
+  ['/zekat/gecmis'],
+  ['/zekat/gecmis', 'Dökümü gör'],
+  ['/zekat/odemeler'],
+  ['/zekat/odemeler', 'Ödeme kaydet'],
   ['/ayarlar'],
   ['/rehber'],
   ['/rehber', 'Atla'],

@@ -49,7 +49,7 @@ for (const path of [...Object.values(MENU), '/gun/2027-01-04']) {
   });
 }
 
-for (const path of ['/gun/2027-02-30', '/gun/1900-01-01', '/gun/dun', '/gun', '/zekat']) {
+for (const path of ['/gun/2027-02-30', '/gun/1900-01-01', '/gun/dun', '/gun', '/yok']) {
   test(`${path} gets a Turkish message and a way home`, async () => {
     const page = await open(path);
     await seesAlert(page, /bulunmuyor|sayfa yok/);
@@ -61,9 +61,9 @@ for (const path of ['/gun/2027-02-30', '/gun/1900-01-01', '/gun/dun', '/gun', '/
 test('a touch swipe turns the guide each way', async () => {
   const page = await open('/', { journal: {} });
   await swipe(page, 'left');
-  await sees(page, 'img', 'Adım 2/5');
+  await sees(page, 'img', 'Adım 2/6');
   await swipe(page, 'right');
-  await sees(page, 'img', 'Adım 1/5');
+  await sees(page, 'img', 'Adım 1/6');
 });
 
 test('a touch swipe turns the calendar each way, and no drag opens a day', async () => {

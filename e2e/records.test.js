@@ -124,6 +124,13 @@ test('a journal of 0.1.0 opens with its counts, and is stored in format 2', asyn
   );
 });
 
+test('the tracking start can be picked in the browser’s own picker', async () => {
+  const page = await open('/ayarlar');
+  await tap(page, 'button', 'Tarih seç');
+  await page.locator('input[type=date]:open').fill('2027-01-02');
+  await seesText(page, '0 yerine 18 olur');
+});
+
 test('full storage is told in Turkish, and a retry saves the tick', async () => {
   const page = await open('/');
   await page.evaluate(() => {

@@ -6,7 +6,8 @@ import { begin } from '../tests/support/journal.js';
 
 export const [browser, server] = await Promise.all([launchChromium(), serve()]);
 
-/** Anything logged as an error, or requested from elsewhere, fails the test that caused it. */
+/** Anything logged as an error, or requested from elsewhere, fails the test that caused it. A failed
+ * request for the prices or, offline, the icon is logged by the browser itself, and is no fault. */
 const complaints = [];
 
 /** Takes what has been logged so far, for a test that expects it. */
@@ -45,7 +46,13 @@ export async function open(
 ) {
   const context = await newPhone(browser, origin, journal ?? (await journalOf()), options);
   context.setDefaultTimeout(15_000);
-  context.on('console', (message) => message.type() === 'error' && complaints.push(message.text()));
+  context.on(
+    'console',
+    (message) =>
+      message.type() === 'error' &&
+      !/\/(rates|favicon\.ico)$/.test(message.location().url) &&
+      complaints.push(`${message.text()} ${message.location().url}`),
+  );
   context.on('weberror', (error) => complaints.push(error.error().message));
   context.on(
     'request',
@@ -63,7 +70,7 @@ export async function open(
 }
 
 /** A spoken name may go on after a comma. */
-const nameOf = (name) => new RegExp(`^${name.replace(/[+.]/g, '\\$&')}(,|$)`);
+const nameOf = (name) => new RegExp(`^${name.replace(/[+.()]/g, '\\$&')}(,|$)`);
 
 export const control = (page, role, name, state) =>
   page.getByRole(role, { name: nameOf(name), ...state });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { writeBackup } from '@ibadet/core/journal/backupFile.js';
+import { NOTE, OLD, assetOf } from '../tests/support/zakat.js';
 import { control, journalOf, open, pickFile, seesAlert, stored, tap } from './support.js';
 
 const SIZES = [
@@ -14,7 +15,16 @@ const journal = await journalOf({
   since: '2026-12-28',
   today: '2027-01-05',
   gender: 'female',
-  act({ setFast, setStartingDebt, addMakeUp, goTo, tickAllDue }) {
+  act({ setFast, setStartingDebt, addMakeUp, goTo, tickAllDue, zakat }) {
+    zakat.setTypedPrice('gold24Gram', '3000');
+    zakat.setAsset('asset1', assetOf('gold', 'ziynetCeyrek', '60', OLD, { note: NOTE }));
+    zakat.setAsset(
+      'asset2',
+      assetOf('stock', 'stock', '1000', '2027-01-01', {
+        own: { name: 'ASELS', price: '250.5', pricedOn: '2027-01-02' },
+      }),
+    );
+    zakat.setPayment('paid01', { amount: '500', paidOn: '2027-01-02', calculationId: null });
     setFast('2027-01-04', 'kept');
     setFast('2026-02-18', 'missed');
     setStartingDebt('sabah', 10);
@@ -44,6 +54,12 @@ const VIEWS = [
   ['/ayarlar', (page) => tap(page, 'radio', 'Ümmülkura')],
   ['/ayarlar', typeInto('Kaza takibi başlangıcı', '1.1.2027'), button('Geri')],
   ['/ayarlar', (page) => pickFile(page, writeBackup(new Map(), '2027-01-05'))],
+  ['/zekat'],
+  ['/zekat', button('Fiyatı elle gir')],
+  ['/zekat/varlik/asset1'],
+  ['/zekat', button('Hesapla'), button('Hesap geçmişi')],
+  ['/zekat/odemeler'],
+  ['/zekat/odemeler', button('500,00 TL')],
   ['/rehber'],
   ['/rehber', button('Atla')],
 ];

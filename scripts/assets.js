@@ -7,7 +7,7 @@ import { launchChromium } from './browser.js';
 // Names from Material Design Icons.
 const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline calendar-month-outline
   calendar-today cancel check check-all clock-alert-outline star-four-points check-bold checkbox-blank-outline checkbox-marked chevron-down
-  chevron-left chevron-right close cog-outline help history information-outline menu
+  chevron-left chevron-right close cog-outline help history hand-coin-outline plus receipt-text-outline timer-sand scale-balance information-outline menu
   moon-waning-crescent mosque-outline pause pencil-outline radiobox-blank radiobox-marked
   tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
   white-balance-sunny`.split(/\s+/);

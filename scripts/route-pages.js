@@ -2,7 +2,9 @@
 import { cpSync } from 'node:fs';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 
-const fixedPaths = ROUTE_LIST.map(({ path }) => path).filter((path) => /^[\w/]+$/.test(path));
+const fixedPaths = [...ROUTE_LIST.map(({ path }) => path), 'zekat/varlik/yeni'].filter((path) =>
+  /^[\w/]+$/.test(path),
+);
 
 // Days have no fixed path; many hosts answer those with 404.html.
 for (const file of ['404.html', ...fixedPaths.map((path) => `${path}/index.html`)]) {

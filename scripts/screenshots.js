@@ -1,4 +1,7 @@
 // Retakes the README's picture from the web export.
+import { ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
+import { editAsset, editTypedPrice } from '@ibadet/core/journal/kinds/zakat.js';
+import { EMPTY_PAGE, inTurn, serialisePage } from '@ibadet/core/journal/pages.js';
 import { launchChromium, newPhone, serve } from './browser.js';
 import { sampleJournal } from './sampleJournal.js';
 
@@ -6,12 +9,27 @@ const TODAY = '2027-02-24';
 const SHOTS = [
   ['/', 'light'],
   ['/takvim', 'light'],
-  ['/kaza', 'dark'],
+  ['/zekat', 'dark'],
   ['/oruc', 'dark'],
 ];
 
 const [browser, server] = await Promise.all([launchChromium(), serve()]);
 const journal = sampleJournal({ years: 1, makeUps: 60, today: TODAY });
+
+const asset = (type, subtype, quantity, acquiredOn) => ({
+  type,
+  subtype,
+  quantity,
+  acquiredOn,
+  note: '',
+});
+const zakat = inTurn([
+  editTypedPrice('gold24Gram', { value: '3000', typedOn: TODAY }),
+  editAsset('gold01', asset('gold', '22k', '64', '2024-06-01')),
+  editAsset('gold02', asset('gold', 'ziynetCeyrek', '12', '2025-09-01')),
+  editAsset('lira01', asset('try', 'try', '45000', '2026-11-01')),
+]);
+journal[ZAKAT_KEY] = serialisePage(zakat(EMPTY_PAGE, 0));
 
 const images = [];
 for (const [path, colorScheme] of SHOTS) {

@@ -8,10 +8,10 @@ import { useActions } from '../store/hooks.js';
 /** Shows the messages over whichever screen is in front, and ends its toast when it is left.
  * @param {{ isTab?: boolean, children: import('react').ReactNode }} props */
 export function ScreenLayout({ isTab, children }) {
-  const { dismissToast } = useActions();
+  const { leaveScreen } = useActions();
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => (isFocused ? dismissToast : undefined), [isFocused, dismissToast]);
+  useEffect(() => (isFocused ? leaveScreen : undefined), [isFocused, leaveScreen]);
   return (
     <MessageDock messages={isFocused && <Messages />} bottomInset={isTab ? 0 : bottom}>
       {children}

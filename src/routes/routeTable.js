@@ -5,6 +5,7 @@ import { fastText } from '../strings/fasting.js';
 import { guideText } from '../strings/guide.js';
 import { problemText } from '../strings/problems.js';
 import { settingsText } from '../strings/settings.js';
+import { zakatTitles } from '../strings/zakatTitles.js';
 
 /**
  * @import { DrawerNavigationProp } from '@react-navigation/drawer'
@@ -22,12 +23,14 @@ import { settingsText } from '../strings/settings.js';
  * @property {StackNavigationOptions} [options]
  */
 
-/** @typedef {'Today' | 'Calendar' | 'Day' | 'Debt' | 'Fasting' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
+/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
 
 /**
  * What each route is opened with.
- * @typedef {Record<Exclude<RouteName, 'Day' | 'Debt' | 'Calendar'>, undefined> & {
+ * @typedef {Record<Exclude<RouteName, 'Day' | 'Debt' | 'Calendar' | 'Asset' | 'Calculation'>, undefined> & {
  *   Day: { day: string },
+ *   Asset: { id: string },
+ *   Calculation: { id: string },
  *   Debt: { borc: 'oruc' } | undefined,
  *   Calendar: {} | undefined,
  *   Tabs: NavigatorScreenParams<ParamListBase> | undefined,
@@ -59,6 +62,33 @@ const ROUTES = {
     icon: 'calendar-month-outline',
     isTab: true,
     load: () => require('../screens/calendar/CalendarScreen.js').CalendarScreen,
+  },
+  Zakat: {
+    path: 'zekat',
+    title: zakatTitles.zakat,
+    icon: 'hand-coin-outline',
+    isTab: true,
+    load: () => require('./zakatScreens.js').LateZakat,
+  },
+  Asset: {
+    path: 'zekat/varlik/:id',
+    title: zakatTitles.asset,
+    load: () => require('./zakatScreens.js').LateAsset,
+  },
+  ZakatHistory: {
+    path: 'zekat/gecmis',
+    title: zakatTitles.history,
+    load: () => require('./zakatScreens.js').LateHistory,
+  },
+  Calculation: {
+    path: 'zekat/gecmis/:id',
+    title: zakatTitles.calculation,
+    load: () => require('./zakatScreens.js').LateCalculation,
+  },
+  Payments: {
+    path: 'zekat/odemeler',
+    title: zakatTitles.payments,
+    load: () => require('./zakatScreens.js').LatePayments,
   },
   Day: {
     path: 'gun/:day',

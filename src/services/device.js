@@ -1,4 +1,5 @@
 // A phone's services. The web build takes device.web.js in this file's place.
+import { jsonGetterFor } from './http.js';
 import { createPhoneClock } from './phone/clock.js';
 import { copyFile } from './phone/copyFile.js';
 import { phoneFiles } from './phone/files.js';
@@ -10,6 +11,7 @@ export const deviceServices = {
   ...sharedServices,
   clock: createPhoneClock(),
   files: phoneFiles,
+  getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL),
   copyFile,
   confirmByTouch,
 };

@@ -1,4 +1,5 @@
 import { browserFiles } from './browser/files.js';
+import { jsonGetterFor } from './http.js';
 import { sharedServices } from './shared.js';
 
 /** @type {import('../store/services.js').Services} */
@@ -6,6 +7,7 @@ export const deviceServices = {
   ...sharedServices,
   clock: { now: () => Date.now(), utcOffset: () => -new Date().getTimezoneOffset() },
   files: browserFiles,
+  getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // A page that is not served over HTTPS or from localhost has no `navigator.storage`.
   askToKeepStorage: () => void navigator.storage?.persist().catch(sharedServices.logError),

@@ -10,6 +10,7 @@ import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
 import { basisChoices, joinJournals } from '@ibadet/core/journal/meeting.js';
 import { readJournal } from '@ibadet/core/journal/monthEntries.js';
 import { mergeJournals } from '@ibadet/core/journal/pages.js';
+import { countZakatRecords } from '@ibadet/core/journal/zakatSummary.js';
 import { selectDebtInput, selectDebts, selectPrayersOwed } from './debts.js';
 import { withoutLocks } from './persistence/storageState.js';
 import { selectSettings } from './settings.js';
@@ -48,6 +49,7 @@ export function previewBackup(state, { pages, savedOn }) {
   return {
     savedOn,
     summary: summariseJournal(readJournal(pages)),
+    zakat: countZakatRecords(pages),
     addsNothing: !mendsLock && mergeJournals(state.pages, pages) === state.pages,
     before: debtOf(state),
     outcomes,

@@ -78,6 +78,8 @@ export function createStore(services) {
   return {
     state,
     start,
+    /** For the actions of a subject that is loaded later. */
+    tools,
     actions: {
       readClock,
       ...persistence.actions,

@@ -3,9 +3,10 @@ import { countDebts, prayersOwed } from '@ibadet/core/domain/debt.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import {
   DEVICE_KEY,
+  SETTINGS_KEY,
   STARTING_DEBT_KEY,
-  isJournalKey,
   monthKey,
+  monthOfKey,
 } from '@ibadet/core/journal/keys.js';
 import { DEVICE_ID_LENGTH, editDeviceId } from '@ibadet/core/journal/kinds/device.js';
 import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
@@ -47,7 +48,9 @@ export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));
 
 /** Whether records that the counts rest on cannot be read. @param {State} state */
 const selectCountsInDoubt = ({ locked, damaged }) =>
-  [...Object.keys(locked), ...damaged].some(isJournalKey);
+  [...Object.keys(locked), ...damaged].some(
+    (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
+  );
 
 /** The prayers for which "Geri al" has one of this phone's make-ups of today to take back.
  * @param {State} state */

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-/** @import { State, Store } from './createStore.js' */
+/** @import { State, Store, Tools } from './createStore.js' */
 
 export const StoreContext = createContext(/** @type {Store | null} */ (null));
 
@@ -11,5 +11,9 @@ const useJournalStore = () => /** @type {Store} */ (useContext(StoreContext));
 export const useSelect = (selector) => useStore(useJournalStore().state, selector);
 
 export const useActions = () => useJournalStore().actions;
+
+/** The actions of a subject that is not part of the first load.
+ * @template Actions @param {(tools: Tools) => Actions} actionsOf It must give the same result each time. */
+export const useLateActions = (actionsOf) => actionsOf(useJournalStore().tools);
 
 export const useToday = () => useSelect((state) => state.today);

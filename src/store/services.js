@@ -34,6 +34,7 @@
  * @property {Storage} storage
  * @property {Clock} clock
  * @property {Files} files
+ * @property {(path: string) => Promise<unknown>} getJson From the app's own server. It rejects on any failure.
  * @property {() => string} makeId
  * @property {(error: unknown) => void} logError
  * @property {(listener: () => void) => Unsubscribe} onAppStateChange

@@ -1,3 +1,4 @@
+import { isJournalKey } from '@ibadet/core/journal/keys.js';
 import { selectIsBeforeDawn } from './prayers.js';
 
 /** @import { State, StateApi } from './createStore.js' */
@@ -7,12 +8,18 @@ import { selectIsBeforeDawn } from './prayers.js';
  * @typedef {object} ToastMessage
  * @property {string} text
  * @property {() => void} [undo]
+ * @property {boolean} [forNextScreen] Its screen is closing, and it is to be seen on the next.
  */
+
+/** Prices that arrive are no edit. @param {State['pages']} pages @param {State['pages']} before */
+const journalChanged = (pages, before) =>
+  pages !== before &&
+  [...pages].some(([key, page]) => page !== before.get(key) && isJournalKey(key));
 
 /** An undo is right only for the journal and the day that it was offered for.
  * @param {State} state @param {State} before */
 const outdatesToast = (state, before) =>
-  state.pages !== before.pages ||
+  journalChanged(state.pages, before.pages) ||
   state.today !== before.today ||
   selectIsBeforeDawn(state) !== selectIsBeforeDawn(before);
 
@@ -28,6 +35,12 @@ export function toastActions({ getState, setState, subscribe }) {
 
   return {
     dismissToast,
+
+    leaveScreen() {
+      const { toast } = getState();
+      if (toast)
+        setState({ toast: toast.forNextScreen ? { ...toast, forNextScreen: false } : null });
+    },
 
     /** @param {ToastMessage} toast */
     showToast: (toast) => setState({ toast }),

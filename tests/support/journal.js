@@ -8,6 +8,7 @@ import { selectCalendar } from '../../src/store/calendar.js';
 import { createStore } from '../../src/store/createStore.js';
 import { selectDebts } from '../../src/store/debts.js';
 import { selectJournal } from '../../src/store/journal.js';
+import { zakatActions } from '../../src/store/zakat.js';
 
 /** Every toggle, by id; `ogleInstead` is the quieter one on a man's Friday. */
 export const PART = {
@@ -41,6 +42,7 @@ export async function launch({
   const select = (selector) => selector(store.state.getState());
   return {
     ...store.actions,
+    zakat: zakatActions(store.tools),
     start: store.start,
     storage,
     clock,

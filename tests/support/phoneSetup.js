@@ -5,6 +5,15 @@ jest.mock(
 );
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => require('./nativeModules.js').datePicker);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(100),
+  };
+});
 jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPicker);
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);

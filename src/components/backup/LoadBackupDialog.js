@@ -20,7 +20,7 @@ import { Text } from '../ui/Text.js';
  * @param {() => void} props.onClose
  */
 export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) {
-  const { savedOn, summary, before, outcomes, addsNothing } = preview;
+  const { savedOn, summary, zakat, before, outcomes, addsNothing } = preview;
   const [side, setSide] = useState(/** @type {Side | undefined} */ (undefined));
   const [triedToConfirm, setTriedToConfirm] = useState(false);
   const mustChoose = outcomes.length > 1;
@@ -28,7 +28,10 @@ export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) 
 
   return (
     <Dialog title={backupText.loadTitle} onClose={onClose}>
-      <Text tone="onSurfaceVariant">{backupText.contents(savedOn, summary)}</Text>
+      <Text tone="onSurfaceVariant">
+        {backupText.contents(savedOn, summary)}
+        {backupText.zakatContents(zakat)}
+      </Text>
       {damagedParts && <InlineNote kind="error">{backupText.damaged(damagedParts)}</InlineNote>}
       {mustChoose ? (
         <Field

@@ -1,41 +1,42 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { IconButton } from '../ui/IconButton.js';
 
 /** A button that opens the browser's own date picker.
  * @param {import('./DatePicker.js').DatePickerProps} props */
 export function DatePicker({ label, value, earliest, latest, onPick }) {
-  const input = useRef(/** @type {HTMLInputElement | null} */ (null));
+  const anchor = useRef(/** @type {(View & HTMLElement) | null} */ (null));
   const colorScheme = useTheme().dark ? 'dark' : 'light';
+
+  // A date input is slow to make, so there is none until it is wanted. It stays unseen, and the
+  // picker opens beside it.
+  function open() {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'date',
+      value,
+      min: earliest,
+      max: latest,
+      tabIndex: -1,
+      ariaHidden: 'true',
+    });
+    Object.assign(input.style, {
+      position: 'absolute',
+      inset: 0,
+      width: '100%',
+      opacity: 0,
+      pointerEvents: 'none',
+      colorScheme,
+    });
+    input.onchange = () => input.value && onPick(input.value);
+    anchor.current?.replaceChildren(input);
+    input.showPicker();
+  }
+
   return (
     <View>
-      {/* Unseen. The picker opens beside it. */}
-      <input
-        ref={input}
-        type="date"
-        aria-hidden
-        tabIndex={-1}
-        value={value}
-        min={earliest}
-        max={latest}
-        onChange={({ target }) => target.value && onPick(target.value)}
-        style={{
-          position: 'absolute',
-          inset: 0,
-          width: '100%',
-          border: 0,
-          padding: 0,
-          opacity: 0,
-          colorScheme,
-        }}
-      />
-      <IconButton
-        icon="calendar-month-outline"
-        tone="primary"
-        spoken={label}
-        onPress={() => input.current?.showPicker()}
-      />
+      <View ref={anchor} style={StyleSheet.absoluteFill} />
+      <IconButton icon="calendar-month-outline" tone="primary" spoken={label} onPress={open} />
     </View>
   );
 }

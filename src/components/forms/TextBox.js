@@ -2,20 +2,26 @@ import { Platform, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TOUCH_SIZE, fontSize, themedStyles } from '../../theme.js';
 
-/** @param {import('react-native').TextInputProps & { invalid: boolean }} props */
-export function TextBox({ invalid, style, ...props }) {
+/** @type {import('react-native').TextInputProps} */
+const NUMBER_KEYS = {
+  // iOS's number pad has no dot, and no key that closes it.
+  ...(Platform.OS === 'ios'
+    ? { keyboardType: 'numbers-and-punctuation' }
+    : { inputMode: 'decimal' }),
+  enterKeyHint: 'done',
+  autoCorrect: false,
+};
+
+/** For numbers and dates, unless it is `forWords`.
+ * @param {import('react-native').TextInputProps & { invalid: boolean, forWords?: boolean }} props */
+export function TextBox({ invalid, forWords, style, ...props }) {
   const styles = useStyles();
   return (
     <TextInput
-      // iOS's number pad has no dot, and no key that closes it.
-      {...(Platform.OS === 'ios'
-        ? { keyboardType: 'numbers-and-punctuation' }
-        : { inputMode: 'decimal' })}
-      enterKeyHint="done"
+      {...(!forWords && NUMBER_KEYS)}
       autoComplete="off"
-      autoCorrect={false}
       // A browser would select a moment late, and the first keys typed would be lost.
-      selectTextOnFocus={Platform.OS !== 'web'}
+      selectTextOnFocus={!forWords && Platform.OS !== 'web'}
       keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
       aria-invalid={invalid}
       style={[styles.box, invalid && styles.invalid, style]}

@@ -19,7 +19,8 @@ import { CoveredHeightContext } from './MessageDock.js';
  * @param {ReactNode} [props.action] Shown at the header's end.
  * @param {ReactNode} [props.footer]
  * @param {import('react').Ref<ScrollView>} [props.scrollRef]
- * @param {ReactNode} props.children
+ * @param {ReactNode | ((padding: import('react-native').ViewStyle) => ReactNode)} props.children
+ *   A function draws a list, which scrolls by itself.
  */
 export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, children }) {
   const styles = useStyles();
@@ -37,14 +38,20 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, 
           {action}
         </Row>
       </View>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
-        contentContainerStyle={[styles.column, styles.content, !footer && foot]}
-      >
-        {children}
-      </ScrollView>
+      {typeof children === 'function' ? (
+        <View style={[styles.column, styles.list]}>
+          {children({ paddingHorizontal: GUTTER, ...foot })}
+        </View>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+          contentContainerStyle={[styles.column, styles.content, !footer && foot]}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer && <View style={[styles.column, styles.footer, foot]}>{footer}</View>}
     </View>
   );
@@ -65,5 +72,6 @@ const useStyles = themedStyles((palette) => ({
   alone: { paddingLeft: GUTTER },
   title: { flexShrink: 1 },
   content: { flexGrow: 1, gap: 8, paddingHorizontal: GUTTER },
+  list: { flex: 1 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
 }));

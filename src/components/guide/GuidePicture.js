@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../theme.js';
 import { ARCH_PATH, starPath } from '../ui/motifs.js';
 
-/** @typedef {'prayer' | 'debt' | 'fasting' | 'calendar' | 'backup'} Scene */
+/** @typedef {'prayer' | 'debt' | 'fasting' | 'zakat' | 'calendar' | 'backup'} Scene */
 /** @typedef {{ gold: string, cream: string }} Inks */
 
 /** @param {number} count */
@@ -71,6 +71,17 @@ const SCENES = {
       <Path d="M108 117A32 32 0 1 0 130 160A26 26 0 0 1 108 117Z" fill={gold} />
     </>
   ),
+  // Forty coins, one of them set apart.
+  zakat: ({ gold, cream }) =>
+    range(40).map((index) => (
+      <Circle
+        key={index}
+        cx={40.5 + (index % 8) * 17}
+        cy={124 + Math.floor(index / 8) * 19}
+        r={6}
+        {...bead(index === 39 ? cream : gold, index === 39)}
+      />
+    )),
   calendar: ({ gold, cream }) =>
     range(28).map((index) => (
       <Rect

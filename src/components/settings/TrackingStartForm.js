@@ -1,24 +1,12 @@
-import { makeDay } from '@ibadet/core/domain/calendar/days.js';
-import {
-  EARLIEST_TRACKING_YEAR,
-  parseTrackingStart,
-} from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
-import { MONTHS, formatTypedDay } from '../../strings/dates.js';
+import { formatTypedDay } from '../../strings/dates.js';
 import { settingsText } from '../../strings/settings.js';
-import { TEXT_SCALE } from '../../theme.js';
-import { DatePicker } from '../forms/DatePicker';
+import { DayBox, readDayBox } from '../forms/DayBox.js';
 import { Field } from '../forms/Field.js';
-import { TextBox } from '../forms/TextBox.js';
 import { Button } from '../ui/Button.js';
-import { Row } from '../ui/Row.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
-
-/** Half-typed dates fail in these ways, so they are pointed out only on saving. */
-const UNFINISHED = ['empty', 'format', 'shortYear'];
 
 /**
  * @param {object} props
@@ -32,8 +20,7 @@ const UNFINISHED = ['empty', 'format', 'shortYear'];
 export function TrackingStartForm({ current, today, owedFrom, draft, onDraft, onSave }) {
   const [submitted, setSubmitted] = useState(false);
   const text = draft ?? (current ? formatTypedDay(current) : '');
-  const { value, cause } = parseTrackingStart(text, today, MONTHS);
-  const showsError = cause && (submitted || !UNFINISHED.includes(cause));
+  const { value, error } = readDayBox(text, today, submitted);
 
   /** @param {string} typed */
   function edit(typed) {
@@ -51,35 +38,22 @@ export function TrackingStartForm({ current, today, owedFrom, draft, onDraft, on
       label={settingsText.trackingStart}
       hint={settingsText.trackingHint}
       hintLines={2}
-      error={showsError ? settingsText.refusals[cause] : undefined}
+      error={error}
       status={
         value && value !== current
           ? settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))
           : undefined
       }
     >
-      <Row>
-        <TextBox
-          aria-label={settingsText.trackingStart}
-          value={text}
-          invalid={Boolean(showsError)}
-          onSubmitEditing={save}
-          onChangeText={edit}
-          style={styles.box}
-        />
-        <DatePicker
-          label={common.pickDate}
-          value={value ?? today}
-          earliest={makeDay(EARLIEST_TRACKING_YEAR, 1, 1)}
-          latest={today}
-          onPick={(day) => edit(formatTypedDay(day))}
-        />
+      <DayBox
+        label={settingsText.trackingStart}
+        {...{ text, today }}
+        invalid={Boolean(error)}
+        onChange={edit}
+        onSubmit={save}
+      >
         <Button label={common.save} kind={draft === null ? 'tonal' : 'filled'} onPress={save} />
-      </Row>
+      </DayBox>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { flexGrow: 1, flexShrink: 1, flexBasis: 115 * TEXT_SCALE, minWidth: 0 },
-});

@@ -20,7 +20,7 @@ export function FigureList({ figures }) {
           <Text variant="small" tone="onSurfaceVariant" style={styles.text}>
             {name}
           </Text>
-          <Text variant="label" style={styles.text}>
+          <Text variant="label" style={styles.figure}>
             {figure}
           </Text>
         </Row>
@@ -33,4 +33,6 @@ const useStyles = themedStyles((palette) => ({
   list: { gap: 6, padding: 12, borderRadius: RADIUS.control, backgroundColor: palette.background },
   line: { rowGap: 0 },
   text: { flexShrink: 1 },
+  // At the right even when it wraps, so that the figures line up.
+  figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 }));

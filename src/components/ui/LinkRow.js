@@ -4,12 +4,12 @@ import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
 /** A gold row that leads elsewhere.
- * @param {{ icon: import('./Icon.js').IconName, label: string, hint?: string, onPress: () => void }} props */
+ * @param {{ icon?: import('./Icon.js').IconName, label: string, hint?: string, onPress: () => void }} props */
 export function LinkRow({ icon, label, hint, onPress }) {
   const styles = useStyles();
   return (
     <Touchable aria-label={hint ? `${label}, ${hint}` : label} onPress={onPress} style={styles.row}>
-      <Icon name={icon} tone="gold" />
+      {icon && <Icon name={icon} tone="gold" />}
       <HintedLabel label={label} hint={hint} />
       <Icon name="chevron-right" />
     </Touchable>

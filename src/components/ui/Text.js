@@ -6,13 +6,20 @@ import { DISPLAY_FONT, fontSize, useToneStyles } from '../../theme.js';
 /** Seven calendar cells share the screen's width, and a figure is large already. */
 const LIMITED_SCALE = 1.5;
 
+/** Nine digits and their kuruş must stay on one line. */
+const SUM_SCALE = 1.2;
+
+/** @param {string} variant */
+function maxScaleOf(variant) {
+  if (variant === 'sum') return SUM_SCALE;
+  return variant === 'figure' || variant.startsWith('cell') ? LIMITED_SCALE : undefined;
+}
+
 /** @param {import('react-native').TextProps & { variant?: keyof typeof variants, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variant === 'figure' || variant.startsWith('cell') ? LIMITED_SCALE : undefined
-      }
+      maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[variants[variant], useToneStyles()[tone], style]}
       {...props}
     />
@@ -22,6 +29,7 @@ export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) 
 const variants = StyleSheet.create({
   figure: { fontFamily: DISPLAY_FONT, fontSize: fontSize(34, LIMITED_SCALE) },
   count: { fontFamily: DISPLAY_FONT, fontSize: fontSize(25) },
+  sum: { fontFamily: DISPLAY_FONT, fontSize: fontSize(26, SUM_SCALE) },
   title: { fontFamily: DISPLAY_FONT, fontSize: fontSize(21) },
   subtitle: { fontFamily: DISPLAY_FONT, fontSize: fontSize(18) },
   heading: { fontFamily: DISPLAY_FONT, fontSize: fontSize(16) },

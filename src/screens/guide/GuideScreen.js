@@ -19,7 +19,7 @@ import { profileText } from '../../strings/settings.js';
 import { BackupControls } from '../backup/BackupControls.js';
 import { useAndroidBack } from './useAndroidBack.js';
 
-const PAGES = /** @type {const} */ (['prayer', 'debt', 'fasting', 'calendar']);
+const PAGES = /** @type {const} */ (['prayer', 'debt', 'fasting', 'zakat', 'calendar']);
 const LAST_STEP = PAGES.length;
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Guide'>} props */

@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
+import { common } from '../../strings/common.js';
+
+/** Asks before its screen is left with something typed and not saved.
+ * @param {{ isUnsaved: boolean, title: string, body: string }} props */
+export function LeaveGuard({ isUnsaved, ...words }) {
+  const navigation = useNavigation();
+  const [exit, setExit] = useState(
+    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
+  );
+  usePreventRemove(isUnsaved, ({ data }) => setExit(data.action));
+  if (!exit) return null;
+  return (
+    <QuestionDialog
+      {...words}
+      answers={[{ label: common.confirm, onPress: () => navigation.dispatch(exit) }]}
+      onClose={() => setExit(null)}
+    />
+  );
+}

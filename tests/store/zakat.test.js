@@ -1,0 +1,118 @@
+import { assess } from '@ibadet/core/domain/zakat/assessment.js';
+import { calculationOf } from '@ibadet/core/domain/zakat/calculations.js';
+import { pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
+import { selectDebtInput } from '../../src/store/debts.js';
+import {
+  selectCalculations,
+  selectRates,
+  selectUnsoundZakatCount,
+  selectZakat,
+} from '../../src/store/zakat.js';
+import { backupOf, begin, launch, loadText } from '../support/journal.js';
+import { NOTE, OLD, assetOf, ratesAt } from '../support/zakat.js';
+
+const TODAY = '2027-01-05';
+
+function calculate(journal) {
+  const { assets, typedPrices, debts, method } = journal.select(selectZakat);
+  const rates = journal.select(selectRates);
+  const input = {
+    ...journal.select(selectDebtInput),
+    assets: assets.map(({ value }) => value),
+    prices: pricesInForce(rates, typedPrices),
+    rates,
+    debts,
+    method,
+  };
+  journal.zakat.saveCalculation(calculationOf(assess(input), input));
+  return journal.select(selectCalculations);
+}
+
+async function withGold(getJson = async () => ratesAt(`${TODAY}T11:50`)) {
+  const journal = await begin(TODAY, 'male', { getJson });
+  await journal.zakat.refreshRates();
+  journal.zakat.setAsset('gold01', assetOf('gold', '24k', '100', OLD, { note: NOTE }));
+  return journal;
+}
+
+test('prices are asked for once they are over 15 minutes old, and a bad reply changes nothing', async () => {
+  const getJson = jest.fn(async () => ratesAt(`${TODAY}T11:50`));
+  const journal = await withGold(getJson);
+  journal.clock.advance(5 * 60_000);
+  expect([await journal.zakat.refreshRates(), getJson.mock.calls]).toEqual([true, [['/rates']]]);
+  journal.clock.advance(1);
+  getJson
+    .mockResolvedValueOnce(ratesAt(`${TODAY}T12:00`, { gold24Gram: '0' }))
+    .mockRejectedValueOnce(new Error('offline'));
+  expect([await journal.zakat.refreshRates(), await journal.zakat.refreshRates()]).toEqual([
+    false,
+    false,
+  ]);
+  expect((await journal.restart()).select(selectRates)).toEqual(ratesAt(`${TODAY}T11:50`));
+});
+
+test('a calculation is saved once a day, and later edits never change it', async () => {
+  const journal = await withGold();
+  const [first] = calculate(journal);
+  expect(calculate(await journal.restart())).toEqual([first]);
+  journal.clock.advance(1000);
+  journal.zakat.setTypedPrice('gold24Gram', '4000');
+  expect(calculate(journal).map(({ value }) => [value.sums.due, value.live?.source])).toEqual([
+    ['10000.00', undefined],
+    ['7500.00', 'truncgil'],
+  ]);
+  journal.zakat.setTypedPrice('gold24Gram', null);
+  journal.goTo('2027-01-06');
+  expect(calculate(journal)).toHaveLength(3);
+  journal.zakat.setAsset('gold01', null);
+  expect(journal.select(selectCalculations).at(-1)).toEqual(first);
+});
+
+test('every zakat record is in the backup, the live prices are not, and payments outlive their calculation', async () => {
+  const journal = await withGold();
+  journal.zakat.setDebts('1000.5');
+  journal.zakat.setMethod('nisabYear');
+  journal.zakat.setTypedPrice('usd', '41.2531');
+  const [{ id }] = calculate(journal);
+  journal.zakat.setPayment('pay001', { amount: '500', paidOn: TODAY, calculationId: id });
+  const fresh = await launch();
+  await loadText(fresh, backupOf(journal));
+  const reopened = await fresh.restart();
+  expect([selectZakat, selectCalculations].map(reopened.select)).toEqual(
+    [selectZakat, selectCalculations].map(journal.select),
+  );
+  expect([reopened.select(selectZakat).assets[0].value.note, reopened.select(selectRates)]).toEqual(
+    [NOTE, null],
+  );
+
+  reopened.zakat.deleteCalculation(id);
+  await loadText(reopened, backupOf(journal));
+  expect([
+    reopened.select(selectCalculations),
+    reopened.select(selectZakat).payments.length,
+  ]).toEqual([[], 1]);
+});
+
+test('an asset that cannot be understood is left out, told, and kept', async () => {
+  const journal = await withGold();
+  journal.zakat.setAsset('later1', assetOf('crypto', 'x', '1'));
+  journal.zakat.setDebts('5');
+  const reopened = await journal.restart();
+  expect([
+    reopened.select(selectZakat).assets.length,
+    reopened.select(selectUnsoundZakatCount),
+  ]).toEqual([1, 1]);
+  expect(journal.storage.dump()['pft:zakat']).toContain('crypto');
+});
+
+test('prices that arrive leave an undo on show', async () => {
+  const getJson = jest
+    .fn()
+    .mockResolvedValueOnce(null)
+    .mockResolvedValue(ratesAt(`${TODAY}T13:55`));
+  const journal = await withGold(getJson);
+  journal.showToast({ text: 'silindi' });
+  journal.goTo(TODAY, 14);
+  await journal.zakat.refreshRates();
+  expect(journal.state().toast).toEqual({ text: 'silindi' });
+});
