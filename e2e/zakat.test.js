@@ -161,12 +161,17 @@ test('a payment is recorded, corrected, and kept when its calculation is deleted
   await sees(page, 'button', '8.000,00 TL, 5 Ocak 2027 · Bir hesaba bağlı değil');
 });
 
-test('with 500 assets, "Hesapla" brings its result into view', async () => {
+test('with 500 assets, few are drawn, and "Hesapla" brings its result into view', async () => {
   const page = await open('/zekat', {
     origin,
     journal: await holding(...Array(500).fill(assetOf('try', 'try', '1000'))),
   });
   await sees(page, 'group', 'Toplam: 500.000,00 TL');
+  await tap(page, 'button', 'Varlık ekle');
+  await fill(page, 'Miktar', '1');
+  await tap(page, 'button', 'Kaydet');
+  await assetRow(page, 'havl bekliyor').waitFor();
+  assert.ok((await assetRow(page, 'havl doldu').count()) < 100);
   await tap(page, 'button', 'Hesapla');
   await page.waitForFunction(() => {
     const box = document

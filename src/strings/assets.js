@@ -59,13 +59,14 @@ export function nameAsset({ type, subtype, own }) {
   return type === 'gold' ? `${name} altın` : name;
 }
 
-/** "50 adet × 1,754 g × 0,916 × 3.000,00 TL" @param {Pick<Line, 'asset' | 'price'>} line */
+/** "50 adet × 1,754 g × 0,916 × 3.000,00 TL", and nothing for lira. @param {Pick<Line, 'asset' | 'price'>} line */
 export function workingOf({ asset, price }) {
   const { unit, grams, purity } = kindOf(asset);
+  if (unit === 'TRY') return '';
   const factors = [
     grams && `${formatDecimal(grams)} g`,
     purity && formatDecimal(purity),
-    unit !== 'TRY' && price && formatPrice(price),
+    price && formatPrice(price),
   ];
   return [formatQuantity(asset.quantity, unit), ...factors].filter(Boolean).join(' × ');
 }

@@ -36,9 +36,11 @@ export function AssetRow({ line, day, onPress }) {
             {value}
           </Text>
         </Row>
-        <Text variant="small" tone="onSurfaceVariant">
-          {[working, priceAge].filter(Boolean).join(' · ')}
-        </Text>
+        {working ? (
+          <Text variant="small" tone="onSurfaceVariant">
+            {[working, priceAge].filter(Boolean).join(' · ')}
+          </Text>
+        ) : null}
         {asset.note ? <Text variant="small">{asset.note}</Text> : null}
         <View style={styles.hawl}>
           <Icon name={hawlDone ? 'check' : 'timer-sand'} size={15} tone={tone} />

@@ -1,4 +1,5 @@
 import { PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -18,6 +19,7 @@ import { paymentsTowards, usePaidInYearUpTo, useZakatActions } from './useZakat.
 /** One saved calculation, with every line and price that it rests on.
  * @param {import('../../routes/routeTable.js').ScreenProps<'Calculation'>} props */
 export function CalculationScreen({ navigation, route }) {
+  const isHidden = !useIsFocused();
   const { id } = route.params;
   const { deleteCalculation } = useZakatActions();
   const today = useToday();
@@ -37,6 +39,7 @@ export function CalculationScreen({ navigation, route }) {
   return (
     <>
       <ListScreen
+        isHidden={isHidden}
         title={formatDay(day)}
         onBack={navigation.goBack}
         action={<Button kind="plain" label={common.delete} onPress={() => setAsking(true)} />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -16,6 +17,7 @@ import { usePaidInYearUpTo } from './useZakat.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Payments'>} props */
 export function PaymentsScreen({ navigation }) {
+  const isHidden = !useIsFocused();
   const { payments } = useSelect(selectZakat);
   const calculations = useSelect(selectCalculations);
   const paidLastYear = formatMoney(usePaidInYearUpTo(useToday()));
@@ -26,6 +28,7 @@ export function PaymentsScreen({ navigation }) {
   return (
     <>
       <ListScreen
+        isHidden={isHidden}
         title={zakatTitles.payments}
         onBack={navigation.goBack}
         head={

@@ -1,4 +1,5 @@
 import { MAX_ASSETS, PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListScreen } from '../../components/frame/ListScreen.js';
@@ -29,6 +30,7 @@ import { usePaidInYearUpTo, usePrices, useZakatActions } from './useZakat.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Zakat'>} props */
 export function ZakatScreen({ navigation }) {
+  const isHidden = !useIsFocused();
   const actions = useZakatActions();
   const { showToast } = useActions();
   const today = useToday();
@@ -124,6 +126,7 @@ export function ZakatScreen({ navigation }) {
   return (
     <>
       <ListScreen
+        isHidden={isHidden}
         title={zakatTitles.zakat}
         onMenu={navigation.openDrawer}
         action={<Button label={zakatText.calculate} disabled={!calculation} onPress={calculate} />}

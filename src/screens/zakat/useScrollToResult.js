@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+const JUMP_DELAYS_MS = [0, 150, 400];
+
 /** The result is the last thing in the list, and is drawn only after "Hesapla" has been tapped. */
 export function useScrollToResult() {
   const listRef = useRef(
@@ -9,7 +11,12 @@ export function useScrollToResult() {
   );
   const [requests, setRequests] = useState(0);
   useEffect(() => {
-    if (requests > 0) listRef.current?.scrollToEnd({ animated: false });
+    if (requests === 0) return;
+    // The list's own scrollToEnd draws rows all the way down. A jump draws only the last ones, whose
+    // true heights then move the end, so it is made again.
+    const jump = () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    const timers = JUMP_DELAYS_MS.map((delay) => setTimeout(jump, delay));
+    return () => timers.forEach(clearTimeout);
   }, [requests]);
   return { listRef, scrollToResult: () => setRequests((count) => count + 1) };
 }
