@@ -172,6 +172,7 @@ test('each kind of control answers the keyboard', async () => {
   await page.keyboard.press('Enter');
   await sees(page, 'group', 'Öğle borcu: 1.250');
   await control(page, 'button', 'Öğle: başlangıç borcu').press('Enter');
+  await page.getByRole('dialog').waitFor();
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 });

@@ -1,5 +1,5 @@
 import { cachePerInput } from './cachePerInput.js';
-import { addMonths, dateOf, dayAt, monthLength, monthOf } from './calendar/days.js';
+import { dateOf, dayAt, monthLength, monthOf, monthsBetween } from './calendar/days.js';
 import { toHijri } from './calendar/hijri.js';
 import { entriesOf } from './entries.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
@@ -110,10 +110,8 @@ let tracked = { first: '', last: '', months: /** @type {Month[]} */ ([]) };
 /** Every month that is tracked or has records, in order. @param {DebtInput} input */
 function monthsToCount({ journal, trackingStart, today }) {
   const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
-  if (first !== tracked.first || last !== tracked.last) {
-    tracked = { first, last, months: [] };
-    for (let month = first; month <= last; month = addMonths(month, 1)) tracked.months.push(month);
-  }
+  if (first !== tracked.first || last !== tracked.last)
+    tracked = { first, last, months: monthsBetween(first, last) };
   const untracked = [...journal.keys()].filter((month) => month < first || month > last);
   return untracked.length > 0 ? [...untracked, ...tracked.months].sort() : tracked.months;
 }

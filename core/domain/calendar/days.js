@@ -66,10 +66,21 @@ export function addMonths(month, count) {
   return monthOf(makeDay(Math.floor(index / 12), (index % 12) + 1, 1));
 }
 
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const MONTH_ENDINGS = MONTH_LENGTHS.map((_, index) => `-${zeroPad(index + 1)}`);
+
+/** Both included. @param {Month} first @param {Month} last @returns {Month[]} */
+export function monthsBetween(first, last) {
+  const months = [];
+  for (let year = yearOf(first); year <= yearOf(last); year++)
+    for (const ending of MONTH_ENDINGS) months.push(year + ending);
+  return months.slice(monthNumberOf(first) - 1, months.length - 12 + monthNumberOf(last));
+}
+
 /** @param {Month} month */
 export function monthLength(month) {
-  const [year, number] = [yearOf(month), monthNumberOf(month)];
-  return (Date.UTC(year, number) - Date.UTC(year, number - 1)) / MS_PER_DAY;
+  const number = monthNumberOf(month);
+  return number === 2 && isDay(`${month}-29`) ? 29 : MONTH_LENGTHS[number - 1];
 }
 
 /** @param {Month} month @returns {Day[]} */

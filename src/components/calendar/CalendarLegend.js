@@ -1,10 +1,11 @@
 import { FAST_STATUSES } from '@ibadet/core/domain/fasting/fasts.js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { fastText } from '../../strings/fasting.js';
 import { RADIUS } from '../../theme.js';
 import { FastIcon } from '../fasting/FastIcon.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -16,19 +17,19 @@ const DOT_STATES = /** @type {const} */ (['prayed', 'missed', 'vitirMissed', 'ex
 /** @param {{ label: string, children?: import('react').ReactNode }} props */
 function Item({ label, children }) {
   return (
-    <View style={styles.item}>
+    <Box style={styles.item}>
       {children}
       <Text variant="tiny" tone="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 export const CalendarLegend = memo(function CalendarLegend() {
   const looks = useCellLooks();
   return (
-    <View style={styles.legend}>
+    <Box style={styles.legend}>
       <Item label={calendarText.dotOrder} />
       <Row style={styles.items}>
         {DOT_STATES.map((state) => (
@@ -47,16 +48,16 @@ export const CalendarLegend = memo(function CalendarLegend() {
       </Row>
       <Row style={styles.items}>
         <Item label={calendarText.gap}>
-          <View style={[looks.plain, looks.gap, styles.swatch]} />
+          <Box style={[looks.plain, looks.gap, styles.swatch]} />
         </Item>
         <Item label={calendarText.ramazan}>
-          <View style={[looks.plain, looks.ramazan, styles.swatch]} />
+          <Box style={[looks.plain, looks.ramazan, styles.swatch]} />
         </Item>
         <Item label={calendarText.namedDay}>
           <Icon name="star-four-points" size={14} tone="gold" />
         </Item>
       </Row>
-    </View>
+    </Box>
   );
 });
 

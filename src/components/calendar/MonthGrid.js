@@ -1,9 +1,10 @@
 import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
 import { IS_NARROW, TEXT_SCALE } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Text } from '../ui/Text.js';
 import { DayCell } from './DayCell.js';
 
@@ -43,28 +44,28 @@ function HijriCaption({ week, calendar }) {
 export function MonthGrid({ month, entries, ...shared }) {
   /** @param {Day | null} day @param {number} column */
   function cell(day, column) {
-    if (!day) return <View key={column} style={styles.blank} />;
+    if (!day) return <Box key={column} style={styles.blank} />;
     const { makeUps: _, ...marks } = entries[dateOf(day) - 1];
     return <DayCell key={column} day={day} {...marks} {...shared} />;
   }
 
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.row}>
+    <Box style={styles.grid}>
+      <Box aria-hidden style={styles.row}>
         {SHORT_WEEKDAYS.map((name) => (
           <Text key={name} variant="cellWeekday" tone="onSurfaceVariant" style={styles.weekday}>
             {name}
           </Text>
         ))}
-      </View>
+      </Box>
       {/* Keyed by place, so that turning the month reuses the cells. */}
       {weeksOf(month).map((week, row) => (
         <Fragment key={row}>
           <HijriCaption week={week} calendar={shared.calendar} />
-          <View style={[styles.row, styles.week]}>{week.map(cell)}</View>
+          <Box style={[styles.row, styles.week]}>{week.map(cell)}</Box>
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { dayNames } from '../../strings/namedDays.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
@@ -8,16 +9,16 @@ import { Text } from '../ui/Text.js';
 export function NamedDayList({ runs }) {
   if (runs.length === 0) return null;
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {runs.map(({ name, first, last }) => (
-        <View key={name + first} accessible style={styles.line}>
+        <Box key={name + first} accessible style={styles.line}>
           <Icon name="star-four-points" size={14} tone="gold" />
           <Text variant="small" style={styles.words}>
             <Text variant="smallLabel">{calendarText.run(first, last)}</Text> {dayNames[name]}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

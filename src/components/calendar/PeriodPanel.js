@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
@@ -30,7 +31,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
   /** @param {number} count */
   const arrow = (count) =>
     stepper && (
-      <View style={styles.arrow}>
+      <Box style={styles.arrow}>
         <IconButton
           icon={count < 0 ? 'chevron-left' : 'chevron-right'}
           spoken={count < 0 ? stepper.previous : stepper.next}
@@ -38,14 +39,14 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           disabled={!stepper.canStep(count)}
           onPress={() => stepper.onStep(count)}
         />
-      </View>
+      </Box>
     );
   const align = stepper && styles.centred;
   const spoken = [gregorian, hijri, place, occasion].filter(Boolean).join(', ');
   // The spaces keep the texts apart for voice control, which reads them as one.
   const names = (
     <LiveRegion kind="change" message={spoken}>
-      <View style={[styles.line, stepper && styles.centredLine]}>
+      <Box style={[styles.line, stepper && styles.centredLine]}>
         <Text
           variant={stepper ? 'subtitle' : 'title'}
           tone="onPanel"
@@ -54,7 +55,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           {gregorian}{' '}
         </Text>
         {stepper && action && <Icon name="chevron-down" size={20} tone="onPanel" />}
-      </View>
+      </Box>
       <Row style={[styles.secondLine, stepper && styles.centredLine]}>
         <Text
           variant={stepper ? 'smallLabel' : 'label'}
@@ -89,7 +90,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           {names}
         </Touchable>
       ) : (
-        <View style={styles.names}>{names}</View>
+        <Box style={styles.names}>{names}</Box>
       )}
       {arrow(1)}
     </Panel>

@@ -1,10 +1,11 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dayText } from '../../strings/day.js';
 import { prayerText } from '../../strings/prayers.js';
 import { SwitchRow } from '../forms/SwitchRow.js';
 import { Button } from '../ui/Button.js';
+import { Box } from '../ui/elements';
 import { FastControl } from './FastControl.js';
 import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
@@ -62,7 +63,7 @@ export function DayEditor({
   );
 
   return (
-    <View style={styles.cards}>
+    <Box style={styles.cards}>
       {closedNote}
       {fastsFirst && fast}
       {!closedNote && (
@@ -102,7 +103,7 @@ export function DayEditor({
           onChange={on.onExempt}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

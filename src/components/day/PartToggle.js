@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -22,7 +22,7 @@ const TONES = /** @type {const} */ ({
   sunnah: { open: 'onSurfaceVariant', ticked: 'primary' },
 });
 
-/** @param {ToggleProps & Pick<import('react-native').ViewProps, 'style' | 'children'>} props */
+/** @param {ToggleProps & Pick<import('../ui/elements').BoxProps, 'style' | 'children'>} props */
 function PartCheckbox({ part, ticked, disabled, onTick, style, children }) {
   const spoken = [prayerText.parts[part.id][1], prayerText.rakats(part.rakats)];
   if (part.rank === 'vacip') spoken.push(prayerText.vacip);
@@ -61,9 +61,9 @@ export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ pr
         {prayerText.rakats(part.rakats)}
       </Text>
       {ticked && (
-        <View style={styles.check}>
+        <Box style={styles.check}>
           <Icon name="check-bold" size={10} tone="primary" />
-        </View>
+        </Box>
       )}
     </PartCheckbox>
   );

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { InlineNote } from '../ui/InlineNote.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
@@ -43,7 +44,7 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
         {makeUps && (
           <>
             {/* The slot is always there, so that "+1" never moves under a tapping thumb. */}
-            <View style={styles.undoSlot}>
+            <Box style={styles.undoSlot}>
               {makeUps.canUndo && (
                 <Touchable aria-label={spoken.undo} onPress={makeUps.onUndo} style={styles.undo}>
                   <Icon name="undo-variant" size={20} tone="primary" />
@@ -52,7 +53,7 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
                   </Text>
                 </Touchable>
               )}
-            </View>
+            </Box>
             <Button
               label={debtText.addMakeUp}
               spoken={spoken.addMakeUp}
@@ -64,12 +65,12 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
         )}
       </Row>
       <Row style={styles.terms}>
-        <View style={styles.starting}>
+        <Box style={styles.starting}>
           <Touchable aria-label={spoken.starting} onPress={onEditStarting} style={styles.edit}>
             <Icon name="pencil-outline" size={16} tone="primary" />
           </Touchable>
           <Term label={debtText.starting} count={debt.starting} />
-        </View>
+        </Box>
         <Term label={debtText.missed} count={debt.missed} grow />
         <Term label={makeUps ? debtText.prayed : debtText.fasted} count={debt.madeUp} grow />
         {makeUps && <Term label={debtText.today} count={makeUps.today} grow />}
@@ -84,12 +85,12 @@ export function DebtCard({ kind, debt, onEditStarting, makeUps }) {
 function Term({ label, count, grow }) {
   const styles = useStyles();
   return (
-    <View accessible style={[styles.term, grow && styles.grow]}>
+    <Box accessible style={[styles.term, grow && styles.grow]}>
       <Text variant="tiny" tone="onSurfaceVariant">
         {label}
       </Text>
       <Text variant="label">{formatCount(count)}</Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { FAST_ICONS } from './FastIcon.js';
@@ -13,9 +14,9 @@ import { FAST_ICONS } from './FastIcon.js';
  */
 export function FastCountList({ counts, outcomes, tone }) {
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {outcomes.map((outcome) => (
-        <View
+        <Box
           key={outcome}
           accessible
           role="group"
@@ -29,9 +30,9 @@ export function FastCountList({ counts, outcomes, tone }) {
           <Text variant="heading" tone={tone}>
             {counts[outcome]}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

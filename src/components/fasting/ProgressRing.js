@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE, usePalette } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
@@ -32,8 +33,8 @@ export function ProgressRing({ fasted, isDue, spoken }) {
   const palette = usePalette();
   const done = fasted.filter(Boolean).length;
   return (
-    <View accessible role="img" aria-label={spoken} style={styles.ring}>
-      <View style={styles.arcs}>
+    <Box accessible role="img" aria-label={spoken} style={styles.ring}>
+      <Box style={styles.arcs}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           {isDue ? (
             <Circle {...CIRCLE} stroke={palette.onPanel} strokeOpacity={0.18} />
@@ -58,7 +59,7 @@ export function ProgressRing({ fasted, isDue, spoken }) {
               <Path d={beadsPath(fasted, true)} {...LIT} stroke={palette.goldOnPanel} />
             ))}
         </Svg>
-      </View>
+      </Box>
       {isDue || done > 0 ? (
         <>
           <Text variant="figure" tone="onPanel">
@@ -71,7 +72,7 @@ export function ProgressRing({ fasted, isDue, spoken }) {
       ) : (
         <Icon name="moon-waning-crescent" size={44} tone="goldOnPanel" />
       )}
-    </View>
+    </Box>
   );
 }
 

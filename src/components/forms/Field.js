@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SMALL_LINE_HEIGHT } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 import { Text } from '../ui/Text.js';
 
@@ -17,11 +18,11 @@ import { Text } from '../ui/Text.js';
 export function Field({ label, hint, error, status, hintLines = 1, children }) {
   const message = error ?? status;
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {(hint ?? message) && (
-        <View style={[styles.foot, { minHeight: hintLines * SMALL_LINE_HEIGHT }]}>
+        <Box style={[styles.foot, { minHeight: hintLines * SMALL_LINE_HEIGHT }]}>
           <Text
             aria-hidden={Boolean(message)}
             variant="small"
@@ -31,13 +32,13 @@ export function Field({ label, hint, error, status, hintLines = 1, children }) {
             {hint}
           </Text>
           {message && (
-            <View style={[styles.layer, styles.over]}>
+            <Box style={[styles.layer, styles.over]}>
               <InlineNote kind={error ? 'error' : 'status'}>{message}</InlineNote>
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Card } from '../ui/Card.js';
+import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -19,9 +19,9 @@ export function SwitchRow({ label, hint, on, disabled, onChange }) {
     >
       <Card style={styles.row}>
         <HintedLabel label={label} hint={hint} />
-        <View style={[styles.track, on && styles.trackOn]}>
-          <View style={[styles.thumb, on && styles.thumbOn]} />
-        </View>
+        <Box style={[styles.track, on && styles.trackOn]}>
+          <Box style={[styles.thumb, on && styles.thumbOn]} />
+        </Box>
       </Card>
     </Touchable>
   );

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, themedStyles } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable.js';
 export function TabBar({ tabs }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <Box role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {tabs.map(({ label, icon, current, onPress }) => {
         const tone = current ? 'primary' : 'onSurfaceVariant';
         return (
@@ -24,16 +24,16 @@ export function TabBar({ tabs }) {
             onPress={onPress}
             style={styles.tab}
           >
-            <View style={[styles.pill, current && styles.current]}>
+            <Box style={[styles.pill, current && styles.current]}>
               {icon && <Icon name={icon} tone={tone} />}
-            </View>
+            </Box>
             <Text variant={current ? 'smallLabel' : 'small'} tone={tone}>
               {label}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../ui/elements';
 import { LiveRegion } from '../ui/LiveRegion.js';
 import { Text } from '../ui/Text.js';
 import { GuidePicture } from './GuidePicture.js';
@@ -12,7 +13,7 @@ import { GuidePicture } from './GuidePicture.js';
  */
 export function GuidePage({ scene, title, body, children }) {
   return (
-    <View style={styles.page}>
+    <Box style={styles.page}>
       {scene && <GuidePicture scene={scene} />}
       <LiveRegion
         kind="change"
@@ -26,8 +27,8 @@ export function GuidePage({ scene, title, body, children }) {
           {body}
         </Text>
       </LiveRegion>
-      {children && <View style={styles.controls}>{children}</View>}
-    </View>
+      {children && <Box style={styles.controls}>{children}</Box>}
+    </Box>
   );
 }
 

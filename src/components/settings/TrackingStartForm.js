@@ -12,12 +12,13 @@ import { Button } from '../ui/Button.js';
  * @param {object} props
  * @param {Day | null} props.current
  * @param {Day} props.today
- * @param {(start: Day | null) => number} props.owedFrom The prayers owed under a given start.
+ * @param {number} props.owed The prayers owed now.
+ * @param {(start: Day) => number} props.owedFrom Those owed under another start.
  * @param {string | null} props.draft What has been typed and not yet saved.
  * @param {(text: string) => void} props.onDraft
  * @param {(start: Day) => void} props.onSave
  */
-export function TrackingStartForm({ current, today, owedFrom, draft, onDraft, onSave }) {
+export function TrackingStartForm({ current, today, owed, owedFrom, draft, onDraft, onSave }) {
   const [submitted, setSubmitted] = useState(false);
   const text = draft ?? (current ? formatTypedDay(current) : '');
   const { value, error } = readDayBox(text, today, submitted);
@@ -41,7 +42,7 @@ export function TrackingStartForm({ current, today, owedFrom, draft, onDraft, on
       error={error}
       status={
         value && value !== current
-          ? settingsText.trackingPreview(value, owedFrom(current), owedFrom(value))
+          ? settingsText.trackingPreview(value, owed, owedFrom(value))
           : undefined
       }
     >

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Text } from './Text.js';
 
 /** The words of a row that is one control. @param {{ label: string, hint?: string }} props */
 export function HintedLabel({ label, hint }) {
   return (
-    <View style={styles.words}>
+    <Box style={styles.words}>
       {/* The space keeps the two apart for voice control, which reads them as one text. */}
       <Text variant="label">{label} </Text>
       {hint && (
@@ -12,7 +13,7 @@ export function HintedLabel({ label, hint }) {
           {hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 
 /** Lays its children side by side, and wraps them when they no longer fit.
- * @param {import('react-native').ViewProps & { spread?: boolean }} props */
+ * @param {import('./elements').BoxProps & { spread?: boolean }} props */
 export function Row({ spread, style, ...props }) {
-  return <View style={[styles.row, spread && styles.spread, style]} {...props} />;
+  return <Box style={[styles.row, spread && styles.spread, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

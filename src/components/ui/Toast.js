@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { Surface } from 'react-native-paper';
 import { common } from '../../strings/common.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Button } from './Button.js';
+import { Box } from './elements';
 import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -20,7 +20,7 @@ export function Toast({ children, onDismiss, onUndo, isError }) {
   }, [children, onDismiss, onUndo]);
 
   return (
-    <Surface elevation={2} style={styles.bar}>
+    <Box style={styles.bar}>
       <Touchable
         role="none"
         accessible={false}
@@ -40,7 +40,7 @@ export function Toast({ children, onDismiss, onUndo, isError }) {
           onPress={onUndo}
         />
       )}
-    </Surface>
+    </Box>
   );
 }
 
@@ -52,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
     backgroundColor: palette.inverseSurface,
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
   },
   message: {
     flexGrow: 1,

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { assetText, nameAsset, workingOf } from '../../strings/assets.js';
 import { Card } from '../ui/Card.js';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { TapCover } from '../ui/TapCover.js';
@@ -27,7 +28,7 @@ export function AssetRow({ line, day, onPress }) {
 
   return (
     <Card style={styles.card}>
-      <View aria-hidden={Boolean(onPress)} style={styles.words}>
+      <Box aria-hidden={Boolean(onPress)} style={styles.words}>
         <Row spread style={styles.line}>
           <Text variant="heading" style={styles.text}>
             {name}
@@ -42,15 +43,15 @@ export function AssetRow({ line, day, onPress }) {
           </Text>
         ) : null}
         {asset.note ? <Text variant="small">{asset.note}</Text> : null}
-        <View style={styles.hawl}>
+        <Box style={styles.hawl}>
           <Icon name={hawlDone ? 'check' : 'timer-sand'} size={15} tone={tone} />
           <Text variant="small" tone={tone} style={styles.text}>
             {[assetText.hawlShown[hawlDone ? 'done' : 'pending'], completes]
               .filter(Boolean)
               .join(' · ')}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {onPress && <TapCover aria-label={spoken} onPress={onPress} />}
     </Card>
   );

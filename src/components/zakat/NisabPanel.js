@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { zakatText } from '../../strings/zakat.js';
 import { RADIUS, themedStyles } from '../../theme.js';
+import { Box } from '../ui/elements';
 import { Panel } from '../ui/Panel.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -18,31 +19,31 @@ export function NisabPanel({ sums }) {
   const share = sums ? Math.min((Number(sums.total) / Number(sums.nisab)) * THRESHOLD, 100) : 0;
   return (
     <Panel plain style={styles.panel}>
-      <View accessible role="group" aria-label={`${zakatText.total}: ${total}`}>
+      <Box accessible role="group" aria-label={`${zakatText.total}: ${total}`}>
         <Text variant="small" tone="onPanel">
           {zakatText.total}
         </Text>
         <Text variant="sum" tone="onPanel">
           {total}
         </Text>
-      </View>
-      <View style={styles.bar}>
-        <View style={styles.track} />
-        <View style={[styles.fill, { width: `${share}%` }]} />
-        <View style={styles.threshold} />
-      </View>
+      </Box>
+      <Box style={styles.bar}>
+        <Box style={styles.track} />
+        <Box style={[styles.fill, { width: `${share}%` }]} />
+        <Box style={styles.threshold} />
+      </Box>
       <Row spread style={styles.foot}>
         <Text variant="smallLabel" tone="goldOnPanel">
           {sums && (sums.reachesNisab ? zakatText.aboveNisab : zakatText.verdicts.belowNisab)}
         </Text>
-        <View
+        <Box
           accessible
           role="group"
           aria-label={`${zakatText.nisab}: ${nisab}`}
           style={styles.nisab}
         >
           <Text variant="small" tone="onPanel">{`${zakatText.nisab}: ${nisab}`}</Text>
-        </View>
+        </Box>
       </Row>
     </Panel>
   );

@@ -7,7 +7,7 @@ import {
 import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
 import { fastingYear, outcomesTalliedIn } from '@ibadet/core/domain/fasting/fastStats.js';
 import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FastCountList } from '../../components/fasting/FastCountList.js';
 import { FastDayList } from '../../components/fasting/FastDayList.js';
 import { FastYearCard } from '../../components/fasting/FastYearCard.js';
@@ -15,6 +15,7 @@ import { ProgressRing } from '../../components/fasting/ProgressRing.js';
 import { Select } from '../../components/forms/Select.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
+import { Box } from '../../components/ui/elements';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Panel } from '../../components/ui/Panel.js';
@@ -105,7 +106,7 @@ export function FastingScreen({ navigation }) {
             isDue={isRamazan}
             spoken={fastText.ring(shown, fasted, days.length)}
           />
-          <View style={styles.counts}>
+          <Box style={styles.counts}>
             <FastCountList
               counts={counts}
               outcomes={outcomesTalliedIn(shown.month)}
@@ -116,7 +117,7 @@ export function FastingScreen({ navigation }) {
                 {fastText.noneDue}
               </Text>
             )}
-          </View>
+          </Box>
         </Row>
       </Panel>
       {counts.unrecorded > 0 && <InlineNote>{fastText.unrecordedHint}</InlineNote>}

@@ -5,12 +5,15 @@ import { common } from '../../strings/common.js';
 
 /** Asks before its screen is left with something typed and not saved.
  * @param {{ isUnsaved: boolean, title: string, body: string }} props */
-export function LeaveGuard({ isUnsaved, ...words }) {
+export const LeaveGuard = ({ isUnsaved, ...words }) => isUnsaved && <ActiveGuard {...words} />;
+
+/** Apart, since its hook redraws the navigator. @param {{ title: string, body: string }} words */
+function ActiveGuard(words) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(
     /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
   );
-  usePreventRemove(isUnsaved, ({ data }) => setExit(data.action));
+  usePreventRemove(true, ({ data }) => setExit(data.action));
   if (!exit) return null;
   return (
     <QuestionDialog

@@ -2,7 +2,7 @@ import { countDebts, prayersOwed } from '@ibadet/core/domain/debt.js';
 import { parsePastDay } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
 import { TrackingStartForm } from '../../components/settings/TrackingStartForm.js';
-import { selectDebtInput } from '../../store/debts.js';
+import { selectDebtInput, selectPrayersOwed } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { MONTHS } from '../../strings/dates.js';
 import { settingsText } from '../../strings/settings.js';
@@ -13,6 +13,7 @@ export function TrackingStartSetting() {
   const { setTrackingStart, showToast } = useActions();
   const debtInput = useSelect(selectDebtInput);
   const { trackingStart: current, today } = debtInput;
+  const owed = useSelect(selectPrayersOwed);
   const [draft, setDraft] = useState(/** @type {string | null} */ (null));
 
   const isUnsaved =
@@ -28,7 +29,7 @@ export function TrackingStartSetting() {
   return (
     <>
       <TrackingStartForm
-        {...{ current, today, draft }}
+        {...{ current, today, draft, owed }}
         owedFrom={(trackingStart) => prayersOwed(countDebts({ ...debtInput, trackingStart }))}
         onDraft={setDraft}
         onSave={save}
