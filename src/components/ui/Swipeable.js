@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useState } from 'react';
+import { Animated, Platform, StyleSheet } from 'react-native';
+import { PanArea } from './PanArea';
 import { IsSwipingContext } from './Touchable.js';
 
 const START_DISTANCE = 14;
@@ -20,7 +20,6 @@ function createDrag() {
       offset.setValue(distance * DRAG_SHARE);
     },
     release() {
-      if (!swiping) return;
       setTimeout(() => (swiping = false));
       const useNativeDriver = Platform.OS !== 'web';
       Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver }).start();
@@ -35,36 +34,23 @@ function createDrag() {
  */
 export function Swipeable({ onTurn, children }) {
   const [drag] = useState(createDrag);
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('swipe')
-        // On phones the callbacks would otherwise run as worklets, where React state is out of reach.
-        .runOnJS(true)
-        .activeOffsetX([-START_DISTANCE, START_DISTANCE])
-        .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
-        .onStart(({ translationX }) => drag.follow(translationX))
-        .onUpdate(({ translationX }) => drag.follow(translationX))
-        .onEnd(({ translationX }, finished) => {
-          if (!finished || Math.abs(translationX) < TURN_DISTANCE) return;
-          // The new page comes in from the side the finger started on.
-          drag.follow(-translationX);
-          onTurn(-Math.sign(translationX));
-        })
-        .onFinalize(drag.release),
-    [drag, onTurn],
-  );
+
+  /** @param {number} distance */
+  function end(distance) {
+    if (Math.abs(distance) >= TURN_DISTANCE) {
+      // The new page comes in from the side the finger started on.
+      drag.follow(-distance);
+      onTurn(-Math.sign(distance));
+    }
+    drag.release();
+  }
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
-            <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <PanArea slack={START_DISTANCE} onMove={drag.follow} onEnd={end}>
+      <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
+        <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
+      </Animated.View>
+    </PanArea>
   );
 }
 

@@ -36,3 +36,9 @@
 :where(.button:not(:disabled)) {
   cursor: pointer;
 }
+
+.pan-area {
+  flex-grow: 1;
+  touch-action: pan-y;
+  user-select: none;
+}

@@ -13,6 +13,7 @@ import { FastDayList } from '../../components/fasting/FastDayList.js';
 import { FastYearCard } from '../../components/fasting/FastYearCard.js';
 import { ProgressRing } from '../../components/fasting/ProgressRing.js';
 import { Select } from '../../components/forms/Select.js';
+import { BelowFold } from '../../components/frame/BelowFold.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
 import { Box } from '../../components/ui/elements';
@@ -135,10 +136,12 @@ export function FastingScreen({ navigation }) {
         today={today}
         onOpenDay={(day) => navigation.navigate('Day', { day })}
       />
-      <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
-        {fastText.year(shown.year)}
-      </Text>
-      <FastYearCard year={year} onOpenMonth={showMonth} />
+      <BelowFold>
+        <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
+          {fastText.year(shown.year)}
+        </Text>
+        <FastYearCard year={year} onOpenMonth={showMonth} />
+      </BelowFold>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { THEMES } from '@ibadet/core/domain/preferences.js';
 import { StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/forms/ChoiceField.js';
+import { BelowFold } from '../../components/frame/BelowFold.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { ProfileFields } from '../../components/settings/ProfileFields.js';
 import { Button } from '../../components/ui/Button.js';
@@ -44,18 +45,21 @@ export function SettingsScreen({ navigation }) {
       <Card style={styles.card}>
         <HijriSetting />
       </Card>
-      <Card style={styles.card}>
-        <BackupControls />
-      </Card>
-      <Button
-        kind="tonal"
-        icon="book-open-page-variant-outline"
-        label={settingsText.openGuide}
-        onPress={() => navigation.navigate('Guide')}
-      />
-      <Text variant="tiny" tone="onSurfaceVariant">
-        {settingsText.credits}
-      </Text>
+      <BelowFold>
+        {' '}
+        <Card style={styles.card}>
+          <BackupControls />
+        </Card>
+        <Button
+          kind="tonal"
+          icon="book-open-page-variant-outline"
+          label={settingsText.openGuide}
+          onPress={() => navigation.navigate('Guide')}
+        />
+        <Text variant="tiny" tone="onSurfaceVariant">
+          {settingsText.credits}
+        </Text>
+      </BelowFold>
     </ScreenFrame>
   );
 }
