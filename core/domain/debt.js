@@ -1,14 +1,16 @@
 import { cachePerInput } from './cachePerInput.js';
-import { dateOf, dayAt, monthLength, monthOf, monthsBetween } from './calendar/days.js';
+import { addDays, dayAt } from './calendar/days.js';
 import { toHijri } from './calendar/hijri.js';
-import { entriesOf } from './entries.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
-import { DUE_PRAYERS, SETTLED_BY, owesUnticked } from './prayer/prayers.js';
+import { cachePerSpan, monthsToCount } from './monthSpans.js';
+import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from './prayer/prayers.js';
 import { firstUncountedDay } from './wrongClock.js';
 
 /**
  * @import { Day, Month } from './calendar/days.js'
- * @import { Journal } from './entries.js'
+ * @import { HijriCalendar } from './calendar/hijri.js'
+ * @import { Journal, MonthEntries } from './entries.js'
+ * @import { Span } from './monthSpans.js'
  */
 
 /** @typedef {(typeof DEBT_KINDS)[number]} DebtKind */
@@ -31,7 +33,7 @@ import { firstUncountedDay } from './wrongClock.js';
  * @property {Record<DebtKind, number>} startingDebts
  * @property {Day | null} trackingStart
  * @property {Day} today
- * @property {import('./calendar/hijri.js').HijriCalendar} calendar
+ * @property {HijriCalendar} calendar
  */
 
 /**
@@ -51,25 +53,19 @@ function addDay(change, madeUp, missed) {
   change.missed += missed;
 }
 
-/**
- * Which days of a month count, as indexes that end before their limit: prayers can be missed
- * `from` … `to`, and records count up to `end`.
- * @typedef {{ from: number, to: number, end: number }} Span
- */
-
-/** @param {Month} month @param {Span} span @param {DebtInput} input @returns {DebtChange[]} */
-function sumUpMonth(month, { from, to, end }, { journal, calendar }) {
-  const entries = entriesOf(journal, month);
+/** @param {Month} month @param {MonthEntries} entries @param {Span} span @param {HijriCalendar} calendar
+ * @returns {DebtChange[]} */
+function sumUpMonth(month, entries, { from, to, end }, calendar) {
   const changes = DEBT_KINDS.map(() => ({ missed: 0, madeUp: 0, floor: 0 }));
   for (let index = 0; index < end; index++) {
     const entry = entries[index];
-    const due = index >= from && index < to && owesUnticked(entry);
+    const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
     for (let prayer = 0; prayer < FAST; prayer++) {
       const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
-      const missed = due && !(entry.ticks & SETTLED_BY[prayer]) ? 1 : 0;
+      const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
       if (madeUp || missed) addDay(changes[prayer], madeUp, missed);
     }
-    const hijri = (entry.fast || entry.exempt) && toHijri(dayAt(month, index), calendar);
+    const hijri = (entry.fast || entry.exemptFromFast) && toHijri(dayAt(month, index), calendar);
     if (hijri) {
       const fast = countedFast(entry, hijri);
       addDay(changes[FAST], Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
@@ -78,48 +74,16 @@ function sumUpMonth(month, { from, to, end }, { journal, calendar }) {
   return changes;
 }
 
-/** For each calendar and each month's entries, the sums by span. */
-const summedMonths = cachePerInput(() =>
-  cachePerInput(() => /** @type {Map<number, DebtChange[]>} */ (new Map())),
+const changesIn = cachePerInput(
+  /** @param {HijriCalendar} calendar */ (calendar) =>
+    cachePerSpan((entries, span, month) => sumUpMonth(month, entries, span, calendar)),
 );
 
-/** @param {Month} month @param {Day} uncounted @param {DebtInput} input */
-function changesIn(month, uncounted, input) {
-  const { journal, trackingStart, today, calendar } = input;
-  const length = monthLength(month);
-  /** How many of the month's days come before `day`. @param {Day} day */
-  const daysBefore = (day) => {
-    if (day.startsWith(month)) return dateOf(day) - 1;
-    return day > month ? length : 0;
-  };
-  const span = {
-    from: daysBefore(trackingStart ?? today),
-    to: daysBefore(today),
-    end: daysBefore(uncounted),
-  };
-  const bySpan = summedMonths(calendar)(entriesOf(journal, month));
-  const key = (span.from * 32 + span.to) * 32 + span.end;
-  const changes = bySpan.get(key) ?? sumUpMonth(month, span, input);
-  bySpan.set(key, changes);
-  return changes;
-}
-
-/** The last run of tracked months asked for, since a tick never changes it. */
-let tracked = { first: '', last: '', months: /** @type {Month[]} */ ([]) };
-
-/** Every month that is tracked or has records, in order. @param {DebtInput} input */
-function monthsToCount({ journal, trackingStart, today }) {
-  const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
-  if (first !== tracked.first || last !== tracked.last)
-    tracked = { first, last, months: monthsBetween(first, last) };
-  const untracked = [...journal.keys()].filter((month) => month < first || month > last);
-  return untracked.length > 0 ? [...untracked, ...tracked.months].sort() : tracked.months;
-}
-
-/** @param {DebtInput} input @returns {Debts} */
-export function countDebts(input) {
-  const uncounted = firstUncountedDay(input.today);
-  const months = monthsToCount(input).map((month) => changesIn(month, uncounted, input));
+/** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
+ * @returns {Debts} */
+export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
+  const changesOf = changesIn(input.calendar);
+  const months = monthsToCount(input).map((month) => changesOf(month, input, uncounted));
   const debts = DEBT_KINDS.map((kind, index) => {
     const starting = input.startingDebts[kind];
     let [owed, missed, madeUp] = [starting, 0, 0];
@@ -137,3 +101,7 @@ export function countDebts(input) {
 /** @param {Debts} debts */
 export const prayersOwed = (debts) =>
   DUE_PRAYERS.reduce((sum, prayer) => sum + debts[prayer].owed, 0);
+
+/** What was still owed after a day's make-ups, and before its own misses.
+ * @param {DebtInput} input @param {Day} day */
+export const debtsDuring = (input, day) => countDebts({ ...input, today: day }, addDays(day, 1));

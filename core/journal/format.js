@@ -4,6 +4,7 @@ import { ANY_FIELD, checkTable } from './fields.js';
 import { DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, dayIdPattern, monthOfKey } from './keys.js';
 import { CALENDAR_FIELDS, KEPT_RAMAZAN_FIELDS } from './kinds/calendar.js';
 import { DEVICE_FIELDS } from './kinds/device.js';
+import { exemptFields } from './kinds/exemptions.js';
 import { fastFields } from './kinds/fasts.js';
 import { makeUpFields } from './kinds/makeUps.js';
 import { SETTINGS_FIELDS } from './kinds/settings.js';
@@ -33,6 +34,7 @@ const FIELDS_BY_MONTH_LENGTH = new Map(
         ...tickFields(day),
         ...makeUpFields(day),
         ...fastFields(day),
+        ...exemptFields(day),
         ...KEPT_RAMAZAN_FIELDS,
       }),
     ];

@@ -1,6 +1,7 @@
 import { cachePerInput } from '../domain/cachePerInput.js';
 import { BLANK_MONTH, blankEntry } from '../domain/entries.js';
 import { monthOfKey } from './keys.js';
+import { readExemptions } from './kinds/exemptions.js';
 import { readFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
 import { readTicks } from './kinds/ticks.js';
@@ -17,6 +18,7 @@ const entriesOfPage = cachePerInput(
     readTicks(page, entries);
     readMakeUps(page, entries);
     readFasts(page, entries);
+    readExemptions(page, entries);
     return entries;
   },
 );

@@ -62,6 +62,37 @@ export const setValue = (field, id, value) => (page, now) => {
   return withRecord(page, field, { id, value, stamp: stampAfter(previous?.stamp ?? 0, now) });
 };
 
+/** `setValue` for many records of one field, in one merge.
+ * @param {string} field @param {(readonly [id: string, value: string | null])[]} values @returns {Edit} */
+export const setValues = (field, values) => (page, now) => {
+  if (values.length === 0) return page;
+  const held = new Map(readRecords(page, field).map((record) => [record.id, record]));
+  const changed = values
+    .filter(([id, value]) => (held.get(id)?.value ?? null) !== value)
+    .map(([id, value]) =>
+      encodeRecord({ id, value, stamp: stampAfter(held.get(id)?.stamp ?? 0, now) }),
+    );
+  return changed.length > 0 ? mergePages(page, new Map([[field, changed.join(' ')]])) : page;
+};
+
+/** Gives the records that an edit changed their old values again. It is not for tallies.
+ * @param {Page} before @param {Page} after @returns {Edit} */
+export const undoOf = (before, after) => (page, now) => {
+  const edits = [...after.keys()]
+    .filter((field) => after.get(field) !== before.get(field))
+    .map((field) => {
+      const old = new Map(readRecords(before, field).map((record) => [record.id, record]));
+      const changed = readRecords(after, field).filter(
+        ({ id, stamp }) => stamp !== old.get(id)?.stamp,
+      );
+      return setValues(
+        field,
+        changed.map(({ id }) => [id, old.get(id)?.value ?? null]),
+      );
+    });
+  return inTurn(edits)(page, now);
+};
+
 /** @param {Edit[]} edits @returns {Edit} */
 export const inTurn = (edits) => (start, now) =>
   edits.reduce((page, edit) => edit(page, now), start);

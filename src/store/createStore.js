@@ -3,10 +3,13 @@ import { createStore as createVanillaStore } from 'zustand/vanilla';
 import { backupActions } from './backup.js';
 import { calendarActions } from './calendarChanges.js';
 import { debtActions } from './debts.js';
+import { exemptionActions } from './exemptions.js';
 import { fastActions } from './fasts.js';
+import { makeUpActions } from './makeUps.js';
 import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
 import { prayerActions } from './prayers.js';
+import { rangeActions } from './ranges.js';
 import { settingsActions } from './settings.js';
 import { createTimekeeper, readTime } from './time.js';
 import { toastActions } from './toast.js';
@@ -21,7 +24,7 @@ import { wrongClockActions } from './wrongClock.js';
  * @import { ToastMessage } from './toast.js'
  */
 
-/** @typedef {StorageState & LocalTime & { launchId: string, toast: ToastMessage | null }} State */
+/** @typedef {StorageState & LocalTime & { launchId: string, toast: ToastMessage | null, progress: number | null }} State */
 /** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
 /** @typedef {ReturnType<typeof createStore>} Store */
 
@@ -29,6 +32,7 @@ import { wrongClockActions } from './wrongClock.js';
  * What each subject's actions are built from.
  * @typedef {object} Tools
  * @property {() => State} getState
+ * @property {StateApi['setState']} setState For what is not stored.
  * @property {Services} services
  * @property {() => Day} readClock Brings the state's time up to date, and returns today.
  * @property {ReturnType<typeof createPersistence>} persistence
@@ -44,15 +48,18 @@ export function createStore(services) {
     ...readTime(services.clock),
     launchId: services.makeId(),
     toast: null,
+    progress: null,
   }));
   const { getState } = state;
   const { readClock, followClock } = createTimekeeper(state, services.clock);
   const persistence = createPersistence(state, services);
-  const { change } = persistence;
+  /** @type {Tools['change']} */
+  const change = (key, edit) => persistence.changeAll([[key, edit]]);
 
   /** @type {Tools} */
   const tools = {
     getState,
+    setState: state.setState,
     services,
     readClock,
     persistence,
@@ -85,10 +92,13 @@ export function createStore(services) {
       ...persistence.actions,
       ...prayerActions(tools),
       ...fastActions(tools),
+      ...exemptionActions(tools),
+      ...rangeActions(tools),
       ...calendarActions(tools),
       ...wrongClockActions(tools),
       ...toastActions(state),
       ...debtActions(tools),
+      ...makeUpActions(tools),
       ...settingsActions(tools),
       ...backupActions(tools),
     },

@@ -1,28 +1,20 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { countDebts, prayersOwed } from '@ibadet/core/domain/debt.js';
+import { PACES } from '@ibadet/core/domain/kazaPlan.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
-import {
-  DEVICE_KEY,
-  SETTINGS_KEY,
-  STARTING_DEBT_KEY,
-  monthKey,
-  monthOfKey,
-} from '@ibadet/core/journal/keys.js';
-import { DEVICE_ID_LENGTH, editDeviceId } from '@ibadet/core/journal/kinds/device.js';
-import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
+import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
+import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
+import { inTurn } from '@ibadet/core/journal/pages.js';
 import { selectCalendar } from './calendar.js';
 import { selectJournal, selectPage } from './journal.js';
-import { selectDeviceId, selectSettings } from './settings.js';
+import { selectOpenOffers, selectSettings } from './settings.js';
+import { changeUndoably } from './undo.js';
 
 /**
  * @import { DebtInput, DebtKind } from '@ibadet/core/domain/debt.js'
- * @import { DuePrayer } from '@ibadet/core/domain/prayer/prayers.js'
  * @import { State, Tools } from './createStore.js'
  */
-
-/** `countUnknown`: recorded although the count shows 0, because some records cannot be read.
- * @typedef {'recorded' | 'countUnknown' | 'nothingOwed' | 'refused'} MakeUpOutcome */
 
 const startingDebtsOf = cachePerInput(readStartingDebts);
 
@@ -46,52 +38,25 @@ export const selectDebts = cachePerInput(
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));
 
-/** Whether records that the counts rest on cannot be read. @param {State} state */
-const selectCountsInDoubt = ({ locked, damaged }) =>
-  [...Object.keys(locked), ...damaged].some(
-    (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
-  );
-
-/** The prayers for which "Geri al" has one of this phone's make-ups of today to take back.
- * @param {State} state */
-export function selectUndoableMakeUps(state) {
-  const page = selectPage(state, monthKey(state.today));
-  return DUE_PRAYERS.filter((prayer) =>
-    talliesOn(page, state.today, prayer, selectDeviceId(state)).some(({ own }) => own),
-  );
-}
-
-/** The phone's id, which is stored when first needed, and then the rest of this launch's.
- * @param {Tools} tools */
-export function claimWriterId({ getState, change }) {
-  const { launchId, locked } = getState();
-  const deviceId = selectDeviceId(getState());
-  if (!locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
-  return deviceId + launchId.slice(DEVICE_ID_LENGTH);
-}
+/** On the day that tracking begins, unless a starting debt has been entered. @param {State} state */
+export const selectOffersEstimate = (state) =>
+  selectOpenOffers(state).includes('estimate') &&
+  selectSettings(state).trackingStart === state.today &&
+  selectPage(state, STARTING_DEBT_KEY).size === 0;
 
 /** @param {Tools} tools */
-export function debtActions(tools) {
-  const { getState, change, changeDay, readClock, services } = tools;
-  return {
-    /** @param {DuePrayer} prayer @returns {MakeUpOutcome} */
-    addMakeUp(prayer) {
-      const today = readClock();
-      const isOwed = selectDebts(getState())[prayer].owed > 0;
-      if (!isOwed && !selectCountsInDoubt(getState())) return 'nothingOwed';
-      if (!changeDay(today, addMakeUps(today, prayer, claimWriterId(tools), 1))) return 'refused';
-      services.confirmByTouch?.();
-      return isOwed ? 'recorded' : 'countUnknown';
-    },
+export const debtActions = (tools) => ({
+  /** @param {DebtKind} kind @param {number} count */
+  setStartingDebt: (kind, count) => tools.change(STARTING_DEBT_KEY, editStartingDebt(kind, count)),
 
-    /** @param {DuePrayer} prayer */
-    undoMakeUp(prayer) {
-      const state = getState();
-      if (!selectUndoableMakeUps(state).includes(prayer)) return;
-      changeDay(state.today, removeMakeUps(state.today, prayer, selectDeviceId(state), 1));
-    },
+  /** @param {number} prayers Of each. @param {number | null} fasts With null, that debt stays. */
+  saveEstimate(prayers, fasts) {
+    const edits = DUE_PRAYERS.map((prayer) => editStartingDebt(prayer, prayers));
+    if (fasts !== null) edits.push(editStartingDebt('fast', fasts));
+    return changeUndoably(tools, [[STARTING_DEBT_KEY, inTurn(edits)]]);
+  },
 
-    /** @param {DebtKind} kind @param {number} count */
-    setStartingDebt: (kind, count) => change(STARTING_DEBT_KEY, editStartingDebt(kind, count)),
-  };
-}
+  /** @param {number} pace */
+  setKazaPace: (pace) =>
+    tools.change(SETTINGS_KEY, editSetting('kazaPace', pace === PACES[0] ? null : String(pace))),
+});

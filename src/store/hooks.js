@@ -10,6 +10,10 @@ const useJournalStore = () => /** @type {Store} */ (useContext(StoreContext));
 /** @template Value @param {(state: State) => Value} selector @returns {Value} */
 export const useSelect = (selector) => useStore(useJournalStore().state, selector);
 
+/** For handlers, which need the state as it is then and no redraw.
+ * @returns {() => State} */
+export const useGetState = () => useJournalStore().state.getState;
+
 export const useActions = () => useJournalStore().actions;
 
 /** The actions of a subject that is not part of the first load.

@@ -1,5 +1,6 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
+import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
 import { readJournal } from '@ibadet/core/journal/monthEntries.js';
 import { pageAt } from '@ibadet/core/journal/pages.js';
 
@@ -11,9 +12,16 @@ import { pageAt } from '@ibadet/core/journal/pages.js';
 /** @param {State} state @param {string} key */
 export const selectPage = (state, key) => pageAt(state.pages, key);
 
-export const selectJournal = cachePerInput(
-  /** @param {State} state */ ({ pages, locked }) => readJournal(pages, Object.keys(locked)),
+const selectCarried = cachePerInput(
+  /** @param {State} state */ ({ pages, locked, today }) =>
+    carryRuns(readJournal(pages, Object.keys(locked)), today),
 );
+
+/** @param {State} state */
+export const selectJournal = (state) => selectCarried(state).journal;
+
+/** The "Özel hâl" that reached its limit without being ended. @param {State} state */
+export const selectLapsedRun = (state) => selectCarried(state).lapsedRun;
 
 /** @param {State} state @param {Day} day */
 export const selectEntry = (state, day) => entryOf(selectJournal(state), day);

@@ -1,4 +1,4 @@
-import { offersCuma, withAllDue, withPart } from '@ibadet/core/domain/prayer/prayers.js';
+import { ALL_PARTS, offersCuma, partsToAdd, withPart } from '@ibadet/core/domain/prayer/prayers.js';
 import { currentTime, isBeforeDawn } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { selectEntry } from './journal.js';
@@ -18,25 +18,28 @@ export const selectCurrentTime = (state) => currentTime(state, selectProvince(st
 
 /** @param {Tools} tools */
 export function prayerActions({ getState, changeDay, services }) {
-  /** @param {Day} day */
-  const ticksOf = (day) => selectEntry(getState(), day).ticks;
-
   /** @param {Day} day @param {(ticks: Ticks) => Ticks} update */
   function changeTicks(day, update) {
-    if (changeDay(day, editTicks(day, update))) services.confirmByTouch?.();
+    const isMade = changeDay(day, editTicks(day, update));
+    if (isMade) services.confirmByTouch?.();
+    return isMade;
   }
 
   return {
     /** @param {Day} day @param {Part} part @param {boolean} ticked */
     setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
 
-    /** @param {Day} day @returns {(() => void) | null} what takes it back; null if it added nothing */
-    tickAllDue(day) {
-      const before = ticksOf(day);
-      const withCuma = offersCuma(day, selectSettings(getState()).gender);
-      changeTicks(day, (ticks) => withAllDue(ticks, withCuma));
-      const added = ticksOf(day) & ~before;
-      return added ? () => changeTicks(day, (ticks) => ticks & ~added) : null;
+    /** @param {Day} day @param {{ withSunnahs?: boolean }} [options] @returns {import('./undo.js').Undo} */
+    tickAllDue(day, { withSunnahs = false } = {}) {
+      const { ticks: before, exemptParts } = selectEntry(getState(), day);
+      const added = partsToAdd(before, {
+        withCuma: offersCuma(day, selectSettings(getState()).gender),
+        withSunnahs,
+        // On a wholly exempt day, she can only mean that she prayed after all.
+        skipped: exemptParts === ALL_PARTS ? 0 : exemptParts,
+      });
+      const isAdded = added !== 0 && changeTicks(day, (ticks) => ticks | added);
+      return isAdded ? () => changeTicks(day, (ticks) => ticks & ~added) : null;
     },
   };
 }

@@ -5,6 +5,7 @@ import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import {
   DEVICE_ID_LENGTH,
   editTheme,
+  markAnswered,
   markGuideDone,
   readDevice,
 } from '@ibadet/core/journal/kinds/device.js';
@@ -37,6 +38,9 @@ export const selectTheme = (state) => selectDevice(state).theme;
 export const selectDeviceId = (state) =>
   selectDevice(state).deviceId ?? state.launchId.slice(0, DEVICE_ID_LENGTH);
 
+/** @param {State} state */
+export const selectOpenOffers = (state) => selectDevice(state).openOffers;
+
 /** Finishing the guide writes two keys, so it shows until both are stored. If either exists but
  * cannot be read, this is no first launch.
  * @param {State} state */
@@ -60,6 +64,9 @@ export function settingsActions({ getState, change, readClock, persistence, serv
     /** @param {Day} day @returns {Promise<boolean>} whether it is stored */
     setTrackingStart: async (day) =>
       change(SETTINGS_KEY, editSetting('trackingStart', day)) && persistence.actions.save(),
+
+    /** @param {import('@ibadet/core/journal/kinds/device.js').Offer} offer */
+    answerOffer: (offer) => change(DEVICE_KEY, markAnswered(offer)),
 
     /** @param {Theme} theme */
     setTheme: (theme) => change(DEVICE_KEY, editTheme(theme)),

@@ -7,7 +7,9 @@ import { selectIsBeforeDawn } from './prayers.js';
  * The one passing message, which after a bulk action also carries its undo.
  * @typedef {object} ToastMessage
  * @property {string} text
- * @property {() => void} [undo]
+ * @property {import('./undo.js').Undo} [undo]
+ * @property {{ label: string, onPress: () => void }} [followUp] The likeliest next step.
+ * @property {boolean} [isError]
  * @property {boolean} [forNextScreen] Its screen is closing, and it is to be seen on the next.
  */
 

@@ -1,12 +1,14 @@
+import { NO_EXEMPT_RECORD } from '@ibadet/core/domain/exemption/exemptDays.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { markedDaysAhead } from '@ibadet/core/domain/wrongClock.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
-import { editExempt, editFast } from '@ibadet/core/journal/kinds/fasts.js';
+import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
+import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps, removeMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { claimWriterId } from './debts.js';
 import { selectEntry, selectJournal } from './journal.js';
+import { claimWriterId } from './makeUps.js';
 import { selectDeviceId, selectSettings } from './settings.js';
 
 /**
@@ -28,14 +30,14 @@ export function wrongClockActions(tools) {
   const { getState, change } = tools;
   return {
     /** Removes all of a day's records, although the day lies ahead.
-     * @param {Day} day @returns {(() => void) | null} what puts them back; null if it was refused */
+     * @param {Day} day @returns {import('./undo.js').Undo} */
     clearDay(day) {
-      const { ticks, fast, exempt, makeUps } = selectEntry(getState(), day);
+      const { ticks, fast, exemptRecord, makeUps } = selectEntry(getState(), day);
       const deviceId = selectDeviceId(getState());
       const clear = inTurn([
         editTicks(day, () => 0),
         editFast(day, null),
-        editExempt(day, false),
+        editExemptions([day], NO_EXEMPT_RECORD),
         ...DUE_PRAYERS.map((prayer) => removeMakeUps(day, prayer, deviceId, Infinity)),
       ]);
       if (!change(monthKey(day), clear)) return null;
@@ -50,7 +52,7 @@ export function wrongClockActions(tools) {
           inTurn([
             editTicks(day, () => ticks),
             editFast(day, fast),
-            editExempt(day, exempt),
+            editExemptions([day], exemptRecord ?? {}),
             ...madeUp,
           ]),
         );

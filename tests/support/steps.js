@@ -1,6 +1,9 @@
-// Random runs of what a user can do, and a naive model of what they should add up to.
+// Random runs of what a user can do.
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { edgesOn } from '@ibadet/core/domain/exemption/runs.js';
+import { FILL_KINDS } from '@ibadet/core/domain/rangeFill.js';
 import * as fc from 'fast-check';
+import { selectJournal } from '../../src/store/journal.js';
 import { PART } from './journal.js';
 
 export const SEEDED = { seed: 1448, numRuns: 150 };
@@ -8,10 +11,12 @@ export const SEEDED = { seed: 1448, numRuns: 150 };
 /** Runs start just before Ramazan 1448, and wander through it and across month ends. */
 export const FIRST_DAY = '2027-01-28';
 
-const PRAYERS = ['sabah', 'ogle', 'ikindi', 'aksam', 'yatsi', 'vitir'];
+export const PRAYERS = ['sabah', 'ogle', 'ikindi', 'aksam', 'yatsi', 'vitir'];
 const step = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
 const back = fc.oneof(fc.integer({ min: -1, max: 3 }), fc.integer({ min: 0, max: 45 }));
 const prayer = fc.constantFrom(...PRAYERS.slice(0, 2), ...PRAYERS);
+
+const time = fc.constantFrom(...PRAYERS.slice(0, 5));
 
 export const steps = fc.array(
   fc.oneof(
@@ -19,6 +24,14 @@ export const steps = fc.array(
     step('all', { back }),
     step('fast', { back, status: fc.constantFrom('kept', 'missed', 'excused', 'madeUp', null) }),
     step('exempt', { back, on: fc.boolean() }),
+    step('exempt', { back: fc.constant(0), on: fc.boolean() }),
+    step('began', { back, time }),
+    step('ended', { back, time }),
+    step('postnatal', { back }),
+    step('fill', { back, length: fc.nat(40), kind: fc.constantFrom(...FILL_KINDS) }),
+    step('kazaDays', { days: fc.integer({ min: 1, max: 5 }) }),
+    step('pastMakeUp', { back, prayer }),
+    step('removeMakeUp', { back, prayer }),
     step('makeUp', { prayer }),
     step('undo', { prayer }),
     step('starting', { kind: fc.constantFrom(...PRAYERS, 'fast'), count: fc.nat(4) }),
@@ -31,10 +44,22 @@ export const steps = fc.array(
   { maxLength: 80, size: 'max' },
 );
 
+/** @returns what the action gives, which for a bulk one has its undo */
 export function perform(journal, action) {
   const { today } = journal.state();
   const day = addDays(today, -(action.back ?? 0));
-  ({
+  const edges = () => edgesOn(journal.select(selectJournal), day, today);
+  return {
+    began: () =>
+      day <= today && edges().began && journal.setExemptDetails(day, { began: action.time }),
+    ended: () =>
+      day <= today && edges().ended && journal.setExemptDetails(day, { ended: action.time }),
+    postnatal: () => journal.setExemptDetails(day, { kind: 'postnatal' }),
+    fill: () =>
+      journal.fillRange({ first: addDays(day, -action.length), last: day, kind: action.kind }),
+    kazaDays: () => journal.addDaysOfKaza(action.days),
+    pastMakeUp: () => journal.addMakeUp(action.prayer, day),
+    removeMakeUp: () => journal.removeMakeUp(action.prayer, day),
     part: () => journal.setPart(day, PART[action.id], action.on),
     all: () => journal.tickAllDue(day),
     fast: () => journal.setFast(day, action.status),
@@ -47,80 +72,5 @@ export function perform(journal, action) {
     table: () => journal.changeCalendar({ table: action.table }),
     gender: () => journal.setGender(action.gender),
     travel: () => journal.goTo(addDays(today, action.days)),
-  })[action.type]();
-}
-
-/** The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app.
- * @param hijriOf The app's calendar, which has tests of its own. */
-export function naiveModel(hijriOf) {
-  let [today, start] = [FIRST_DAY, FIRST_DAY];
-  const starting = {};
-  const days = {};
-  const on = (day) => (days[day] ??= { prayed: new Set(), makeUps: {}, fast: null, exempt: false });
-
-  function isFeast(day) {
-    const { month, date } = hijriOf(day);
-    return (month === 10 && date === 1) || (month === 12 && date >= 10 && date <= 13);
-  }
-
-  function owed(kind) {
-    const marked = [start, today, ...Object.keys(days)].sort();
-    let count = starting[kind] ?? 0;
-    for (let day = marked[0]; day <= addDays(today, 1); day = addDays(day, 1)) {
-      const { prayed, makeUps, fast, exempt } = on(day);
-      if (kind === 'fast') {
-        const isRamazan = hijriOf(day).month === 9;
-        if (fast === 'madeUp' && !isRamazan && !isFeast(day)) count = Math.max(0, count - 1);
-        if (isRamazan && (fast ? ['missed', 'excused'].includes(fast) : exempt)) count++;
-      } else {
-        count = Math.max(0, count - (makeUps[kind] ?? 0));
-        if (day >= start && day < today && !exempt && !prayed.has(kind)) count++;
-      }
-    }
-    return count;
-  }
-
-  function tick(entry, { id, on: ticked }) {
-    if (/Sunnah/.test(id)) return;
-    const name = /cuma|ogle/.test(id) ? 'ogle' : id.replace('Farz', '');
-    const noon = id === 'cuma' ? 'cuma' : 'ogleInstead';
-    if (ticked && name === 'ogle') entry.noon = noon;
-    if (ticked) entry.prayed.add(name);
-    else if (name !== 'ogle' || id === 'ogleFarz' || entry.noon === noon) entry.prayed.delete(name);
-  }
-
-  let gender = 'male';
-  function apply(action) {
-    const day = addDays(today, -(action.back ?? 0));
-    if (day > today) return;
-    const entry = on(day);
-    const made = entry.makeUps[action.prayer] ?? 0;
-    ({
-      part: () => tick(entry, action),
-      all() {
-        const isCuma = gender === 'male' && new Date(day).getUTCDay() === 5;
-        if (!entry.prayed.has('ogle')) entry.noon = isCuma ? 'cuma' : 'ogleInstead';
-        entry.prayed = new Set(PRAYERS);
-      },
-      fast() {
-        if (isFeast(day) && ['kept', 'madeUp'].includes(action.status)) return;
-        if (hijriOf(day).month === 9 && action.status === 'madeUp') return;
-        entry.fast = action.status;
-      },
-      exempt: () => (entry.exempt = action.on),
-      makeUp: () => owed(action.prayer) > 0 && (entry.makeUps[action.prayer] = made + 1),
-      undo: () => (entry.makeUps[action.prayer] = Math.max(0, made - 1)),
-      starting: () => (starting[action.kind] = action.count),
-      trackingStart: () => (start = day),
-      offset() {},
-      table() {},
-      gender: () => (gender = action.gender),
-      travel: () => (today = addDays(today, action.days)),
-    })[action.type]();
-  }
-
-  return {
-    apply,
-    owed: () => Object.fromEntries([...PRAYERS, 'fast'].map((kind) => [kind, owed(kind)])),
-  };
+  }[action.type]();
 }

@@ -54,6 +54,9 @@ export function localTime(now, utcOffset) {
 /** @param {Day} day @param {number} count */
 export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
 
+/** @param {Day} from @param {Day} to */
+export const daysFrom = (from, to) => toDayNumber(to) - toDayNumber(from);
+
 /** @param {Day} day @returns {number} 0 for Monday to 6 for Sunday */
 export const weekdayOf = (day) => (((toDayNumber(day) + 3) % 7) + 7) % 7;
 
@@ -81,6 +84,12 @@ export function monthsBetween(first, last) {
 export function monthLength(month) {
   const number = monthNumberOf(month);
   return number === 2 && isDay(`${month}-29`) ? 29 : MONTH_LENGTHS[number - 1];
+}
+
+/** How many of the month's days come before `day`. @param {Day} day @param {Month} month */
+export function daysBefore(day, month) {
+  if (day.startsWith(month)) return dateOf(day) - 1;
+  return day > month ? monthLength(month) : 0;
 }
 
 /** @param {Month} month @returns {Day[]} */

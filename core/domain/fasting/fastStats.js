@@ -1,5 +1,7 @@
-import { RAMAZAN, fromHijri, hijriMonthLength } from '../calendar/hijri.js';
+import { yearOf } from '../calendar/days.js';
+import { HIJRI_YEARS, RAMAZAN, fromHijri, hijriMonthLength, toHijri } from '../calendar/hijri.js';
 import { entryOf } from '../entries.js';
+import { EARLIEST_TYPED_YEAR } from '../input/typedInput.js';
 import { firstUncountedDay } from '../wrongClock.js';
 import { countedFast } from './fasts.js';
 
@@ -53,4 +55,22 @@ export function fastingYear(year, input) {
     return { days, counts, fasted: counts.kept + counts.voluntary + counts.madeUp };
   });
   return { months, counts: total };
+}
+
+/** The unrecorded days of `shown` if that is a Ramazan which has begun, and otherwise of the last one.
+ * @param {HijriMonth} shown @param {FastInput} input */
+export function unrecordedRamazan(shown, input) {
+  const now = toHijri(input.today, input.calendar);
+  if (!now) return null;
+  const lastYear = now.month >= RAMAZAN ? now.year : now.year - 1;
+  const month = {
+    year: shown.month === RAMAZAN ? Math.min(shown.year, lastYear) : lastYear,
+    month: RAMAZAN,
+  };
+  if (!HIJRI_YEARS.includes(month.year)) return null;
+  const days = fastDaysOf(month, input).filter(({ outcome }) => outcome === 'unrecorded');
+  const [first, last] = [days[0]?.day, days.at(-1)?.day];
+  return last && yearOf(first) >= EARLIEST_TYPED_YEAR
+    ? { month, count: days.length, first, last }
+    : null;
 }

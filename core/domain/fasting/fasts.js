@@ -37,10 +37,10 @@ export function isFastAllowed(status, hijri) {
 
 /** A change of calendar can move a mark into Ramazan or onto a feast day.
  * @param {Marks} entry @param {HijriDate} hijri @returns {CountedFast | null} */
-export function countedFast({ fast, exempt }, hijri) {
+export function countedFast({ fast, exemptFromFast }, hijri) {
   const restriction = restrictionOn(hijri);
   if (restriction === 'ramazan')
-    return isFasted(fast) ? 'kept' : (fast ?? (exempt ? 'excused' : null));
+    return isFasted(fast) ? 'kept' : (fast ?? (exemptFromFast ? 'excused' : null));
   if (restriction && isFasted(fast)) return 'forbidden';
   return fast === 'kept' ? 'voluntary' : fast;
 }
@@ -48,10 +48,6 @@ export function countedFast({ fast, exempt }, hijri) {
 /** Bleeding that starts before iftar voids a fast, so such a day needs to know if it was completed.
  * @param {FastStatus | null | undefined} status @param {boolean} exempt */
 export const mayBeVoided = (status, exempt) => exempt && isFasted(status);
-
-/** The mark of a fast on an "Özel hâl" day. @param {FastStatus} status @param {boolean} completed
- * @returns {FastStatus} */
-export const fastOnExemptDay = (status, completed) => (completed ? status : 'excused');
 
 /** @param {CountedFast | null} fast @param {HijriDate} hijri */
 export const owesFast = (fast, hijri) =>

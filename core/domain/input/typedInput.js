@@ -27,8 +27,9 @@ export const tidy = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** @param {string} typed @returns {Parsed<number, CountCause>} */
-export function parseStartingDebt(typed) {
+/** A whole number from 0 to `most`. @param {string} typed @param {number} most
+ * @returns {Parsed<number, CountCause>} */
+export function parseCount(typed, most) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed);
   if (text === '') return { cause: 'empty' };
@@ -38,7 +39,7 @@ export function parseStartingDebt(typed) {
     return { cause: /^\d*(,\d+|\.\d{1,2})$/.test(text) ? 'fraction' : 'grouping' };
   }
   const value = Number(text.replace(/\D/g, ''));
-  return value > MAX_STARTING_DEBT ? { cause: 'tooLarge' } : { value };
+  return value > most ? { cause: 'tooLarge' } : { value };
 }
 
 /** Lower case without Turkish marks, so that "ŞUBAT", "şubat" and "subat" are one word.

@@ -1,4 +1,4 @@
-import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
+import { TIMES, isPrayed, isTrackedAndOver, settledParts, ticksAt } from './prayers.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
@@ -13,14 +13,15 @@ import { TIMES, isPrayed, isTrackedAndOver, owesUnticked } from './prayers.js';
 /** What a calendar cell tells of a day's prayers.
  * @param {Day} day @param {Marks} entry @param {Day | null} trackingStart @param {Day} today */
 export function summariseDay(day, entry, trackingStart, today) {
-  const owes = isTrackedAndOver(day, trackingStart, today) && owesUnticked(entry);
+  const isDue = isTrackedAndOver(day, trackingStart, today);
+  /** @param {import('./prayers.js').DuePrayer} prayer */
+  const isMissed = (prayer) => isDue && !isPrayed(settledParts(entry), prayer);
   /** @type {DotState[]} */
   const dots = TIMES.map((time) => {
-    if (isPrayed(entry.ticks, time)) {
-      return time === 'yatsi' && owes && !isPrayed(entry.ticks, 'vitir') ? 'vitirMissed' : 'prayed';
-    }
-    if (entry.exempt) return 'exempt';
-    return owes ? 'missed' : 'open';
+    if (isPrayed(entry.ticks, time))
+      return time === 'yatsi' && isMissed('vitir') ? 'vitirMissed' : 'prayed';
+    if (ticksAt(entry.exemptParts, time)) return 'exempt';
+    return isMissed(time) ? 'missed' : 'open';
   });
   return { dots, hasGap: dots.some((dot) => dot === 'missed' || dot === 'vitirMissed') };
 }

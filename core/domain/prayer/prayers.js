@@ -44,6 +44,7 @@ export const BIT = {
   vitir: 0x80000,
 };
 
+export const ALL_PARTS = Object.values(BIT).reduce((all, bit) => all | bit);
 export const NOON_FARZ = BIT.ogleFarz | BIT.cuma;
 
 /** The ticks that settle each prayer, in the order of `DUE_PRAYERS`. */
@@ -119,15 +120,23 @@ export function withAllDue(ticks, withCuma) {
   );
 }
 
+export const SUNNAH_PARTS = ALL_PARTS & ~SETTLED_BY.reduce((all, bits) => all | bits);
+
+/** What a day still lacks of its farz and vitir, or of all its parts. It leaves out those in `skipped`.
+ * @param {Ticks} ticks @param {{ withCuma: boolean, withSunnahs: boolean, skipped: Ticks }} options */
+export const partsToAdd = (ticks, { withCuma, withSunnahs, skipped }) =>
+  (withAllDue(ticks, withCuma) | (withSunnahs ? SUNNAH_PARTS : 0)) & ~ticks & ~skipped;
+
 /** @param {Ticks} ticks @param {DuePrayer} prayer */
 export const isPrayed = (ticks, prayer) => (ticks & SETTLED_BY[DUE_PRAYERS.indexOf(prayer)]) !== 0;
 
 /** @param {Ticks} ticks @returns {number} 0–5 */
 export const countPrayedTimes = (ticks) => TIMES.filter((time) => isPrayed(ticks, time)).length;
 
-/** Whether the day's unticked prayers are owed once it is tracked and over.
- * @param {Marks} entry */
-export const owesUnticked = (entry) => !entry.exempt && !entry.unreadable;
+/** The parts that cannot be owed: those prayed or exempt, and all of a day that cannot be read.
+ * @param {Marks} entry @returns {Ticks} */
+export const settledParts = ({ ticks, exemptParts, unreadable }) =>
+  unreadable ? ALL_PARTS : ticks | exemptParts;
 
 /** @param {Day} day @param {Day | null} trackingStart @param {Day} today */
 export const isTrackedAndOver = (day, trackingStart, today) =>

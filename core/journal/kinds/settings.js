@@ -1,4 +1,5 @@
 import { isDay } from '../../domain/calendar/days.js';
+import { PACES } from '../../domain/kazaPlan.js';
 import { ABROAD, PROVINCES } from '../../domain/prayer/provinces.js';
 import { GENDERS } from '../../domain/preferences.js';
 import { defineField, oneOf } from '../fields.js';
@@ -15,6 +16,8 @@ import { readRecords, readValue, setValue } from '../pages.js';
  * @property {Gender | null} gender
  * @property {string | null} city A province's plate number, or `ABROAD`.
  * @property {Day | null} trackingStart
+ * @property {number} kazaPace The days of kaza that the user means to pray each day.
+ * @property {Day | null} leftOwedUntil Today does not ask again about blank days up to this one.
  */
 
 const DAY = { value: '(?:19|2[01])\\d\\d-\\d\\d-\\d\\d', accepts: isDay };
@@ -23,6 +26,8 @@ export const SETTINGS_FIELDS = {
   gender: defineField({ value: oneOf(GENDERS) }),
   city: defineField({ value: oneOf([...PROVINCES.map(({ plate }) => plate), ABROAD]) }),
   trackingStart: defineField(DAY),
+  kazaPace: defineField({ value: oneOf(PACES) }),
+  leftOwedUntil: defineField(DAY),
   // The day on which a journal was begun, under that journal's id. Merged journals have several.
   begun: defineField({ ...DAY, id: '[\\w~]{6,9}', clearable: false }),
 };
@@ -39,13 +44,15 @@ export function readSettings(page) {
     gender: /** @type {Gender | null} */ (readValue(page, 'gender')),
     city: readValue(page, 'city'),
     trackingStart: readChosenStart(page) ?? firstBegun,
+    kazaPace: Number(readValue(page, 'kazaPace') ?? PACES[0]),
+    leftOwedUntil: readValue(page, 'leftOwedUntil'),
   };
 }
 
 /** The ids of the journals that have been merged into this one, and its own. @param {Page} page */
 export const readJournalIds = (page) => readRecords(page, 'begun').map(({ id }) => id);
 
-/** @param {'gender' | 'city' | 'trackingStart'} name @param {string | null} value */
+/** @param {keyof Settings} name @param {string | null} value */
 export const editSetting = (name, value) => setValue(name, '', value);
 
 /** @param {string} journalId @param {Day} day */

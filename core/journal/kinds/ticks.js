@@ -3,7 +3,7 @@ import { zeroPad } from '../../domain/calendar/days.js';
 import { BIT, NOON_FARZ } from '../../domain/prayer/prayers.js';
 import { defineField, sameFieldFor } from '../fields.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
-import { inTurn, readValue, setValue } from '../pages.js';
+import { inTurn, readValue, setValue, setValues } from '../pages.js';
 import { STAMP_LENGTH } from '../stamps.js';
 import { DEFAULT_VALUE, findRecord } from '../tables.js';
 
@@ -65,3 +65,15 @@ export const editTicks = (day, change) => (page, now) => {
   );
   return inTurn(edits)(page, now);
 };
+
+/** @param {{ day: Day, ticks?: Ticks }[]} additions Of one month. @returns {Edit} */
+export const addTicks = (additions) =>
+  inTurn(
+    PART_IDS.map((part) => {
+      const gaining = additions.filter(({ ticks = 0 }) => ticks & BIT[part]);
+      return setValues(
+        part,
+        gaining.map(({ day }) => [dayId(day), DEFAULT_VALUE]),
+      );
+    }),
+  );

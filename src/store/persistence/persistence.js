@@ -8,10 +8,12 @@ import { withoutLocks } from './storageState.js';
 import { createStoredKeys } from './storedKeys.js';
 
 /**
- * @import { Edit, Pages } from '@ibadet/core/journal/pages.js'
+ * @import { Edit, Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { StateApi } from '../createStore.js'
  * @import { Services } from '../services.js'
  */
+
+/** @typedef {readonly [key: string, edit: Edit]} KeyEdit */
 
 /** Shows each change at once, and does all reading and writing in one queue behind it.
  * @param {StateApi} store @param {Services} services */
@@ -81,25 +83,40 @@ export function createPersistence(store, services) {
     });
   }
 
+  /** Makes all of the edits in memory, or none if a key is locked. The next `save` stores them.
+   * @param {readonly KeyEdit[]} edits @returns {boolean} */
+  function apply(edits) {
+    const { status, pages, locked } = getState();
+    if (status !== 'ready' || edits.some(([key]) => locked[key])) {
+      setState({ editRefused: true });
+      return false;
+    }
+    /** @type {Map<string, Page> | undefined} */
+    let changed;
+    for (const [key, edit] of edits) {
+      const before = pageAt(changed ?? pages, key);
+      const after = applyEdit(key, before, edit, services.clock.now());
+      if (after === before) continue;
+      (changed ??= new Map(pages)).set(key, after);
+      markUnsaved(key);
+    }
+    if (!changed) return true;
+    setState({ pages: changed });
+    if (!hasAskedToKeep) services.askToKeepStorage?.();
+    hasAskedToKeep = true;
+    return true;
+  }
+
   return {
     adopt,
+    apply,
 
-    /** @param {string} key @param {Edit} edit @returns {boolean} false if the key is locked */
-    change(key, edit) {
-      const { status, pages, locked } = getState();
-      if (status !== 'ready' || locked[key]) {
-        setState({ editRefused: true });
-        return false;
-      }
-      const before = pageAt(pages, key);
-      const after = applyEdit(key, before, edit, services.clock.now());
-      if (after === before) return true;
-      markUnsaved(key);
-      setState({ pages: new Map(pages).set(key, after) });
-      save();
-      if (!hasAskedToKeep) services.askToKeepStorage?.();
-      hasAskedToKeep = true;
-      return true;
+    /** @param {readonly KeyEdit[]} edits @returns {boolean} false if a key is locked */
+    changeAll(edits) {
+      const { pages } = getState();
+      const isMade = apply(edits);
+      if (getState().pages !== pages) save();
+      return isMade;
     },
 
     /** If two tabs wrote one key at once, each finds the other's text short, and writes both.

@@ -1,9 +1,15 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { parsePastDay, parseStartingDebt } from '@ibadet/core/domain/input/typedInput.js';
+import {
+  MAX_STARTING_DEBT,
+  parseCount,
+  parsePastDay,
+} from '@ibadet/core/domain/input/typedInput.js';
 import * as fc from 'fast-check';
 import { MONTHS, formatDay, formatTypedDay } from '../../../src/strings/dates.js';
 import { formatCount } from '../../../src/strings/numbers.js';
 import { SEEDED } from '../../support/steps.js';
+
+const parseStartingDebt = (text) => parseCount(text, MAX_STARTING_DEBT);
 
 const parseDay = (text) => parsePastDay(text, '2027-01-05', MONTHS);
 

@@ -1,0 +1,46 @@
+// The debt and the statistics both sum up a month once, and again only when it changes.
+import { cachePerInput } from './cachePerInput.js';
+import { daysBefore, monthOf, monthsBetween } from './calendar/days.js';
+import { entriesOf } from './entries.js';
+
+/**
+ * @import { Day, Month } from './calendar/days.js'
+ * @import { Journal, MonthEntries } from './entries.js'
+ */
+/** @typedef {{ journal: Journal, trackingStart: Day | null, today: Day }} TrackedJournal */
+/**
+ * Which days of a month count, as indexes that end before their limit: prayers can be missed
+ * `from` … `to`, and records count up to `end`.
+ * @typedef {{ from: number, to: number, end: number }} Span
+ */
+
+/**
+ * Blank months share their entries and so their sums, which may use `month` only for a marked day.
+ * @template Sums
+ * @param {(entries: MonthEntries, span: Span, month: Month) => Sums} sumUp
+ * @returns {(month: Month, input: TrackedJournal, uncounted: Day) => Sums}
+ */
+export function cachePerSpan(sumUp) {
+  const sumsOf = cachePerInput(() => /** @type {Map<number, Sums>} */ (new Map()));
+  return (month, { journal, trackingStart, today }, uncounted) => {
+    const from = daysBefore(trackingStart ?? today, month);
+    const [to, end] = [daysBefore(today, month), daysBefore(uncounted, month)];
+    const entries = entriesOf(journal, month);
+    const [bySpan, key] = [sumsOf(entries), (from * 32 + to) * 32 + end];
+    const sums = bySpan.get(key) ?? sumUp(entries, { from, to, end }, month);
+    bySpan.set(key, sums);
+    return sums;
+  };
+}
+
+/** The last run of tracked months asked for, since a tick never changes it. */
+let tracked = { first: '', last: '', months: /** @type {Month[]} */ ([]) };
+
+/** Every month that is tracked or has records, in order. @param {TrackedJournal} input */
+export function monthsToCount({ journal, trackingStart, today }) {
+  const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
+  if (first !== tracked.first || last !== tracked.last)
+    tracked = { first, last, months: monthsBetween(first, last) };
+  const untracked = [...journal.keys()].filter((month) => month < first || month > last);
+  return untracked.length > 0 ? [...untracked, ...tracked.months].sort() : tracked.months;
+}

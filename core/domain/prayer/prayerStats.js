@@ -1,0 +1,74 @@
+import { addDays, monthsBetween, yearOf } from '../calendar/days.js';
+import { countMakeUps } from '../entries.js';
+import { cachePerSpan, monthsToCount } from '../monthSpans.js';
+import {
+  ALL_PARTS,
+  BIT,
+  DUE_PRAYERS,
+  SETTLED_BY,
+  SUNNAH_PARTS,
+  TIMES,
+  settledParts,
+} from './prayers.js';
+
+/**
+ * @import { TrackedJournal } from '../monthSpans.js'
+ */
+/** @typedef {{ prayed: number, missed: number }} Score */
+
+/** Rounded down, so that 100 means all. @param {Score} score @returns {number | null} null if nothing was due */
+export const percentOf = ({ prayed, missed }) =>
+  prayed + missed > 0 ? Math.floor((100 * prayed) / (prayed + missed)) : null;
+
+/** @param {Score[]} scores @returns {Score} */
+const sumOf = (scores) => ({
+  prayed: scores.reduce((sum, { prayed }) => sum + prayed, 0),
+  missed: scores.reduce((sum, { missed }) => sum + missed, 0),
+});
+
+const SUNNAH_BITS = Object.values(BIT).filter((bit) => bit & SUNNAH_PARTS);
+
+const sumUpMonth = cachePerSpan((entries, { from, to, end }) => {
+  /** @type {Score[]} */
+  const scores = DUE_PRAYERS.map(() => ({ prayed: 0, missed: 0 }));
+  const sums = { scores, fridays: 0, sunnahs: 0, makeUps: 0 };
+  entries.slice(0, end).forEach((entry, index) => {
+    const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
+    SETTLED_BY.forEach((bits, place) => {
+      if (entry.ticks & bits) scores[place].prayed++;
+      else if (!(settled & bits)) scores[place].missed++;
+    });
+    if (entry.ticks & BIT.cuma) sums.fridays++;
+    sums.sunnahs += SUNNAH_BITS.filter((bit) => entry.ticks & bit).length;
+    sums.makeUps += countMakeUps(entry);
+  });
+  return sums;
+});
+
+/** @param {number} year @param {TrackedJournal} input */
+export function prayerYear(year, input) {
+  const tomorrow = addDays(input.today, 1);
+  const months = monthsBetween(`${year}-01`, `${year}-12`).map((month) => ({
+    month,
+    ...sumUpMonth(month, input, tomorrow),
+  }));
+  const byPrayer = DUE_PRAYERS.map((_, place) => sumOf(months.map(({ scores }) => scores[place])));
+  /** @param {'fridays' | 'sunnahs' | 'makeUps'} name */
+  const total = (name) => months.reduce((sum, sums) => sum + sums[name], 0);
+  return {
+    /** A row a month, and in it a score for each of the five times. */
+    matrix: months.map(({ month, scores }) => ({ month, scores: scores.slice(0, TIMES.length) })),
+    farz: sumOf(byPrayer.slice(0, TIMES.length)),
+    vitir: byPrayer[DUE_PRAYERS.indexOf('vitir')],
+    fridays: total('fridays'),
+    sunnahs: total('sunnahs'),
+    makeUps: total('makeUps'),
+  };
+}
+
+/** From this year back to the first that is tracked or has a record. @param {TrackedJournal} input */
+export function yearsWithStats(input) {
+  const thisYear = yearOf(input.today);
+  const firstYear = Math.min(yearOf(monthsToCount(input)[0] ?? input.today), thisYear);
+  return Array.from({ length: thisYear - firstYear + 1 }, (_, age) => thisYear - age);
+}
