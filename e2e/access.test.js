@@ -52,6 +52,11 @@ const VIEWS = [
   ['/takvim', 'Şubat 2027'],
   ['/kaza'],
   ['/kaza', 'Sabah: başlangıç borcu'],
+  ['/kaza', 'Borcumu hesapla', 'Kaydet'],
+  ['/takvim', 'Aralık doldur'],
+  ['/gun/2027-02-11', 'Özel hâl ayrıntıları'],
+  ['/gun/2027-02-19', 'Kazalar'],
+  ['/istatistik'],
   ['/oruc'],
   ['/oruc', 'Şaban ayı: Kaza 1'],
   ['/zekat', 'Hesapla'],
@@ -168,7 +173,7 @@ test('each kind of control answers the keyboard', async () => {
   await control(page, 'button', 'Menü').press('Enter');
   await control(page, 'button', 'Kaza borcu').press('Enter');
   await control(page, 'button', 'Öğle: başlangıç borcu').press('Space');
-  await page.keyboard.type('1.250');
+  await control(page, 'textbox', 'Başlangıç borcu').pressSequentially('1.250');
   await page.keyboard.press('Enter');
   await sees(page, 'group', 'Öğle borcu: 1.250');
   await control(page, 'button', 'Öğle: başlangıç borcu').press('Enter');

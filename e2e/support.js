@@ -70,7 +70,7 @@ export async function open(
 }
 
 /** A spoken name may go on after a comma. */
-const nameOf = (name) => new RegExp(`^${name.replace(/[+.()]/g, '\\$&')}(,|$)`);
+const nameOf = (name) => new RegExp(`^${name.replace(/[+.()?]/g, '\\$&')}(,|$)`);
 
 export const control = (page, role, name, state) =>
   page.getByRole(role, { name: nameOf(name), ...state });

@@ -49,6 +49,12 @@ const VIEWS = [
   ['/gun/2028-01-05'],
   ['/kaza'],
   ['/kaza', button('Sabah: başlangıç borcu'), typeInto('Başlangıç borcu', '25')],
+  ['/kaza', button('Borcumu hesapla')],
+  ['/takvim', button('Aralık doldur')],
+  ['/gun/2027-01-04', button('Kazalar')],
+  ['/', (page) => tap(page, 'switch', 'Özel hâl')],
+  ['/', (page) => tap(page, 'switch', 'Özel hâl'), button('Ayrıntılar')],
+  ['/istatistik'],
   ['/oruc'],
   ['/ayarlar'],
   ['/ayarlar', (page) => tap(page, 'radio', 'Ümmülkura')],
@@ -69,6 +75,8 @@ const CONTROLS =
 
 /** These hand over to the browser, and have tests of their own. */
 const LEAVES_THE_PAGE = /^(Yedeği kaydet|Yedekten yükle|Tarih seç)$/;
+/** Two rows of the matrix stand for all twelve. */
+const LIKE_ANOTHER = /^(?!Ocak|Aralık)\S+, \S+: (%|kayıt yok)/;
 
 const namesOn = (page) =>
   page.locator(CONTROLS).evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
@@ -123,7 +131,9 @@ async function findStrayTaps(viewport) {
       // Lets the drawer arrive.
       if (steps.length > 0) await page.waitForTimeout(400);
       return (await namesOn(page)).flatMap((name, place) =>
-        before.includes(name) || LEAVES_THE_PAGE.test(name) ? [] : { name, place },
+        before.includes(name) || LEAVES_THE_PAGE.test(name) || LIKE_ANOTHER.test(name)
+          ? []
+          : { name, place },
       );
     }
 

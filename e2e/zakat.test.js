@@ -92,7 +92,7 @@ test('on a plain static server there are no values until a price is typed', asyn
   await fill(page, 'Fiyat', '3,000');
   await seesAlert(page, '3000 ya da 3.');
   await fill(page, 'Fiyat', '3.000');
-  await control(page, 'combobox', 'Fiyatı girilecek').selectOption('Dolar');
+  await control(page, 'combobox', 'Hangi fiyat?').selectOption('Dolar');
   await fill(page, 'Fiyat', '40,5');
   await tap(page, 'button', 'Kaydet');
   await sees(page, 'group', 'Dolar (elle, 5 Ocak 2027): 40,50 TL');

@@ -17,6 +17,7 @@ const light = {
   primary: '#14513C',
   onPrimary: '#FFFDF8',
   primaryContainer: '#DCEBDF',
+  primarySoft: '#A5CDB3',
   error: '#9C2F20',
   errorContainer: '#FBE4DE',
   backdrop: 'rgba(12, 18, 16, 0.55)',
@@ -43,6 +44,7 @@ const dark = {
   primary: '#86D0AB',
   onPrimary: '#06281B',
   primaryContainer: '#20392E',
+  primarySoft: '#35604B',
   error: '#FFB4A6',
   errorContainer: '#43201A',
   backdrop: 'rgba(0, 0, 0, 0.7)',
@@ -86,6 +88,7 @@ export const RADIUS = {
   round: 999,
 };
 export const DISABLED_LOOK = { opacity: 0.45 };
+export const FLOATING_LOOK = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' };
 export const PRESSED_LOOK = { opacity: 0.6 };
 export const CONTENT_WIDTH = 560;
 export const IS_NARROW = Dimensions.get('window').width < 375;

@@ -18,7 +18,9 @@ export function MainStack() {
         {/* The changing key drops the first launch's guide from the stack once it is finished. */}
         <Stack.Group
           navigationKey={needsGuide ? 'firstLaunch' : 'journal'}
-          screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+          screenLayout={({ route, children }) => (
+            <ScreenLayout name={route.name}>{children}</ScreenLayout>
+          )}
         >
           {routes.map(({ name, load, options }) => (
             <Stack.Screen key={name} name={name} getComponent={load} options={options} />

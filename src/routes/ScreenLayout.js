@@ -1,19 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { createElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Afterwards } from '../components/frame/Afterwards.js';
 import { MessageDock } from '../components/frame/MessageDock.js';
 import { Messages } from '../screens/problems/Messages.js';
 import { useActions } from '../store/hooks.js';
+import { ROUTE_LIST } from './routeTable.js';
 
 /** Shows the messages over whichever screen is in front, and ends its toast when it is left.
- * @param {{ isTab?: boolean, children: import('react').ReactNode }} props */
-export function ScreenLayout({ isTab, children }) {
+ * @param {{ name: string, children: import('react').ReactNode }} props */
+export function ScreenLayout({ name, children }) {
   const { leaveScreen } = useActions();
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => (isFocused ? leaveScreen : undefined), [isFocused, leaveScreen]);
+  const { isTab, loadPrompts } = ROUTE_LIST.find((route) => route.name === name) ?? {};
+  const messages = isFocused && (
+    <Afterwards>
+      <Messages />
+      {loadPrompts && createElement(loadPrompts())}
+    </Afterwards>
+  );
   return (
-    <MessageDock messages={isFocused && <Messages />} bottomInset={isTab ? 0 : bottom}>
+    <MessageDock messages={messages} bottomInset={isTab ? 0 : bottom}>
       {children}
     </MessageDock>
   );

@@ -21,7 +21,9 @@ export function Tabs() {
     <Tab.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenLayout isTab>{children}</ScreenLayout>}
+      screenLayout={({ route, children }) => (
+        <ScreenLayout name={route.name}>{children}</ScreenLayout>
+      )}
     >
       {TAB_ROUTES.map(({ name, load }) => (
         <Tab.Screen key={name} name={name} getComponent={load} />

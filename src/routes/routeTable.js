@@ -5,6 +5,7 @@ import { fastText } from '../strings/fasting.js';
 import { guideText } from '../strings/guide.js';
 import { problemText } from '../strings/problems.js';
 import { settingsText } from '../strings/settings.js';
+import { statsText } from '../strings/stats.js';
 import { zakatTitles } from '../strings/zakatTitles.js';
 
 /**
@@ -19,11 +20,12 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {string} title
  * @property {() => import('react').ComponentType<any>} load Runs the screen's module on first use.
  * @property {import('../components/ui/Icon.js').IconName} [icon] With one, the menu lists it.
+ * @property {() => import('react').ComponentType} [loadPrompts] Questions that lie over its foot.
  * @property {boolean} [isTab] Otherwise it opens over the tabs.
  * @property {StackNavigationOptions} [options]
  */
 
-/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
+/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
 
 /**
  * What each route is opened with.
@@ -32,7 +34,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  *   Asset: { id: string },
  *   Calculation: { id: string },
  *   Debt: { borc: 'oruc' } | undefined,
- *   Calendar: {} | undefined,
+ *   Calendar: { ay?: string } | undefined,
  *   Tabs: NavigatorScreenParams<ParamListBase> | undefined,
  * }} RouteParams
  */
@@ -55,6 +57,7 @@ const ROUTES = {
     icon: 'mosque-outline',
     isTab: true,
     load: () => require('../screens/today/TodayScreen.js').TodayScreen,
+    loadPrompts: () => require('../screens/today/TodayPrompts.js').TodayPrompts,
   },
   Calendar: {
     path: 'takvim',
@@ -106,6 +109,12 @@ const ROUTES = {
     title: fastText.title,
     icon: 'moon-waning-crescent',
     load: () => require('../screens/fasting/FastingScreen.js').FastingScreen,
+  },
+  Stats: {
+    path: 'istatistik',
+    title: statsText.title,
+    icon: 'chart-box-outline',
+    load: () => require('../screens/stats/StatsScreen.js').StatsScreen,
   },
   Settings: {
     path: 'ayarlar',

@@ -1,6 +1,6 @@
 import { MAX_DECIMALS, toTypedAmount } from '@ibadet/core/domain/input/typedAmount.js';
 import { toKurus } from '@ibadet/core/domain/zakat/assessment.js';
-import { formatCount } from './numbers.js';
+import { NO_FIGURE, formatCount } from './numbers.js';
 import { TOO_LONG } from './typedInput.js';
 
 /**
@@ -12,7 +12,8 @@ import { TOO_LONG } from './typedInput.js';
 export const formatDecimal = (decimal) => decimal.replace('.', ',').replace(/^\d+/, formatCount);
 
 /** @param {string | null | undefined} amount */
-export const formatMoney = (amount) => (amount ? `${formatDecimal(toKurus(amount))} TL` : '—');
+export const formatMoney = (amount) =>
+  amount ? `${formatDecimal(toKurus(amount))} TL` : NO_FIGURE;
 
 /** With all its decimals, so that the working can be checked. @param {string} price */
 export const formatPrice = (price) =>
@@ -51,7 +52,7 @@ const REFUSALS = {
 export function amountRefusal(parsed, unit) {
   if (!parsed.cause) return undefined;
   if (parsed.cause === 'otherUnit')
-    return `Bu alan ${unitNames[unit]} ister; yazdığınız birim farklı.`;
+    return `Bu alanın birimi ${unitNames[unit]}; yazdığınız birim farklı.`;
   if (parsed.cause !== 'ambiguous') return REFUSALS[parsed.cause];
   const [whole, fraction] = parsed.readings;
   return `İki türlü okunabilir: ${whole} ya da ${formatDecimal(fraction)}. İlki için ${whole}, ikincisi için ${toTypedAmount(fraction)} yazın.`;

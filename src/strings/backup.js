@@ -21,9 +21,9 @@ export const backupText = {
   save: 'Yedeği kaydet',
   load: 'Yedekten yükle',
   keptOnPhone:
-    'Kayıtlarınız bu telefonda saklanır; telefonun yedeklemesi açıksa oraya da girer. Telefon değiştirmeden önce bir yedek kaydedin.',
+    'Kayıtlarınız bu telefonda saklanır; telefonun yedeklemesi açıksa onunla da yedeklenir. Telefon değiştirmeden önce bir yedek kaydedin.',
   keptInBrowser:
-    'Kayıtlarınız yalnızca bu tarayıcıda saklanır ve site verileriyle birlikte silinir. Ara sıra bir yedek kaydedin.',
+    'Kayıtlarınız yalnızca bu tarayıcıda saklanır; site verilerini silerseniz onlar da silinir. Ara sıra bir yedek kaydedin.',
   /** @param {string} name */
   downloading: (name) => `Yedek hazır. İndirilenler arasında “${name}” adıyla bulabilirsiniz.`,
   saveFailed: 'Yedek dosyası oluşturulamadı. Cihazda yer olduğundan emin olup yeniden deneyin.',

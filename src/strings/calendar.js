@@ -1,5 +1,6 @@
 import { dateOf } from '@ibadet/core/domain/calendar/days.js';
 import { formatDayOfYear } from './dates.js';
+import { formatCount } from './numbers.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
@@ -12,6 +13,9 @@ export const calendarText = {
   unreadable: 'kayıt okunamadı',
   /** @param {string} status */
   fast: (status) => `oruç: ${status}`,
+  /** @param {number} count */
+  makeUps: (count) => `${formatCount(count)} kaza`,
+  madeUp: 'Kaza kılındı',
   dotOrder: 'İşaretler sırayla: sabah, öğle, ikindi, akşam, yatsı ve oruç.',
   gap: 'Eksiği olan gün',
   ramazan: 'Ramazan',

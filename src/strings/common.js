@@ -10,6 +10,8 @@ export const common = {
   pickDate: 'Tarih seç',
   delete: 'Sil',
   undo: 'Geri al',
+  noNeed: 'Gerek yok',
+  saving: 'Kaydediliyor',
   retry: 'Yeniden dene',
   goHome: 'Bugüne dön',
   loading: 'Yükleniyor',

@@ -8,9 +8,9 @@ export const dayText = {
   title: 'Günün kaydı',
   previous: 'Önceki gün',
   next: 'Sonraki gün',
-  future: 'Bu gün henüz gelmedi; günü gelince işaretleyebilirsiniz.',
+  future: 'Bu tarih henüz gelmedi; günü gelince işaretleyebilirsiniz.',
   unreadable: 'Bu ayın kayıtları okunamadığı için gün değiştirilemiyor.',
-  untracked: 'Bu gün kaza takibinden önce; boş kalan namazlar borç sayılmaz.',
+  untracked: 'Kaza takibi daha sonra başladığı için boş kalan namazlar borç sayılmaz.',
   firstDay: 'Takip bugün başladı. Bugün kıldığınız namazları işaretleyin.',
   openCalendar: 'takvimi aç',
   /** @param {string} province */
@@ -18,26 +18,20 @@ export const dayText = {
   daysAhead: 'İleri tarihli kayıt var',
   /** @param {Day[]} days */
   daysAheadHint: (days) =>
-    `${formatDay(days[0])}${days.length > 1 ? ` ve ${formatCount(days.length - 1)} gün daha` : ''}; borca katılmıyor. Cihazın tarihini denetleyin.`,
+    `${formatDay(days[0])}${days.length > 1 ? ` ve ${formatCount(days.length - 1)} gün daha` : ''}; borca katılmıyor. Cihazın tarihini kontrol edin.`,
   startAhead: 'Kaza takibi ileri bir tarihte başlıyor',
   /** @param {Day} start */
   startAheadHint: (start) =>
     `${formatDay(start)} gününe kadar borç sayılmaz. Cihazın tarihi doğruysa dokunup düzeltin.`,
   aheadNote:
-    'Cihazın tarihine göre bu gün henüz gelmedi; kayıtları borca katılmıyor. Cihazın tarihi doğruysa bunları silebilirsiniz.',
-  clearDay: 'Bu günün kayıtlarını sil',
+    'Cihazın takvimine göre bu tarih henüz gelmedi; kayıtları borca katılmıyor. Cihazın tarihi doğruysa bunları silebilirsiniz.',
+  clearDay: 'Günün kayıtlarını sil',
   /** @param {Day} day */
   cleared: (day) => `${formatDay(day)} kayıtları silindi.`,
   /** @param {number} count */
-  makeUps: (count) => `Bu güne yazılmış ${formatCount(count)} kaza var.`,
-  exempt: 'Özel hâl',
-  exemptHint: 'Bu günün kılınmayan namazları borç sayılmaz.',
+  makeUps: (count) => `Bu tarihe yazılmış ${formatCount(count)} kaza var.`,
   impossibleTitle: 'Böyle bir gün yok',
   impossible:
     'Bu tarih takvimde bulunmuyor. Takvim, 14 Mart 1937 ile 16 Kasım 2077 arasını kapsar.',
-  clockTitle: 'Cihazın tarihini denetleyin',
-  fastCompleted: {
-    title: 'Oruç iftara kadar tamamlandı mı?',
-    body: 'Özel hâl iftardan önce başladıysa oruç “Mazeretli” olarak kaydedilir.',
-  },
+  clockTitle: 'Cihazın tarihini kontrol edin',
 };

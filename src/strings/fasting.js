@@ -27,14 +27,17 @@ export const fastText = {
     ramazanFeast: 'Ramazan Bayramı’nın ilk günü oruç tutulmaz.',
     sacrificeFeast: 'Kurban Bayramı’nın dört gününde oruç tutulmaz.',
   },
-  countsAsExcused: 'Özel hâl nedeniyle bu gün “Mazeretli” sayılır.',
-  countsAsKept: 'Bu gün Ramazan’a denk geldiği için kaza orucunuz “Tuttum” sayılır.',
+  countsAsExcused: 'Özel hâl nedeniyle oruç “Mazeretli” sayılır.',
+  countsAsKept: 'Bu tarih Ramazan’a denk geldiği için kaza orucunuz “Tuttum” sayılır.',
   countsForNothing:
-    'Bu gün bayrama denk geldiği için oruç sayılmaz. İşareti kaldırmak için üzerine dokunun.',
+    'Bu tarih bayrama denk geldiği için oruç sayılmaz. İşareti kaldırmak için üzerine dokunun.',
   /** @param {number} imsak @param {number} iftar */
   hours: (imsak, iftar) => `İmsak\u00a0${formatTime(imsak)}   İftar\u00a0${formatTime(iftar)}`,
   unrecordedHint:
     'İşaretsiz günler borç sayılmaz. Tutmadığınız bir gün varsa o günü açıp işaretleyin.',
+  keptAll: 'Hepsini tuttum',
+  /** @param {HijriMonth} month @param {number} count */
+  unrecordedDays: (month, count) => `${formatHijriMonth(month)}: ${count} gün işaretsiz`,
   noneDue: 'Bu ayda farz oruç yok.',
   daysFasted: 'gün oruç',
   thisMonth: 'Bu ay',

@@ -10,24 +10,24 @@ export const guideText = {
   progress: (step, count) => `Adım ${step}/${count}`,
   pages: {
     prayer: {
-      title: 'Her vakit, tek dokunuş',
+      title: 'Kıldıkça işaretleyin',
       body: 'Kıldığınız farza, sünnete ya da vitre dokunun; yeniden dokunursanız işaret kalkar. Günün farzlarını tek düğmeyle de işaretleyebilirsiniz.',
     },
     debt: {
       title: 'Kazalar kendiliğinden sayılır',
-      body: 'Gün bitince işaretlenmeyen farzlar ve vitir kaza borcuna eklenir. Eski borcunuzu yazın, kıldıkça birer birer azaltın.',
+      body: 'Gün bitince, işaretlenmeyen farzlar ve vitir borca eklenir; kaza kıldıkça azalır. Kadınlar “Özel hâl”i açtığında, kapatana kadar namaz borcu yazılmaz.',
     },
     fasting: {
-      title: 'Oruçlarınız bir arada',
-      body: 'Tuttuğunuz günleri işaretleyin, ayın doluşunu izleyin. Ramazan’da tutulamayan oruçlar borca eklenir, kaza ettikçe azalır.',
+      title: 'Oruçlarınızı kaydedin',
+      body: 'Tuttuğunuz günleri işaretleyin. Ramazan’da tutulamayan oruçlar borca eklenir, kaza ettikçe azalır.',
     },
     zakat: {
-      title: 'Zekâtınız satır satır',
-      body: 'Altınınızı, dövizinizi ve birikiminizi girin. Nisabı ve havli defter izler; hesabı saklar, ödediğinizi yazarsınız.',
+      title: 'Zekâtınızı hesaplayın',
+      body: 'Altınınızı, dövizinizi ve birikiminizi girin. Nisaba ulaşıp ulaşmadığınızı ve ne kadar zekât düştüğünü görün, ödemelerinizi kaydedin.',
     },
     calendar: {
-      title: 'İki takvim, tek bakış',
-      body: 'Miladi ve hicri günler yan yana. Aylar arasında kaydırarak gezin; eksik kalan bir güne dokunup tamamlayın.',
+      title: 'Hicri ve miladi takvim',
+      body: 'İki tarihi ve kandilleri birlikte görün. Eksik kalan günleri tek tek ya da topluca işaretleyin.',
     },
   },
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today */
@@ -39,7 +39,7 @@ export const guideText = {
     body: 'Eski cihazınızda Ayarlar’dan bir yedek kaydedin, dosyayı bu cihaza gönderin ve buradan seçin.',
   },
   profile: {
-    title: 'Son bir adım',
+    title: 'Son adım',
     body: 'Hesap yok, reklam yok. Kayıtlarınız yalnızca sizindir.',
   },
 };

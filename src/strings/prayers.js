@@ -35,6 +35,9 @@ export const prayerText = {
   tickAllYesterday: 'Dünün farzlarını ve vitrini kıldım',
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} day */
   tickedAll: (day) => `${formatDayOfYear(day)}: farzlar ve vitir işaretlendi.`,
+  tickSunnahs: 'Sünnetleri de kıldım',
+  /** @param {import('@ibadet/core/domain/calendar/days.js').Day} day */
+  tickedSunnahs: (day) => `${formatDayOfYear(day)}: sünnetler işaretlendi.`,
   lastNight: 'Dün gecenin yatsısı',
   moments: { ...prayerNames, imsak: 'İmsak', gunes: 'Güneş' },
   /** @param {string} name @param {number} minute */

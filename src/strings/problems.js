@@ -45,14 +45,14 @@ export const problemText = {
       : `${what}. Uygulamayı kapatmadan yeniden deneyin; olmazsa Ayarlar’dan bir yedek kaydedin. Hata: ${detail.slice(0, 80)}`;
   },
   restored:
-    'Telefonun deposundan bazı kayıtlar silinmişti. Uygulamanın sakladığı ikinci kopyadan geri getirildi.',
+    'Telefonun belleğinden bazı kayıtlar silinmişti. Uygulamanın sakladığı ikinci kopyadan geri getirildi.',
   keysForgotten:
-    'Bazı kayıtlara ulaşılamıyor. Uygulamayı tamamen kapatıp yeniden açın; çoğu zaman geri gelirler. Onlarsız açarsanız kaybolurlar.',
-  openWithout: 'Onlarsız aç',
+    'Bazı kayıtlara ulaşılamıyor. Uygulamayı tamamen kapatıp yeniden açın; çoğu zaman geri gelirler. Şimdi açarsanız bu kayıtlar kaybolur.',
+  openWithout: 'Yine de aç',
   readFailedTitle: 'Kayıtlar okunamadı',
   readFailed: 'Kayıtlarınıza dokunulmadı. Yeniden deneyin; olmazsa uygulamayı kapatıp açın.',
   notLoadedTitle: 'Bu bölüm yüklenemedi',
-  notLoaded: 'Bağlantınızı denetleyip yeniden deneyin. Kayıtlarınız yerinde duruyor.',
+  notLoaded: 'Bağlantınızı kontrol edip yeniden deneyin. Kayıtlarınız yerinde duruyor.',
   crashTitle: 'Bir sorun oluştu',
   crash: 'Ekran gösterilemedi. Kayıtlarınız yerinde duruyor.',
   notFoundTitle: 'Sayfa bulunamadı',

@@ -34,7 +34,7 @@ export const settingsText = {
   hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}\nDüzeltme bu aydan itibaren geçerlidir.`,
   trackingStart: 'Kaza takibi başlangıcı',
   trackingHint:
-    'Bu günden itibaren işaretlenmeyen farzlar ve vitir borç sayılır. Gün.ay.yıl olarak yazın.',
+    'İşaretlenmeyen farzlar ve vitir bu tarihten itibaren borç sayılır. Örnek: 04.01.2027',
   /** @param {Day} day @param {number} before @param {number} after */
   trackingPreview: (day, before, after) =>
     before === after

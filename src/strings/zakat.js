@@ -2,7 +2,7 @@ import { localTime } from '@ibadet/core/domain/calendar/days.js';
 import { NISAB_GRAMS } from '@ibadet/core/domain/zakat/assessment.js';
 import { formatDecimal, formatMoney, formatPrice } from './amounts.js';
 import { formatDay, formatTime } from './dates.js';
-import { formatCount } from './numbers.js';
+import { NO_FIGURE, formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -84,10 +84,10 @@ export const priceText = {
   /** @param {PriceKey} key @param {Price | undefined} price @returns {[string, string]} */
   line: (key, price) => [
     price?.typedOn ? `${priceNames[key]} (elle, ${formatDay(price.typedOn)})` : priceNames[key],
-    price ? formatPrice(price.value) : '—',
+    price ? formatPrice(price.value) : NO_FIGURE,
   ],
   type: 'Fiyatı elle gir',
-  which: 'Fiyatı girilecek',
+  which: 'Hangi fiyat?',
   field: 'Fiyat',
   hint: 'TL olarak; örneğin kuyumcunuzun alış fiyatı. Altın için 24 ayarı yazın.',
   backToLive: 'Canlı fiyata dön',
@@ -114,7 +114,7 @@ export const paymentText = {
 export const historyText = {
   empty:
     'Henüz kayıtlı hesap yok. Zekât ekranında “Hesapla”ya dokunduğunuzda hesap burada saklanır.',
-  notSummed: 'Her hesap kendi başınadır; tutarlar birbirine eklenmez.',
+  notSummed: 'Her hesap ayrıdır; tutarlar birbirine eklenmez.',
   details: 'Dökümü gör',
   deleteTitle: 'Hesap silinsin mi?',
   /** @param {number} payments */

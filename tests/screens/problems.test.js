@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as debtCard from '../../src/components/debt/DebtCard.js';
+import * as debtCard from '../../src/components/debt/DebtRow.js';
 import { begin } from '../support/journal.js';
 import { control, openApp, press, queryControl } from '../support/phone.js';
 
@@ -46,7 +46,7 @@ test('a failed read offers a retry, not the guide', async () => {
 test('a render error shows the recovery screen, which leads home', async () => {
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(debtCard, 'DebtCard').mockImplementation(() => {
+    jest.spyOn(debtCard, 'DebtRow').mockImplementation(() => {
       throw new Error('cannot draw');
     }),
   ];

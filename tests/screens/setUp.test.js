@@ -36,7 +36,7 @@ test('a starting debt is typed, refused with its cause, made up and undone', asy
   await press('button', 'Sabah: başlangıç borcu');
   type('Başlangıç borcu', '12,5');
   await press('button', 'Kaydet');
-  expect(screen.getByRole('alert')).toHaveTextContent(/tam sayı/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Tam sayı/);
   type('Başlangıç borcu', '12 500');
   await press('button', 'Kaydet');
   await press('button', 'Sabah: +1 kaza kılındı');

@@ -202,7 +202,7 @@ test('after a guide finished in 2028 and a mended clock, Today leads to both thi
   await journal.settled();
   await openApp({ storage: journal.storage });
   await press('button', 'İleri tarihli kayıt var');
-  await press('button', 'Bu günün kayıtlarını sil');
+  await press('button', 'Günün kayıtlarını sil');
   await press('button', 'Geri');
   await press('button', 'Kaza takibi ileri bir tarihte başlıyor');
   fireEvent.changeText(screen.getByLabelText('Kaza takibi başlangıcı'), '4.1.2027');
@@ -224,5 +224,5 @@ test('the editor steps between days, and a future one is read-only', async () =>
 
 test('a clock outside the Hijri table gets a message', async () => {
   await openApp({ since: '2027-01-05', today: '2090-01-01' });
-  expect(screen.getByText('Cihazın tarihini denetleyin')).toBeOnTheScreen();
+  expect(screen.getByText('Cihazın tarihini kontrol edin')).toBeOnTheScreen();
 });

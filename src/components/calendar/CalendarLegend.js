@@ -50,6 +50,9 @@ export const CalendarLegend = memo(function CalendarLegend() {
         <Item label={calendarText.gap}>
           <Box style={[looks.plain, looks.gap, styles.swatch]} />
         </Item>
+        <Item label={calendarText.madeUp}>
+          <Icon name="plus-thick" size={14} tone="primary" />
+        </Item>
         <Item label={calendarText.ramazan}>
           <Box style={[looks.plain, looks.ramazan, styles.swatch]} />
         </Item>

@@ -7,7 +7,7 @@ import { countPrayedTimes } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
 import { calendarText } from '../../strings/calendar.js';
 import { formatDay, formatHijri } from '../../strings/dates.js';
-import { dayText } from '../../strings/day.js';
+import { exemptText } from '../../strings/exemption.js';
 import { fastText } from '../../strings/fasting.js';
 import { dayNames } from '../../strings/namedDays.js';
 import { IS_NARROW, RADIUS, themedStyles } from '../../theme.js';
@@ -29,10 +29,10 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  */
 
 /** The marks come as separate props, because a tick makes new entries for its whole month.
- * @typedef {CalendarProps & import('@ibadet/core/domain/entries.js').Marks & { day: Day }} CellProps */
+ * @typedef {CalendarProps & import('@ibadet/core/domain/entries.js').Marks & { day: Day, makeUpCount: number }} CellProps */
 
 export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
-  const { day, today, trackingStart, calendar, onOpenDay, ...marks } = props;
+  const { day, makeUpCount, today, trackingStart, calendar, onOpenDay, ...marks } = props;
   const styles = useStyles();
   const looks = useCellLooks();
   const hijri = toHijri(day, calendar);
@@ -49,7 +49,8 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       ? calendarText.unreadable
       : calendarText.prayedTimes(countPrayedTimes(marks.ticks)),
     dots.includes('vitirMissed') && calendarText.dots.vitirMissed,
-    marks.exempt && dayText.exempt,
+    marks.exempt && exemptText.name,
+    makeUpCount > 0 && calendarText.makeUps(makeUpCount),
     fast && calendarText.fast(fastText.dayOutcomes[fast]),
     ...names.map((name) => dayNames[name]),
   ];
@@ -83,6 +84,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       {names.length > 0 && (
         <Icon name="star-four-points" size={11} tone="gold" style={styles.star} />
       )}
+      {makeUpCount > 0 && <Icon name="plus-thick" size={11} tone="primary" style={styles.makeUp} />}
       <TapCover
         aria-label={spoken.filter(Boolean).join(', ')}
         aria-current={isToday ? 'date' : undefined}
@@ -126,5 +128,6 @@ const useStyles = themedStyles((palette) => ({
     marginBottom: 'auto',
   },
   fast: { position: 'absolute', right: -1, bottom: -1 },
+  makeUp: { position: 'absolute', top: 0, left: 0 },
   star: { position: 'absolute', top: 0, right: 0 },
 }));

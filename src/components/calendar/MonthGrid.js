@@ -1,5 +1,6 @@
 import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { countMakeUps } from '@ibadet/core/domain/entries.js';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
@@ -45,8 +46,11 @@ export function MonthGrid({ month, entries, ...shared }) {
   /** @param {Day | null} day @param {number} column */
   function cell(day, column) {
     if (!day) return <Box key={column} style={styles.blank} />;
-    const { makeUps: _, ...marks } = entries[dateOf(day) - 1];
-    return <DayCell key={column} day={day} {...marks} {...shared} />;
+    const entry = entries[dateOf(day) - 1];
+    const { makeUps, exemptRecord, run, ...marks } = entry;
+    return (
+      <DayCell key={column} day={day} makeUpCount={countMakeUps(entry)} {...marks} {...shared} />
+    );
   }
 
   return (

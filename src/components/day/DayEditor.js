@@ -1,11 +1,12 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet } from 'react-native';
-import { dayText } from '../../strings/day.js';
 import { prayerText } from '../../strings/prayers.js';
-import { SwitchRow } from '../forms/SwitchRow.js';
+import { TEXT_SCALE } from '../../theme.js';
 import { Button } from '../ui/Button.js';
 import { Box } from '../ui/elements';
+import { Row } from '../ui/Row.js';
+import { ExemptSwitch } from './ExemptSwitch.js';
 import { FastControl } from './FastControl.js';
 import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
@@ -38,6 +39,7 @@ import { PrayerCard } from './PrayerCard.js';
  * @param {ReactNode} [props.note] Under the prayers.
  * @param {(status: import('@ibadet/core/domain/fasting/fasts.js').FastStatus | null) => void} props.onFast
  * @param {(exempt: boolean) => void} props.onExempt
+ * @param {number} [props.fastsOwed]
  * @param {() => void} [props.onOpenFasting]
  */
 export function DayEditor({
@@ -48,6 +50,7 @@ export function DayEditor({
   offersExempt,
   closedNote,
   note,
+  fastsOwed,
   ...on
 }) {
   const { entry, times, disabled } = prayers;
@@ -57,6 +60,7 @@ export function DayEditor({
   const fast = (
     <FastControl
       {...{ entry, hijri, times, disabled }}
+      owed={fastsOwed}
       onFast={on.onFast}
       onOpenSummary={on.onOpenFasting}
     />
@@ -66,15 +70,20 @@ export function DayEditor({
     <Box style={styles.cards}>
       {closedNote}
       {fastsFirst && fast}
-      {!closedNote && (
-        <Button
-          label={lastNight ? prayerText.tickAllYesterday : prayerText.tickAll}
-          icon={allPrayed ? 'check-all' : 'check'}
-          kind="tonal"
-          onPress={bulkDay.onTickAll}
-          style={styles.tickAll}
-        />
-      )}
+      <Row style={styles.head}>
+        {!closedNote && (
+          <Button
+            label={lastNight ? prayerText.tickAllYesterday : prayerText.tickAll}
+            icon={allPrayed ? 'check-all' : 'check'}
+            kind="tonal"
+            onPress={bulkDay.onTickAll}
+            style={styles.tickAll}
+          />
+        )}
+        {(offersExempt || entry.exempt) && (
+          <ExemptSwitch on={entry.exempt} disabled={disabled} onChange={on.onExempt} />
+        )}
+      </Row>
       {TIMES.map((time) => {
         const day = (time === 'yatsi' && lastNight) || prayers;
         return (
@@ -83,6 +92,7 @@ export function DayEditor({
             time={time}
             times={day.times}
             ticks={ticksAt(day.entry.ticks, time)}
+            isExempt={ticksAt(day.entry.exemptParts, time) !== 0}
             isCurrent={time === currentTime}
             isLastNight={day === lastNight}
             withCuma={day.withCuma}
@@ -94,17 +104,12 @@ export function DayEditor({
       {note}
       {!fastsFirst && fast}
       <FastNote entry={entry} hijri={hijri} />
-      {(offersExempt || entry.exempt) && (
-        <SwitchRow
-          label={dayText.exempt}
-          hint={dayText.exemptHint}
-          on={entry.exempt}
-          disabled={disabled}
-          onChange={on.onExempt}
-        />
-      )}
     </Box>
   );
 }
 
-const styles = StyleSheet.create({ tickAll: { paddingHorizontal: 6 }, cards: { gap: 6 } });
+const styles = StyleSheet.create({
+  head: { gap: 0, justifyContent: 'flex-end' },
+  tickAll: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * TEXT_SCALE, paddingHorizontal: 6 },
+  cards: { gap: 6 },
+});

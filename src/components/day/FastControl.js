@@ -1,12 +1,14 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { FAST_STATUSES, countedFast, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
-import { TEXT_SCALE, TOUCH_SIZE } from '../../theme.js';
+import { SMALL_LINE_HEIGHT, TEXT_SCALE, TOUCH_SIZE } from '../../theme.js';
 import { FAST_ICONS } from '../fasting/FastIcon.js';
 import { ChoiceGroup } from '../forms/ChoiceGroup.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
+import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 
@@ -22,11 +24,12 @@ const WIDTH_FOR_ONE_ROW = 356;
  * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
  * @param {HijriDate} props.hijri
  * @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} props.times
+ * @param {number} [props.owed]
  * @param {boolean} props.disabled
  * @param {(status: FastStatus | null) => void} props.onFast
  * @param {() => void} [props.onOpenSummary]
  */
-export function FastControl({ entry, hijri, times, disabled, onFast, onOpenSummary }) {
+export function FastControl({ entry, hijri, times, owed, disabled, onFast, onOpenSummary }) {
   const fitsOneRow = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW * TEXT_SCALE;
   const chosen = entry.fast && countedFast(entry, hijri) === 'kept' ? 'kept' : entry.fast;
   const choices = FAST_STATUSES.map((status) => ({
@@ -39,13 +42,24 @@ export function FastControl({ entry, hijri, times, disabled, onFast, onOpenSumma
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.head}>
+      <Row style={[styles.head, !fitsOneRow && styles.tallHead]}>
         <Text role="heading" aria-level={2} variant="heading">
           {fastText.title}
         </Text>
-        <Text variant="smallLabel" tone="gold" style={styles.hours}>
-          {times && hijri.month === RAMAZAN && fastText.hours(times.imsak, times.aksam)}
-        </Text>
+        <Box style={styles.facts}>
+          {times && hijri.month === RAMAZAN && (
+            <Text variant="smallLabel" tone="gold">
+              {fastText.hours(times.imsak, times.aksam)}
+            </Text>
+          )}
+          {owed ? (
+            <Box accessible role="group" aria-label={debtText.owed(fastText.title, owed)}>
+              <Text variant="small" tone="onSurfaceVariant">
+                {debtText.owedShort(owed)}
+              </Text>
+            </Box>
+          ) : null}
+        </Box>
         {onOpenSummary && (
           <Button kind="plain" label={fastText.openSummary} onPress={onOpenSummary} />
         )}
@@ -64,5 +78,7 @@ export function FastControl({ entry, hijri, times, disabled, onFast, onOpenSumma
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 5, paddingTop: 0 },
   head: { minHeight: TOUCH_SIZE, alignContent: 'center', columnGap: 8, rowGap: 0, paddingLeft: 9 },
-  hours: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * TEXT_SCALE },
+  // Room for the debt under hours that have wrapped, so that it moves nothing when it appears.
+  tallHead: { minHeight: 3 * SMALL_LINE_HEIGHT },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * TEXT_SCALE },
 });

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { exemptText } from '../../strings/exemption.js';
 import { prayerText } from '../../strings/prayers.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Box } from '../ui/elements';
@@ -12,6 +13,7 @@ import { Touchable } from '../ui/Touchable.js';
  * @typedef {object} ToggleProps
  * @property {Part} part
  * @property {boolean} ticked
+ * @property {boolean} isExempt
  * @property {boolean} disabled
  * @property {(part: Part, ticked: boolean) => void} onTick
  */
@@ -23,9 +25,10 @@ const TONES = /** @type {const} */ ({
 });
 
 /** @param {ToggleProps & Pick<import('../ui/elements').BoxProps, 'style' | 'children'>} props */
-function PartCheckbox({ part, ticked, disabled, onTick, style, children }) {
+function PartCheckbox({ part, ticked, isExempt, disabled, onTick, style, children }) {
   const spoken = [prayerText.parts[part.id][1], prayerText.rakats(part.rakats)];
   if (part.rank === 'vacip') spoken.push(prayerText.vacip);
+  if (isExempt) spoken.push(exemptText.tag);
   return (
     <Touchable
       role="checkbox"
@@ -43,7 +46,8 @@ function PartCheckbox({ part, ticked, disabled, onTick, style, children }) {
 export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ props) {
   const styles = useStyles();
   const { part, ticked } = props;
-  const tone = TONES[part.rank][ticked ? 'ticked' : 'open'];
+  const isLifted = props.isExempt && !ticked;
+  const tone = isLifted ? 'onSurfaceVariant' : TONES[part.rank][ticked ? 'ticked' : 'open'];
   return (
     <PartCheckbox
       {...props}
@@ -51,6 +55,7 @@ export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ pr
         styles.toggle,
         styles[part.rank],
         ticked && styles[`${part.rank}Ticked`],
+        isLifted && styles.lifted,
         part.id === 'cuma' && styles.wide,
       ]}
     >
@@ -111,6 +116,7 @@ const useStyles = themedStyles((palette) => ({
   vacipTicked: { borderColor: palette.goldFill, backgroundColor: palette.goldFill },
   sunnah: { borderRadius: RADIUS.pill, borderWidth: 1, borderColor: palette.outline },
   sunnahTicked: { borderColor: palette.primary, backgroundColor: palette.primaryContainer },
+  lifted: { borderColor: palette.outlineVariant },
   check: {
     position: 'absolute',
     top: -7,

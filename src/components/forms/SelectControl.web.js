@@ -1,10 +1,12 @@
+import { useDeferredValue } from 'react';
 import { RADIUS, fontSize, usePalette } from '../../theme.js';
 import { SELECT_BOX, SelectArrow } from './SelectArrow.js';
 
-/** The browser's own list, drawn directly: a picker can have 145 options.
+/** The browser's own list, drawn directly. It can have 145 options, so they come after the first paint.
  * @param {import('./Select.js').SelectProps} props */
 export function SelectControl({ label, options, value, onChange }) {
   const palette = usePalette();
+  const isListed = useDeferredValue(true, false);
   return (
     <>
       <select
@@ -13,11 +15,13 @@ export function SelectControl({ label, options, value, onChange }) {
         onChange={({ target }) => onChange(target.value)}
         style={{ ...LOOK, color: palette.onSurface, backgroundColor: palette.surface }}
       >
-        {options.map((option) => (
-          <option key={option.value} value={option.value}>
-            {option.label}
-          </option>
-        ))}
+        {options
+          .filter((option) => isListed || option.value === value)
+          .map((option) => (
+            <option key={option.value} value={option.value}>
+              {option.label}
+            </option>
+          ))}
       </select>
       <SelectArrow />
     </>

@@ -1,6 +1,6 @@
 import { Platform, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS, TOUCH_SIZE, fontSize, themedStyles } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, fontSize, themedStyles, usePalette } from '../../theme.js';
 
 /** @type {import('react-native').TextInputProps} */
 const NUMBER_KEYS = {
@@ -23,6 +23,7 @@ export function TextBox({ invalid, forWords, style, ...props }) {
       // A browser would select a moment late, and the first keys typed would be lost.
       selectTextOnFocus={!forWords && Platform.OS !== 'web'}
       keyboardAppearance={useTheme().dark ? 'dark' : 'light'}
+      placeholderTextColor={usePalette().onSurfaceVariant}
       aria-invalid={invalid}
       style={[styles.box, invalid && styles.invalid, style]}
       {...props}

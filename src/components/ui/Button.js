@@ -17,15 +17,26 @@ const TONES = /** @type {const} */ ({
  * @param {() => void} props.onPress
  * @param {string} [props.spoken]
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.expanded] For one that unfolds something.
  * @param {keyof typeof TONES} [props.kind]
  * @param {import('./Icon.js').IconName} [props.icon]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
  */
-export function Button({ label, onPress, spoken = label, kind = 'filled', icon, disabled, style }) {
+export function Button({
+  label,
+  onPress,
+  spoken = label,
+  kind = 'filled',
+  icon,
+  disabled,
+  expanded,
+  style,
+}) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={spoken}
+      aria-expanded={expanded}
       onPress={onPress}
       disabled={disabled}
       style={[styles.button, styles[kind], style]}

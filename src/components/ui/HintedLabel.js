@@ -17,4 +17,4 @@ export function HintedLabel({ label, hint }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1 } });

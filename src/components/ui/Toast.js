@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { common } from '../../strings/common.js';
-import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { FLOATING_LOOK, RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
 import { Button } from './Button.js';
 import { Box } from './elements';
 import { LiveRegion } from './LiveRegion.js';
@@ -8,16 +8,16 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const DURATION_MS = 5000;
-const DURATION_WITH_UNDO_MS = 120_000;
+const DURATION_WITH_BUTTON_MS = 120_000;
 
 /** A passing message. A tap closes it, and reaches nothing beneath.
- * @param {{ children: string, onDismiss: () => void, onUndo?: () => void, isError?: boolean }} props */
-export function Toast({ children, onDismiss, onUndo, isError }) {
+ * @param {{ children: string, onDismiss: () => void, onUndo?: (() => void) | null, followUp?: { label: string, onPress: () => void }, isError?: boolean }} props */
+export function Toast({ children, onDismiss, onUndo, followUp, isError }) {
   const styles = useStyles();
   useEffect(() => {
-    const timer = setTimeout(onDismiss, onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS);
+    const timer = setTimeout(onDismiss, onUndo || followUp ? DURATION_WITH_BUTTON_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [children, onDismiss, onUndo]);
+  }, [children, onDismiss, onUndo, followUp]);
 
   return (
     <Box style={styles.bar}>
@@ -26,12 +26,13 @@ export function Toast({ children, onDismiss, onUndo, isError }) {
         accessible={false}
         tabIndex={-1}
         onPress={onDismiss}
-        style={styles.message}
+        style={[styles.message, followUp && onUndo && styles.ownLine]}
       >
         <LiveRegion kind={isError ? 'alert' : 'status'} message={children}>
           <Text tone="inverseOnSurface">{children}</Text>
         </LiveRegion>
       </Touchable>
+      {followUp && <Button kind="inverse" {...followUp} />}
       {onUndo && (
         <Button
           kind="inverse"
@@ -52,8 +53,9 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
     backgroundColor: palette.inverseSurface,
-    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
+    ...FLOATING_LOOK,
   },
+  ownLine: { flexBasis: '100%', marginBottom: -10 },
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -7,7 +7,7 @@ import './elements.css';
 /**
  * @import { StyleProp, TextStyle } from 'react-native'
  * @typedef {Omit<import('react').HTMLAttributes<HTMLElement>, 'style'>} DomProps
- * @typedef {{ accessible?: boolean, accessibilityHint?: string, allowFontScaling?: boolean, maxFontSizeMultiplier?: number }} PhoneProps
+ * @typedef {{ accessible?: boolean, allowFontScaling?: boolean, maxFontSizeMultiplier?: number }} PhoneProps
  * @typedef {DomProps & PhoneProps & { style?: StyleProp<TextStyle> }} Props
  */
 
@@ -19,8 +19,7 @@ const compile =
 
 /** @param {string} baseClass @param {Props} props */
 function toDom(baseClass, props) {
-  const { style, accessible, accessibilityHint, allowFontScaling, maxFontSizeMultiplier, ...dom } =
-    props;
+  const { style, accessible, allowFontScaling, maxFontSizeMultiplier, ...dom } = props;
   const [classes, inline] = compile(style);
   return { ...dom, className: `${baseClass} ${classes}`, style: inline ?? undefined };
 }

@@ -3,6 +3,7 @@ import { formatMoney } from '../../strings/amounts.js';
 import { zakatText } from '../../strings/zakat.js';
 import { RADIUS, themedStyles } from '../../theme.js';
 import { Box } from '../ui/elements';
+import { LabelledFigure } from '../ui/LabelledFigure.js';
 import { Panel } from '../ui/Panel.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -19,14 +20,7 @@ export function NisabPanel({ sums }) {
   const share = sums ? Math.min((Number(sums.total) / Number(sums.nisab)) * THRESHOLD, 100) : 0;
   return (
     <Panel plain style={styles.panel}>
-      <Box accessible role="group" aria-label={`${zakatText.total}: ${total}`}>
-        <Text variant="small" tone="onPanel">
-          {zakatText.total}
-        </Text>
-        <Text variant="sum" tone="onPanel">
-          {total}
-        </Text>
-      </Box>
+      <LabelledFigure name={zakatText.total} figure={total} />
       <Box style={styles.bar}>
         <Box style={styles.track} />
         <Box style={[styles.fill, { width: `${share}%` }]} />

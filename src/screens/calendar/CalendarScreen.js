@@ -1,8 +1,10 @@
-import { addMonths, monthOf } from '@ibadet/core/domain/calendar/days.js';
+import { addMonths, isDay, monthOf } from '@ibadet/core/domain/calendar/days.js';
 import { hijriMonthsIn, monthsCovered } from '@ibadet/core/domain/calendar/hijri.js';
 import { namedDaysIn } from '@ibadet/core/domain/calendar/namedDays.js';
 import { entriesOf } from '@ibadet/core/domain/entries.js';
+import { pastDaysOf } from '@ibadet/core/domain/rangeFill.js';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { CalendarLegend } from '../../components/calendar/CalendarLegend.js';
 import { MonthDialog } from '../../components/calendar/MonthDialog.js';
 import { MonthGrid } from '../../components/calendar/MonthGrid.js';
@@ -18,6 +20,8 @@ import { selectSettings } from '../../store/settings.js';
 import { calendarText } from '../../strings/calendar.js';
 import { common } from '../../strings/common.js';
 import { formatHijriSpan, formatMonth } from '../../strings/dates.js';
+import { rangeText } from '../../strings/range.js';
+import { RangeFiller } from '../range/RangeFiller.js';
 import { useTurnedPeriod } from './useTurnedPeriod.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
@@ -27,8 +31,12 @@ export function CalendarScreen({ navigation, route }) {
   const today = useToday();
   const { trackingStart } = useSelect(selectSettings);
   const calendar = useSelect(selectCalendar);
-  // A tap on Today's date sends new params, and means this month.
-  const [month, turnTo] = useTurnedPeriod(monthOf(today), route.params);
+  const { first, last } = monthsCovered(calendar);
+  // Each link sends new params. Without a month, it means this one.
+  const asked = route.params?.ay ?? '';
+  const isKnown = isDay(`${asked}-01`) && asked >= first && asked <= last;
+  const [month, turnTo] = useTurnedPeriod(isKnown ? asked : monthOf(today), route.params);
+  const [isFilling, setFilling] = useState(false);
   const [isJumping, setJumping] = useState(false);
   const entries = useSelect((state) => entriesOf(selectJournal(state), month));
   const onOpenDay = useCallback(
@@ -36,7 +44,6 @@ export function CalendarScreen({ navigation, route }) {
     [navigation],
   );
 
-  const { first, last } = monthsCovered(calendar);
   /** @param {number} count */
   const canStep = (count) => addMonths(month, count) >= first && addMonths(month, count) <= last;
   /** @param {number} count */
@@ -63,9 +70,22 @@ export function CalendarScreen({ navigation, route }) {
       />
       <Swipeable onTurn={onStep}>
         <MonthGrid {...{ month, entries, today, trackingStart, calendar, onOpenDay }} />
+        <Button
+          kind="tonal"
+          icon="calendar-range"
+          label={rangeText.title}
+          onPress={() => setFilling(true)}
+          style={styles.fill}
+        />
         <NamedDayList runs={namedDaysIn(month, calendar)} />
         <CalendarLegend />
       </Swipeable>
+      {isFilling && (
+        <RangeFiller
+          initial={{ ...pastDaysOf(month, today), kind: 'due' }}
+          onClose={() => setFilling(false)}
+        />
+      )}
       {isJumping && (
         <MonthDialog
           {...{ first, last }}
@@ -77,3 +97,5 @@ export function CalendarScreen({ navigation, route }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ fill: { marginTop: 8 } });

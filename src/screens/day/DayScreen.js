@@ -1,6 +1,7 @@
 import { addDays, isDay } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
+import { useRef } from 'react';
 import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
@@ -14,6 +15,7 @@ import { dayText } from '../../strings/day.js';
 import { announceNames } from '../../strings/namedDays.js';
 import { DayAheadNote } from './DayAheadNote.js';
 import { LiveDayEditor } from './LiveDayEditor.js';
+import { LiveDayMakeUps } from './LiveDayMakeUps.js';
 import { useTimesPlace } from './useTimesPlace.js';
 
 /** @typedef {import('../../routes/routeTable.js').ScreenProps<'Day'>} Props */
@@ -42,6 +44,7 @@ function EditableDay({ navigation, route }) {
   const today = useToday();
   const calendar = useSelect(selectCalendar);
   const { trackingStart } = useSelect(selectSettings);
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
   const place = useTimesPlace();
   const hijri = toHijri(day, calendar);
   if (!hijri) return <ImpossibleDay navigation={navigation} route={route} />;
@@ -53,7 +56,7 @@ function EditableDay({ navigation, route }) {
   }
 
   return (
-    <ScreenFrame title={dayText.title} onBack={navigation.goBack}>
+    <ScreenFrame title={dayText.title} onBack={navigation.goBack} scrollRef={scroller}>
       <PeriodPanel
         gregorian={formatDayWithWeekday(day)}
         hijri={formatHijri(hijri)}
@@ -71,7 +74,11 @@ function EditableDay({ navigation, route }) {
         hijri={hijri}
         closedNote={day > today && <DayAheadNote day={day} />}
         note={trackingStart && day < trackingStart && <InlineNote>{dayText.untracked}</InlineNote>}
-      />
+      >
+        {day <= today && (
+          <LiveDayMakeUps day={day} onUnfolded={() => scroller.current?.scrollToEnd()} />
+        )}
+      </LiveDayEditor>
     </ScreenFrame>
   );
 }

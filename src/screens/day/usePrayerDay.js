@@ -1,7 +1,7 @@
-import { offersCuma } from '@ibadet/core/domain/prayer/prayers.js';
+import { SUNNAH_PARTS, offersCuma } from '@ibadet/core/domain/prayer/prayers.js';
 import { prayerTimes } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { useCallback, useMemo } from 'react';
-import { useActions, useSelect, useToday } from '../../store/hooks.js';
+import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
 import { selectProvince, selectSettings } from '../../store/settings.js';
 import { prayerText } from '../../strings/prayers.js';
@@ -11,23 +11,46 @@ import { prayerText } from '../../strings/prayers.js';
  * @import { PrayerDay } from '../../components/day/DayEditor.js'
  */
 
-/** @param {Day} day @returns {PrayerDay} */
-export function usePrayerDay(day) {
+/** @param {Day} day @param {(day: Day) => void} onDuePrayed After a farz or vitir is ticked.
+ * @returns {PrayerDay} */
+export function usePrayerDay(day, onDuePrayed) {
   const { setPart, tickAllDue, showToast } = useActions();
   const entry = useSelect((state) => selectEntry(state, day));
   const isAhead = day > useToday();
   const { gender } = useSelect(selectSettings);
   const province = useSelect(selectProvince);
 
+  const getState = useGetState();
+
+  function tickSunnahs() {
+    showToast({
+      text: prayerText.tickedSunnahs(day),
+      undo: tickAllDue(day, { withSunnahs: true }),
+    });
+  }
+
   return {
     entry,
     times: useMemo(() => province && prayerTimes(day, province), [day, province]),
     withCuma: offersCuma(day, gender),
     disabled: isAhead || entry.unreadable,
-    onTick: useCallback((part, ticked) => setPart(day, part, ticked), [setPart, day]),
+    onTick: useCallback(
+      (part, ticked) => {
+        setPart(day, part, ticked);
+        if (ticked && part.rank !== 'sunnah') onDuePrayed(day);
+      },
+      [setPart, day, onDuePrayed],
+    ),
     onTickAll() {
       const undo = tickAllDue(day);
-      if (undo) showToast({ text: prayerText.tickedAll(day), undo });
+      const lacksSunnahs = (entry.ticks & SUNNAH_PARTS) !== SUNNAH_PARTS;
+      const followUp = lacksSunnahs
+        ? { label: prayerText.tickSunnahs, onPress: tickSunnahs }
+        : undefined;
+      // A second tap leaves the first one's undo standing.
+      if (undo || (followUp && !getState().toast))
+        showToast({ text: prayerText.tickedAll(day), undo, followUp });
+      if (undo) onDuePrayed(day);
     },
   };
 }

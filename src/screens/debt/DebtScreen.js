@@ -1,86 +1,108 @@
-import { prayersOwed } from '@ibadet/core/domain/debt.js';
-import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
+import { DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt.js';
+import { countMakeUps } from '@ibadet/core/domain/entries.js';
+import { finishDay, percentMadeUp } from '@ibadet/core/domain/kazaPlan.js';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { DebtCard } from '../../components/debt/DebtCard.js';
-import { StartingDebtDialog } from '../../components/debt/StartingDebtDialog.js';
+import { DaysOfKazaForm } from '../../components/debt/DaysOfKazaForm.js';
+import { DebtDialog } from '../../components/debt/DebtDialog.js';
+import { DebtPanel } from '../../components/debt/DebtPanel.js';
+import { DebtRow } from '../../components/debt/DebtRow.js';
+import { PacePicker } from '../../components/debt/PacePicker.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
-import { Panel } from '../../components/ui/Panel.js';
-import { Text } from '../../components/ui/Text.js';
-import { selectDebts, selectUndoableMakeUps } from '../../store/debts.js';
-import { useActions, useSelect } from '../../store/hooks.js';
+import { selectDebts } from '../../store/debts.js';
+import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
+import { selectUndoableMakeUps } from '../../store/makeUps.js';
+import { selectSettings } from '../../store/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
-import { formatCount } from '../../strings/numbers.js';
+import { estimateText } from '../../strings/estimate.js';
+import { Estimator } from './Estimator.js';
+import { useAddMakeUp } from './useAddMakeUp.js';
 
-/**
- * @import { DebtKind } from '@ibadet/core/domain/debt.js'
- * @import { DuePrayer } from '@ibadet/core/domain/prayer/prayers.js'
- */
+/** @import { DebtKind } from '@ibadet/core/domain/debt.js' */
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Debt'>} props */
 export function DebtScreen({ navigation, route }) {
   const actions = useActions();
+  const addMakeUp = useAddMakeUp();
+  const today = useToday();
   const debts = useSelect(selectDebts);
-  const makeUps = useSelect((state) => selectEntry(state, state.today).makeUps) ?? [];
-  const [editing, setEditing] = useState(/** @type {DebtKind | null} */ (null));
+  const entry = useSelect((state) => selectEntry(state, state.today));
+  const { kazaPace } = useSelect(selectSettings);
   const undoable = useSelect(useShallow(selectUndoableMakeUps));
+  const [opened, setOpened] = useState(/** @type {DebtKind | 'estimate' | null} */ (null));
   const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
-  const opensAtFasts = route.params?.borc === 'oruc';
+  const showFasts = () => scroller.current?.scrollToEnd({ animated: false });
+  const close = () => setOpened(null);
 
-  /** @param {DuePrayer} prayer */
-  function addMakeUp(prayer) {
-    const outcome = actions.addMakeUp(prayer);
-    if (outcome === 'nothingOwed')
-      actions.showToast({ text: debtText.nothingOwed(nameOfDebt(prayer)) });
-    if (outcome === 'countUnknown') actions.showToast({ text: debtText.countUnknown });
+  /** @param {number} days */
+  function recordDays(days) {
+    const made = actions.addDaysOfKaza(days);
+    if (made === 'nothingOwed') actions.showToast({ text: debtText.noPrayerOwed });
+    else if (made !== 'refused')
+      actions.showToast({ text: debtText.addedDays(days, made.count), undo: made.undo });
   }
 
   return (
     <ScreenFrame title={debtText.title} onBack={navigation.goBack} scrollRef={scroller}>
-      <Panel accessible>
-        <Text variant="small" tone="onPanel">
-          {debtText.total}
-        </Text>
-        <Text variant="figure" tone="onPanel">
-          {formatCount(prayersOwed(debts))}
-        </Text>
-        <Text variant="smallLabel" tone="goldOnPanel">
-          {debtText.madeUpTodayTotal(makeUps.reduce((sum, count) => sum + count, 0))}
-        </Text>
-      </Panel>
-      <InlineNote>{debtText.hint}</InlineNote>
-      {DUE_PRAYERS.map((prayer, place) => (
-        <DebtCard
-          key={prayer}
-          kind={prayer}
-          debt={debts[prayer]}
-          onEditStarting={() => setEditing(prayer)}
-          makeUps={{
-            today: makeUps[place] ?? 0,
-            canUndo: undoable.includes(prayer),
-            onAdd: () => addMakeUp(prayer),
-            onUndo: () => actions.undoMakeUp(prayer),
-          }}
-        />
-      ))}
-      <View
-        onLayout={
-          opensAtFasts ? () => scroller.current?.scrollToEnd({ animated: false }) : undefined
-        }
-      >
-        <DebtCard kind="fast" debt={debts.fast} onEditStarting={() => setEditing('fast')} />
+      <DebtPanel
+        owed={prayersOwed(debts)}
+        percent={percentMadeUp(debts)}
+        madeUpToday={countMakeUps(entry)}
+      />
+      <DaysOfKazaForm
+        onRecord={recordDays}
+        onRefuse={(text) => actions.showToast({ text, isError: true })}
+      />
+      <Card style={styles.counts}>
+        {DEBT_KINDS.map((kind, place) => (
+          <DebtRow
+            key={kind}
+            name={nameOfDebt(kind)}
+            owed={debts[kind].owed}
+            isFirst={place === 0}
+            onOpen={() => setOpened(kind)}
+            makeUps={
+              kind === 'fast'
+                ? undefined
+                : {
+                    canUndo: undoable.includes(kind),
+                    onAdd: () => addMakeUp(kind),
+                    onUndo: () => actions.undoMakeUp(kind),
+                  }
+            }
+          />
+        ))}
+      </Card>
+      <PacePicker
+        pace={kazaPace}
+        finish={finishDay(debts, kazaPace, today, entry.makeUps)}
+        onPace={actions.setKazaPace}
+      />
+      <Button
+        kind="plain"
+        icon="calculator-variant-outline"
+        label={estimateText.title}
+        onPress={() => setOpened('estimate')}
+      />
+      <View onLayout={route.params?.borc === 'oruc' ? showFasts : undefined}>
+        <InlineNote>{debtText.hint}</InlineNote>
       </View>
-      {editing && (
-        <StartingDebtDialog
-          name={nameOfDebt(editing)}
-          current={debts[editing].starting}
-          onSave={(count) => actions.setStartingDebt(editing, count)}
-          onClose={() => setEditing(null)}
+      {opened === 'estimate' && <Estimator onClose={close} />}
+      {opened && opened !== 'estimate' && (
+        <DebtDialog
+          kind={opened}
+          debt={debts[opened]}
+          onSave={(count) => actions.setStartingDebt(opened, count)}
+          onClose={close}
         />
       )}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ counts: { gap: 0, paddingHorizontal: 6, paddingVertical: 3 } });

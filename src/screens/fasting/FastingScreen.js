@@ -13,7 +13,7 @@ import { FastDayList } from '../../components/fasting/FastDayList.js';
 import { FastYearCard } from '../../components/fasting/FastYearCard.js';
 import { ProgressRing } from '../../components/fasting/ProgressRing.js';
 import { Select } from '../../components/forms/Select.js';
-import { BelowFold } from '../../components/frame/BelowFold.js';
+import { Afterwards } from '../../components/frame/Afterwards.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
 import { Box } from '../../components/ui/elements';
@@ -31,6 +31,7 @@ import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE } from '../../theme.js';
 import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
+import { RamazanFill } from './RamazanFill.js';
 
 /** @import { HijriMonth } from '@ibadet/core/domain/calendar/hijri.js' */
 
@@ -122,6 +123,7 @@ export function FastingScreen({ navigation }) {
         </Row>
       </Panel>
       {counts.unrecorded > 0 && <InlineNote>{fastText.unrecordedHint}</InlineNote>}
+      <RamazanFill shown={shown} />
       <LinkRow
         icon="history"
         label={debtText.owed(fastText.title, owed)}
@@ -136,12 +138,12 @@ export function FastingScreen({ navigation }) {
         today={today}
         onOpenDay={(day) => navigation.navigate('Day', { day })}
       />
-      <BelowFold>
+      <Afterwards>
         <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
           {fastText.year(shown.year)}
         </Text>
         <FastYearCard year={year} onOpenMonth={showMonth} />
-      </BelowFold>
+      </Afterwards>
     </ScreenFrame>
   );
 }

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+import { SavingNote } from '../../components/frame/SavingNote.js';
 import { Toast } from '../../components/ui/Toast.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { problemText } from '../../strings/problems.js';
@@ -6,12 +8,20 @@ import { StorageAlerts } from './StorageAlerts.js';
 /** What lies over the foot of every screen. */
 export function Messages() {
   const { dismissToast, dismissRefusal } = useActions();
-  const toast = useSelect((state) => state.toast);
+  // What a tap recorded is drawn first, and its toast just after.
+  const toast = useDeferredValue(useSelect((state) => state.toast));
+  const progress = useSelect((state) => state.progress);
   const editRefused = useSelect((state) => state.editRefused);
   return (
     <>
+      {progress !== null && <SavingNote share={progress} />}
       {toast && (
-        <Toast onDismiss={dismissToast} onUndo={toast.undo}>
+        <Toast
+          onDismiss={dismissToast}
+          onUndo={toast.undo}
+          followUp={toast.followUp}
+          isError={toast.isError}
+        >
           {toast.text}
         </Toast>
       )}

@@ -1,7 +1,7 @@
 import { THEMES } from '@ibadet/core/domain/preferences.js';
 import { StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/forms/ChoiceField.js';
-import { BelowFold } from '../../components/frame/BelowFold.js';
+import { Afterwards } from '../../components/frame/Afterwards.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { ProfileFields } from '../../components/settings/ProfileFields.js';
 import { Button } from '../../components/ui/Button.js';
@@ -45,7 +45,7 @@ export function SettingsScreen({ navigation }) {
       <Card style={styles.card}>
         <HijriSetting />
       </Card>
-      <BelowFold>
+      <Afterwards>
         {' '}
         <Card style={styles.card}>
           <BackupControls />
@@ -59,7 +59,7 @@ export function SettingsScreen({ navigation }) {
         <Text variant="tiny" tone="onSurfaceVariant">
           {settingsText.credits}
         </Text>
-      </BelowFold>
+      </Afterwards>
     </ScreenFrame>
   );
 }

@@ -7,7 +7,7 @@ import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { selectCalendar } from '../../store/calendar.js';
-import { selectPrayersOwed } from '../../store/debts.js';
+import { selectDebts, selectPrayersOwed } from '../../store/debts.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectIsBeforeDawn } from '../../store/prayers.js';
 import { selectSettings } from '../../store/settings.js';
@@ -32,6 +32,7 @@ export function TodayScreen({ navigation }) {
   const calendar = useSelect(selectCalendar);
   const isNightStill = useSelect(selectIsBeforeDawn);
   const { trackingStart } = useSelect(selectSettings);
+  const fastsOwed = useSelect((state) => selectDebts(state).fast.owed);
   const place = useTimesPlace();
   const hijri = toHijri(today, calendar);
 
@@ -72,6 +73,7 @@ export function TodayScreen({ navigation }) {
       <LiveDayEditor
         day={today}
         hijri={hijri}
+        fastsOwed={fastsOwed}
         withLastNight={isNightStill}
         note={
           trackingStart === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>

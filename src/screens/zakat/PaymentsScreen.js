@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
+import { LabelledFigure } from '../../components/ui/LabelledFigure.js';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Panel } from '../../components/ui/Panel.js';
-import { Text } from '../../components/ui/Text.js';
 import { useSelect, useToday } from '../../store/hooks.js';
 import { selectCalculations, selectZakat } from '../../store/zakat.js';
 import { formatMoney } from '../../strings/amounts.js';
@@ -33,18 +33,8 @@ export function PaymentsScreen({ navigation }) {
         onBack={navigation.goBack}
         head={
           <>
-            <Panel
-              accessible
-              plain
-              role="group"
-              aria-label={`${paymentText.lastYear}: ${paidLastYear}`}
-            >
-              <Text variant="small" tone="onPanel">
-                {paymentText.lastYear}
-              </Text>
-              <Text variant="sum" tone="onPanel">
-                {paidLastYear}
-              </Text>
+            <Panel plain>
+              <LabelledFigure name={paymentText.lastYear} figure={paidLastYear} />
             </Panel>
             <Button
               icon="plus"

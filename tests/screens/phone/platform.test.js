@@ -107,6 +107,7 @@ test('errors and changed counts are announced', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   await press('button', 'Sabah: +1 kaza kılındı');
   await press('button', 'Sabah: başlangıç borcu');
+  fireEvent.changeText(screen.getByLabelText('Başlangıç borcu'), '');
   await press('button', 'Kaydet');
   expect(announce.mock.calls).toEqual([['Sabah borcu: 0'], [expect.stringMatching(/^Alan boş/)]]);
 });

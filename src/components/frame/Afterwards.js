@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 
-/** The end of a long screen, drawn just after the part that is in view.
+/** Drawn just after the rest of its screen: for what lies below the fold, or can wait a frame.
  * @param {{ children: import('react').ReactNode }} props */
-export function BelowFold({ children }) {
+export function Afterwards({ children }) {
   return useDeferredValue(true, false) ? children : null;
 }

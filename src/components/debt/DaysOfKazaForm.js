@@ -1,0 +1,49 @@
+import { parseCount } from '@ibadet/core/domain/input/typedInput.js';
+import { MAX_KAZA_DAYS } from '@ibadet/core/domain/kazaPlan.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { debtText } from '../../strings/debt.js';
+import { countRefusal } from '../../strings/typedInput.js';
+import { TEXT_SCALE } from '../../theme.js';
+import { TextBox } from '../forms/TextBox.js';
+import { Button } from '../ui/Button.js';
+import { Box } from '../ui/elements';
+
+/** Records whole days of kaza: one, unless a number is typed.
+ * @param {{ onRecord: (days: number) => void, onRefuse: (why: string) => void }} props */
+export function DaysOfKazaForm({ onRecord, onRefuse }) {
+  const [text, setText] = useState('');
+  const { value: days, cause } = parseCount(text.trim() || '1', MAX_KAZA_DAYS);
+
+  function record() {
+    if (!days)
+      return onRefuse(
+        cause && cause !== 'tooLarge'
+          ? countRefusal(cause, MAX_KAZA_DAYS)
+          : debtText.daysOutOfRange,
+      );
+    onRecord(days);
+    setText('');
+  }
+
+  return (
+    <Box style={styles.form}>
+      <TextBox
+        aria-label={debtText.dayCount}
+        placeholder="1"
+        value={text}
+        invalid={!days}
+        onChangeText={setText}
+        onSubmitEditing={record}
+        style={styles.box}
+      />
+      <Button label={debtText.addDays(days)} onPress={record} style={styles.button} />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexDirection: 'row', gap: 6 },
+  box: { width: 26 + 38 * TEXT_SCALE, textAlign: 'center' },
+  button: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { debtText } from '../../strings/debt.js';
+import { formatCount } from '../../strings/numbers.js';
+import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { Button } from '../ui/Button.js';
+import { Box } from '../ui/elements';
+import { Icon } from '../ui/Icon.js';
+import { IconButton } from '../ui/IconButton.js';
+import { LiveRegion } from '../ui/LiveRegion.js';
+import { Row } from '../ui/Row.js';
+import { TapCover } from '../ui/TapCover.js';
+import { Text } from '../ui/Text.js';
+
+/**
+ * One count. A tap on it opens its breakdown and its starting debt.
+ * @param {object} props
+ * @param {string} props.name
+ * @param {number} props.owed
+ * @param {boolean} props.isFirst
+ * @param {() => void} props.onOpen
+ * @param {{ canUndo: boolean, onAdd: () => void, onUndo: () => void }} [props.makeUps] For a prayer.
+ */
+export function DebtRow({ name, owed, isFirst, onOpen, makeUps }) {
+  const styles = useStyles();
+  const [spoken, count] = [debtText.spoken(name), debtText.owed(name, owed)];
+  return (
+    <Row style={[styles.row, !isFirst && styles.ruled]}>
+      <Box style={styles.summary}>
+        <LiveRegion
+          kind="change"
+          message={count}
+          accessible
+          role="group"
+          aria-label={count}
+          style={styles.words}
+        >
+          <Text style={styles.name}>{name}</Text>
+          <Text variant="title">{formatCount(owed)}</Text>
+        </LiveRegion>
+        <Icon name="chevron-right" size={18} />
+        <TapCover aria-label={spoken.starting} onPress={onOpen} />
+      </Box>
+      {/* It has one width, so that "+1" never moves under a tapping thumb, and the counts line up. */}
+      <Box style={styles.actions}>
+        {makeUps?.canUndo && (
+          <IconButton
+            icon="undo-variant"
+            tone="primary"
+            spoken={spoken.undo}
+            onPress={makeUps.onUndo}
+          />
+        )}
+        {makeUps && (
+          <Button
+            kind="tonal"
+            label={debtText.addMakeUp}
+            spoken={spoken.addMakeUp}
+            onPress={makeUps.onAdd}
+            style={styles.add}
+          />
+        )}
+      </Box>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { gap: 0, justifyContent: 'flex-end', paddingVertical: 3 },
+  ruled: { borderTopWidth: 1, borderColor: palette.outlineVariant },
+  summary: {
+    flexGrow: 1,
+    flexBasis: 148 * TEXT_SCALE,
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 8,
+  },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  name: { flexGrow: 1 },
+  actions: {
+    width: TOUCH_SIZE + 76 * TEXT_SCALE,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+  },
+  add: { width: 76 * TEXT_SCALE, paddingHorizontal: 0 },
+}));

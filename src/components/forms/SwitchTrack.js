@@ -1,0 +1,29 @@
+import { RADIUS, themedStyles } from '../../theme.js';
+import { Box } from '../ui/elements';
+
+/** The picture of a switch. @param {{ on: boolean }} props */
+export function SwitchTrack({ on }) {
+  const styles = useStyles();
+  return (
+    <Box style={[styles.track, on && styles.trackOn]}>
+      <Box style={[styles.thumb, on && styles.thumbOn]} />
+    </Box>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: {
+    width: 40,
+    padding: 3,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: palette.outline,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: palette.primary,
+    backgroundColor: palette.primary,
+  },
+  thumb: { width: 14, height: 14, borderRadius: RADIUS.round, backgroundColor: palette.outline },
+  thumbOn: { backgroundColor: palette.onPrimary },
+}));

@@ -1,0 +1,23 @@
+import { EstimateDialog } from '../../components/debt/EstimateDialog.js';
+import { selectStartingDebts } from '../../store/debts.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { selectSettings } from '../../store/settings.js';
+import { estimateText } from '../../strings/estimate.js';
+
+/** "Borcumu hesapla", for Debt and Today. @param {{ onClose: () => void }} props */
+export function Estimator({ onClose }) {
+  const { saveEstimate, answerOffer, showToast } = useActions();
+  const { gender } = useSelect(selectSettings);
+  const startingDebts = useSelect(selectStartingDebts);
+  return (
+    <EstimateDialog
+      isWoman={gender === 'female'}
+      replaces={Object.values(startingDebts).some((count) => count > 0)}
+      onSave={(prayers, fasts) => {
+        answerOffer('estimate');
+        showToast({ text: estimateText.saved, undo: saveEstimate(prayers, fasts) });
+      }}
+      onClose={onClose}
+    />
+  );
+}

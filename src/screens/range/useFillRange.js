@@ -1,0 +1,12 @@
+import { useActions } from '../../store/hooks.js';
+import { rangeText } from '../../strings/range.js';
+
+/** Fills a range, and then says so, with its undo. */
+export function useFillRange() {
+  const { fillRange, showToast } = useActions();
+  /** @param {import('@ibadet/core/domain/rangeFill.js').Fill} fill */
+  return async (fill) => {
+    const { dayCount, undo } = await fillRange(fill);
+    if (dayCount > 0) showToast({ text: rangeText.filled(fill.kind, dayCount), undo });
+  };
+}

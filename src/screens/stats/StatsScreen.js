@@ -1,0 +1,98 @@
+import { yearOf } from '@ibadet/core/domain/calendar/days.js';
+import { percentOf, prayerYear, yearsWithStats } from '@ibadet/core/domain/prayer/prayerStats.js';
+import { countStreaks } from '@ibadet/core/domain/prayer/streaks.js';
+import { StyleSheet } from 'react-native';
+import { Select } from '../../components/forms/Select.js';
+import { Afterwards } from '../../components/frame/Afterwards.js';
+import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
+import { PrayerMatrix } from '../../components/stats/PrayerMatrix.js';
+import { Card } from '../../components/ui/Card.js';
+import { FigureList } from '../../components/ui/FigureList.js';
+import { InlineNote } from '../../components/ui/InlineNote.js';
+import { LabelledFigure } from '../../components/ui/LabelledFigure.js';
+import { Panel } from '../../components/ui/Panel.js';
+import { Row } from '../../components/ui/Row.js';
+import { Text } from '../../components/ui/Text.js';
+import { selectDebtInput } from '../../store/debts.js';
+import { useSelect } from '../../store/hooks.js';
+import { selectSettings } from '../../store/settings.js';
+import { calendarText } from '../../strings/calendar.js';
+import { formatCount, formatPercent } from '../../strings/numbers.js';
+import { statsText } from '../../strings/stats.js';
+import { TEXT_SCALE } from '../../theme.js';
+import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
+
+/** @param {import('../../routes/routeTable.js').ScreenProps<'Stats'>} props */
+export function StatsScreen({ navigation }) {
+  const input = useSelect(selectDebtInput);
+  const { gender } = useSelect(selectSettings);
+  const [year, turnTo] = useTurnedPeriod(yearOf(input.today));
+  const { matrix, farz, vitir, fridays, sunnahs, makeUps } = prayerYear(year, input);
+  const streaks = countStreaks(input);
+
+  /** @type {[string, string][]} */
+  const totals = [
+    [statsText.farzPrayed, formatCount(farz.prayed)],
+    [statsText.farzMissed, formatCount(farz.missed)],
+    [statsText.vitir, statsText.share(vitir)],
+    [statsText.sunnahs, formatCount(sunnahs)],
+    [statsText.makeUps, formatCount(makeUps)],
+  ];
+  if (gender === 'male') totals.splice(2, 0, [statsText.fridays, formatCount(fridays)]);
+
+  return (
+    <ScreenFrame
+      title={statsText.title}
+      onBack={navigation.goBack}
+      action={
+        <Select
+          label={calendarText.year}
+          options={yearsWithStats(input)
+            .map(String)
+            .map((value) => ({ value, label: value }))}
+          value={String(year)}
+          onChange={(chosen) => turnTo(Number(chosen))}
+          style={styles.year}
+        />
+      }
+    >
+      <Panel plain>
+        <Row spread style={styles.figures}>
+          <LabelledFigure
+            variant="title"
+            name={statsText.farzShare}
+            figure={formatPercent(percentOf(farz))}
+          />
+          <LabelledFigure
+            variant="title"
+            name={statsText.currentStreak}
+            figure={statsText.days(streaks.current)}
+          />
+          <LabelledFigure
+            variant="title"
+            name={statsText.longestStreak}
+            figure={statsText.days(streaks.longest)}
+          />
+        </Row>
+      </Panel>
+      <PrayerMatrix
+        matrix={matrix}
+        onOpenMonth={(ay) => navigation.popTo('Tabs', { screen: 'Calendar', params: { ay } })}
+      />
+      <Afterwards>
+        <Card>
+          <Text role="heading" aria-level={2} variant="subtitle">
+            {statsText.totals(year)}
+          </Text>
+          <FigureList figures={totals} />
+          <InlineNote>{statsText.method}</InlineNote>
+        </Card>
+      </Afterwards>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  year: { minWidth: 92 * TEXT_SCALE },
+  figures: { alignItems: 'flex-start', columnGap: 12 },
+});

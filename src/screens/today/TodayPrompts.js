@@ -1,0 +1,97 @@
+import { isPlausibleToday } from '@ibadet/core/domain/wrongClock.js';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { RunEndDialog } from '../../components/day/RunEndDialog.js';
+import { Prompt } from '../../components/frame/Prompt.js';
+import { selectCalendar } from '../../store/calendar.js';
+import { selectOffersEstimate } from '../../store/debts.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { selectLapsedRun } from '../../store/journal.js';
+import { selectAbsence } from '../../store/ranges.js';
+import { common } from '../../strings/common.js';
+import { estimateText } from '../../strings/estimate.js';
+import { exemptText } from '../../strings/exemption.js';
+import { rangeText } from '../../strings/range.js';
+import { Estimator } from '../debt/Estimator.js';
+import { RangeFiller } from '../range/RangeFiller.js';
+import { useFillRange } from '../range/useFillRange.js';
+
+/** Today asks one thing at a time, and first what most affects the debt. */
+export function TodayPrompts() {
+  const lapsedRun = useSelect(useShallow(selectLapsedRun));
+  const absence = useSelect(useShallow(selectAbsence));
+  const offersEstimate = useSelect(selectOffersEstimate);
+  const isBusy = useSelect((state) => state.progress !== null);
+  const isClockWrong = useSelect((state) => !isPlausibleToday(state.today, selectCalendar(state)));
+  if (isBusy || isClockWrong) return null;
+  if (lapsedRun) return <LapsedRunPrompt run={lapsedRun} />;
+  if (absence) return <AbsencePrompt {...absence} />;
+  return offersEstimate ? <EstimatePrompt /> : null;
+}
+
+/** @param {{ run: import('@ibadet/core/domain/exemption/exemptDays.js').Run }} props */
+function LapsedRunPrompt({ run }) {
+  const { endLapsedRun, setExemptDetails, showToast } = useActions();
+  const [isAsking, setAsking] = useState(false);
+  const answers = [{ label: exemptText.pickDay, onPress: () => setAsking(true) }];
+  if (run.kind === 'period') {
+    const extend = () =>
+      showToast({
+        text: exemptText.saved,
+        undo: setExemptDetails(run.first, { kind: 'postnatal' }),
+      });
+    answers.push({ label: exemptText.postnatal, onPress: extend });
+  }
+  return (
+    <>
+      <Prompt answers={answers}>{exemptText.lapsed(run)}</Prompt>
+      {isAsking && (
+        <RunEndDialog
+          run={run}
+          onSave={(day) => showToast({ text: exemptText.endedOn(day), undo: endLapsedRun(day) })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {{ first: string, last: string, dayCount: number }} props */
+function AbsencePrompt({ first, last, dayCount }) {
+  const { leaveOwed } = useActions();
+  const fillRange = useFillRange();
+  const [isChoosing, setChoosing] = useState(false);
+  const fill = /** @type {const} */ ({ first, last, kind: 'due' });
+  return (
+    <>
+      <Prompt
+        answers={[
+          { label: rangeText.prayedAll, onPress: () => fillRange(fill) },
+          { label: rangeText.chooseDays, onPress: () => setChoosing(true) },
+          { label: rangeText.leaveOwed, onPress: leaveOwed },
+        ]}
+      >
+        {rangeText.absence(first, last, dayCount)}
+      </Prompt>
+      {isChoosing && <RangeFiller initial={fill} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+function EstimatePrompt() {
+  const { answerOffer } = useActions();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Prompt
+        answers={[
+          { label: estimateText.title, onPress: () => setOpen(true) },
+          { label: common.noNeed, onPress: () => answerOffer('estimate') },
+        ]}
+      >
+        {estimateText.offer}
+      </Prompt>
+      {isOpen && <Estimator onClose={() => setOpen(false)} />}
+    </>
+  );
+}
