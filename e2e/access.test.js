@@ -66,6 +66,7 @@ const VIEWS = [
   ['/zekat/gecmis', 'Dökümü gör'],
   ['/zekat/odemeler'],
   ['/zekat/odemeler', 'Ödeme kaydet'],
+  ['/bildirimler'],
   ['/ayarlar'],
   ['/rehber'],
   ['/rehber', 'Atla'],

@@ -56,6 +56,7 @@ const VIEWS = [
   ['/', (page) => tap(page, 'switch', 'Özel hâl'), button('Ayrıntılar')],
   ['/istatistik'],
   ['/oruc'],
+  ['/bildirimler'],
   ['/ayarlar'],
   ['/ayarlar', (page) => tap(page, 'radio', 'Ümmülkura')],
   ['/ayarlar', typeInto('Kaza takibi başlangıcı', '1.1.2027'), button('Geri')],
@@ -86,7 +87,7 @@ const snapshot = (page) =>
     JSON.stringify([
       { ...localStorage },
       location.href,
-      Boolean(document.querySelector('[role=dialog]')),
+      Boolean(document.querySelector('[aria-modal]')),
     ]),
   );
 
@@ -113,7 +114,7 @@ async function doubleTap(page, target, across = 0.5) {
 }
 
 async function findStrayTaps(viewport) {
-  const page = await open('/', { journal, viewport });
+  const page = await open('/', { journal, viewport, permissions: ['notifications'] });
   page.on('dialog', (dialog) => dialog.accept());
   const strays = [];
   let count = 0;

@@ -52,6 +52,13 @@ const browser = await launchChromium();
 for (const [name, size, svg] of [
   ['icon', 1024, drawIcon(1.08, GREEN)],
   ['adaptive-icon', 1024, drawIcon(0.72, 'none')],
+  [
+    'notification-icon',
+    96,
+    drawIcon(1.5, 'none')
+      .replaceAll(GOLD, CREAM)
+      .replace(/<path d="M76.*/, ''),
+  ],
   ['favicon', 96, drawIcon(1.35, GREEN)],
 ]) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -26,7 +26,7 @@ export function manualClock(day, hour = 12) {
   let now = instant(day, hour);
   return {
     now: () => now,
-    utcOffset: () => TURKEY_OFFSET,
+    offsetAt: () => TURKEY_OFFSET,
     set: (newDay, newHour = 12) => void (now = instant(newDay, newHour)),
     advance: (ms) => void (now += ms),
   };
@@ -37,3 +37,9 @@ export function seededIds(seed) {
   const generator = xoroshiro128plus(seed);
   return () => idFromBytes((bytes) => bytes.map(() => uniformInt(generator, 0, 255)));
 }
+
+/** Notifications that the user has not been asked about. */
+export const unaskedNotifier = {
+  readPermission: async () => 'unasked',
+  pendingIds: async () => [],
+};

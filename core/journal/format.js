@@ -7,6 +7,7 @@ import { DEVICE_FIELDS } from './kinds/device.js';
 import { exemptFields } from './kinds/exemptions.js';
 import { fastFields } from './kinds/fasts.js';
 import { makeUpFields } from './kinds/makeUps.js';
+import { REMINDER_FIELDS } from './kinds/reminders.js';
 import { SETTINGS_FIELDS } from './kinds/settings.js';
 import { STARTING_DEBT_FIELDS } from './kinds/startingDebts.js';
 import { tickFields } from './kinds/ticks.js';
@@ -20,7 +21,7 @@ import { tickFields } from './kinds/ticks.js';
 const byName = (fields) => new Map(Object.entries(fields));
 
 const FIELDS_BY_KEY = new Map([
-  [SETTINGS_KEY, byName({ ...SETTINGS_FIELDS, ...CALENDAR_FIELDS })],
+  [SETTINGS_KEY, byName({ ...SETTINGS_FIELDS, ...CALENDAR_FIELDS, ...REMINDER_FIELDS })],
   [STARTING_DEBT_KEY, byName(STARTING_DEBT_FIELDS)],
   [DEVICE_KEY, byName(DEVICE_FIELDS)],
 ]);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/frame/TabBar.js';
 import { TAB_ROUTES } from './routeTable.js';
 import { ScreenLayout } from './ScreenLayout.js';
+import { useReminderTaps } from './useReminderTaps.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,6 +18,7 @@ function renderTabBar({ state, navigation }) {
 }
 
 export function Tabs() {
+  useReminderTaps();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

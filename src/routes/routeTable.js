@@ -4,6 +4,7 @@ import { debtText } from '../strings/debt.js';
 import { fastText } from '../strings/fasting.js';
 import { guideText } from '../strings/guide.js';
 import { problemText } from '../strings/problems.js';
+import { reminderText } from '../strings/reminders.js';
 import { settingsText } from '../strings/settings.js';
 import { statsText } from '../strings/stats.js';
 import { zakatTitles } from '../strings/zakatTitles.js';
@@ -25,7 +26,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {StackNavigationOptions} [options]
  */
 
-/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
+/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Reminders' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
 
 /**
  * What each route is opened with.
@@ -115,6 +116,12 @@ const ROUTES = {
     title: statsText.title,
     icon: 'chart-box-outline',
     load: () => require('../screens/stats/StatsScreen.js').StatsScreen,
+  },
+  Reminders: {
+    path: 'bildirimler',
+    title: reminderText.title,
+    icon: 'bell-outline',
+    load: () => require('../screens/reminders/RemindersScreen.js').RemindersScreen,
   },
   Settings: {
     path: 'ayarlar',

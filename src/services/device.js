@@ -4,6 +4,7 @@ import { createPhoneClock } from './phone/clock.js';
 import { copyFile } from './phone/copyFile.js';
 import { phoneFiles } from './phone/files.js';
 import { confirmByTouch } from './phone/haptics.js';
+import { phoneNotifier } from './phone/notifier.js';
 import { sharedServices } from './shared.js';
 
 /** @type {import('../store/services.js').Services} */
@@ -11,6 +12,7 @@ export const deviceServices = {
   ...sharedServices,
   clock: createPhoneClock(),
   files: phoneFiles,
+  notifier: phoneNotifier,
   getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL),
   copyFile,
   confirmByTouch,

@@ -1,12 +1,14 @@
 import { browserFiles } from './browser/files.js';
+import { createBrowserNotifier } from './browser/notifier.js';
 import { jsonGetterFor } from './http.js';
 import { sharedServices } from './shared.js';
 
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
   ...sharedServices,
-  clock: { now: () => Date.now(), utcOffset: () => -new Date().getTimezoneOffset() },
+  clock: { now: () => Date.now(), offsetAt: (instant) => -new Date(instant).getTimezoneOffset() },
   files: browserFiles,
+  notifier: createBrowserNotifier(),
   getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // A page that is not served over HTTPS or from localhost has no `navigator.storage`.

@@ -10,6 +10,8 @@ import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
 import { prayerActions } from './prayers.js';
 import { rangeActions } from './ranges.js';
+import { reminderActions } from './reminders.js';
+import { createReminderScheduler } from './reminderScheduler.js';
 import { settingsActions } from './settings.js';
 import { createTimekeeper, readTime } from './time.js';
 import { toastActions } from './toast.js';
@@ -24,7 +26,16 @@ import { wrongClockActions } from './wrongClock.js';
  * @import { ToastMessage } from './toast.js'
  */
 
-/** @typedef {StorageState & LocalTime & { launchId: string, toast: ToastMessage | null, progress: number | null }} State */
+/**
+ * What lasts only for this launch.
+ * @typedef {object} PassingState
+ * @property {string} launchId
+ * @property {ToastMessage | null} toast
+ * @property {number | null} progress The share done of a long change.
+ * @property {import('./services.js').Permission | null} permission For notifications; null until it is read.
+ * @property {boolean} remindersFailed
+ */
+/** @typedef {StorageState & LocalTime & PassingState} State */
 /** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
 /** @typedef {ReturnType<typeof createStore>} Store */
 
@@ -49,10 +60,13 @@ export function createStore(services) {
     launchId: services.makeId(),
     toast: null,
     progress: null,
+    permission: null,
+    remindersFailed: false,
   }));
   const { getState } = state;
   const { readClock, followClock } = createTimekeeper(state, services.clock);
   const persistence = createPersistence(state, services);
+  const reminders = createReminderScheduler(state, services);
   /** @type {Tools['change']} */
   const change = (key, edit) => persistence.changeAll([[key, edit]]);
 
@@ -72,11 +86,13 @@ export function createStore(services) {
     persistence.actions.load();
     const stops = [
       followClock(),
+      reminders.follow(),
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
       services.onAppStateChange(() => {
         readClock();
         state.setState({ toast: null });
         persistence.actions.flush();
+        reminders.schedule();
       }),
     ];
     return () => stops.forEach((stop) => stop?.());
@@ -101,6 +117,8 @@ export function createStore(services) {
       ...makeUpActions(tools),
       ...settingsActions(tools),
       ...backupActions(tools),
+      ...reminderActions(tools),
+      scheduleReminders: reminders.schedule,
     },
   };
 }

@@ -12,9 +12,11 @@ import { pageAt } from '@ibadet/core/journal/pages.js';
 /** @param {State} state @param {string} key */
 export const selectPage = (state, key) => pageAt(state.pages, key);
 
+/** Without the days that "Özel hâl" carries on to. @param {State} state */
+export const selectMarkedJournal = ({ pages, locked }) => readJournal(pages, Object.keys(locked));
+
 const selectCarried = cachePerInput(
-  /** @param {State} state */ ({ pages, locked, today }) =>
-    carryRuns(readJournal(pages, Object.keys(locked)), today),
+  /** @param {State} state */ (state) => carryRuns(selectMarkedJournal(state), state.today),
 );
 
 /** @param {State} state */

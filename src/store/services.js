@@ -12,7 +12,7 @@
 /**
  * @typedef {object} Clock
  * @property {() => number} now Milliseconds since 1970.
- * @property {() => number} utcOffset The minutes by which the device's time zone is now ahead of UTC.
+ * @property {(instant: number) => number} offsetAt The minutes by which the device's time zone is then ahead of UTC.
  */
 
 /**
@@ -29,11 +29,28 @@
 
 /** @typedef {() => void} Unsubscribe */
 
+/** `unasked`: the system's own prompt can still be shown. @typedef {'granted' | 'unasked' | 'denied' | 'unsupported'} Permission */
+/** @typedef {{ id: string, type: string, at: number, staleAt: number, title: string, body: string }} Notice */
+
+/**
+ * The device's notifications.
+ * @typedef {object} Notifier
+ * @property {() => Promise<Permission>} readPermission
+ * @property {() => Promise<Permission>} askPermission
+ * @property {() => Promise<string[]>} pendingIds
+ * @property {(notice: Notice) => Promise<unknown>} schedule It replaces one with the same id.
+ * @property {(id: string) => Promise<unknown>} cancel
+ * @property {(listener: (id: string) => void) => Unsubscribe} onTap The tap that started the app too.
+ * @property {boolean} [mayLoseAlarms] What is listed as pending at launch may never come.
+ * @property {() => void} [openSystemSettings]
+ */
+
 /**
  * @typedef {object} Services
  * @property {Storage} storage
  * @property {Clock} clock
  * @property {Files} files
+ * @property {Notifier} notifier
  * @property {(path: string) => Promise<unknown>} getJson From the app's own server. It rejects on any failure.
  * @property {() => string} makeId
  * @property {(error: unknown) => void} logError

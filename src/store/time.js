@@ -8,8 +8,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 /** @param {Clock} clock @returns {LocalTime} */
 export function readTime(clock) {
-  const utcOffset = clock.utcOffset();
-  const { day, minute } = localTime(clock.now(), utcOffset);
+  const now = clock.now();
+  const utcOffset = clock.offsetAt(now);
+  const { day, minute } = localTime(now, utcOffset);
   return { today: day, minute, utcOffset };
 }
 

@@ -13,6 +13,9 @@ function introspect() {
       .map(({ $ }) => $['android:name']),
     storageCap: android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB')
       ?.value,
+    registersForPush: application[0]['meta-data'].find(({ $ }) =>
+      /messaging_auto_init/.test($['android:name']),
+    ).$['android:value'],
     androidBackup: application[0].$['android:allowBackup'],
     iosBackup: !(ios.infoPlist.RCTAsyncStorageExcludeFromBackup ?? true),
   };
@@ -22,6 +25,7 @@ test('a build is in the phone’s backup, has room for a lifetime, and asks Andr
   expect(introspect()).toEqual({
     granted: ['android.permission.INTERNET'],
     storageCap: '64',
+    registersForPush: 'false',
     androidBackup: 'true',
     iosBackup: true,
   });

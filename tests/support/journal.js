@@ -2,7 +2,7 @@ import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { readBackup, writeBackup } from '@ibadet/core/journal/backupFile.js';
-import { manualClock, memoryStorage, seededIds } from '../../scripts/standIns.js';
+import { manualClock, memoryStorage, seededIds, unaskedNotifier } from '../../scripts/standIns.js';
 import { previewBackup } from '../../src/store/backup.js';
 import { selectCalendar } from '../../src/store/calendar.js';
 import { createStore } from '../../src/store/createStore.js';
@@ -34,6 +34,7 @@ export async function launch({
     storage,
     clock,
     makeId,
+    notifier: unaskedNotifier,
     logError: (error) => errors.push(error),
     onAppStateChange: () => () => {},
     ...services,

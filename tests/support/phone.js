@@ -6,10 +6,12 @@ import { deviceServices } from '../../src/services/device.js';
 import { createStore } from '../../src/store/createStore.js';
 import { begin, makeId } from './journal.js';
 import { resetNative } from './nativeModules.js';
+import { resetNotifications, system } from './notificationsDouble.js';
 
 beforeEach(() => {
   jest.useFakeTimers();
   resetNative();
+  resetNotifications();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -52,6 +54,7 @@ export async function openApp({
     storage = memoryStorage(journal.storage.dump());
   }
   const clock = manualClock(today, hour);
+  system.now = clock.now;
   const listeners = [];
   AppState.addEventListener.mockImplementation((_, listener) => {
     listeners.push(listener);

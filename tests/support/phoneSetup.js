@@ -18,6 +18,7 @@ jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPi
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);
 jest.mock('expo-localization', () => require('./nativeModules.js').localization);
+jest.mock('expo-notifications', () => require('./notificationsDouble.js').notifications);
 jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
 
 // React Navigation's own use of a deprecated API would otherwise head every suite's output.

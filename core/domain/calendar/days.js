@@ -2,8 +2,8 @@
 /** @typedef {string} Month A Gregorian month, `YYYY-MM`. */
 
 export const MS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 1440;
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+export const MINUTES_PER_DAY = 1440;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const FRIDAY = 4;
 
 /** Turkey's time, in minutes ahead of UTC. It has no summer time. */

@@ -34,8 +34,8 @@ export function prayerTimes(day, { latitude, longitude }) {
 }
 
 /** Today's times, if they are those of the device's clock.
- * @param {LocalTime} now @param {Province | null} province */
-const timesHere = ({ today, utcOffset }, province) =>
+ * @param {Omit<LocalTime, 'minute'>} now @param {Province | null} province */
+export const timesHere = ({ today, utcOffset }, province) =>
   province && utcOffset === TURKEY_OFFSET ? prayerTimes(today, province) : null;
 
 /** From midnight until imsak, the yatsı that can be prayed is yesterday's.

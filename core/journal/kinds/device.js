@@ -13,7 +13,7 @@ import { DEFAULT_VALUE } from '../tables.js';
 export const DEVICE_ID_LENGTH = 3;
 
 /** What Today offers once. @typedef {(typeof OFFERS)[number]} Offer */
-const OFFERS = /** @type {const} */ (['estimate']);
+const OFFERS = /** @type {const} */ (['estimate', 'reminders']);
 
 export const DEVICE_FIELDS = {
   answered: defineField({ id: oneOf(OFFERS) }),

@@ -75,7 +75,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     paddingLeft: 8,
   },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
   name: { flexGrow: 1 },
   actions: {
     width: TOUCH_SIZE + 76 * TEXT_SCALE,

@@ -9,6 +9,7 @@ import { Card } from '../../components/ui/Card.js';
 import { Text } from '../../components/ui/Text.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectSettings, selectTheme } from '../../store/settings.js';
+import { reminderText } from '../../strings/reminders.js';
 import { settingsText } from '../../strings/settings.js';
 import { BackupControls } from '../backup/BackupControls.js';
 import { HijriSetting } from './HijriSetting.js';
@@ -50,6 +51,12 @@ export function SettingsScreen({ navigation }) {
         <Card style={styles.card}>
           <BackupControls />
         </Card>
+        <Button
+          kind="tonal"
+          icon="bell-outline"
+          label={reminderText.title}
+          onPress={() => navigation.navigate('Reminders')}
+        />
         <Button
           kind="tonal"
           icon="book-open-page-variant-outline"

@@ -8,10 +8,12 @@ import { selectOffersEstimate } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectLapsedRun } from '../../store/journal.js';
 import { selectAbsence } from '../../store/ranges.js';
+import { selectOffersReminders } from '../../store/reminders.js';
 import { common } from '../../strings/common.js';
 import { estimateText } from '../../strings/estimate.js';
 import { exemptText } from '../../strings/exemption.js';
 import { rangeText } from '../../strings/range.js';
+import { reminderText } from '../../strings/reminders.js';
 import { Estimator } from '../debt/Estimator.js';
 import { RangeFiller } from '../range/RangeFiller.js';
 import { useFillRange } from '../range/useFillRange.js';
@@ -21,12 +23,14 @@ export function TodayPrompts() {
   const lapsedRun = useSelect(useShallow(selectLapsedRun));
   const absence = useSelect(useShallow(selectAbsence));
   const offersEstimate = useSelect(selectOffersEstimate);
+  const offersReminders = useSelect(selectOffersReminders);
   const isBusy = useSelect((state) => state.progress !== null);
   const isClockWrong = useSelect((state) => !isPlausibleToday(state.today, selectCalendar(state)));
   if (isBusy || isClockWrong) return null;
   if (lapsedRun) return <LapsedRunPrompt run={lapsedRun} />;
   if (absence) return <AbsencePrompt {...absence} />;
-  return offersEstimate ? <EstimatePrompt /> : null;
+  if (offersEstimate) return <EstimatePrompt />;
+  return offersReminders ? <RemindersPrompt /> : null;
 }
 
 /** @param {{ run: import('@ibadet/core/domain/exemption/exemptDays.js').Run }} props */
@@ -93,5 +97,19 @@ function EstimatePrompt() {
       </Prompt>
       {isOpen && <Estimator onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+function RemindersPrompt() {
+  const { answerOffer, askForReminders } = useActions();
+  return (
+    <Prompt
+      answers={[
+        { label: reminderText.allow, onPress: askForReminders },
+        { label: common.noNeed, onPress: () => answerOffer('reminders') },
+      ]}
+    >
+      {reminderText.offer}
+    </Prompt>
   );
 }

@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { reminderText } from '../../strings/reminders.js';
+import { DISABLED_LOOK } from '../../theme.js';
+import { SwitchTrack } from '../forms/SwitchTrack.js';
+import { Box } from '../ui/elements';
+import { TapCover } from '../ui/TapCover.js';
+import { Text } from '../ui/Text.js';
+
+/**
+ * One type's switch, and when it will next come.
+ * @param {object} props
+ * @param {import('@ibadet/core/domain/reminders/reminderSettings.js').ReminderType} props.type
+ * @param {import('@ibadet/core/domain/reminders/plan.js').Reminder | undefined} props.next
+ * @param {boolean} props.on
+ * @param {boolean} props.disabled
+ * @param {(on: boolean) => void} props.onChange
+ */
+export function ReminderRow({ type, next, on, disabled, onChange }) {
+  const name = reminderText.types[type];
+  const when = next ? reminderText.when(next) : reminderText.none;
+  return (
+    <Box style={styles.row}>
+      <Box style={styles.words}>
+        <Text aria-hidden variant="label">
+          {name}
+        </Text>
+        <Text variant="small" tone={next?.isMoved ? 'gold' : 'onSurfaceVariant'}>
+          {next?.isMoved ? reminderText.moved : reminderText.hints[type]}
+        </Text>
+        <Box accessible role="group" aria-label={`${reminderText.next}, ${name}: ${when}`}>
+          <Text
+            variant="smallLabel"
+            tone={next ? 'primary' : 'onSurfaceVariant'}
+          >{`${reminderText.next}: ${when}`}</Text>
+        </Box>
+      </Box>
+      <Box style={disabled && DISABLED_LOOK}>
+        <SwitchTrack on={on} />
+      </Box>
+      <TapCover
+        role="switch"
+        aria-label={name}
+        aria-checked={on}
+        disabled={disabled}
+        onPress={() => onChange(!on)}
+      />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 8,
+    paddingVertical: 7,
+  },
+  words: { flex: 1, gap: 1 },
+});
