@@ -1,23 +1,70 @@
-// The shape of each reply of the server, which both sides check.
-import * as v from 'valibot';
+// The requests and replies between the app and the server. docs/sync.md explains them.
+// The prices' shape is in domain/zakat/rates.js, so that the first load needs no schema library.
+import { checkPage } from './journal/format.js';
+import { isObject } from './journal/json.js';
+import { isJournalKey } from './journal/keys.js';
+import { pageToObject } from './journal/pages.js';
+
+/** @import { Page, Pages } from './journal/pages.js' */
 
 export const RATES_PATH = '/rates';
+export const SYNC_PATH = '/sync';
+export const MY_DATA_PATH = '/me/data';
 
-/** Above 0, with no exponent. */
-export const PositiveDecimal = v.pipe(v.string(), v.regex(/^(?=.*[1-9])\d{1,12}(\.\d{1,12})?$/));
+export const MAX_REQUEST_BYTES = 1_000_000;
+export const MAX_ACCOUNT_BYTES = 20_000_000;
+export const MAX_PAGES_A_REQUEST = 1000;
 
-const price = v.optional(PositiveDecimal);
+/** The cloud data was deleted after the phone's epoch. */
+export const STATUS_DELETED = 410;
+/** The phone knows of a later deletion than the server does. */
+export const STATUS_DELETION_FORGOTTEN = 409;
 
-/** Prices in lira, of a gram or of one unit of currency. `fetchedAt` is the time of the source's data. */
-export const RatesSchema = v.object({
-  fetchedAt: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(Date.UTC(2200, 0))),
-  gold24Gram: PositiveDecimal,
-  silverGram: price,
-  usd: price,
-  eur: price,
-  gbp: price,
-  quotes: v.optional(v.object({ platinum: price, palladium: price }), {}),
-  source: v.pipe(v.string(), v.maxLength(40)),
-});
+/**
+ * Where an account stands. It is a header, so that a reply with nothing new needs no body.
+ * @typedef {object} Standing
+ * @property {number} since The account's sequence number, up to which this reply has all.
+ * @property {number} epoch When its data was last deleted, or 0.
+ * @property {number} digest The sum of its pages' hashes.
+ */
+export const STANDING_HEADER = 'sync-standing';
 
-/** @typedef {v.InferOutput<typeof RatesSchema>} Rates */
+/** @param {Standing} standing */
+export const writeStanding = ({ since, epoch, digest }) => `${since} ${epoch} ${digest}`;
+
+/** @param {string | null} text @returns {Standing | null} */
+export function readStanding(text) {
+  const [, since, epoch, digest] = (/^(\d+) (\d+) (\d+)$/.exec(text ?? '') ?? []).map(Number);
+  return digest === undefined ? null : { since, epoch, digest };
+}
+
+const HASH_DIGITS = 12;
+const HASH_RANGE = 16 ** HASH_DIGITS;
+
+/** A page's hash is the first 48 bits of the SHA-256 of its key and its `pageText`.
+ * @param {string} sha256 In hex. */
+export const shortenHash = (sha256) => parseInt(sha256.slice(0, HASH_DIGITS), 16);
+
+/** @param {number} digest @param {number} added @param {number} [removed] */
+export const addToDigest = (digest, added, removed = 0) =>
+  (digest + added - removed + HASH_RANGE) % HASH_RANGE;
+
+/** @param {Page} page */
+export const pageText = (page) => JSON.stringify(pageToObject(page));
+
+/** @param {Pages} pages */
+export const writePages = (pages) =>
+  Object.fromEntries([...pages].map(([key, page]) => [key, pageToObject(page)]));
+
+/** @param {unknown} object Of key → field → table. @returns {Pages | null} null unless all of it is sound */
+export function readPages(object) {
+  if (!isObject(object) || Object.keys(object).length > MAX_PAGES_A_REQUEST) return null;
+  /** @type {Map<string, Page>} */
+  const pages = new Map();
+  for (const [key, tables] of Object.entries(object)) {
+    const checked = isJournalKey(key) && isObject(tables) && checkPage(key, Object.entries(tables));
+    if (!checked || checked.damaged) return null;
+    if (checked.page.size > 0) pages.set(key, checked.page);
+  }
+  return pages;
+}

@@ -1,31 +1,29 @@
 import compress from '@fastify/compress';
+import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import { MAX_REQUEST_BYTES, STANDING_HEADER } from '@ibadet/core/protocol.js';
 import Fastify, { LogController } from 'fastify';
 import { createLatestRates } from './rates/latestRates.js';
+import { Refusal } from './refusal.js';
 import { ratesRoute } from './routes/rates.js';
+import { syncRoutes } from './routes/sync.js';
+import { trialSignInRoutes } from './routes/trialSignIn.js';
 import { webRoutes } from './routes/web.js';
-
-const MAX_BODY_BYTES = 1_000_000;
+import { securityHeaders } from './securityHeaders.js';
+import { createJournals } from './sync/journals.js';
 
 /** From one address, which on a mobile network many people share. */
 const MAX_REQUESTS_A_MINUTE = 6000;
-
-const POLICY = {
-  defaultSrc: ["'self'"],
-  // React Native for Web writes its styles into the page.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  frameAncestors: ["'none'"],
-};
 
 /**
  * @param {object} services
  * @param {import('./database/database.js').Database} services.database
  * @param {import('./rates/sources.js').Source[]} services.sources
  * @param {string} services.webDir
+ * @param {import('./auth/tokens.js').VerifyToken} [services.verifyToken] Without it, there is no sync.
+ * @param {string} [services.authDomain]
+ * @param {string} [services.emulatorHost]
  * @param {string} [services.trustedProxies] The addresses of those that may name the client's address.
  * @param {() => number} [services.now]
  * @param {boolean} [services.logger]
@@ -34,6 +32,9 @@ export async function buildApp({
   database,
   sources,
   webDir,
+  verifyToken,
+  authDomain,
+  emulatorHost,
   trustedProxies,
   now = Date.now,
   logger = false,
@@ -42,20 +43,25 @@ export async function buildApp({
   const app = Fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: MAX_REQUEST_BYTES,
     trustProxy: trustedProxies ?? false,
   });
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: POLICY },
-    hsts: false,
-  });
+  await app.register(helmet, securityHeaders(authDomain));
   await app.register(rateLimit, { max: MAX_REQUESTS_A_MINUTE, timeWindow: 60_000 });
   await app.register(compress);
+  // A web build that is hosted elsewhere may ask too. No request carries a cookie.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: [STANDING_HEADER, 'retry-after'],
+    maxAge: 86_400,
+  });
 
   // An error's own message could name the database's address.
   app.setErrorHandler((/** @type {import('fastify').FastifyError} */ error, _, reply) => {
     const status = error.statusCode ?? 503;
-    if (status >= 500) app.log.error(error);
+    // A database error's details can quote a row.
+    if (status >= 500) app.log.error(`${error.code ?? error.name}: ${error.message}`);
+    if (error instanceof Refusal) reply.headers(error.headers);
     reply.code(status).send({ error: status >= 500 ? 'Unavailable.' : error.message });
   });
 
@@ -70,6 +76,8 @@ export async function buildApp({
     warn: (error) => app.log.warn(`A price source failed: ${error}`),
   });
   await app.register(ratesRoute, { latestRates });
+  await app.register(syncRoutes, { journals: createJournals(database, now), verifyToken });
+  if (emulatorHost) await app.register(trialSignInRoutes, { emulatorHost });
   await app.register(webRoutes, { webDir });
   return app;
 }

@@ -1,4 +1,5 @@
 import { buildApp } from './app.js';
+import { createTokenVerifier } from './auth/tokens.js';
 import { openDatabase } from './database/database.js';
 import { priceSources } from './rates/sources.js';
 import { readServerSettings } from './settings.js';
@@ -8,10 +9,17 @@ async function serve() {
   const database = await openDatabase(settings, (error) =>
     console.error(`The database: ${error.message}`),
   );
+  const { FIREBASE_PROJECT_ID: project, FIREBASE_AUTH_EMULATOR_HOST: emulatorHost } = settings;
   const app = await buildApp({
     database,
     sources: priceSources(settings),
     webDir: settings.WEB_DIR,
+    verifyToken: project ? createTokenVerifier(project) : undefined,
+    authDomain:
+      project && !emulatorHost
+        ? (settings.FIREBASE_AUTH_DOMAIN ?? `${project}.firebaseapp.com`)
+        : undefined,
+    emulatorHost,
     trustedProxies: settings.TRUSTED_PROXIES,
     logger: true,
   });

@@ -36,7 +36,17 @@ const SettingsSchema = v.object({
     'https://latest.currency-api.pages.dev/v1/currencies/try.min.json',
   ),
   TRUSTED_PROXIES: v.optional(v.string()),
+  FIREBASE_PROJECT_ID: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z][a-z\d-]+$/, 'must be the id of a Firebase project')),
+  ),
+  FIREBASE_AUTH_DOMAIN: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z\d.-]+$/, 'must be a host name')),
+  ),
+  FIREBASE_AUTH_EMULATOR_HOST: v.optional(v.string()),
 });
+
+/** @param {string} host With or without a port. */
+export const isLoopback = (host) => /^(127\.0\.0\.1|localhost|\[?::1\]?)(:\d+)?$/.test(host);
 
 /** Throws with every setting that is wrong, and never with its value, which may hold a password.
  * @param {Record<string, string | undefined>} env An empty variable counts as unset. */
@@ -49,6 +59,16 @@ export function readServerSettings(env) {
     throw new Error(
       result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'),
     );
+  // Any value, even a blank one, makes firebase-admin accept unsigned tokens.
+  const emulator = env.FIREBASE_AUTH_EMULATOR_HOST;
+  if (
+    emulator &&
+    (given.NODE_ENV === 'production' || ![emulator, result.output.HOST].every(isLoopback))
+  ) {
+    throw new Error(
+      'FIREBASE_AUTH_EMULATOR_HOST lets anyone sign in as anyone. It is for loopback alone, and never for production.',
+    );
+  }
   if (given.NODE_ENV === 'production' && !result.output.DATABASE_URL) {
     throw new Error(
       'DATABASE_URL must be set in production: the embedded database does not flush to disk.',

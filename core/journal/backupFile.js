@@ -1,5 +1,6 @@
 import { isDay } from '../domain/calendar/days.js';
 import { checkPage } from './format.js';
+import { isObject, parseJson } from './json.js';
 import { isJournalKey } from './keys.js';
 import { VERSION, pageAt, pageToObject } from './pages.js';
 
@@ -27,9 +28,6 @@ export function writeBackup(pages, today) {
   return `${JSON.stringify({ app: APP, version: VERSION, savedOn: today, journal }, null, 2)}\n`;
 }
 
-/** @param {unknown} value @returns {value is Record<string, unknown>} */
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
-
 /** Why text that is not JSON cannot be loaded. @param {string} text @returns {BackupRefusal} */
 function whyUnparsed(text) {
   if (text === '') return 'empty';
@@ -44,13 +42,8 @@ function whyUnparsed(text) {
 export function readBackup(fileText) {
   // Trimming also drops a byte-order mark.
   const text = fileText.trim();
-  /** @type {unknown} */
-  let file;
-  try {
-    file = JSON.parse(text);
-  } catch {
-    return { cause: whyUnparsed(text) };
-  }
+  const file = parseJson(text);
+  if (file === undefined) return { cause: whyUnparsed(text) };
   if (!isObject(file) || file.app !== APP) return { cause: 'foreign' };
   if (Number(file.version) > VERSION) return { cause: 'newer' };
   if (file.version !== VERSION || !isObject(file.journal)) return { cause: 'broken' };

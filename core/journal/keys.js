@@ -6,6 +6,7 @@ export const SETTINGS_KEY = 'pft:settings';
 export const STARTING_DEBT_KEY = 'pft:startingDebt';
 export const DEVICE_KEY = 'pft:device';
 export const RATES_KEY = 'pft:device:rates';
+export const ACCOUNT_KEY = 'pft:device:account';
 export const ZAKAT_KEY = 'pft:zakat';
 
 /** Each calculation has a key of its own, since it repeats every asset. */
@@ -26,6 +27,15 @@ export const isPageKey = (key) =>
 /** Whether the page travels. `pft:device` and the keys under it stay: the theme, the guide, and
  * whatever concerns an account or cached prices. @param {string} key */
 export const isJournalKey = (key) => isPageKey(key) && !`${key}:`.startsWith(`${DEVICE_KEY}:`);
+
+/** How far sync has come. It is no page key, and can be lost without harm. */
+export const LEDGER_KEY = 'pft-sync';
+/** It changes when the journal is started afresh, which tells other tabs to forget theirs. */
+export const FRESH_START_KEY = 'pft-freshStart';
+
+/** Whether the key holds anything of the journal, damaged bytes included. @param {string} key */
+export const holdsRecords = (key) =>
+  key === LEDGER_KEY || isJournalKey(key.replace(/:damaged:.*/, ''));
 
 /** Where a damaged key's bytes are kept. It is no page key. @param {string} key @param {string} id */
 export const setAsideKey = (key, id) => `${key}:damaged:${id}`;

@@ -30,16 +30,22 @@ const holdsSomething = (pages) =>
   Object.values(basisOf(pages).startingDebts).some((count) => count > 0) ||
   [...readJournal(pages).values()].some((entries) => entries.some(isMarked));
 
+/** @param {Pages} own @param {Pages} other */
+const isSameBasis = (own, other) => JSON.stringify(basisOf(own)) === JSON.stringify(basisOf(other));
+
+/** It needs only the other's settings and starting debts. @param {Pages} own @param {Pages} other */
+export const mayNeedChoice = (own, other) =>
+  !haveMet(own, other) && !isSameBasis(own, other) && holdsSomething(own);
+
 /**
  * Whose basis the joined journal can take.
  * @param {Pages} own @param {Pages} other
  * @returns {Side[]} both if the user must choose, and none if the merge decides
  */
 export function basisChoices(own, other) {
-  const isSameBasis = JSON.stringify(basisOf(own)) === JSON.stringify(basisOf(other));
   if (haveMet(own, other) || mergeJournals(own, other) === own) return [];
   if (!holdsSomething(own)) return ['other'];
-  return isSameBasis || !holdsSomething(other) ? ['own'] : ['own', 'other'];
+  return isSameBasis(own, other) || !holdsSomething(other) ? ['own'] : ['own', 'other'];
 }
 
 /** @param {Pages} own @param {Pages} other @param {Side | undefined} side Whose basis to keep.

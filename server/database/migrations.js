@@ -5,6 +5,21 @@ const MIGRATIONS = [
      asked_at timestamptz not null,
      snapshot jsonb
    )`,
+  `create table accounts (
+     uid text primary key,
+     seq bigint not null,
+     epoch bigint not null,
+     digest bigint not null,
+     bytes integer not null
+   );
+   create table pages (
+     uid text not null,
+     key text not null,
+     seq bigint not null,
+     body text not null,
+     primary key (uid, key)
+   );
+   create index on pages (uid, seq)`,
 ];
 
 /** Any number that nothing else in the database locks. */

@@ -1,8 +1,8 @@
-import { RatesSchema } from '@ibadet/core/protocol.js';
+import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
 import * as v from 'valibot';
 
 /**
- * @import { Rates } from '@ibadet/core/protocol.js'
+ * @import { Rates } from '@ibadet/core/domain/zakat/rates.js'
  * @import { Database } from '../database/database.js'
  * @import { Source } from './sources.js'
  */

@@ -1,9 +1,9 @@
 // Turns each source's JSON into the app's prices. What a source lacks, or gives as 0, is left out.
-import { RatesSchema } from '@ibadet/core/protocol.js';
+import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
 import Big from 'big.js';
 import * as v from 'valibot';
 
-/** @import { Rates } from '@ibadet/core/protocol.js' */
+/** @import { Rates } from '@ibadet/core/domain/zakat/rates.js' */
 
 const GRAMS_PER_OUNCE = '31.1034768';
 const DECIMALS = 4;

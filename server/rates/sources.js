@@ -1,6 +1,6 @@
 import { readCurrencyApi, readTruncgil } from './readers.js';
 
-/** @import { Rates } from '@ibadet/core/protocol.js' */
+/** @import { Rates } from '@ibadet/core/domain/zakat/rates.js' */
 
 /** @typedef {() => Promise<Rates>} Source Rejects if it has no price to give. */
 

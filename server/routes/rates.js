@@ -6,8 +6,7 @@ import { RATES_PATH } from '@ibadet/core/protocol.js';
 export async function ratesRoute(app, { latestRates }) {
   app.get(RATES_PATH, async (_, reply) => {
     const rates = await latestRates();
-    // A web build that is hosted elsewhere may ask too.
-    reply.headers({ 'cache-control': 'no-store', 'access-control-allow-origin': '*' });
+    reply.header('cache-control', 'no-store');
     return rates ?? reply.code(503).send({ error: 'No price source has answered yet.' });
   });
 }

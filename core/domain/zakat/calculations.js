@@ -4,7 +4,7 @@ import { addHijriYears } from './hawl.js';
 import { pricesNeededBy } from './prices.js';
 
 /**
- * @import { Rates } from '../../protocol.js'
+ * @import { Rates } from './rates.js'
  * @import { Day } from '../calendar/days.js'
  * @import { HijriCalendar } from '../calendar/hijri.js'
  * @import { Assessment, Line, Method, Verdict } from './assessment.js'

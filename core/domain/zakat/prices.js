@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '../calendar/days.js';
 import { PRICE_KEYS, kindOf } from './assets.js';
 
 /**
- * @import { Rates } from '../../protocol.js'
+ * @import { Rates } from './rates.js'
  * @import { Day } from '../calendar/days.js'
  * @import { Asset, PriceKey } from './assets.js'
  */

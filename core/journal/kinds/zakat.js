@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { isDay } from '../../domain/calendar/days.js';
 import { METHODS, VERDICTS } from '../../domain/zakat/assessment.js';
 import { ASSET_TYPES, PRICE_KEYS, kindOf, subtypesOf } from '../../domain/zakat/assets.js';
-import { PositiveDecimal, RatesSchema } from '../../protocol.js';
+import { PositiveDecimal, RatesSchema } from '../../domain/zakat/rates.js';
+import { parseJson } from '../json.js';
 import { readRecords, setValue } from '../pages.js';
 
 /**
@@ -11,7 +12,7 @@ import { readRecords, setValue } from '../pages.js';
  * @import { Asset, PriceKey } from '../../domain/zakat/assets.js'
  * @import { Calculation, Payment } from '../../domain/zakat/calculations.js'
  * @import { Price, Prices } from '../../domain/zakat/prices.js'
- * @import { Rates } from '../../protocol.js'
+ * @import { Rates } from '../../domain/zakat/rates.js'
  * @import { Page } from '../pages.js'
  */
 
@@ -70,15 +71,6 @@ const CalculationSchema = v.object({
   }),
   verdict: v.picklist(VERDICTS),
 });
-
-/** @param {string} text */
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** A field's live records. One that fails the schema stays stored, and is counted in `unsound`.
  * @template Value @param {Page} page @param {string} field @param {v.GenericSchema<unknown, Value>} schema */

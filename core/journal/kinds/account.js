@@ -1,0 +1,24 @@
+// Whose journal this device holds. It stays after signing out, so that nobody else uploads it unasked.
+import { isObject, parseJson } from '../json.js';
+import { readValue, setValue } from '../pages.js';
+
+/**
+ * @typedef {object} Account
+ * @property {string} uid
+ * @property {string} email
+ * @property {number} epoch That of the last deletion of its cloud data that this device knows of.
+ * @property {'anew' | 'in' | 'out' | 'deletedElsewhere'} session `anew` lasts from signing in until
+ *   the server's first answer, and takes on any deletion made before.
+ */
+
+/** @param {import('../pages.js').Page} page @returns {Account | null} */
+export function readAccount(page) {
+  const account = parseJson(readValue(page, 'account'));
+  return isObject(account) ? /** @type {Account} */ (account) : null;
+}
+
+/** @param {Account} account */
+export const editAccount = (account) => setValue('account', '', JSON.stringify(account));
+
+/** @param {Account | null} account */
+export const isSignedIn = (account) => account?.session === 'anew' || account?.session === 'in';
