@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import configPlugins from 'expo/config-plugins.js';
 
 const { AndroidConfig, withAndroidManifest, withGradleProperties } = configPlugins;
@@ -24,4 +25,23 @@ const withoutPushRegistration = (config) =>
     return manifest;
   });
 
-export default ({ config }) => withoutPushRegistration(withRoomForALifetime(config));
+const GOOGLE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
+
+/** The sign-in plugins throw without Google's two files. See docs/going-live.md. */
+function withSignIn(config) {
+  if (!Object.values(GOOGLE_FILES).every((file) => existsSync(file))) return config;
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: GOOGLE_FILES.android },
+    ios: { ...config.ios, googleServicesFile: GOOGLE_FILES.ios },
+    plugins: [
+      ...config.plugins,
+      // Both libraries must link Google's iOS code in the same way.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+      '@react-native-google-signin/google-signin',
+      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    ],
+  };
+}
+
+export default ({ config }) => withoutPushRegistration(withRoomForALifetime(withSignIn(config)));

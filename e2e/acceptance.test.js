@@ -7,7 +7,7 @@ const PRAYERS = ['Sabah', 'Öğle', 'İkindi', 'Akşam', 'Yatsı', 'Vitir'];
 
 test('1: a fresh install shows the guide at any URL, then five cards and no debt', async () => {
   const page = await open('/kaza', { journal: {} });
-  for (let step = 0; step < 5; step++) await tap(page, 'button', 'İleri');
+  for (let step = 0; step < 6; step++) await tap(page, 'button', 'İleri');
   await tap(page, 'radio', 'Erkek');
   assert.equal(
     await control(page, 'combobox', 'Şehir').locator('option:not([value=""])').count(),

@@ -68,6 +68,8 @@ const VIEWS = [
   ['/zekat/odemeler', 'Ödeme kaydet'],
   ['/bildirimler'],
   ['/ayarlar'],
+  ['/ayarlar', 'Google ile giriş yap'],
+  ['/gizlilik'],
   ['/rehber'],
   ['/rehber', 'Atla'],
   ['/rehber', 'Kayıtlarım var'],

@@ -61,9 +61,9 @@ for (const path of ['/gun/2027-02-30', '/gun/1900-01-01', '/gun/dun', '/gun', '/
 test('a touch swipe turns the guide each way', async () => {
   const page = await open('/', { journal: {} });
   await swipe(page, 'left');
-  await sees(page, 'img', 'Adım 2/6');
+  await sees(page, 'img', 'Adım 2/7');
   await swipe(page, 'right');
-  await sees(page, 'img', 'Adım 1/6');
+  await sees(page, 'img', 'Adım 1/7');
 });
 
 test('a touch swipe turns the calendar each way, and no drag opens a day', async () => {

@@ -7,7 +7,7 @@ import { begin } from '../tests/support/journal.js';
 export const [browser, server] = await Promise.all([launchChromium(), serve()]);
 
 /** Anything logged as an error, or requested from elsewhere, fails the test that caused it. A failed
- * request for the prices or, offline, the icon is logged by the browser itself, and is no fault. */
+ * request for prices, sync or, offline, the icon is logged by the browser itself, and is no fault. */
 const complaints = [];
 
 /** Takes what has been logged so far, for a test that expects it. */
@@ -50,7 +50,7 @@ export async function open(
     'console',
     (message) =>
       message.type() === 'error' &&
-      !/\/(rates|favicon\.ico)$/.test(message.location().url) &&
+      !/\/(rates|sync|favicon\.ico)(\?|$)/.test(message.location().url) &&
       complaints.push(`${message.text()} ${message.location().url}`),
   );
   context.on('weberror', (error) => complaints.push(error.error().message));

@@ -61,6 +61,7 @@ const VIEWS = [
   ['/ayarlar', (page) => tap(page, 'radio', 'Ümmülkura')],
   ['/ayarlar', typeInto('Kaza takibi başlangıcı', '1.1.2027'), button('Geri')],
   ['/ayarlar', (page) => pickFile(page, writeBackup(new Map(), '2027-01-05'))],
+  ['/ayarlar', button('Google ile giriş yap')],
   ['/zekat'],
   ['/zekat', button('Fiyatı elle gir')],
   ['/zekat/varlik/asset1'],

@@ -50,6 +50,7 @@ export async function startServer(source, settings) {
     NODE_ENV: '',
     DATABASE_URL: '',
     HOST: '',
+    FIREBASE_PROJECT_ID: '',
     PORT: '0',
     RATES_PRIMARY_URL: source.url,
     RATES_FALLBACK_URL: source.url,

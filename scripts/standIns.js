@@ -11,6 +11,7 @@ export function memoryStorage(initial = {}) {
     multiGet: async (keys) => keys.map((key) => [key, items.get(key) ?? null]),
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, text) => void items.set(key, text),
+    multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
     dump: () => Object.fromEntries(items),
   };
 }

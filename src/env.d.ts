@@ -1,3 +1,4 @@
-// Expo writes these into the bundle.
-declare const process: { env: { EXPO_PUBLIC_SERVER_URL?: string } };
+// The settings that Expo writes into a build.
+declare const process: { env: { [name: `EXPO_PUBLIC_${string}`]: string | undefined } };
+
 declare module '*.css';

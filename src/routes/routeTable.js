@@ -3,6 +3,7 @@ import { dayText } from '../strings/day.js';
 import { debtText } from '../strings/debt.js';
 import { fastText } from '../strings/fasting.js';
 import { guideText } from '../strings/guide.js';
+import { privacyText } from '../strings/privacy.js';
 import { problemText } from '../strings/problems.js';
 import { reminderText } from '../strings/reminders.js';
 import { settingsText } from '../strings/settings.js';
@@ -26,7 +27,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {StackNavigationOptions} [options]
  */
 
-/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Reminders' | 'Settings' | 'Guide' | 'NotFound'} RouteName */
+/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Reminders' | 'Settings' | 'Privacy' | 'Guide' | 'NotFound'} RouteName */
 
 /**
  * What each route is opened with.
@@ -128,6 +129,11 @@ const ROUTES = {
     title: settingsText.title,
     icon: 'cog-outline',
     load: () => require('../screens/settings/SettingsScreen.js').SettingsScreen,
+  },
+  Privacy: {
+    path: 'gizlilik',
+    title: privacyText.title,
+    load: () => require('../screens/privacy/PrivacyScreen.js').PrivacyScreen,
   },
   Guide: {
     path: 'rehber',

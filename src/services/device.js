@@ -1,5 +1,6 @@
 // A phone's services. The web build takes device.web.js in this file's place.
-import { jsonGetterFor } from './http.js';
+import { requesterFor } from './http.js';
+import { createPhoneAuth } from './phone/auth.js';
 import { createPhoneClock } from './phone/clock.js';
 import { copyFile } from './phone/copyFile.js';
 import { phoneFiles } from './phone/files.js';
@@ -7,13 +8,17 @@ import { confirmByTouch } from './phone/haptics.js';
 import { phoneNotifier } from './phone/notifier.js';
 import { sharedServices } from './shared.js';
 
+const SERVER = process.env.EXPO_PUBLIC_SERVER_URL;
+const GOOGLE_CLIENT = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
+
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
   ...sharedServices,
   clock: createPhoneClock(),
   files: phoneFiles,
   notifier: phoneNotifier,
-  getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL),
+  request: requesterFor(SERVER),
+  auth: SERVER && GOOGLE_CLIENT ? createPhoneAuth(GOOGLE_CLIENT) : undefined,
   copyFile,
   confirmByTouch,
 };

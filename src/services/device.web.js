@@ -1,6 +1,7 @@
+import { browserAuth } from './browser/auth.js';
 import { browserFiles } from './browser/files.js';
 import { createBrowserNotifier } from './browser/notifier.js';
-import { jsonGetterFor } from './http.js';
+import { requesterFor } from './http.js';
 import { sharedServices } from './shared.js';
 
 /** @type {import('../store/services.js').Services} */
@@ -9,11 +10,16 @@ export const deviceServices = {
   clock: { now: () => Date.now(), offsetAt: (instant) => -new Date(instant).getTimezoneOffset() },
   files: browserFiles,
   notifier: createBrowserNotifier(),
-  getJson: jsonGetterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+  auth: browserAuth,
+  request: requesterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // A page that is not served over HTTPS or from localhost has no `navigator.storage`.
   askToKeepStorage: () => void navigator.storage?.persist().catch(sharedServices.logError),
 
+  onOnline(listener) {
+    window.addEventListener('online', listener);
+    return () => window.removeEventListener('online', listener);
+  },
   onOtherTabWrite(listener) {
     /** @param {StorageEvent} event */
     const forward = ({ key, newValue }) => key && listener(key, newValue);

@@ -1,19 +1,32 @@
+import { parseJson } from '@ibadet/core/journal/json.js';
+
 const TIMEOUT_MS = 10_000;
 
 /** @param {string | undefined} server Its address; empty for the page's own, and undefined if there is none.
- * @returns {import('../store/services.js').Services['getJson']} */
-export const jsonGetterFor = (server) => async (path) => {
-  if (server === undefined) throw new Error('This build has no server address.');
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  try {
-    const reply = await fetch(server.replace(/\/$/, '') + path, {
-      signal: timeout.signal,
-      credentials: 'omit',
-    });
-    if (!reply.ok) throw new Error(`${path} answered ${reply.status}.`);
-    return await reply.json();
-  } finally {
-    clearTimeout(timer);
-  }
-};
+ * @returns {import('../store/services.js').Services['request']} */
+export const requesterFor =
+  (server) =>
+  async (path, { method, token, body } = {}) => {
+    if (server === undefined) throw new Error('This build has no server address.');
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const reply = await fetch(server.replace(/\/$/, '') + path, {
+        method,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(body && { 'content-type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        signal: timeout.signal,
+        credentials: 'omit',
+      });
+      return {
+        status: reply.status,
+        header: (name) => reply.headers.get(name),
+        json: parseJson(await reply.text()),
+      };
+    } finally {
+      clearTimeout(timer);
+    }
+  };

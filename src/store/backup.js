@@ -32,8 +32,8 @@ const debtOf = (state) => ({
 });
 
 /** What a backup holds, and the debt after loading it: one outcome, or two to choose from.
- * @param {State} state @param {Backup} backup */
-export function previewBackup(state, { pages, savedOn }) {
+ * @param {State} state @param {Pick<Backup, 'pages'>} backup */
+export function previewBackup(state, { pages }) {
   const sides = basisChoices(state.pages, pages);
   const outcomes = (sides.length > 0 ? sides : [undefined]).map((side) => {
     const joined = joinJournals(state.pages, pages, side, 0);
@@ -47,7 +47,6 @@ export function previewBackup(state, { pages, savedOn }) {
   });
   const mendsLock = Object.keys(state.locked).some((key) => pages.has(key));
   return {
-    savedOn,
     summary: summariseJournal(readJournal(pages)),
     zakat: countZakatRecords(pages),
     addsNothing: !mendsLock && mergeJournals(state.pages, pages) === state.pages,

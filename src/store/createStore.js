@@ -1,5 +1,6 @@
 import { monthKey } from '@ibadet/core/journal/keys.js';
 import { createStore as createVanillaStore } from 'zustand/vanilla';
+import { accountActions } from './account.js';
 import { backupActions } from './backup.js';
 import { calendarActions } from './calendarChanges.js';
 import { debtActions } from './debts.js';
@@ -13,6 +14,8 @@ import { rangeActions } from './ranges.js';
 import { reminderActions } from './reminders.js';
 import { createReminderScheduler } from './reminderScheduler.js';
 import { settingsActions } from './settings.js';
+import { createSyncEngine } from './sync/engine.js';
+import { createSyncStatus } from './sync/syncStatus.js';
 import { createTimekeeper, readTime } from './time.js';
 import { toastActions } from './toast.js';
 import { wrongClockActions } from './wrongClock.js';
@@ -45,6 +48,7 @@ import { wrongClockActions } from './wrongClock.js';
  * @property {() => State} getState
  * @property {StateApi['setState']} setState For what is not stored.
  * @property {Services} services
+ * @property {import('./sync/syncStatus.js').StatusApi} syncStatus
  * @property {() => Day} readClock Brings the state's time up to date, and returns today.
  * @property {ReturnType<typeof createPersistence>} persistence
  * @property {(key: string, edit: Edit) => boolean} change False if the edit was refused.
@@ -75,11 +79,14 @@ export function createStore(services) {
     getState,
     setState: state.setState,
     services,
+    syncStatus: createSyncStatus(),
     readClock,
     persistence,
     change,
     changeDay: (day, edit) => day <= getState().today && change(monthKey(day), edit),
   };
+
+  const syncEngine = createSyncEngine(tools, state.subscribe);
 
   /** Loads the journal, and keeps it in step with the device until the result is called. */
   function start() {
@@ -87,12 +94,15 @@ export function createStore(services) {
     const stops = [
       followClock(),
       reminders.follow(),
+      syncEngine.follow(),
+      services.onOnline?.(syncEngine.sync),
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
       services.onAppStateChange(() => {
         readClock();
         state.setState({ toast: null });
         persistence.actions.flush();
         reminders.schedule();
+        syncEngine.sync();
       }),
     ];
     return () => stops.forEach((stop) => stop?.());
@@ -118,6 +128,8 @@ export function createStore(services) {
       ...settingsActions(tools),
       ...backupActions(tools),
       ...reminderActions(tools),
+      ...accountActions(tools, syncEngine),
+      sync: syncEngine.sync,
       scheduleReminders: reminders.schedule,
     },
   };

@@ -14,6 +14,9 @@ export const useSelect = (selector) => useStore(useJournalStore().state, selecto
  * @returns {() => State} */
 export const useGetState = () => useJournalStore().state.getState;
 
+/** @template Value @param {(status: import('./sync/syncStatus.js').SyncStatus) => Value} selector @returns {Value} */
+export const useSyncStatus = (selector) => useStore(useJournalStore().tools.syncStatus, selector);
+
 export const useActions = () => useJournalStore().actions;
 
 /** The actions of a subject that is not part of the first load.

@@ -1,6 +1,7 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
+import { isJournalKey } from '@ibadet/core/journal/keys.js';
 import { readJournal } from '@ibadet/core/journal/monthEntries.js';
 import { pageAt } from '@ibadet/core/journal/pages.js';
 
@@ -27,3 +28,9 @@ export const selectLapsedRun = (state) => selectCarried(state).lapsedRun;
 
 /** @param {State} state @param {Day} day */
 export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
+
+/** What belongs to the device, such as prices, does not count.
+ * @param {State['pages']} pages @param {State['pages']} before */
+export const journalChanged = (pages, before) =>
+  pages !== before &&
+  [...pages].some(([key, page]) => page !== before.get(key) && isJournalKey(key));

@@ -1,12 +1,13 @@
 // What the store needs of the device. `src/services` has the real ones, and tests bring their own.
 
 /**
- * The part of AsyncStorage that the journal uses. It has no way to remove a key.
+ * The part of AsyncStorage that the journal uses.
  * @typedef {object} Storage
  * @property {() => Promise<readonly string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<readonly (readonly [string, string | null])[]>} multiGet
  * @property {(key: string) => Promise<string | null>} getItem
  * @property {(key: string, text: string) => Promise<void>} setItem
+ * @property {(keys: string[]) => Promise<void>} multiRemove Only for starting another person's journal.
  */
 
 /**
@@ -45,13 +46,29 @@
  * @property {() => void} [openSystemSettings]
  */
 
+/** @typedef {{ method?: 'GET' | 'POST' | 'DELETE', token?: string, body?: object }} RequestOptions */
+/** @typedef {{ status: number, header: (name: string) => string | null, json: unknown }} Reply */
+
+/** @typedef {{ uid: string, email: string, getToken: (refresh: boolean) => Promise<string> }} User */
+/** @typedef {'cancelled' | 'refused' | 'offline' | 'noPlayServices' | 'popupBlocked'} SignInFailure */
+/**
+ * @typedef {object} Auth
+ * @property {(trialEmail?: string) => Promise<import('@ibadet/core/domain/input/typedInput.js').Parsed<User, SignInFailure>>} signIn
+ * @property {() => Promise<User | null>} currentUser
+ * @property {() => Promise<unknown>} signOut
+ */
+
 /**
  * @typedef {object} Services
  * @property {Storage} storage
  * @property {Clock} clock
  * @property {Files} files
  * @property {Notifier} notifier
- * @property {(path: string) => Promise<unknown>} getJson From the app's own server. It rejects on any failure.
+ * @property {(path: string, options?: RequestOptions) => Promise<Reply>} request To the app's own server. It
+ *   rejects if there is no answer within 10 s.
+ * @property {(text: string) => Promise<string>} sha256 In hex.
+ * @property {Auth} [auth] If the build has Firebase's settings.
+ * @property {(listener: () => void) => Unsubscribe} [onOnline] In browsers.
  * @property {() => string} makeId
  * @property {(error: unknown) => void} logError
  * @property {(listener: () => void) => Unsubscribe} onAppStateChange

@@ -1,4 +1,4 @@
-import { isJournalKey } from '@ibadet/core/journal/keys.js';
+import { journalChanged } from './journal.js';
 import { selectIsBeforeDawn } from './prayers.js';
 
 /** @import { State, StateApi } from './createStore.js' */
@@ -12,11 +12,6 @@ import { selectIsBeforeDawn } from './prayers.js';
  * @property {boolean} [isError]
  * @property {boolean} [forNextScreen] Its screen is closing, and it is to be seen on the next.
  */
-
-/** Prices that arrive are no edit. @param {State['pages']} pages @param {State['pages']} before */
-const journalChanged = (pages, before) =>
-  pages !== before &&
-  [...pages].some(([key, page]) => page !== before.get(key) && isJournalKey(key));
 
 /** An undo is right only for the journal and the day that it was offered for.
  * @param {State} state @param {State} before */

@@ -2,6 +2,7 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { isSameCalculation } from '@ibadet/core/domain/zakat/calculations.js';
 import { areFresh } from '@ibadet/core/domain/zakat/prices.js';
+import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
 import { CALCULATION_PREFIX, RATES_KEY, ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
 import {
   editAsset,
@@ -15,7 +16,7 @@ import {
   readRates,
   readZakat,
 } from '@ibadet/core/journal/kinds/zakat.js';
-import { RATES_PATH, RatesSchema } from '@ibadet/core/protocol.js';
+import { RATES_PATH } from '@ibadet/core/protocol.js';
 import * as v from 'valibot';
 import { selectPage } from './journal.js';
 
@@ -78,8 +79,9 @@ export function zakatActions({ getState, change, readClock, services }) {
 
   /** No network, a dead server and a bad reply are all just no new price. */
   async function fetchRates() {
-    const reply = v.safeParse(RatesSchema, await services.getJson(RATES_PATH).catch(() => null));
-    return reply.success && change(RATES_KEY, editRates(reply.output));
+    const reply = await services.request(RATES_PATH).catch(() => null);
+    const rates = v.safeParse(RatesSchema, reply?.json);
+    return rates.success && change(RATES_KEY, editRates(rates.output));
   }
 
   return {

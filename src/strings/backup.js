@@ -24,15 +24,18 @@ export const backupText = {
     'Kayıtlarınız bu telefonda saklanır; telefonun yedeklemesi açıksa onunla da yedeklenir. Telefon değiştirmeden önce bir yedek kaydedin.',
   keptInBrowser:
     'Kayıtlarınız yalnızca bu tarayıcıda saklanır; site verilerini silerseniz onlar da silinir. Ara sıra bir yedek kaydedin.',
+  alsoInCloud:
+    'Kayıtlarınız bu cihazda ve hesabınızda saklanır. İsterseniz dosya olarak da bir yedek kaydedin.',
   /** @param {string} name */
   downloading: (name) => `Yedek hazır. İndirilenler arasında “${name}” adıyla bulabilirsiniz.`,
   saveFailed: 'Yedek dosyası oluşturulamadı. Cihazda yer olduğundan emin olup yeniden deneyin.',
 
   loadTitle: 'Yedek yüklensin mi?',
-  /** @param {Day | null} savedOn @param {BackupPreview['summary']} summary */
-  contents(savedOn, { span, dayCount, prayers, makeUps, fasts }) {
-    const file = savedOn ? `${formatDay(savedOn)} tarihli yedekte` : 'Bu yedekte';
-    if (!span) return `${file} işaretlenmiş bir gün yok.`;
+  /** @param {Day | null} savedOn */
+  inFile: (savedOn) => (savedOn ? `${formatDay(savedOn)} tarihli yedekte` : 'Bu yedekte'),
+  /** @param {string} place @param {BackupPreview['summary']} summary */
+  contents(place, { span, dayCount, prayers, makeUps, fasts }) {
+    if (!span) return `${place} işaretlenmiş bir gün yok.`;
     const dates = [...new Set([span.first, span.last])].map(formatDay).join(' – ');
     const counts = /** @type {const} */ ([
       [prayers, 'vakit namaz'],
@@ -41,7 +44,7 @@ export const backupText = {
     ])
       .filter(([count]) => count > 0)
       .map(([count, name]) => `${formatCount(count)} ${name}`);
-    const days = `${file} ${formatCount(dayCount)} günün kaydı var (${dates})`;
+    const days = `${place} ${formatCount(dayCount)} günün kaydı var (${dates})`;
     return counts.length > 0 ? `${days}: ${counts.join(', ')}.` : `${days}.`;
   },
   /** @param {BackupPreview['zakat']} zakat */
@@ -54,8 +57,9 @@ export const backupText = {
   merges: 'Yedek buradaki kayıtlarla birleştirilir. Daha yeni kayıtlarınız silinmez.',
   addsNothing: 'Bu yedekteki her şey defterinizde zaten var.',
   whichBasis: 'Başlangıç borcu ya da takip başlangıcı iki tarafta farklı. Hangisi geçerli olsun?',
-  chooseBasis: 'Yüklemek için birini seçin.',
-  sides: { own: 'Bu cihazdaki', other: 'Yedekteki' },
+  chooseBasis: 'Devam etmek için birini seçin.',
+  onDevice: 'Bu cihazdaki',
+  inBackup: 'Yedekteki',
   /** @param {BackupPreview['outcomes'][number]} outcome */
   basis({ trackingStart, startingDebts, debt }) {
     const prayers = DUE_PRAYERS.reduce((sum, prayer) => sum + startingDebts[prayer], 0);

@@ -29,6 +29,10 @@ export const guideText = {
       title: 'Hicri ve miladi takvim',
       body: 'İki tarihi ve kandilleri birlikte görün. Eksik kalan günleri tek tek ya da topluca işaretleyin.',
     },
+    backup: {
+      title: 'Kayıtlarınızı yedekleyin',
+      body: 'Hesap açmadan da her şeyi kullanabilirsiniz. Telefon değişince kayıtlarınız kaybolmasın diye Ayarlar’dan Google ile giriş yapabilir ya da yedek dosyası kaydedebilirsiniz.',
+    },
   },
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today */
   wrongClock: (today) =>
@@ -36,10 +40,10 @@ export const guideText = {
   haveRecords: 'Kayıtlarım var',
   restore: {
     title: 'Kayıtlarınızı getirin',
-    body: 'Eski cihazınızda Ayarlar’dan bir yedek kaydedin, dosyayı bu cihaza gönderin ve buradan seçin.',
+    body: 'Hesabınıza giriş yapın ya da eski cihazınızda kaydettiğiniz yedek dosyasını seçin.',
   },
   profile: {
     title: 'Son adım',
-    body: 'Hesap yok, reklam yok. Kayıtlarınız yalnızca sizindir.',
+    body: 'Reklam yok, hesap zorunlu değil. Kayıtlarınız yalnızca sizindir.',
   },
 };

@@ -1,4 +1,5 @@
 import {
+  ACCOUNT_KEY,
   CALCULATION_PREFIX,
   DEVICE_KEY,
   RATES_KEY,
@@ -17,6 +18,7 @@ const KEY_NAMES = {
   [SETTINGS_KEY]: 'Ayarlar',
   [STARTING_DEBT_KEY]: 'Başlangıç borçları',
   [DEVICE_KEY]: 'Cihaz tercihleri',
+  [ACCOUNT_KEY]: 'Hesap bilgisi',
   [RATES_KEY]: 'Fiyatlar',
   [ZAKAT_KEY]: 'Zekât',
 };

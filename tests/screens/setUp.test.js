@@ -9,7 +9,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 test('the first launch shows the guide whatever the link, and needs a gender', async () => {
   const { storage } = await openApp({ path: 'kaza', storage: memoryStorage() });
-  for (let page = 0; page < 5; page++) await press('button', 'İleri');
+  for (let page = 0; page < 6; page++) await press('button', 'İleri');
   await press('button', 'Başla');
   expect(screen.getByRole('alert')).toHaveTextContent(/cinsiyetinizi seçin/);
   await press('radio', 'Erkek');

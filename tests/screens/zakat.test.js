@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { jsonGetterFor } from '../../src/services/http.js';
+import { requesterFor } from '../../src/services/http.js';
 import { control, openApp, press, settle } from '../support/phone.js';
 import { assetOf } from '../support/zakat.js';
 
@@ -34,7 +34,7 @@ test('a server that hangs holds nothing up, and is given up after 10 s', async (
   );
   await openApp({
     path: 'zekat',
-    services: { getJson: jsonGetterFor('https://server.test/') },
+    services: { request: requesterFor('https://server.test/') },
     prepare: ({ zakat }) => zakat.setAsset('lira01', assetOf('try', 'try', '5')),
   });
   expect(control('button', 'Türk lirası')).toBeOnTheScreen();

@@ -12,6 +12,14 @@ for (const [env, message] of [
   [{ DATABASE_URL: 'mysql://user:secret@db' }, /^DATABASE_URL must be a postgres:\/\/ address\.$/],
   [{ RATES_PRIMARY_URL: 'prices', RATES_FALLBACK_URL: 'file:///x' }, /PRIMARY.*\n.*FALLBACK/],
   [{ NODE_ENV: 'production' }, /^DATABASE_URL must be set in production/],
+  ...[
+    { NODE_ENV: 'production', DATABASE_URL: 'postgres://db' },
+    { HOST: '0.0.0.0' },
+    { FIREBASE_AUTH_EMULATOR_HOST: ' ' },
+  ].map((env) => [
+    { FIREBASE_AUTH_EMULATOR_HOST: '127.0.0.1:9099', ...env },
+    /never for production/,
+  ]),
 ]) {
   test(`${JSON.stringify(env)} is refused`, () =>
     assert.throws(() => readServerSettings(env), { message }));

@@ -29,7 +29,9 @@ function calculate(journal) {
 }
 
 async function withGold(getJson = async () => ratesAt(`${TODAY}T11:50`)) {
-  const journal = await begin(TODAY, 'male', { getJson });
+  const journal = await begin(TODAY, 'male', {
+    request: async (path) => ({ json: await getJson(path) }),
+  });
   await journal.zakat.refreshRates();
   journal.zakat.setAsset('gold01', assetOf('gold', '24k', '100', OLD, { note: NOTE }));
   return journal;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
@@ -35,6 +36,7 @@ export async function launch({
     clock,
     makeId,
     notifier: unaskedNotifier,
+    sha256: async (text) => createHash('sha256').update(text).digest('hex'),
     logError: (error) => errors.push(error),
     onAppStateChange: () => () => {},
     ...services,
@@ -45,6 +47,7 @@ export async function launch({
     ...store.actions,
     zakat: zakatActions(store.tools),
     start: store.start,
+    syncStatus: store.tools.syncStatus.getState,
     storage,
     clock,
     errors,

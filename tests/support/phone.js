@@ -7,11 +7,13 @@ import { createStore } from '../../src/store/createStore.js';
 import { begin, makeId } from './journal.js';
 import { resetNative } from './nativeModules.js';
 import { resetNotifications, system } from './notificationsDouble.js';
+import { resetSignIn } from './signInDoubles.js';
 
 beforeEach(() => {
   jest.useFakeTimers();
   resetNative();
   resetNotifications();
+  resetSignIn();
 });
 afterEach(() => jest.useRealTimers());
 

@@ -14,6 +14,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+jest.mock('@react-native-firebase/auth', () => require('./signInDoubles.js').firebaseAuth);
+jest.mock(
+  '@react-native-google-signin/google-signin',
+  () => require('./signInDoubles.js').googleSignIn,
+);
 jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPicker);
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);

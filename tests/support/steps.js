@@ -18,31 +18,30 @@ const prayer = fc.constantFrom(...PRAYERS.slice(0, 2), ...PRAYERS);
 
 const time = fc.constantFrom(...PRAYERS.slice(0, 5));
 
-export const steps = fc.array(
-  fc.oneof(
-    step('part', { back, id: fc.constantFrom(...Object.keys(PART)), on: fc.boolean() }),
-    step('all', { back }),
-    step('fast', { back, status: fc.constantFrom('kept', 'missed', 'excused', 'madeUp', null) }),
-    step('exempt', { back, on: fc.boolean() }),
-    step('exempt', { back: fc.constant(0), on: fc.boolean() }),
-    step('began', { back, time }),
-    step('ended', { back, time }),
-    step('postnatal', { back }),
-    step('fill', { back, length: fc.nat(40), kind: fc.constantFrom(...FILL_KINDS) }),
-    step('kazaDays', { days: fc.integer({ min: 1, max: 5 }) }),
-    step('pastMakeUp', { back, prayer }),
-    step('removeMakeUp', { back, prayer }),
-    step('makeUp', { prayer }),
-    step('undo', { prayer }),
-    step('starting', { kind: fc.constantFrom(...PRAYERS, 'fast'), count: fc.nat(4) }),
-    step('trackingStart', { back: fc.nat(45) }),
-    step('offset', { offset: fc.constantFrom(-1, 0, 1) }),
-    step('table', { table: fc.constantFrom('diyanet', 'ummAlQura') }),
-    step('gender', { gender: fc.constantFrom('male', 'female') }),
-    step('travel', { days: fc.integer({ min: -3, max: 9 }) }),
-  ),
-  { maxLength: 80, size: 'max' },
+export const anyStep = fc.oneof(
+  step('part', { back, id: fc.constantFrom(...Object.keys(PART)), on: fc.boolean() }),
+  step('all', { back }),
+  step('fast', { back, status: fc.constantFrom('kept', 'missed', 'excused', 'madeUp', null) }),
+  step('exempt', { back, on: fc.boolean() }),
+  step('exempt', { back: fc.constant(0), on: fc.boolean() }),
+  step('began', { back, time }),
+  step('ended', { back, time }),
+  step('postnatal', { back }),
+  step('fill', { back, length: fc.nat(40), kind: fc.constantFrom(...FILL_KINDS) }),
+  step('kazaDays', { days: fc.integer({ min: 1, max: 5 }) }),
+  step('pastMakeUp', { back, prayer }),
+  step('removeMakeUp', { back, prayer }),
+  step('makeUp', { prayer }),
+  step('undo', { prayer }),
+  step('starting', { kind: fc.constantFrom(...PRAYERS, 'fast'), count: fc.nat(4) }),
+  step('trackingStart', { back: fc.nat(45) }),
+  step('offset', { offset: fc.constantFrom(-1, 0, 1) }),
+  step('table', { table: fc.constantFrom('diyanet', 'ummAlQura') }),
+  step('gender', { gender: fc.constantFrom('male', 'female') }),
+  step('travel', { days: fc.integer({ min: -3, max: 9 }) }),
 );
+
+export const steps = fc.array(anyStep, { maxLength: 80, size: 'max' });
 
 /** @returns what the action gives, which for a bulk one has its undo */
 export function perform(journal, action) {

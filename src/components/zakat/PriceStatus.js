@@ -7,7 +7,7 @@ import { InlineNote } from '../ui/InlineNote.js';
 /**
  * Where the prices come from and when, or why "Hesapla" must wait. It keeps its room as that changes.
  * @param {object} props
- * @param {import('@ibadet/core/protocol.js').Rates | null} props.rates
+ * @param {import('@ibadet/core/domain/zakat/rates.js').Rates | null} props.rates
  * @param {'asking' | 'done' | 'failed'} props.progress
  * @param {import('@ibadet/core/domain/zakat/assets.js').PriceKey[]} props.missing
  * @param {boolean} props.allTyped

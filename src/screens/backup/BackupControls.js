@@ -1,14 +1,16 @@
+import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { LoadBackupDialog } from '../../components/backup/LoadBackupDialog.js';
+import { JoinDialog } from '../../components/backup/JoinDialog.js';
 import { Field } from '../../components/forms/Field.js';
 import { Button } from '../../components/ui/Button.js';
 import { Row } from '../../components/ui/Row.js';
+import { selectAccount } from '../../store/account.js';
 import { previewBackup } from '../../store/backup.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { backupText } from '../../strings/backup.js';
 import { nameKeys } from '../../strings/problems.js';
-import { useOneAtATime } from './useOneAtATime.js';
+import { useOneAtATime } from '../useOneAtATime.js';
 
 /**
  * @import { Backup } from '@ibadet/core/journal/backupFile.js'
@@ -26,6 +28,7 @@ const WHERE_KEPT = Platform.OS === 'web' ? backupText.keptInBrowser : backupText
  * @param {{ loadOnly?: boolean }} props */
 export function BackupControls({ loadOnly }) {
   const actions = useActions();
+  const whereKept = isSignedIn(useSelect(selectAccount)) ? backupText.alsoInCloud : WHERE_KEPT;
   const [picked, setPicked] = useState(/** @type {Backup | null} */ (null));
   const [result, setResult] = useState(/** @type {Result | null} */ (null));
 
@@ -55,8 +58,8 @@ export function BackupControls({ loadOnly }) {
     <>
       <Field
         label={loadOnly ? backupText.file : backupText.heading}
-        hint={loadOnly ? backupText.fileHint : WHERE_KEPT}
-        hintLines={3}
+        hint={loadOnly ? backupText.fileHint : whereKept}
+        hintLines={loadOnly ? 2 : 3}
         {...result}
       >
         <Row>
@@ -70,7 +73,7 @@ export function BackupControls({ loadOnly }) {
             />
           )}
           <Button
-            kind={loadOnly ? 'filled' : 'tonal'}
+            kind="tonal"
             icon="tray-arrow-up"
             label={backupText.load}
             onPress={pick}
@@ -95,7 +98,13 @@ function LivePreview({ backup, ...handlers }) {
   const state = useSelect((current) => current);
   const preview = useMemo(() => previewBackup(state, backup), [state, backup]);
   const damagedParts = backup.damagedKeys.length > 0 ? nameKeys(backup.damagedKeys) : null;
-  return <LoadBackupDialog preview={preview} damagedParts={damagedParts} {...handlers} />;
+  const words = {
+    title: backupText.loadTitle,
+    contents: backupText.contents(backupText.inFile(backup.savedOn), preview.summary),
+    merges: backupText.merges,
+    other: backupText.inBackup,
+  };
+  return <JoinDialog preview={preview} words={words} damagedParts={damagedParts} {...handlers} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 10 } });

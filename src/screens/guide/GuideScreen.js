@@ -16,10 +16,11 @@ import { common } from '../../strings/common.js';
 import { dayText } from '../../strings/day.js';
 import { guideText } from '../../strings/guide.js';
 import { profileText } from '../../strings/settings.js';
+import { AccountControls } from '../account/AccountControls.js';
 import { BackupControls } from '../backup/BackupControls.js';
 import { useAndroidBack } from './useAndroidBack.js';
 
-const PAGES = /** @type {const} */ (['prayer', 'debt', 'fasting', 'zakat', 'calendar']);
+const PAGES = /** @type {const} */ (['prayer', 'debt', 'fasting', 'zakat', 'calendar', 'backup']);
 const LAST_STEP = PAGES.length;
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Guide'>} props */
@@ -53,7 +54,8 @@ export function GuideScreen({ navigation }) {
   if (isRestoring) {
     return (
       <ScreenFrame title={guideText.haveRecords} onBack={closeRestore}>
-        <GuidePage scene="backup" {...guideText.restore}>
+        <GuidePage {...guideText.restore}>
+          <AccountControls restoreOnly />
           <BackupControls loadOnly />
         </GuidePage>
       </ScreenFrame>

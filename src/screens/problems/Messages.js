@@ -1,8 +1,10 @@
 import { useDeferredValue } from 'react';
-import { SavingNote } from '../../components/frame/SavingNote.js';
+import { ProgressNote } from '../../components/frame/ProgressNote.js';
 import { Toast } from '../../components/ui/Toast.js';
 import { useActions, useSelect } from '../../store/hooks.js';
+import { common } from '../../strings/common.js';
 import { problemText } from '../../strings/problems.js';
+import { SyncMessages } from '../account/SyncMessages.js';
 import { StorageAlerts } from './StorageAlerts.js';
 
 /** What lies over the foot of every screen. */
@@ -14,7 +16,7 @@ export function Messages() {
   const editRefused = useSelect((state) => state.editRefused);
   return (
     <>
-      {progress !== null && <SavingNote share={progress} />}
+      {progress !== null && <ProgressNote label={common.saving} share={progress} />}
       {toast && (
         <Toast
           onDismiss={dismissToast}
@@ -30,6 +32,7 @@ export function Messages() {
           {problemText.editRefused}
         </Toast>
       )}
+      <SyncMessages />
       <StorageAlerts />
     </>
   );

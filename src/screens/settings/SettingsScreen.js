@@ -9,8 +9,10 @@ import { Card } from '../../components/ui/Card.js';
 import { Text } from '../../components/ui/Text.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectSettings, selectTheme } from '../../store/settings.js';
+import { privacyText } from '../../strings/privacy.js';
 import { reminderText } from '../../strings/reminders.js';
 import { settingsText } from '../../strings/settings.js';
+import { AccountControls } from '../account/AccountControls.js';
 import { BackupControls } from '../backup/BackupControls.js';
 import { HijriSetting } from './HijriSetting.js';
 import { TrackingStartSetting } from './TrackingStartSetting.js';
@@ -49,6 +51,9 @@ export function SettingsScreen({ navigation }) {
       <Afterwards>
         {' '}
         <Card style={styles.card}>
+          <AccountControls />
+        </Card>
+        <Card style={styles.card}>
           <BackupControls />
         </Card>
         <Button
@@ -62,6 +67,11 @@ export function SettingsScreen({ navigation }) {
           icon="book-open-page-variant-outline"
           label={settingsText.openGuide}
           onPress={() => navigation.navigate('Guide')}
+        />
+        <Button
+          kind="plain"
+          label={privacyText.title}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <Text variant="tiny" tone="onSurfaceVariant">
           {settingsText.credits}

@@ -5,7 +5,7 @@ import { RunEndDialog } from '../../components/day/RunEndDialog.js';
 import { Prompt } from '../../components/frame/Prompt.js';
 import { selectCalendar } from '../../store/calendar.js';
 import { selectOffersEstimate } from '../../store/debts.js';
-import { useActions, useSelect } from '../../store/hooks.js';
+import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
 import { selectLapsedRun } from '../../store/journal.js';
 import { selectAbsence } from '../../store/ranges.js';
 import { selectOffersReminders } from '../../store/reminders.js';
@@ -26,7 +26,9 @@ export function TodayPrompts() {
   const offersReminders = useSelect(selectOffersReminders);
   const isBusy = useSelect((state) => state.progress !== null);
   const isClockWrong = useSelect((state) => !isPlausibleToday(state.today, selectCalendar(state)));
-  if (isBusy || isClockWrong) return null;
+  // Days that are still on their way from the cloud would pass for an absence.
+  const isRestoring = useSyncStatus((status) => status.isRestoring);
+  if (isBusy || isClockWrong || isRestoring) return null;
   if (lapsedRun) return <LapsedRunPrompt run={lapsedRun} />;
   if (absence) return <AbsencePrompt {...absence} />;
   if (offersEstimate) return <EstimatePrompt />;

@@ -37,6 +37,7 @@ export function createLaunchReader({ storage, logError }, readCopy) {
       fromCopy.set(key, readPage(key, text, today).page);
       if (!stored.has(key)) stored.set(key, null);
     }
+    listed.clear();
     return { stored, fromCopy };
   };
 }

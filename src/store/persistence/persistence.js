@@ -1,5 +1,5 @@
 import { applyEdit } from '@ibadet/core/journal/format.js';
-import { isPageKey } from '@ibadet/core/journal/keys.js';
+import { FRESH_START_KEY, holdsRecords, isPageKey } from '@ibadet/core/journal/keys.js';
 import { mergeJournals, pageAt } from '@ibadet/core/journal/pages.js';
 import { describeFailure } from './failures.js';
 import { createLaunchReader } from './launchReader.js';
@@ -19,12 +19,14 @@ import { createStoredKeys } from './storedKeys.js';
  * @param {StateApi} store @param {Services} services */
 export function createPersistence(store, services) {
   const { getState, setState } = store;
-  const { takeIn, markUnsaved, writeUnsaved } = createStoredKeys(store, services);
+  const { takeIn, markUnsaved, writeUnsaved, forgetJournal } = createStoredKeys(store, services);
   const secondCopy = createSecondCopy(store, services);
   const readAtLaunch = createLaunchReader(services, secondCopy.read);
   /** @type {Promise<unknown>} */
   let queue = Promise.resolve();
   let hasAskedToKeep = false;
+  /** The mark of the fresh start that memory's journal belongs to. @type {string | null | undefined} */
+  let freshStart;
 
   /** @template Result @param {() => Promise<Result>} job It must not reject. */
   const enqueue = (job) => /** @type {Promise<Result>} */ (queue = queue.then(job));
@@ -36,11 +38,21 @@ export function createPersistence(store, services) {
     return failure;
   }
 
+  /** If another tab has started afresh, what this one holds is someone else's. @param {string | null} mark */
+  function followFreshStart(mark) {
+    if (freshStart !== undefined && mark !== freshStart) forgetJournal();
+    freshStart = mark;
+  }
+
+  /** A frozen tab hears nothing, so it also looks before it reads or writes. */
+  const checkFreshStart = async () =>
+    services.onOtherTabWrite && followFreshStart(await services.storage.getItem(FRESH_START_KEY));
+
   /** @param {number} [retries] @returns {Promise<boolean>} whether everything is stored */
   const save = (retries = 0) =>
     enqueue(async () => {
       if (getState().status !== 'ready') return false;
-      const errors = await writeUnsaved();
+      const errors = await checkFreshStart().then(writeUnsaved, (error) => [error]);
       const earlier = getState().saveFailure;
       if (errors.length > 0) {
         const count = (earlier?.retries ?? 0) + retries;
@@ -56,6 +68,7 @@ export function createPersistence(store, services) {
     if (getState().status === 'failed') setState({ status: 'loading' });
     const loaded = enqueue(async () => {
       try {
+        await checkFreshStart();
         const { stored, fromCopy } = await readAtLaunch(getState().today, acceptLoss);
         const isFirstLoad = getState().status !== 'ready';
         setState({ pages: mergeJournals(getState().pages, fromCopy) });
@@ -122,8 +135,28 @@ export function createPersistence(store, services) {
     /** If two tabs wrote one key at once, each finds the other's text short, and writes both.
      * @param {string} key @param {string | null} text */
     takeFromOtherTab(key, text) {
+      if (key === FRESH_START_KEY) followFreshStart(text);
       if (isPageKey(key) && takeIn([[key, text]])) save();
     },
+
+    /** Removes the journal from memory, storage, the second copy and other tabs.
+     * @returns {Promise<boolean>} false if some of it may be left */
+    startAfresh: () =>
+      enqueue(async () => {
+        const { storage, makeId, logError } = services;
+        try {
+          const mark = makeId();
+          await storage.setItem(FRESH_START_KEY, mark);
+          freshStart = mark;
+          forgetJournal();
+          await secondCopy.empty();
+          await storage.multiRemove((await storage.getAllKeys()).filter(holdsRecords));
+          return true;
+        } catch (error) {
+          logError(error);
+          return false;
+        }
+      }),
 
     actions: {
       load: () => load(false),

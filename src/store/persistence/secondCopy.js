@@ -1,6 +1,7 @@
 // A phone's store can lose keys, or everything, and report success. So the pages are also kept in
 // a file: a JSON object of key → stored text.
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { parseJson } from '@ibadet/core/journal/json.js';
 import { serialisePage } from '@ibadet/core/journal/pages.js';
 
 /**
@@ -14,15 +15,8 @@ const QUIET_MS = 1500;
 const textOf = cachePerInput(serialisePage);
 
 /** A file that was never finished is no copy. @param {string | null} text */
-function parseCopy(text) {
-  try {
-    return new Map(
-      Object.entries(/** @type {Record<string, string>} */ (JSON.parse(text ?? '{}'))),
-    );
-  } catch {
-    return new Map();
-  }
-}
+const parseCopy = (text) =>
+  new Map(Object.entries(/** @type {Record<string, string>} */ (parseJson(text) ?? {})));
 
 /** @param {StateApi} store @param {Services} services */
 export function createSecondCopy({ getState, subscribe }, { copyFile, logError }) {
@@ -60,6 +54,14 @@ export function createSecondCopy({ getState, subscribe }, { copyFile, logError }
 
   return {
     write,
+
+    /** Unlike `write`, it rejects if it fails. */
+    empty() {
+      clearTimeout(timer);
+      const emptied = queue.then(() => copyFile?.replace('{}')).then(() => void (held = new Map()));
+      queue = emptied.catch(logError);
+      return emptied;
+    },
 
     /** @returns {Promise<ReadonlyMap<string, string>>} empty where there is no copy */
     async read() {

@@ -1,9 +1,10 @@
 // Memory holds every record that this launch has seen. Storage is merged into it, and it is
 // written back wherever storage lacks something. So no order of reads and writes loses a record.
-import { DEVICE_KEY, setAsideKey } from '@ibadet/core/journal/keys.js';
+import { DEVICE_KEY, isJournalKey, setAsideKey } from '@ibadet/core/journal/keys.js';
 import { holdsAllOf, mergePages, pageAt, serialisePage } from '@ibadet/core/journal/pages.js';
 import { readPage } from '@ibadet/core/journal/readPage.js';
 import { shallow } from 'zustand/vanilla/shallow';
+import { withoutLocks } from './storageState.js';
 
 /**
  * @import { StateApi } from '../createStore.js'
@@ -89,6 +90,20 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
   return {
     takeIn,
     writeUnsaved,
+
+    /** Drops the journal from memory, and keeps what belongs to the device. */
+    forgetJournal() {
+      const { pages, locked, damaged } = getState();
+      const keys = [...pages.keys(), ...lastSeen.keys()].filter(isJournalKey);
+      for (const key of keys)
+        for (const known of [unsaved, lastSeen, damagedTexts]) known.delete(key);
+      setState({
+        pages: new Map([...pages].filter(([key]) => !isJournalKey(key))),
+        locked: withoutLocks(locked, keys),
+        damaged: damaged.filter((key) => !isJournalKey(key)),
+      });
+    },
+
     /** @param {string} key */
     markUnsaved: (key) => void unsaved.add(key),
   };

@@ -12,38 +12,39 @@ import { Text } from '../ui/Text.js';
 /** @import { Side } from '@ibadet/core/journal/meeting.js' */
 
 /**
- * Shows what a backup holds and what it does to the debt, and asks before loading it.
+ * Shows what another journal holds and what it does to the debt, and asks before joining it.
  * @param {object} props
  * @param {import('../../store/backup.js').BackupPreview} props.preview
- * @param {string | null} props.damagedParts The names of the parts that have unsound records.
+ * @param {{ title: string, contents: string, merges: string, other: string }} props.words
+ * @param {string | null} [props.damagedParts] The names of the parts that have unsound records.
  * @param {(side: Side | undefined) => void} props.onConfirm
  * @param {() => void} props.onClose
  */
-export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) {
-  const { savedOn, summary, zakat, before, outcomes, addsNothing } = preview;
+export function JoinDialog({ preview, words, damagedParts, onConfirm, onClose }) {
+  const { zakat, before, outcomes, addsNothing } = preview;
   const [side, setSide] = useState(/** @type {Side | undefined} */ (undefined));
   const [triedToConfirm, setTriedToConfirm] = useState(false);
   const mustChoose = outcomes.length > 1;
   const outcome = mustChoose ? outcomes.find((candidate) => candidate.side === side) : outcomes[0];
 
   return (
-    <Dialog title={backupText.loadTitle} onClose={onClose}>
+    <Dialog title={words.title} onClose={onClose}>
       <Text tone="onSurfaceVariant">
-        {backupText.contents(savedOn, summary)}
+        {words.contents}
         {backupText.zakatContents(zakat)}
       </Text>
       {damagedParts && <InlineNote kind="error">{backupText.damaged(damagedParts)}</InlineNote>}
       {mustChoose ? (
         <Field
           label={backupText.whichBasis}
-          hint={backupText.merges}
+          hint={words.merges}
           error={triedToConfirm && !outcome ? backupText.chooseBasis : undefined}
         >
           <OptionList
             label={backupText.whichBasis}
             options={outcomes.map((option) => ({
               value: option.side,
-              label: backupText.sides[option.side ?? 'own'],
+              label: option.side === 'other' ? words.other : backupText.onDevice,
               hint: backupText.basis(option),
             }))}
             value={side}
@@ -52,14 +53,13 @@ export function LoadBackupDialog({ preview, damagedParts, onConfirm, onClose }) 
         </Field>
       ) : (
         <>
-          {' '}
           <FigureList
             figures={[
               [debtText.prayerDebt, debtText.change(before.prayers, outcomes[0].debt.prayers)],
               [debtText.fastDebt, debtText.change(before.fasts, outcomes[0].debt.fasts)],
             ]}
           />
-          <InlineNote>{addsNothing ? backupText.addsNothing : backupText.merges}</InlineNote>
+          <InlineNote>{addsNothing ? backupText.addsNothing : words.merges}</InlineNote>
         </>
       )}
       <DialogActions

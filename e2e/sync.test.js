@@ -1,0 +1,196 @@
+// Two profiles, the real server, the real Firebase client and its Auth emulator.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { startEmulator } from '../scripts/authEmulator.js';
+import { standInSource, startServer } from '../scripts/standInServer.js';
+import { PART } from '../tests/support/journal.js';
+import {
+  control,
+  journalOf,
+  open,
+  openFromMenu,
+  sees,
+  seesAlert,
+  seesText,
+  stored,
+  takeLogged,
+  tap,
+} from './support.js';
+
+const DATA_DIR = mkdtempSync(join(tmpdir(), 'sync-'));
+const [source, emulator] = await Promise.all([standInSource({}), startEmulator()]);
+const { origin, stop } = await startServer(source, { DATA_DIR, ...emulator.settings });
+after(async () => {
+  await Promise.all([stop(), emulator.stop()]);
+  source.close();
+  rmSync(DATA_DIR, { recursive: true });
+});
+
+const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+const isSynced = (page) => seesText(page, 'Bütün kayıtlarınız bulutta');
+const isTicked = (page, name) => sees(page, 'checkbox', name, { checked: true });
+
+async function signIn(page, email) {
+  await tap(page, 'button', 'Google ile giriş yap');
+  await seesText(page, 'Yerel deneme');
+  await control(page, 'textbox', 'E-posta').fill(email);
+  await tap(page, 'button', 'Devam');
+}
+
+/** A phone with a tick of its own, signed in and left on Settings. */
+async function firstPhone(email) {
+  const journal = await journalOf({
+    act: ({ setPart }) => setPart('2027-01-05', PART.sabahFarz, true),
+  });
+  const page = await open('/ayarlar', { origin, journal });
+  await signIn(page, email);
+  await isSynced(page);
+  return page;
+}
+
+/** A new phone that restores from the guide, and is left on Today. */
+async function secondPhone(email) {
+  const page = await open('/', { origin, journal: {} });
+  await tap(page, 'button', 'Kayıtlarım var');
+  await signIn(page, email);
+  await isTicked(page, 'Sabah farz');
+  return page;
+}
+
+function requestsOf(page) {
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  return requests;
+}
+
+const leaveAndReturn = (page) =>
+  page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
+test('checks 11 and 12: the records appear on a second phone, and an idle return sends nothing', async () => {
+  const email = newEmail();
+  await sees(await firstPhone(email), 'group', 'Son eşitleme: 5 Ocak 2027 13:00');
+  const page = await secondPhone(email);
+  await page.waitForTimeout(2500);
+  const requests = requestsOf(page);
+  await leaveAndReturn(page);
+  await page.waitForTimeout(2500);
+  assert.deepEqual(requests, []);
+
+  const [push] = await Promise.all([
+    page.waitForRequest('**/sync'),
+    tap(page, 'button', 'Farzları ve vitri kıldım'),
+  ]);
+  assert.ok(push.postData().length <= 300, push.postData());
+});
+
+test('someone who never signs in fetches nothing of Firebase, and sends nothing', async () => {
+  const page = await open('/', { origin });
+  const requests = requestsOf(page);
+  await page.goto('/ayarlar');
+  await tap(page, 'radio', 'Kadın');
+  await leaveAndReturn(page);
+  await page.waitForTimeout(2500);
+  assert.deepEqual(
+    requests.map((request) => request.url()).filter((url) => /sync|firebase|googleapis/i.test(url)),
+    [],
+  );
+});
+
+test('offline edits of one day on both phones both survive', async () => {
+  const email = newEmail();
+  const phones = [await firstPhone(email), await secondPhone(email)];
+  await tap(phones[0], 'button', 'Geri');
+  for (const [place, page] of phones.entries()) {
+    await page.context().setOffline(true);
+    await tap(page, 'checkbox', ['Yatsı farz', 'Vitir namazı'][place]);
+    await openFromMenu(page, 'Ayarlar');
+    await seesAlert(page, 'Bağlantı yok');
+  }
+  for (const page of phones) {
+    await page.context().setOffline(false);
+    await isSynced(page);
+  }
+  for (const page of phones) {
+    await page.goto('/');
+    await isTicked(page, 'Yatsı farz');
+    await isTicked(page, 'Vitir namazı');
+  }
+});
+
+test('signing out keeps the records, and the next person starts afresh, in every tab', async () => {
+  const [owner, newcomer] = [newEmail(), newEmail()];
+  const page = await firstPhone(owner);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await page.bringToFront();
+  await tap(page, 'button', 'Çıkış yap');
+  await signIn(page, newcomer);
+  await seesText(page, 'Kayıtlar sahibinin hesabında duruyor');
+  await isTicked(otherTab, 'Sabah farz');
+  await tap(page, 'radio', 'Başkasının');
+  await tap(page, 'button', 'Onayla');
+  for (const tab of [page, otherTab]) await sees(tab, 'button', 'Kayıtlarım var');
+  await tap(page, 'button', 'Kayıtlarım var');
+  await seesText(page, 'Bu hesapta kayıt yok');
+  assert.doesNotMatch(Object.keys(await stored(otherTab)).join(), /pft:month/);
+  await secondPhone(owner);
+});
+
+test('a deletion reaches a phone that was offline, which says so and uploads nothing', async () => {
+  const email = newEmail();
+  const [first, second] = [await firstPhone(email), await secondPhone(email)];
+  await second.context().setOffline(true);
+  await tap(second, 'checkbox', 'Öğle farz');
+  await tap(first, 'button', 'Buluttaki verileri sil');
+  await tap(first, 'button', 'Onayla');
+  await sees(first, 'button', 'Google ile giriş yap');
+  await second.context().setOffline(false);
+  await seesAlert(second, 'eşitleme durdu');
+  await isTicked(second, 'Öğle farz');
+
+  const third = await open('/', { origin, journal: {} });
+  await tap(third, 'button', 'Kayıtlarım var');
+  await signIn(third, email);
+  await seesText(third, 'Bu hesapta kayıt yok');
+  await signIn(first, email);
+  await isSynced(first);
+  await tap(third, 'button', 'Şimdi eşitle');
+  await isTicked(third, 'Sabah farz');
+});
+
+test('with another starting debt on the new phone, the user picks one, and sees what each gives', async () => {
+  const email = newEmail();
+  await firstPhone(email);
+  const page = await open('/ayarlar', {
+    origin,
+    journal: await journalOf({ act: ({ setStartingDebt }) => setStartingDebt('sabah', 700) }),
+  });
+  await signIn(page, email);
+  await seesText(page, 'Kalan borç: 700 namaz');
+  await tap(page, 'radio', 'Buluttaki');
+  await tap(page, 'button', 'Onayla');
+  await isSynced(page);
+  await tap(page, 'button', 'Geri');
+  await sees(page, 'button', 'Kaza borcu: 0');
+});
+
+test('with no network, signing in says so', async () => {
+  const page = await open('/ayarlar', { origin });
+  await page.waitForTimeout(1000);
+  await page.context().setOffline(true);
+  await signIn(page, newEmail());
+  await seesAlert(page, 'Bağlantı kurulamadı');
+  takeLogged();
+  await page.context().setOffline(false);
+  await signIn(page, newEmail());
+  await isSynced(page);
+});
