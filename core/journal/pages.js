@@ -15,7 +15,7 @@ export const EMPTY_PAGE = new Map();
 /** @param {Pages} pages @param {string} key */
 export const pageAt = (pages, key) => pages.get(key) ?? EMPTY_PAGE;
 
-/** The merge that tabs, the second copy and backup files all go through. It knows no field.
+/** The merge that tabs, the second copy, backup files and sync all go through. It knows no field.
  * @param {Page} page @param {Page} other @returns {Page} `page` itself if `other` adds nothing */
 export function mergePages(page, other) {
   if (page.size === 0 && other.size > 0) return other;

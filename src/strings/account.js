@@ -32,8 +32,8 @@ export const accountText = {
   nothingFound: 'Bu hesapta kayıt yok. Geri dönüp yeni bir defter başlatabilirsiniz.',
   /** @type {Record<SyncProblem, string>} */
   problems: {
-    offline: 'Bağlantı yok. Kayıtlarınız bu cihazda; bağlantı gelince eşitlenecek.',
-    server: 'Sunucu yanıt veremiyor. Kayıtlarınız bu cihazda; yeniden denenecek.',
+    offline: 'Bağlantı yok. Hiçbir kayıt kaybolmaz; bağlantı gelince eşitleme sürer.',
+    server: 'Sunucu yanıt veremiyor. Hiçbir kayıt kaybolmaz; yeniden denenecek.',
     busy: 'Çok sık istek gönderildi. Kısa bir süre sonra yeniden denenecek.',
     full: `Buluttaki ${MAX_ACCOUNT_BYTES / 1e6} MB’lık yeriniz doldu; yeni kayıtlar gönderilemiyor.`,
     recordTooLarge: 'Bir zekât hesabı gönderilemeyecek kadar büyük. Diğer kayıtlar bulutta.',

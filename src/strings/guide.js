@@ -31,7 +31,7 @@ export const guideText = {
     },
     backup: {
       title: 'Kayıtlarınızı yedekleyin',
-      body: 'Hesap açmadan da her şeyi kullanabilirsiniz. Telefon değişince kayıtlarınız kaybolmasın diye Ayarlar’dan Google ile giriş yapabilir ya da yedek dosyası kaydedebilirsiniz.',
+      body: 'Hesap zorunlu değil. Telefon değişince kayıtlarınız kaybolmasın diye Ayarlar’dan giriş yapın ya da bir yedek kaydedin.',
     },
   },
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today */

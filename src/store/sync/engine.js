@@ -140,7 +140,7 @@ export function createSyncEngine(tools, subscribe) {
       if (signedInAccount())
         syncStatus.setState({
           isRunning: false,
-          progress: null,
+          ...(!syncStatus.getState().isRestoring && { progress: null }),
           isWaiting: link?.hasUnsent() ?? false,
         });
     });
