@@ -17,7 +17,7 @@ export default {
     {
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/tests/(screens|server)/'],
+      testPathIgnorePatterns: ['<rootDir>/tests/(screens|server|package)/'],
     },
     screensOn('android'),
     screensOn('ios'),

@@ -68,7 +68,7 @@ test('where a page may not make one, as on Android, a service worker shows it', 
         throw new TypeError('Illegal constructor.');
       },
     }));
-  const page = await openAllowed('/', { time: '2027-01-05T20:00', init });
+  const page = await openAllowed('/', { time: '2027-01-05T20:00', init, serviceWorkers: 'allow' });
   await page.clock.fastForward(HOUR_MS);
   const titles = () =>
     page.evaluate(async () => {

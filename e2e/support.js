@@ -44,7 +44,10 @@ export async function open(
     ...options
   } = {},
 ) {
-  const context = await newPhone(browser, origin, journal ?? (await journalOf()), options);
+  const context = await newPhone(browser, origin, journal ?? (await journalOf()), {
+    serviceWorkers: 'block',
+    ...options,
+  });
   context.setDefaultTimeout(15_000);
   context.on(
     'console',

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { startEmulator } from '../scripts/authEmulator.js';
 import { standInSource, startServer } from '../scripts/standInServer.js';
+import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { PART } from '../tests/support/journal.js';
 import {
   control,
@@ -181,6 +182,15 @@ test('with another starting debt on the new phone, the user picks one, and sees 
   await isSynced(page);
   await tap(page, 'button', 'Geri');
   await sees(page, 'button', 'Kaza borcu: 0');
+});
+
+test('a signed-in walk through every screen logs no error, and calls only our own server', async () => {
+  const page = await firstPhone(newEmail());
+  for (const { path, title } of ROUTE_LIST) {
+    await page.goto(`/${path.replace(':day', '2027-01-05')}`);
+    await page.getByRole('heading').first().waitFor();
+    assert.equal(await page.title(), `${title} · İbadet Defteri`);
+  }
 });
 
 test('with no network, signing in says so', async () => {

@@ -1,4 +1,4 @@
-// Remakes everything in assets/: the two subset fonts, the icons' names and the app icons.
+// Remakes the two subset fonts, the icons' names and the app icons.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import { ARCH_PATH, starPath } from '../src/components/ui/motifs.js';
@@ -59,6 +59,8 @@ for (const [name, size, svg] of [
       .replaceAll(GOLD, CREAM)
       .replace(/<path d="M76.*/, ''),
   ],
+  ['../public/icon-192', 192, drawIcon(1.08, GREEN)],
+  ['../public/icon-512', 512, drawIcon(0.95, GREEN)],
   ['favicon', 96, drawIcon(1.35, GREEN)],
 ]) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -44,7 +44,7 @@ export async function standInSource(answer) {
 }
 
 /** Runs server/main.js on a free port, with both sources at `source`. Rejects with what it printed if it ends. */
-export async function startServer(source, settings) {
+export async function startServer(source, settings, main = 'server/main.js') {
   const env = {
     ...process.env,
     NODE_ENV: '',
@@ -56,7 +56,7 @@ export async function startServer(source, settings) {
     RATES_FALLBACK_URL: source.url,
     ...settings,
   };
-  const child = spawn(process.execPath, ['server/main.js'], { env });
+  const child = spawn(process.execPath, [main], { env });
   const ended = once(child, 'close');
   let printed = '';
   child.stderr.on('data', (text) => (printed += text));

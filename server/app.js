@@ -22,6 +22,7 @@ const MAX_REQUESTS_A_MINUTE = 6000;
  * @param {import('./rates/sources.js').Source[]} services.sources
  * @param {string} services.webDir
  * @param {import('./auth/tokens.js').VerifyToken} [services.verifyToken] Without it, there is no sync.
+ * @param {number} [services.accountRate] Requests a minute, for the benchmark to raise.
  * @param {string} [services.authDomain]
  * @param {string} [services.emulatorHost]
  * @param {string} [services.trustedProxies] The addresses of those that may name the client's address.
@@ -33,6 +34,7 @@ export async function buildApp({
   sources,
   webDir,
   verifyToken,
+  accountRate,
   authDomain,
   emulatorHost,
   trustedProxies,
@@ -76,7 +78,11 @@ export async function buildApp({
     warn: (error) => app.log.warn(`A price source failed: ${error}`),
   });
   await app.register(ratesRoute, { latestRates });
-  await app.register(syncRoutes, { journals: createJournals(database, now), verifyToken });
+  await app.register(syncRoutes, {
+    journals: createJournals(database, now),
+    verifyToken,
+    accountRate,
+  });
   if (emulatorHost) await app.register(trialSignInRoutes, { emulatorHost });
   await app.register(webRoutes, { webDir });
   return app;

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { buildApp } from './app.js';
 import { createTokenVerifier } from './auth/tokens.js';
 import { openDatabase } from './database/database.js';

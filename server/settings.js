@@ -25,7 +25,7 @@ const SettingsSchema = v.object({
   ),
   HOST: v.optional(v.string(), '127.0.0.1'),
   DATABASE_URL: v.optional(address(/^postgres(ql)?:\/\//, 'must be a postgres:// address')),
-  DATA_DIR: v.optional(v.string(), besideServer('data')),
+  DATA_DIR: v.optional(v.string(), 'data'),
   WEB_DIR: v.pipe(
     v.optional(v.string(), besideServer('dist')),
     v.transform((path) => resolve(path)),

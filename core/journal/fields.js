@@ -5,7 +5,7 @@ import { DEFAULT_VALUE, splitTable, tableOf } from './tables.js';
 /**
  * @typedef {object} Field
  * @property {RegExp} record Matches one sound record.
- * @property {RegExp} eachRecord Matches the records of a sound table in turn.
+ * @property {RegExp} wholeTable Matches a table of sound records.
  * @property {number} idLength
  * @property {(value: string) => boolean} [accepts]
  */
@@ -39,7 +39,7 @@ export function defineField({
   const source = `(?:${id})${stamp}(?:${oneOf(endings)})`;
   return {
     record: new RegExp(`^${source}$`),
-    eachRecord: new RegExp(`${source}(?: (?!$)|$)`, 'gy'),
+    wholeTable: new RegExp(`^${source}(?: ${source})*$`),
     idLength,
     accepts,
   };
@@ -97,10 +97,18 @@ function isSound({ record: pattern, accepts }, record) {
   return !accepts || !value || accepts(value);
 }
 
+/** A longer table could exhaust the pattern matcher's stack. */
+const LONGEST_MATCHED_WHOLE = 10_000;
+
 /** Keeps a table's sound records, each id once. @param {Field} field @param {string} table */
 export function checkTable(field, table) {
-  const { idLength, eachRecord } = field;
-  if (idLength && table.replace(eachRecord, '') === '' && idsRise(table, idLength)) {
+  const { idLength, wholeTable } = field;
+  if (
+    idLength &&
+    table.length < LONGEST_MATCHED_WHOLE &&
+    wholeTable.test(table) &&
+    idsRise(table, idLength)
+  ) {
     return { table, damaged: false };
   }
   const records = splitTable(table);

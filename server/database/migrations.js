@@ -5,6 +5,7 @@ const MIGRATIONS = [
      asked_at timestamptz not null,
      snapshot jsonb
    )`,
+  // A month's page stays in its row, uncompressed, since every tick rewrites it.
   `create table accounts (
      uid text primary key,
      seq bigint not null,
@@ -18,7 +19,8 @@ const MIGRATIONS = [
      seq bigint not null,
      body text not null,
      primary key (uid, key)
-   );
+   ) with (toast_tuple_target = 8160);
+   alter table pages alter body set storage main;
    create index on pages (uid, seq)`,
 ];
 

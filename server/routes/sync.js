@@ -47,8 +47,12 @@ function send(reply, { standing, pages, remaining }) {
  * @param {object} services
  * @param {ReturnType<typeof import('../sync/journals.js').createJournals>} services.journals
  * @param {import('../auth/tokens.js').VerifyToken} [services.verifyToken]
+ * @param {number} [services.accountRate]
  */
-export async function syncRoutes(app, { journals, verifyToken }) {
+export async function syncRoutes(
+  app,
+  { journals, verifyToken, accountRate = MAX_REQUESTS_A_MINUTE },
+) {
   /** @type {WeakMap<FastifyRequest, string>} */
   const uids = new WeakMap();
 
@@ -71,7 +75,7 @@ export async function syncRoutes(app, { journals, verifyToken }) {
 
   const keyGenerator = (/** @type {FastifyRequest} */ request) =>
     uids.has(request) ? `uid ${uids.get(request)}` : request.ip;
-  const limited = { config: { rateLimit: { max: MAX_REQUESTS_A_MINUTE, keyGenerator } } };
+  const limited = { config: { rateLimit: { max: accountRate, keyGenerator } } };
 
   app.get(SYNC_PATH, limited, async (request, reply) =>
     send(reply, await journals.pull({ ...read(PullSchema, request.query), uid: uidOf(request) })),

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { common } from '../strings/common.js';
 import { navigationColors, usePalette } from '../theme.js';
+import { preloadScreens } from './lateScreen.js';
 import { linking } from './linking.js';
 import { MenuDrawer } from './MenuDrawer.js';
 import { ROUTE_LIST } from './routeTable.js';
@@ -17,17 +18,14 @@ const documentTitle = {
   },
 };
 
-const PRELOAD_DELAY_MS = 250;
-
-/** Runs the other screens' modules once the first screen is up, so that neither waits for them. */
-function preloadScreens() {
-  const timer = setTimeout(() => ROUTE_LIST.forEach(({ load }) => load()), PRELOAD_DELAY_MS);
-  return () => clearTimeout(timer);
-}
+const PRELOAD_DELAY_MS = 50;
 
 /** @param {{ startAtHome: boolean }} props After a crash, the URL may name the screen that failed. */
 export function Routes({ startAtHome }) {
-  useEffect(preloadScreens, []);
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const { dark } = useTheme();
   const palette = usePalette();
   const theme = useMemo(

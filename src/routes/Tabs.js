@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { TabBar } from '../components/frame/TabBar.js';
 import { TAB_ROUTES } from './routeTable.js';
 import { ScreenLayout } from './ScreenLayout.js';
@@ -6,8 +7,16 @@ import { useReminderTaps } from './useReminderTaps.js';
 
 const Tab = createBottomTabNavigator();
 
+/** The calendar is drawn out of sight once Today is up, so that a tap only has to show it. */
+const DRAW_AHEAD_MS = 400;
+
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
-function renderTabBar({ state, navigation }) {
+function LiveTabBar({ state, navigation }) {
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.preload('Calendar'), DRAW_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
   const tabs = TAB_ROUTES.map(({ name, title, icon }, index) => ({
     label: title,
     icon,
@@ -21,7 +30,7 @@ export function Tabs() {
   useReminderTaps();
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
+      tabBar={(props) => <LiveTabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <ScreenLayout name={route.name}>{children}</ScreenLayout>

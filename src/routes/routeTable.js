@@ -51,6 +51,9 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {RouteProp<RouteParams, Name>} route
  */
 
+/** @param {keyof typeof import('./lateScreens.js').LATE_SCREENS} name */
+const late = (name) => () => require('./lateScreen.js').lateScreen(name);
+
 /** Every screen, in the order of the tabs and the menu. @type {Record<RouteName, Route>} */
 const ROUTES = {
   Today: {
@@ -66,74 +69,74 @@ const ROUTES = {
     title: calendarText.title,
     icon: 'calendar-month-outline',
     isTab: true,
-    load: () => require('../screens/calendar/CalendarScreen.js').CalendarScreen,
+    load: late('CalendarScreen'),
   },
   Zakat: {
     path: 'zekat',
     title: zakatTitles.zakat,
     icon: 'hand-coin-outline',
     isTab: true,
-    load: () => require('./zakatScreens.js').LateZakat,
+    load: late('ZakatScreen'),
   },
   Asset: {
     path: 'zekat/varlik/:id',
     title: zakatTitles.asset,
-    load: () => require('./zakatScreens.js').LateAsset,
+    load: late('AssetScreen'),
   },
   ZakatHistory: {
     path: 'zekat/gecmis',
     title: zakatTitles.history,
-    load: () => require('./zakatScreens.js').LateHistory,
+    load: late('HistoryScreen'),
   },
   Calculation: {
     path: 'zekat/gecmis/:id',
     title: zakatTitles.calculation,
-    load: () => require('./zakatScreens.js').LateCalculation,
+    load: late('CalculationScreen'),
   },
   Payments: {
     path: 'zekat/odemeler',
     title: zakatTitles.payments,
-    load: () => require('./zakatScreens.js').LatePayments,
+    load: late('PaymentsScreen'),
   },
   Day: {
     path: 'gun/:day',
     title: dayText.title,
-    load: () => require('../screens/day/DayScreen.js').DayScreen,
+    load: late('DayScreen'),
   },
   Debt: {
     path: 'kaza',
     title: debtText.title,
     icon: 'history',
-    load: () => require('../screens/debt/DebtScreen.js').DebtScreen,
+    load: late('DebtScreen'),
   },
   Fasting: {
     path: 'oruc',
     title: fastText.title,
     icon: 'moon-waning-crescent',
-    load: () => require('../screens/fasting/FastingScreen.js').FastingScreen,
+    load: late('FastingScreen'),
   },
   Stats: {
     path: 'istatistik',
     title: statsText.title,
     icon: 'chart-box-outline',
-    load: () => require('../screens/stats/StatsScreen.js').StatsScreen,
+    load: late('StatsScreen'),
   },
   Reminders: {
     path: 'bildirimler',
     title: reminderText.title,
     icon: 'bell-outline',
-    load: () => require('../screens/reminders/RemindersScreen.js').RemindersScreen,
+    load: late('RemindersScreen'),
   },
   Settings: {
     path: 'ayarlar',
     title: settingsText.title,
     icon: 'cog-outline',
-    load: () => require('../screens/settings/SettingsScreen.js').SettingsScreen,
+    load: late('SettingsScreen'),
   },
   Privacy: {
     path: 'gizlilik',
     title: privacyText.title,
-    load: () => require('../screens/privacy/PrivacyScreen.js').PrivacyScreen,
+    load: late('PrivacyScreen'),
   },
   Guide: {
     path: 'rehber',

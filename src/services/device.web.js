@@ -1,8 +1,13 @@
 import { browserAuth } from './browser/auth.js';
 import { browserFiles } from './browser/files.js';
 import { createBrowserNotifier } from './browser/notifier.js';
+import { keepAppOffline } from './browser/offline.js';
 import { requesterFor } from './http.js';
 import { sharedServices } from './shared.js';
+
+const AFTER_THE_TICK_MS = 200;
+
+keepAppOffline();
 
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
@@ -14,7 +19,11 @@ export const deviceServices = {
   request: requesterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // A page that is not served over HTTPS or from localhost has no `navigator.storage`.
-  askToKeepStorage: () => void navigator.storage?.persist().catch(sharedServices.logError),
+  askToKeepStorage: () =>
+    void setTimeout(
+      () => navigator.storage?.persist().catch(sharedServices.logError),
+      AFTER_THE_TICK_MS,
+    ),
 
   onOnline(listener) {
     window.addEventListener('online', listener);

@@ -21,19 +21,28 @@ const startingDebtsOf = cachePerInput(readStartingDebts);
 /** @param {State} state */
 export const selectStartingDebts = (state) => startingDebtsOf(selectPage(state, STARTING_DEBT_KEY));
 
-export const selectDebtInput = cachePerInput(
-  /** @param {State} state @returns {DebtInput} */ (state) => ({
-    journal: selectJournal(state),
+/** The journal is another whenever the pages or the day are, so it stands for all of the input.
+ * @type {WeakMap<DebtInput['journal'], DebtInput>} */
+const debtInputs = new WeakMap();
+
+/** @param {State} state */
+export function selectDebtInput(state) {
+  const journal = selectJournal(state);
+  const input = debtInputs.get(journal) ?? {
+    journal,
     startingDebts: selectStartingDebts(state),
     trackingStart: selectSettings(state).trackingStart,
     today: state.today,
     calendar: selectCalendar(state),
-  }),
-);
+  };
+  debtInputs.set(journal, input);
+  return input;
+}
 
-export const selectDebts = cachePerInput(
-  /** @param {State} state */ (state) => countDebts(selectDebtInput(state)),
-);
+const debtsOf = cachePerInput(/** @param {DebtInput} input */ (input) => countDebts(input));
+
+/** @param {State} state */
+export const selectDebts = (state) => debtsOf(selectDebtInput(state));
 
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));

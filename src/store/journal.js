@@ -16,9 +16,18 @@ export const selectPage = (state, key) => pageAt(state.pages, key);
 /** Without the days that "Özel hâl" carries on to. @param {State} state */
 export const selectMarkedJournal = ({ pages, locked }) => readJournal(pages, Object.keys(locked));
 
-const selectCarried = cachePerInput(
-  /** @param {State} state */ (state) => carryRuns(selectMarkedJournal(state), state.today),
+/** By pages, locks and day, so that a toast or a new minute recounts nothing. */
+const carriedJournals = cachePerInput(() =>
+  cachePerInput(() => /** @type {Map<Day, ReturnType<typeof carryRuns>>} */ (new Map())),
 );
+
+/** @param {State} state */
+function selectCarried(state) {
+  const byDay = carriedJournals(state.pages)(state.locked);
+  const carried = byDay.get(state.today) ?? carryRuns(selectMarkedJournal(state), state.today);
+  byDay.set(state.today, carried);
+  return carried;
+}
 
 /** @param {State} state */
 export const selectJournal = (state) => selectCarried(state).journal;

@@ -14,7 +14,7 @@ test(
   { skip: !process.env.TEST_ON_POSTGRES },
   async (t) => {
     const google = await standInGoogle();
-    const servers = [0, 1].map(() => fork('tests/support/serverProcess.js', [google.port]));
+    const servers = [0, 1].map(() => fork('scripts/standInServerProcess.js', [google.port]));
     t.after(() => (google.close(), servers.forEach((server) => server.kill('SIGKILL'))));
     const origins = (await Promise.all(servers.map((server) => once(server, 'message')))).map(
       ([origin]) => origin,

@@ -1,7 +1,7 @@
 import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { countMakeUps } from '@ibadet/core/domain/entries.js';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
 import { IS_NARROW, TEXT_SCALE } from '../../theme.js';
@@ -42,7 +42,7 @@ function HijriCaption({ week, calendar }) {
  *   entries: import('@ibadet/core/domain/entries.js').MonthEntries,
  * }} props
  */
-export function MonthGrid({ month, entries, ...shared }) {
+function Grid({ month, entries, ...shared }) {
   /** @param {Day | null} day @param {number} column */
   function cell(day, column) {
     if (!day) return <Box key={column} style={styles.blank} />;
@@ -72,6 +72,8 @@ export function MonthGrid({ month, entries, ...shared }) {
     </Box>
   );
 }
+
+export const MonthGrid = memo(Grid);
 
 const styles = StyleSheet.create({
   // On the narrowest phones the cells need the margins too.

@@ -1,4 +1,5 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
+import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
@@ -59,7 +60,8 @@ export function DayEditor({
   const fastsFirst = hijri.month === RAMAZAN;
   const fast = (
     <FastControl
-      {...{ entry, hijri, times, disabled }}
+      {...{ hijri, times, disabled }}
+      chosen={entry.fast && countedFast(entry, hijri) === 'kept' ? 'kept' : entry.fast}
       owed={fastsOwed}
       onFast={on.onFast}
       onOpenSummary={on.onOpenFasting}

@@ -1,5 +1,6 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
-import { FAST_STATUSES, countedFast, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
+import { FAST_STATUSES, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
@@ -21,7 +22,7 @@ const WIDTH_FOR_ONE_ROW = 356;
 
 /**
  * @param {object} props
- * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
+ * @param {FastStatus | null} props.chosen
  * @param {HijriDate} props.hijri
  * @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} props.times
  * @param {number} [props.owed]
@@ -29,9 +30,8 @@ const WIDTH_FOR_ONE_ROW = 356;
  * @param {(status: FastStatus | null) => void} props.onFast
  * @param {() => void} [props.onOpenSummary]
  */
-export function FastControl({ entry, hijri, times, owed, disabled, onFast, onOpenSummary }) {
+function Control({ chosen, hijri, times, owed, disabled, onFast, onOpenSummary }) {
   const fitsOneRow = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW * TEXT_SCALE;
-  const chosen = entry.fast && countedFast(entry, hijri) === 'kept' ? 'kept' : entry.fast;
   const choices = FAST_STATUSES.map((status) => ({
     value: status,
     label: fastText.statuses[status],
@@ -74,6 +74,9 @@ export function FastControl({ entry, hijri, times, owed, disabled, onFast, onOpe
     </Card>
   );
 }
+
+/** A prayer's tick leaves it alone. */
+export const FastControl = memo(Control);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 5, paddingTop: 0 },

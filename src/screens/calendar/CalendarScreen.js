@@ -3,7 +3,7 @@ import { hijriMonthsIn, monthsCovered } from '@ibadet/core/domain/calendar/hijri
 import { namedDaysIn } from '@ibadet/core/domain/calendar/namedDays.js';
 import { entriesOf } from '@ibadet/core/domain/entries.js';
 import { pastDaysOf } from '@ibadet/core/domain/rangeFill.js';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CalendarLegend } from '../../components/calendar/CalendarLegend.js';
 import { MonthDialog } from '../../components/calendar/MonthDialog.js';
@@ -26,6 +26,13 @@ import { useTurnedPeriod } from './useTurnedPeriod.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
+/** A tick on another screen is drawn there first, and here just after.
+ * @param {Omit<import('react').ComponentProps<typeof MonthGrid>, 'entries'>} props */
+function LiveMonthGrid(props) {
+  const journal = useDeferredValue(useSelect(selectJournal));
+  return <MonthGrid {...props} entries={entriesOf(journal, props.month)} />;
+}
+
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Calendar'>} props */
 export function CalendarScreen({ navigation, route }) {
   const today = useToday();
@@ -38,7 +45,6 @@ export function CalendarScreen({ navigation, route }) {
   const [month, turnTo] = useTurnedPeriod(isKnown ? asked : monthOf(today), route.params);
   const [isFilling, setFilling] = useState(false);
   const [isJumping, setJumping] = useState(false);
-  const entries = useSelect((state) => entriesOf(selectJournal(state), month));
   const onOpenDay = useCallback(
     (/** @type {Day} */ day) => navigation.navigate('Day', { day }),
     [navigation],
@@ -69,7 +75,7 @@ export function CalendarScreen({ navigation, route }) {
         action={{ spoken: calendarText.jump, onPress: () => setJumping(true) }}
       />
       <Swipeable onTurn={onStep}>
-        <MonthGrid {...{ month, entries, today, trackingStart, calendar, onOpenDay }} />
+        <LiveMonthGrid {...{ month, today, trackingStart, calendar, onOpenDay }} />
         <Button
           kind="tonal"
           icon="calendar-range"
