@@ -30,3 +30,11 @@ export function findLayoutFaults() {
   }
   return faults;
 }
+
+/** What axe-core finds serious. The page must have been opened with its source. */
+export async function findAxeFaults(page) {
+  const { violations } = await page.evaluate(() => window.axe.run());
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 80)}`));
+}

@@ -105,7 +105,7 @@ test('the last seven days’ farz take 15 taps from Today', async () => {
     window.taps = 0;
     document
       .getElementById('root')
-      .addEventListener('click', () => window.taps++, { capture: true });
+      .addEventListener('pointerup', () => window.taps++, { capture: true });
   });
   await tap(page, 'tab', 'Takvim');
   await tap(page, 'button', '4 Ocak 2027');

@@ -5,10 +5,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import axe from 'axe-core';
 import { startEmulator } from '../scripts/authEmulator.js';
 import { standInSource, startServer } from '../scripts/standInServer.js';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { PART } from '../tests/support/journal.js';
+import { findAxeFaults, findLayoutFaults } from './layoutFaults.js';
 import {
   control,
   journalOf,
@@ -31,7 +33,7 @@ after(async () => {
   rmSync(DATA_DIR, { recursive: true });
 });
 
-const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+const newEmail = () => `${randomUUID().slice(0, 6)}@a.test`;
 const isSynced = (page) => seesText(page, 'Bütün kayıtlarınız bulutta');
 const isTicked = (page, name) => sees(page, 'checkbox', name, { checked: true });
 
@@ -182,6 +184,32 @@ test('with another starting debt on the new phone, the user picks one, and sees 
   await isSynced(page);
   await tap(page, 'button', 'Geri');
   await sees(page, 'button', 'Kaza borcu: 0');
+});
+
+test('signed in and asked about another person’s journal, nothing clips and axe finds nothing serious', async () => {
+  for (const colorScheme of ['light', 'dark']) {
+    const page = await open('/ayarlar', {
+      origin,
+      colorScheme,
+      init: axe.source,
+      textScale: 2,
+      viewport: { width: 320, height: 568 },
+    });
+    async function inspect() {
+      await page.waitForTimeout(500);
+      assert.deepEqual(
+        [await page.evaluate(findLayoutFaults), await findAxeFaults(page)],
+        [[], []],
+      );
+    }
+    await signIn(page, newEmail());
+    await isSynced(page);
+    await inspect();
+    await tap(page, 'button', 'Çıkış yap');
+    await signIn(page, newEmail());
+    await sees(page, 'radio', 'Başkasının');
+    await inspect();
+  }
 });
 
 test('a signed-in walk through every screen logs no error, and calls only our own server', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { writeBackup } from '@ibadet/core/journal/backupFile.js';
-import { NOTE, OLD, assetOf } from '../tests/support/zakat.js';
+import { addSampleZakat } from '../tests/support/zakat.js';
 import { control, journalOf, open, pickFile, seesAlert, stored, tap } from './support.js';
 
 const SIZES = [
@@ -16,15 +16,7 @@ const journal = await journalOf({
   today: '2027-01-05',
   gender: 'female',
   act({ setFast, setStartingDebt, addMakeUp, goTo, tickAllDue, zakat }) {
-    zakat.setTypedPrice('gold24Gram', '3000');
-    zakat.setAsset('asset1', assetOf('gold', 'ziynetCeyrek', '60', OLD, { note: NOTE }));
-    zakat.setAsset(
-      'asset2',
-      assetOf('stock', 'stock', '1000', '2027-01-01', {
-        own: { name: 'ASELS', price: '250.5', pricedOn: '2027-01-02' },
-      }),
-    );
-    zakat.setPayment('paid01', { amount: '500', paidOn: '2027-01-02', calculationId: null });
+    addSampleZakat(zakat, { coins: '60', paid: '500' });
     setFast('2027-01-04', 'kept');
     setFast('2026-02-18', 'missed');
     setStartingDebt('sabah', 10);
@@ -223,4 +215,40 @@ test('no tap, message or alert moves a control', async () => {
     await seesAlert(page, 'kaydedilemedi');
     assert.deepEqual(await places(), before, target[1]);
   }
+});
+
+test('a touch that scrolls, or that stops a scroll, ticks nothing', async () => {
+  const page = await open('/', {
+    viewport: { width: 320, height: 480 },
+    permissions: ['notifications'],
+    journal: await journalOf({ since: '2027-01-04' }),
+  });
+  const cdp = await page.context().newCDPSession(page);
+  const { x, y } = await control(page, 'checkbox', 'Öğle farz').boundingBox();
+  const touch = (type, by) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: by === undefined ? [] : [{ x: x + 20, y: y + 20 - by }],
+    });
+  await touch('touchStart', 0);
+  for (const by of [15, 30, 45]) await touch('touchMove', by);
+  await touch('touchEnd');
+
+  // What a browser sends for a touch that stops a fling: no click follows.
+  await control(page, 'checkbox', 'Öğle farz').evaluate((target) => {
+    const { x: clientX, y: clientY } = target.getBoundingClientRect();
+    target.closest('[role=main]').dispatchEvent(new Event('scroll'));
+    for (const type of ['pointerdown', 'pointerup']) {
+      target.dispatchEvent(
+        new PointerEvent(type, {
+          bubbles: true,
+          pointerType: 'touch',
+          clientX: clientX + 5,
+          clientY: clientY + 5,
+        }),
+      );
+    }
+  });
+  await page.waitForTimeout(300);
+  assert.equal(await page.getByRole('checkbox', { checked: true }).count(), 0);
 });

@@ -1,2 +1,6 @@
 // A browser reads a site's whole storage on first use. This has it do so while the app's script downloads.
-window.localStorage.getItem('pft:settings');
+try {
+  window.localStorage.getItem('pft:settings');
+} catch {
+  // The app meets the same failure, and tells the user.
+}

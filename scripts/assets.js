@@ -8,7 +8,7 @@ import { launchChromium } from './browser.js';
 const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline calendar-month-outline
   calendar-today cancel check check-all clock-alert-outline star-four-points check-bold checkbox-blank-outline checkbox-marked chevron-down
   chevron-left chevron-right close cog-outline help history hand-coin-outline plus receipt-text-outline timer-sand scale-balance information-outline menu
-  moon-waning-crescent mosque-outline pause pencil-outline radiobox-blank radiobox-marked
+  moon-waning-crescent mosque-outline pause radiobox-blank radiobox-marked
   tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
   white-balance-sunny minus plus-thick chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync`.split(
   /\s+/,

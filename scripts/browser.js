@@ -5,7 +5,7 @@ import { chromium } from 'playwright-core';
 import serveFiles from 'serve-handler';
 import which from 'which';
 
-export const PHONE = {
+const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,

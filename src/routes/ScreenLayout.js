@@ -22,7 +22,7 @@ export function ScreenLayout({ name, children }) {
     </Afterwards>
   );
   return (
-    <MessageDock messages={messages} bottomInset={isTab ? 0 : bottom}>
+    <MessageDock isHidden={!isFocused} messages={messages} bottomInset={isTab ? 0 : bottom}>
       {children}
     </MessageDock>
   );

@@ -15,7 +15,7 @@ export const privacyText = {
     ],
     [
       'Google',
-      'Girişi Google’ın Firebase hizmeti doğrular; adınızı ve e-posta adresinizi o saklar. İbadet kayıtlarınız Google’a gönderilmez.',
+      'Girişi Google’ın Firebase hizmeti doğrular; adınızı ve hesap adresinizi o saklar. İbadet kayıtlarınız Google’a gönderilmez.',
     ],
     [
       'Silmek',

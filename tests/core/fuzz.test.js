@@ -87,7 +87,7 @@ test('a count has the digits that were typed, and no fraction is taken for thous
     expect(tidy(text)).not.toMatch(/,|-|\.\d\d?$/);
   }));
 
-test.each(['TRY', 'gram'])(
+test.each(['TRY', 'grams'])(
   'an amount in %s keeps its digits, and reads the same when written back',
   (unit) =>
     holds(

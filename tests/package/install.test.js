@@ -1,7 +1,7 @@
 // The archive of `npm run package`, installed outside the checkout.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
@@ -13,9 +13,8 @@ const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 test('it serves the app and the API, with no Expo and no trial sign-in', async (t) => {
   const cwd = mkdtempSync(join(tmpdir(), 'installed-'));
-  writeFileSync(join(cwd, 'package.json'), '{}');
   execSync(
-    `npm install --prefer-offline --no-audit --no-fund --loglevel=error "${resolve(`ibadet-defteri-${version}.tgz`)}"`,
+    `npm install --prefix . --prefer-offline --no-audit --no-fund --loglevel=error "${resolve(`ibadet-defteri-${version}.tgz`)}"`,
     { cwd },
   );
   const [source, browser] = await Promise.all([

@@ -23,3 +23,16 @@ export const ratesAt = (time, prices) => ({
 });
 
 export const NOTE = '<b>"22 ayar" bilezik</b>; 💍\nannemden';
+
+/** A typed gold price, coins with a note, a stock, and a payment. */
+export function addSampleZakat(zakat, { coins, paid }) {
+  zakat.setTypedPrice('gold24Gram', '3000');
+  zakat.setAsset('asset1', assetOf('gold', 'ziynetCeyrek', coins, OLD, { note: NOTE }));
+  zakat.setAsset(
+    'asset2',
+    assetOf('stock', 'stock', '1000', '2027-01-01', {
+      own: { name: 'ASELS', price: '250.5', pricedOn: '2027-01-02' },
+    }),
+  );
+  zakat.setPayment('paid01', { amount: paid, paidOn: '2027-01-02', calculationId: null });
+}

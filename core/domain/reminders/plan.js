@@ -33,7 +33,7 @@ import { REMINDER_TYPES } from './reminderSettings.js';
  */
 
 /** iOS keeps 64. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 const DAYS_AHEAD = 366;
 const STALE_AFTER_MINUTES = 180;
 

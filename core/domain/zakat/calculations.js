@@ -63,7 +63,7 @@ export const isSameCalculation = (a, b) =>
   a.day === b.day && a.sums.due === b.sums.due && substanceOf(a) === substanceOf(b);
 
 /** @param {readonly Payment[]} payments */
-export const totalPaid = (payments) => toKurus(sumOf(payments.map(({ amount }) => amount)));
+const totalPaid = (payments) => toKurus(sumOf(payments.map(({ amount }) => amount)));
 
 /** @param {string} due @param {readonly Payment[]} payments Those of one calculation. */
 export function balanceOf(due, payments) {

@@ -17,7 +17,7 @@ export const areFresh = (rates, now) =>
   rates !== null && Math.abs(now - rates.fetchedAt) <= FRESH_MS;
 
 /** @param {Rates | null} rates @param {PriceKey} key */
-export const livePrice = (rates, key) =>
+const livePrice = (rates, key) =>
   key === 'platinum' || key === 'palladium' ? rates?.quotes[key] : rates?.[key];
 
 /** A typed price holds until the user goes back to the live one.

@@ -1,6 +1,7 @@
 import { createContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CONTENT_WIDTH } from '../../theme.js';
+import { Box } from '../ui/elements';
 
 /** @import { ReactNode } from 'react' */
 
@@ -9,13 +10,14 @@ export const CoveredHeightContext = createContext(0);
 
 /**
  * Lays messages over the foot of a screen, so that none of them moves a control.
- * @param {{ messages: ReactNode, bottomInset: number, children: ReactNode }} props
+ * @param {{ messages: ReactNode, bottomInset: number, isHidden: boolean, children: ReactNode }} props
  */
-export function MessageDock({ messages, bottomInset, children }) {
+export function MessageDock({ messages, bottomInset, isHidden, children }) {
   // It never shrinks, or content scrolled to its end would slide down when a message goes.
   const [covered, setCovered] = useState(0);
   return (
-    <View style={styles.screen}>
+    // A browser would let the keyboard into a tab that lies behind another.
+    <Box {...(Platform.OS === 'web' && { inert: isHidden })} style={styles.screen}>
       <CoveredHeightContext value={covered}>{children}</CoveredHeightContext>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
@@ -25,7 +27,7 @@ export function MessageDock({ messages, bottomInset, children }) {
       >
         {messages}
       </View>
-    </View>
+    </Box>
   );
 }
 

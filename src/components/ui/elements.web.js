@@ -1,8 +1,8 @@
 // Plain DOM elements with React Native's styles. Those of react-native-web each set up layout and
 // gesture handlers, which these never use and which took a sixth of the time to open a screen.
-import { startTransition, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import './elements.css';
+import { usePointerPress } from './usePointerPress.js';
 
 /**
  * @import { StyleProp, TextStyle } from 'react-native'
@@ -32,15 +32,8 @@ export const BareText = (props) => (
   <span aria-level={props.role === 'heading' ? 1 : undefined} {...toDom('text', props)} />
 );
 
-/** As on a phone, these act as the finger lifts, which is a frame or two before the click.
- * @type {unknown[]} */
+/** @type {unknown[]} */
 const ACTS_ON_LIFT = ['checkbox', 'tab'];
-
-/** @param {import('react').PointerEvent} event */
-function isWithinTarget({ currentTarget, clientX: x, clientY: y }) {
-  const { left, right, top, bottom } = currentTarget.getBoundingClientRect();
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
 
 /**
  * A real button in any role, so the keyboard works it with no help.
@@ -51,37 +44,16 @@ function isWithinTarget({ currentTarget, clientX: x, clientY: y }) {
  * }} props
  */
 export function BareButton({ style, onPress, ...props }) {
-  const [pressed, setPressed] = useState(false);
-  const touch = useRef(/** @type {'down' | 'acted' | null} */ (null));
-  // The pressed look never holds up what the tap does.
-  const showPressed = (/** @type {boolean} */ isDown) => startTransition(() => setPressed(isDown));
+  const { pressed, handlers } = usePointerPress(
+    onPress,
+    !props.disabled && ACTS_ON_LIFT.includes(props.role),
+  );
   const Tag = props.role === 'none' ? 'div' : 'button';
-
-  /** @param {import('react').PointerEvent} event */
-  function release(event) {
-    showPressed(false);
-    if (event.type !== 'pointerup' || event.pointerType !== 'touch' || touch.current !== 'down')
-      return;
-    if (props.disabled || !ACTS_ON_LIFT.includes(props.role) || !isWithinTarget(event)) return;
-    touch.current = 'acted';
-    onPress(event);
-  }
-
   return (
     <Tag
       {...toDom('box button', { ...props, style: style({ pressed }) })}
       aria-disabled={props.disabled || undefined}
-      onPointerDown={() => {
-        touch.current = 'down';
-        showPressed(true);
-      }}
-      onPointerUp={release}
-      onPointerLeave={release}
-      // The lift has acted, so the click that would follow is called off.
-      onTouchEnd={(event) =>
-        touch.current === 'acted' && event.cancelable && event.preventDefault()
-      }
-      onClick={onPress}
+      {...handlers}
     />
   );
 }

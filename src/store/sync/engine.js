@@ -155,7 +155,7 @@ export function createSyncEngine(tools, subscribe) {
     clearTimer();
     if (!isFollowing) return;
     timer = setTimeout(() => {
-      mustWait = false;
+      [timer, mustWait] = [null, false];
       sync();
     }, ms);
   }
