@@ -15,6 +15,7 @@ import {
 import {
   DEVICE_ID_LENGTH,
   editDeviceId,
+  markAnswered,
   markGuideDone,
 } from '@ibadet/core/journal/kinds/device.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
@@ -53,7 +54,15 @@ export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete
   }
 
   const deviceId = makeId().slice(0, DEVICE_ID_LENGTH);
-  record(DEVICE_KEY, inTurn([markGuideDone, editDeviceId(deviceId)]));
+  record(
+    DEVICE_KEY,
+    inTurn([
+      markGuideDone,
+      editDeviceId(deviceId),
+      markAnswered('estimate'),
+      markAnswered('reminders'),
+    ]),
+  );
   record(
     SETTINGS_KEY,
     inTurn([

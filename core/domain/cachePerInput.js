@@ -8,7 +8,8 @@
 export function cachePerInput(compute) {
   const results = new WeakMap();
   return (input) => {
-    if (!results.has(input)) results.set(input, compute(input));
-    return results.get(input);
+    let result = results.get(input);
+    if (result === undefined) results.set(input, (result = compute(input)));
+    return result;
   };
 }

@@ -24,11 +24,13 @@ export function cachePerSpan(sumUp) {
   const sumsOf = cachePerInput(() => /** @type {Map<number, Sums>} */ (new Map()));
   return (month, { journal, trackingStart, today }, uncounted) => {
     const from = daysBefore(trackingStart ?? today, month);
-    const [to, end] = [daysBefore(today, month), daysBefore(uncounted, month)];
+    const to = daysBefore(today, month);
+    const end = daysBefore(uncounted, month);
     const entries = entriesOf(journal, month);
-    const [bySpan, key] = [sumsOf(entries), (from * 32 + to) * 32 + end];
-    const sums = bySpan.get(key) ?? sumUp(entries, { from, to, end }, month);
-    bySpan.set(key, sums);
+    const bySpan = sumsOf(entries);
+    const key = (from * 32 + to) * 32 + end;
+    let sums = bySpan.get(key);
+    if (sums === undefined) bySpan.set(key, (sums = sumUp(entries, { from, to, end }, month)));
     return sums;
   };
 }

@@ -83,7 +83,9 @@ export function monthsBetween(first, last) {
 /** @param {Month} month */
 export function monthLength(month) {
   const number = monthNumberOf(month);
-  return number === 2 && isDay(`${month}-29`) ? 29 : MONTH_LENGTHS[number - 1];
+  if (number !== 2) return MONTH_LENGTHS[number - 1];
+  const year = yearOf(month);
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
 }
 
 /** How many of the month's days come before `day`. @param {Day} day @param {Month} month */
