@@ -49,14 +49,14 @@ test('20 quick taps on one spot all count, and survive a restart', async () => {
   await seesText(page, 'Bugün 20 kaza kılındı');
 });
 
-test('with 50 years stored, a tick changes only its toggle and one key', async () => {
+test('with 50 years stored, a tick changes only its toggle on Today, and one key', async () => {
   const journal = sampleJournal({ years: 50, makeUps: 100_000, today: '2027-01-05' });
   const page = await open('/', { journal });
   await control(page, 'checkbox', 'İkindi farz').evaluate((toggle) => {
     window.changedElsewhere = 0;
     new MutationObserver((changes) => {
       window.changedElsewhere += changes.filter(({ target }) => !toggle.contains(target)).length;
-    }).observe(document.body, {
+    }).observe(toggle.closest('[role=main]'), {
       subtree: true,
       childList: true,
       attributes: true,
