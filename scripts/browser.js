@@ -32,13 +32,30 @@ export async function serve(folder = 'dist', { plain = false } = {}) {
   };
 }
 
+async function openBlankPage(context) {
+  const page = await context.newPage();
+  await page.route('**', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/');
+  return page;
+}
+
+/** Playwright's `storageState` closes its page while a long journal's last writes are still on their
+ * way, and they are lost. Here the writer stays open until another page sees them all. */
+async function fillStorage(context, journal) {
+  const writer = await openBlankPage(context);
+  await writer.evaluate((items) => void Object.assign(localStorage, items), journal);
+  const reader = await openBlankPage(context);
+  await reader.waitForFunction(
+    (count) => localStorage.length === count,
+    Object.keys(journal).length,
+    { polling: 20 },
+  );
+  await Promise.all([writer.close(), reader.close()]);
+}
+
 /** A browser context whose storage already holds `journal`, an object of key → stored string. */
-export function newPhone(browser, origin, journal = {}, options = {}) {
-  const localStorage = Object.entries(journal).map(([name, value]) => ({ name, value }));
-  return browser.newContext({
-    ...PHONE,
-    baseURL: origin,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
-    ...options,
-  });
+export async function newPhone(browser, origin, journal = {}, options = {}) {
+  const context = await browser.newContext({ ...PHONE, baseURL: origin, ...options });
+  if (Object.keys(journal).length > 0) await fillStorage(context, journal);
+  return context;
 }
