@@ -2,9 +2,9 @@ const screensOn = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
-  // FlashList ships as ES modules.
+  // FlashList and p-limit ship as ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation|p-limit|yocto-queue))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
   resolver: 'react-native-worklets/jest/resolver',
@@ -17,6 +17,7 @@ export default {
     {
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/**/*.test.js'],
+      transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue))'],
       testPathIgnorePatterns: ['<rootDir>/tests/(screens|server|package)/'],
     },
     screensOn('android'),

@@ -1,3 +1,4 @@
+import { cached } from '@ibadet/core/domain/cachePerInput.js';
 import { Dimensions, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -117,10 +118,7 @@ export function themedStyles(define) {
   /** @type {Map<Palette, Styles>} */
   const sheets = new Map();
   return function useStyles() {
-    const palette = usePalette();
-    const sheet = sheets.get(palette) ?? StyleSheet.create(define(palette));
-    sheets.set(palette, sheet);
-    return sheet;
+    return cached(sheets, usePalette(), (palette) => StyleSheet.create(define(palette)));
   };
 }
 

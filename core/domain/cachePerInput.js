@@ -1,4 +1,16 @@
 /**
+ * What `cache` holds for `key`, which is computed the first time.
+ * @template Key, Result
+ * @param {{ get(key: Key): Result | undefined, set(key: Key, result: Result): unknown }} cache
+ * @param {Key} key @param {(key: Key) => Result} compute @returns {Result}
+ */
+export function cached(cache, key, compute) {
+  let result = cache.get(key);
+  if (result === undefined) cache.set(key, (result = compute(key)));
+  return result;
+}
+
+/**
  * Computes a result once for each input. Inputs are never changed in place, so a result holds for
  * as long as its input lives.
  * @template {object} Input
@@ -6,10 +18,7 @@
  * @param {(input: Input) => Result} compute @returns {(input: Input) => Result}
  */
 export function cachePerInput(compute) {
+  /** @type {WeakMap<Input, Result>} */
   const results = new WeakMap();
-  return (input) => {
-    let result = results.get(input);
-    if (result === undefined) results.set(input, (result = compute(input)));
-    return result;
-  };
+  return (input) => cached(results, input, compute);
 }

@@ -7,10 +7,9 @@ import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from './prayer/praye
 import { firstUncountedDay } from './wrongClock.js';
 
 /**
- * @import { Day, Month } from './calendar/days.js'
+ * @import { Day } from './calendar/days.js'
  * @import { HijriCalendar } from './calendar/hijri.js'
- * @import { Journal, MonthEntries } from './entries.js'
- * @import { Span } from './monthSpans.js'
+ * @import { Entry, Journal } from './entries.js'
  */
 
 /** @typedef {(typeof DEBT_KINDS)[number]} DebtKind */
@@ -43,8 +42,9 @@ import { firstUncountedDay } from './wrongClock.js';
  * @typedef {{ missed: number, madeUp: number, floor: number }} DebtChange
  */
 
+/** @typedef {{ day: Day, entry: Entry }} FastDay */
+
 export const DEBT_KINDS = /** @type {const} */ ([...DUE_PRAYERS, 'fast']);
-const FAST = DEBT_KINDS.indexOf('fast');
 
 /** @param {DebtChange} change @param {number} madeUp @param {number} missed */
 function addDay(change, madeUp, missed) {
@@ -53,42 +53,54 @@ function addDay(change, madeUp, missed) {
   change.missed += missed;
 }
 
-/** @param {Month} month @param {MonthEntries} entries @param {Span} span @param {HijriCalendar} calendar
- * @returns {DebtChange[]} */
-function sumUpMonth(month, entries, { from, to, end }, calendar) {
-  const changes = DEBT_KINDS.map(() => ({ missed: 0, madeUp: 0, floor: 0 }));
+/** @returns {DebtChange} */
+const noChange = () => ({ missed: 0, madeUp: 0, floor: 0 });
+
+/** What of a month holds in any Hijri calendar: the prayers' changes, and the days with a fast to count. */
+const sumUpMonth = cachePerSpan((entries, { from, to, end }, month) => {
+  const prayers = DUE_PRAYERS.map(noChange);
+  /** @type {FastDay[]} */
+  const fastDays = [];
   for (let index = 0; index < end; index++) {
     const entry = entries[index];
     const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
-    for (let prayer = 0; prayer < FAST; prayer++) {
+    for (let prayer = 0; prayer < prayers.length; prayer++) {
       const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
       const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
-      if (madeUp || missed) addDay(changes[prayer], madeUp, missed);
+      if (madeUp || missed) addDay(prayers[prayer], madeUp, missed);
     }
-    const hijri = (entry.fast || entry.exemptFromFast) && toHijri(dayAt(month, index), calendar);
-    if (hijri) {
-      const fast = countedFast(entry, hijri);
-      addDay(changes[FAST], Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
-    }
+    if (entry.fast || entry.exemptFromFast) fastDays.push({ day: dayAt(month, index), entry });
   }
-  return changes;
+  return { prayers, fastDays };
+});
+
+/** @param {FastDay[]} fastDays @param {HijriCalendar} calendar */
+function sumUpFasts(fastDays, calendar) {
+  const change = noChange();
+  for (const { day, entry } of fastDays) {
+    const hijri = toHijri(day, calendar);
+    if (!hijri) continue;
+    const fast = countedFast(entry, hijri);
+    addDay(change, Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
+  }
+  return change;
 }
 
-const changesIn = cachePerInput(
+const fastChangesIn = cachePerInput(
   /** @param {HijriCalendar} calendar */ (calendar) =>
-    cachePerSpan((entries, span, month) => sumUpMonth(month, entries, span, calendar)),
+    cachePerInput(/** @param {FastDay[]} fastDays */ (fastDays) => sumUpFasts(fastDays, calendar)),
 );
 
 /** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
  * @returns {Debts} */
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
-  const changesOf = changesIn(input.calendar);
-  const months = monthsToCount(input).map((month) => changesOf(month, input, uncounted));
+  const fastChangeOf = fastChangesIn(input.calendar);
+  const months = monthsToCount(input).map((month) => sumUpMonth(month, input, uncounted));
   const debts = DEBT_KINDS.map((kind, index) => {
     const starting = input.startingDebts[kind];
     let [owed, missed, madeUp] = [starting, 0, 0];
-    for (const changes of months) {
-      const change = changes[index];
+    for (const { prayers, fastDays } of months) {
+      const change = kind === 'fast' ? fastChangeOf(fastDays) : prayers[index];
       owed = Math.max(owed + change.missed - change.madeUp, change.floor);
       missed += change.missed;
       madeUp += change.madeUp;

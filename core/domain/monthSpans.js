@@ -1,5 +1,5 @@
 // The debt and the statistics both sum up a month once, and again only when it changes.
-import { cachePerInput } from './cachePerInput.js';
+import { cachePerInput, cached } from './cachePerInput.js';
 import { daysBefore, monthOf, monthsBetween } from './calendar/days.js';
 import { entriesOf } from './entries.js';
 
@@ -27,11 +27,8 @@ export function cachePerSpan(sumUp) {
     const to = daysBefore(today, month);
     const end = daysBefore(uncounted, month);
     const entries = entriesOf(journal, month);
-    const bySpan = sumsOf(entries);
     const key = (from * 32 + to) * 32 + end;
-    let sums = bySpan.get(key);
-    if (sums === undefined) bySpan.set(key, (sums = sumUp(entries, { from, to, end }, month)));
-    return sums;
+    return cached(sumsOf(entries), key, () => sumUp(entries, { from, to, end }, month));
   };
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Afterwards } from '../components/frame/Afterwards.js';
 import { MessageDock } from '../components/frame/MessageDock.js';
 import { Messages } from '../screens/problems/Messages.js';
-import { useActions } from '../store/hooks.js';
+import { ShownStateContext, useActions, useShownState } from '../store/hooks.js';
 import { ROUTE_LIST } from './routeTable.js';
 
 /** Shows the messages over whichever screen is in front, and ends its toast when it is left.
@@ -22,8 +22,10 @@ export function ScreenLayout({ name, children }) {
     </Afterwards>
   );
   return (
-    <MessageDock isHidden={!isFocused} messages={messages} bottomInset={isTab ? 0 : bottom}>
-      {children}
-    </MessageDock>
+    <ShownStateContext value={useShownState(isFocused)}>
+      <MessageDock isHidden={!isFocused} messages={messages} bottomInset={isTab ? 0 : bottom}>
+        {children}
+      </MessageDock>
+    </ShownStateContext>
   );
 }

@@ -1,4 +1,5 @@
 // Suspense is not used, since it would hold each screen back for 300 ms even when it has already come.
+import { cached } from '@ibadet/core/domain/cachePerInput.js';
 import { createElement, useEffect, useState } from 'react';
 import { ProblemPage } from '../components/frame/ProblemPage.js';
 import { common } from '../strings/common.js';
@@ -39,11 +40,15 @@ function LateScreen({ name, ...props }) {
 const components = new Map();
 
 /** The same component each time, or the navigator would mount it anew. @param {keyof Screens} name */
-export function lateScreen(name) {
-  const component = components.get(name) ?? ((props) => <LateScreen name={name} {...props} />);
-  components.set(name, component);
-  return component;
-}
+export const lateScreen = (name) =>
+  cached(
+    components,
+    name,
+    () =>
+      function NamedScreen(props) {
+        return <LateScreen name={name} {...props} />;
+      },
+  );
 
 const PAUSE_MS = 40;
 const pause = () => new Promise((resolve) => setTimeout(resolve, PAUSE_MS));

@@ -1,4 +1,4 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { cachePerInput, cached } from '@ibadet/core/domain/cachePerInput.js';
 import { buildCalendar } from '@ibadet/core/domain/calendar/adjustments.js';
 import { SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { readCalendarSettings, readKeptRamazans } from '@ibadet/core/journal/kinds/calendar.js';
@@ -13,17 +13,19 @@ import { selectPage } from './journal.js';
 
 const calendarSettingsOf = cachePerInput(readCalendarSettings);
 
-/** A tick makes new pages, and must not make a new calendar: all the counts would be redone. */
-const calendarsOf = cachePerInput(() => /** @type {Map<string, HijriCalendar>} */ (new Map()));
+/** By what they are built from. A tick makes new pages, and must not make a new calendar: all the
+ * fasts would be recounted. @type {Map<string, HijriCalendar>} */
+const calendars = new Map();
 
 const calendarOf = cachePerInput(
   /** @param {Pages} pages */ (pages) => {
-    const settings = calendarSettingsOf(pageAt(pages, SETTINGS_KEY));
-    const kept = readKeptRamazans(pages);
-    const [built, key] = [calendarsOf(settings), JSON.stringify(kept)];
-    const calendar = built.get(key) ?? buildCalendar({ ...settings, kept });
-    built.set(key, calendar);
-    return calendar;
+    const { table, choices } = calendarSettingsOf(pageAt(pages, SETTINGS_KEY));
+    const basis = {
+      table,
+      choices: choices.map(({ stamp, ...choice }) => choice),
+      kept: readKeptRamazans(pages),
+    };
+    return cached(calendars, JSON.stringify(basis), () => buildCalendar(basis));
   },
 );
 

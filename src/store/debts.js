@@ -7,7 +7,7 @@ import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
 import { selectCalendar } from './calendar.js';
-import { selectJournal, selectPage } from './journal.js';
+import { cachePerJournal, selectJournal, selectPage } from './journal.js';
 import { selectOpenOffers, selectSettings } from './settings.js';
 import { changeUndoably } from './undo.js';
 
@@ -21,28 +21,17 @@ const startingDebtsOf = cachePerInput(readStartingDebts);
 /** @param {State} state */
 export const selectStartingDebts = (state) => startingDebtsOf(selectPage(state, STARTING_DEBT_KEY));
 
-/** The journal is another whenever the pages or the day are, so it stands for all of the input.
- * @type {WeakMap<DebtInput['journal'], DebtInput>} */
-const debtInputs = new WeakMap();
-
-/** @param {State} state */
-export function selectDebtInput(state) {
-  const journal = selectJournal(state);
-  const input = debtInputs.get(journal) ?? {
-    journal,
+export const selectDebtInput = cachePerJournal(
+  /** @returns {DebtInput} */ (state) => ({
+    journal: selectJournal(state),
     startingDebts: selectStartingDebts(state),
     trackingStart: selectSettings(state).trackingStart,
     today: state.today,
     calendar: selectCalendar(state),
-  };
-  debtInputs.set(journal, input);
-  return input;
-}
+  }),
+);
 
-const debtsOf = cachePerInput(/** @param {DebtInput} input */ (input) => countDebts(input));
-
-/** @param {State} state */
-export const selectDebts = (state) => debtsOf(selectDebtInput(state));
+export const selectDebts = cachePerJournal((state) => countDebts(selectDebtInput(state)));
 
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));

@@ -1,14 +1,28 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { createShownState } from './shownState.js';
 
-/** @import { State, Store, Tools } from './createStore.js' */
+/** @import { State, StateApi, Store, Tools } from './createStore.js' */
 
 export const StoreContext = createContext(/** @type {Store | null} */ (null));
 
 const useJournalStore = () => /** @type {Store} */ (useContext(StoreContext));
 
+export const ShownStateContext = createContext(/** @type {StateApi | null} */ (null));
+
+/** The value of `ShownStateContext` for one screen. @param {boolean} isInFront */
+export function useShownState(isInFront) {
+  const { state } = useJournalStore();
+  const [{ shown, follow }] = useState(() => createShownState(state));
+  useLayoutEffect(() => follow(isInFront), [follow, isInFront]);
+  return shown;
+}
+
 /** @template Value @param {(state: State) => Value} selector @returns {Value} */
-export const useSelect = (selector) => useStore(useJournalStore().state, selector);
+export function useSelect(selector) {
+  const { state } = useJournalStore();
+  return useStore(useContext(ShownStateContext) ?? state, selector);
+}
 
 /** For handlers, which need the state as it is then and no redraw.
  * @returns {() => State} */

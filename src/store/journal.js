@@ -1,4 +1,4 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { cachePerInput, cached } from '@ibadet/core/domain/cachePerInput.js';
 import { entryOf } from '@ibadet/core/domain/entries.js';
 import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
 import { isJournalKey } from '@ibadet/core/journal/keys.js';
@@ -22,11 +22,17 @@ const carriedJournals = cachePerInput(() =>
 );
 
 /** @param {State} state */
-function selectCarried(state) {
-  const byDay = carriedJournals(state.pages)(state.locked);
-  const carried = byDay.get(state.today) ?? carryRuns(selectMarkedJournal(state), state.today);
-  byDay.set(state.today, carried);
-  return carried;
+const selectCarried = (state) =>
+  cached(carriedJournals(state.pages)(state.locked), state.today, (today) =>
+    carryRuns(selectMarkedJournal(state), today),
+  );
+
+/** A selector that is run once for each version of the pages and each day. It may read nothing else.
+ * @template Result @param {(state: State) => Result} select @returns {(state: State) => Result} */
+export function cachePerJournal(select) {
+  /** @type {WeakMap<object, Result>} */
+  const results = new WeakMap();
+  return (state) => cached(results, selectCarried(state), () => select(state));
 }
 
 /** @param {State} state */

@@ -1,5 +1,4 @@
 import { findAbsence } from '@ibadet/core/domain/absence.js';
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { additionsIn, monthsOfFill } from '@ibadet/core/domain/rangeFill.js';
 import { SETTINGS_KEY, monthKey } from '@ibadet/core/journal/keys.js';
@@ -8,28 +7,28 @@ import { markFastsKept } from '@ibadet/core/journal/kinds/fasts.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { addTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { selectDebtInput } from './debts.js';
+import { cachePerJournal } from './journal.js';
 import { selectSettings } from './settings.js';
 import { undoEditsOf } from './undo.js';
 
 /**
  * @import { Addition, Fill, FillInput } from '@ibadet/core/domain/rangeFill.js'
- * @import { State, Tools } from './createStore.js'
+ * @import { Tools } from './createStore.js'
  * @import { KeyEdit } from './persistence/persistence.js'
  */
 
 /** Few enough that the screen is drawn and answers between one slice and the next. */
 const MONTHS_PER_SLICE = 6;
 
-export const selectFillInput = cachePerInput(
-  /** @param {State} state @returns {FillInput} */ (state) => ({
+export const selectFillInput = cachePerJournal(
+  /** @returns {FillInput} */ (state) => ({
     ...selectDebtInput(state),
     gender: selectSettings(state).gender,
   }),
 );
 
-export const selectAbsence = cachePerInput(
-  /** @param {State} state */ (state) =>
-    findAbsence(selectDebtInput(state), selectSettings(state).leftOwedUntil),
+export const selectAbsence = cachePerJournal((state) =>
+  findAbsence(selectDebtInput(state), selectSettings(state).leftOwedUntil),
 );
 
 /** @param {Fill['kind']} kind @param {Addition[]} additions */

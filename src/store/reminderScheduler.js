@@ -1,5 +1,6 @@
 // Makes the device's pending notifications match the plan.
 import { planReminders } from '@ibadet/core/domain/reminders/plan.js';
+import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { wordReminder } from '../strings/reminders.js';
 import { planInputOf } from './reminders.js';
@@ -28,7 +29,7 @@ export function createReminderScheduler(
   { getState, setState, subscribe },
   { notifier, clock, logError },
 ) {
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
   let trustsPending = !notifier.mayLoseAlarms;
@@ -73,10 +74,10 @@ export function createReminderScheduler(
   /** What failed is tried again at the next change, or when the app is left or opened. */
   function schedule() {
     clearTimeout(timer);
-    return (queue = queue.then(async () => {
+    return enqueue(async () => {
       const remindersFailed = !(await matchPlan().catch(logError));
       if (remindersFailed !== getState().remindersFailed) setState({ remindersFailed });
-    }));
+    });
   }
 
   function follow() {

@@ -7,7 +7,7 @@ import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps, removeMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { selectEntry, selectJournal } from './journal.js';
+import { cachePerJournal, selectEntry, selectJournal } from './journal.js';
 import { claimWriterId } from './makeUps.js';
 import { selectDeviceId, selectSettings } from './settings.js';
 
@@ -16,8 +16,9 @@ import { selectDeviceId, selectSettings } from './settings.js';
  * @import { State, Tools } from './createStore.js'
  */
 
-/** @param {State} state */
-export const selectDaysAhead = (state) => markedDaysAhead(selectJournal(state), state.today);
+export const selectDaysAhead = cachePerJournal((state) =>
+  markedDaysAhead(selectJournal(state), state.today),
+);
 
 /** @param {State} state @returns {Day | null} the tracking start, if it is still to come */
 export function selectStartAhead(state) {

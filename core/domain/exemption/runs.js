@@ -1,6 +1,6 @@
 // Only a run's first day and its end are stored. The days between are derived, so it goes on while
 // the app is closed, and an end from any phone closes it.
-import { cachePerInput } from '../cachePerInput.js';
+import { cachePerInput, cached } from '../cachePerInput.js';
 import { addDays, dayAt, daysBefore, monthOf, monthsBetween } from '../calendar/days.js';
 import { entriesOf, entryOf } from '../entries.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
@@ -66,8 +66,9 @@ export function carryRuns(marked, today) {
     /** @type {string} */
     const key = `${month} ${dayCount} ${run?.first} ${run?.kind}`;
     /** @type {CarriedMonth} */
-    const carried = carriedMonths(entries).get(key) ?? carryThrough(month, entries, dayCount, run);
-    carriedMonths(entries).set(key, carried);
+    const carried = cached(carriedMonths(entries), key, () =>
+      carryThrough(month, entries, dayCount, run),
+    );
     journal.set(month, carried.entries);
     run = carried.run;
   }

@@ -65,11 +65,10 @@ export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ pr
       <Text variant="tiny" tone={tone}>
         {prayerText.rakats(part.rakats)}
       </Text>
-      {ticked && (
-        <Box style={styles.check}>
-          <Icon name="check-bold" size={10} tone="primary" />
-        </Box>
-      )}
+      {/* Always there, so that a tick changes only colours and needs no layout. */}
+      <Box style={[styles.check, !ticked && styles.unseen]}>
+        <Icon name="check-bold" size={10} tone="primary" />
+      </Box>
     </PartCheckbox>
   );
 });
@@ -130,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.primary,
     backgroundColor: palette.surface,
   },
+  unseen: { opacity: 0 },
   quiet: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',

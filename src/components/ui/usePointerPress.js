@@ -12,6 +12,23 @@ window.addEventListener('scroll', () => (scrolledAt = performance.now()), {
   passive: true,
 });
 
+// React walks the whole tree twice for each event, and a finger's tap brings these four, to no one.
+for (const type of /** @type {const} */ ([
+  'pointerover',
+  'pointerout',
+  'gotpointercapture',
+  'lostpointercapture',
+])) {
+  window.addEventListener(
+    type,
+    (event) => event.pointerType === 'touch' && event.stopPropagation(),
+    true,
+  );
+}
+
+/** A finger that lands to scroll has moved on by then, and makes no control flash. */
+const PRESSED_AFTER_MS = 50;
+
 /** @param {PointerEvent} event */
 function isWithinTarget({ currentTarget, clientX: x, clientY: y }) {
   const { left, right, top, bottom } = currentTarget.getBoundingClientRect();
@@ -23,24 +40,35 @@ function isWithinTarget({ currentTarget, clientX: x, clientY: y }) {
 export function usePointerPress(onPress, actsOnLift) {
   const [pressed, setPressed] = useState(false);
   const touch = useRef(/** @type {'down' | 'acted' | null} */ (null));
-  /** The pressed look never holds up what the tap does. @param {boolean} isDown */
-  const showPressed = (isDown) => startTransition(() => setPressed(isDown));
+  /** Takes back the pressed look, or calls it off if it is still to come. */
+  const release = useRef(() => {});
+
+  // The look never holds up what the tap does.
+  function press() {
+    release.current();
+    const timer = setTimeout(() => {
+      startTransition(() => setPressed(true));
+      release.current = () => startTransition(() => setPressed(false));
+    }, PRESSED_AFTER_MS);
+    release.current = () => clearTimeout(timer);
+  }
 
   const handlers = {
     /** @param {PointerEvent} event */
     onPointerDown({ pointerType }) {
       touch.current =
         pointerType === 'touch' && performance.now() - scrolledAt > STILL_MS ? 'down' : null;
-      showPressed(true);
+      press();
     },
     /** @param {PointerEvent} event */
     onPointerUp(event) {
-      showPressed(false);
+      release.current();
       if (!actsOnLift || touch.current !== 'down' || !isWithinTarget(event)) return;
       touch.current = 'acted';
       onPress(event);
     },
-    onPointerLeave: () => showPressed(false),
+    onPointerCancel: () => release.current(),
+    onPointerLeave: () => release.current(),
     /** Calls off the click of a lift that has acted. @param {TouchEvent} event */
     onTouchEnd: (event) => touch.current === 'acted' && event.cancelable && event.preventDefault(),
     /** A key's click has no count. @param {MouseEvent} event */

@@ -3,7 +3,7 @@ import { hijriMonthsIn, monthsCovered } from '@ibadet/core/domain/calendar/hijri
 import { namedDaysIn } from '@ibadet/core/domain/calendar/namedDays.js';
 import { entriesOf } from '@ibadet/core/domain/entries.js';
 import { pastDaysOf } from '@ibadet/core/domain/rangeFill.js';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CalendarLegend } from '../../components/calendar/CalendarLegend.js';
 import { MonthDialog } from '../../components/calendar/MonthDialog.js';
@@ -26,11 +26,11 @@ import { useTurnedPeriod } from './useTurnedPeriod.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
-/** A tick on another screen is drawn there first, and here just after.
+/** Subscribes by itself, so that a tick redraws only the grid.
  * @param {Omit<import('react').ComponentProps<typeof MonthGrid>, 'entries'>} props */
 function LiveMonthGrid(props) {
-  const journal = useDeferredValue(useSelect(selectJournal));
-  return <MonthGrid {...props} entries={entriesOf(journal, props.month)} />;
+  const entries = useSelect((state) => entriesOf(selectJournal(state), props.month));
+  return <MonthGrid {...props} entries={entries} />;
 }
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Calendar'>} props */

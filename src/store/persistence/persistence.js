@@ -1,6 +1,7 @@
 import { applyEdit } from '@ibadet/core/journal/format.js';
 import { FRESH_START_KEY, holdsRecords, isPageKey } from '@ibadet/core/journal/keys.js';
 import { mergeJournals, pageAt } from '@ibadet/core/journal/pages.js';
+import pLimit from 'p-limit';
 import { describeFailure } from './failures.js';
 import { createLaunchReader } from './launchReader.js';
 import { createSecondCopy } from './secondCopy.js';
@@ -22,14 +23,10 @@ export function createPersistence(store, services) {
   const { takeIn, markUnsaved, writeUnsaved, forgetJournal } = createStoredKeys(store, services);
   const secondCopy = createSecondCopy(store, services);
   const readAtLaunch = createLaunchReader(services, secondCopy.read);
-  /** @type {Promise<unknown>} */
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
   let hasAskedToKeep = false;
   /** The mark of the fresh start that memory's journal belongs to. @type {string | null | undefined} */
   let freshStart;
-
-  /** @template Result @param {() => Promise<Result>} job It must not reject. */
-  const enqueue = (job) => /** @type {Promise<Result>} */ (queue = queue.then(job));
 
   /** @param {unknown} error */
   function noteFailure(error) {
@@ -182,7 +179,7 @@ export function createPersistence(store, services) {
       dismissRefusal: () => setState({ editRefused: false }),
 
       /** Resolves once everything queued so far has been tried. */
-      settled: () => queue,
+      settled: () => enqueue(() => {}),
     },
   };
 }

@@ -3,6 +3,7 @@
 import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { parseJson } from '@ibadet/core/journal/json.js';
 import { serialisePage } from '@ibadet/core/journal/pages.js';
+import pLimit from 'p-limit';
 
 /**
  * @import { StateApi } from '../createStore.js'
@@ -23,7 +24,7 @@ export function createSecondCopy({ getState, subscribe }, { copyFile, logError }
   /** What the file holds. Until it has been read, it must not be replaced.
    * @type {ReadonlyMap<string, string> | null} */
   let held = null;
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
 
@@ -41,7 +42,7 @@ export function createSecondCopy({ getState, subscribe }, { copyFile, logError }
   /** A failure costs nothing yet, and the next change tries again. */
   function write() {
     clearTimeout(timer);
-    return (queue = queue.then(replaceIfBehind).catch(logError));
+    return enqueue(replaceIfBehind).catch(logError);
   }
 
   if (copyFile) {
@@ -58,16 +59,13 @@ export function createSecondCopy({ getState, subscribe }, { copyFile, logError }
     /** Unlike `write`, it rejects if it fails. */
     empty() {
       clearTimeout(timer);
-      const emptied = queue.then(() => copyFile?.replace('{}')).then(() => void (held = new Map()));
-      queue = emptied.catch(logError);
-      return emptied;
+      return enqueue(async () => {
+        await copyFile?.replace('{}');
+        held = new Map();
+      });
     },
 
     /** @returns {Promise<ReadonlyMap<string, string>>} empty where there is no copy */
-    async read() {
-      await queue;
-      held = parseCopy((await copyFile?.read()) ?? null);
-      return held;
-    },
+    read: () => enqueue(async () => (held = parseCopy((await copyFile?.read()) ?? null))),
   };
 }

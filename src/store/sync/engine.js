@@ -2,6 +2,7 @@
 import { ACCOUNT_KEY, DEVICE_KEY } from '@ibadet/core/journal/keys.js';
 import { editAccount, isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
+import pLimit from 'p-limit';
 import { selectAccount } from '../account.js';
 import { journalChanged } from '../journal.js';
 import { selectSettings } from '../settings.js';
@@ -36,8 +37,7 @@ export function createSyncEngine(tools, subscribe) {
   let link = null;
   /** The journal at launch, which the stored ledger describes. @type {Pages | null} */
   let firstPages = null;
-  /** @type {Promise<unknown>} */
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
   /** @type {ReturnType<typeof setTimeout> | null} */
   let timer = null;
   let failures = 0;
@@ -46,13 +46,6 @@ export function createSyncEngine(tools, subscribe) {
   let [isFull, mustWait] = [false, false];
 
   const signedInAccount = () => [selectAccount(getState())].find(isSignedIn) ?? null;
-
-  /** @template Result @param {() => Promise<Result>} job */
-  function enqueue(job) {
-    const result = queue.then(job);
-    queue = result.catch(services.logError);
-    return result;
-  }
 
   /** @param {Account} account */
   async function linkTo(account) {
