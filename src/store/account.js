@@ -16,6 +16,9 @@ const accountOf = cachePerInput(readAccount);
 /** The journal's owner, signed in or not. @param {State} state */
 export const selectAccount = (state) => accountOf(selectPage(state, ACCOUNT_KEY));
 
+/** @param {State} state */
+export const selectIsRestoring = (state) => selectAccount(state)?.isRestoring ?? false;
+
 /** Signing out waits this long for the last changes to go. */
 const LAST_SYNC_MS = 3000;
 
@@ -26,17 +29,15 @@ export function accountActions({ getState, change, persistence, services, syncSt
   /** @param {User} user */
   function becomeOwner({ uid, email }) {
     const owner = selectAccount(getState());
+    const known = owner?.uid === uid ? owner : null;
     // A session that only lapsed must still hear of a deletion made meanwhile.
-    const session = owner?.uid === uid && owner.session === 'in' ? 'in' : 'anew';
-    change(
-      ACCOUNT_KEY,
-      editAccount({ uid, email, session, epoch: owner?.uid === uid ? owner.epoch : 0 }),
-    );
+    const session = known?.session === 'in' ? 'in' : 'anew';
+    change(ACCOUNT_KEY, editAccount({ epoch: 0, ...known, uid, email, session }));
     syncStatus.setState({ newcomer: null });
     engine.syncNow();
   }
 
-  /** @param {{ epoch?: number }} [changes] */
+  /** @param {Partial<import('@ibadet/core/journal/kinds/account.js').Account>} [changes] */
   async function endSession(changes) {
     engine.updateAccount({ ...changes, session: 'out' });
     syncStatus.setState({ newcomer: null });
@@ -46,7 +47,9 @@ export function accountActions({ getState, change, persistence, services, syncSt
   return {
     canSignIn: Boolean(auth),
     syncNow: engine.syncNow,
-    dismissSyncProblem: () => syncStatus.setState(({ problem }) => ({ seenProblem: problem })),
+
+    /** @param {import('./sync/syncStatus.js').SyncStatus['seenProblem']} seenProblem */
+    dismissSyncProblem: (seenProblem) => syncStatus.setState({ seenProblem }),
 
     /** @param {string} [trialEmail] @returns {Promise<SignInFailure | 'notSetUp' | null>} */
     async signIn(trialEmail) {
@@ -110,7 +113,7 @@ export function accountActions({ getState, change, persistence, services, syncSt
       if (!account) return 'signInAgain';
       return engine.withLink(account, async ({ cloud }) => {
         try {
-          await endSession({ epoch: (await cloud.erase()).standing.epoch });
+          await endSession({ epoch: (await cloud.erase()).standing.epoch, isRestoring: false });
           return null;
         } catch (error) {
           return error instanceof SyncError ? error.problem : 'server';

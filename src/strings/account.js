@@ -30,7 +30,7 @@ export const accountText = {
   waiting: 'Gönderilmeyi bekleyen değişiklikler var.',
   upToDate: 'Bütün kayıtlarınız bulutta.',
   nothingFound: 'Bu hesapta kayıt yok. Geri dönüp yeni bir defter başlatabilirsiniz.',
-  /** @type {Record<SyncProblem, string>} */
+  /** @type {Record<SyncProblem | 'restoreLeft', string>} */
   problems: {
     offline: 'Bağlantı yok. Hiçbir kayıt kaybolmaz; bağlantı gelince eşitleme sürer.',
     server: 'Sunucu yanıt veremiyor. Hiçbir kayıt kaybolmaz; yeniden denenecek.',
@@ -39,6 +39,7 @@ export const accountText = {
     recordTooLarge: 'Bir zekât hesabı gönderilemeyecek kadar büyük. Diğer kayıtlar bulutta.',
     signInAgain: 'Oturumunuz sona erdi. Eşitlemek için yeniden giriş yapın.',
     appOutdated: 'Daha yeni bir sürümle yazılmış kayıt var. Uygulamayı güncelleyin.',
+    restoreLeft: 'Kayıtlarınızın hepsi inmedi; sayılar eksik. Kalanı için yeniden giriş yapın.',
     storage: 'Cihazdaki bir hata yüzünden eşitlenemedi. Yeniden denenecek.',
   },
   syncNow: 'Şimdi eşitle',

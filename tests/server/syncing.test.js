@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sampleJournal } from '../../scripts/sampleJournal.js';
 import { memoryFile, memoryStorage } from '../../scripts/standIns.js';
-import { selectAccount } from '../../src/store/account.js';
+import { selectAccount, selectIsRestoring } from '../../src/store/account.js';
 import { selectNeedsGuide } from '../../src/store/settings.js';
 import { PART, backupOf, begin, launch } from '../support/journal.js';
 import { backUp, connection, newUid, rowsOf } from '../support/syncServer.js';
@@ -103,7 +103,7 @@ test('a long first sync goes in parts, and resumes in both directions after a re
   line.faults = ['ok', 'lost', 'lost'];
   await signIn(restoring, uid);
   assert.deepEqual(
-    [restoring.syncStatus().isRestoring, restoring.select(selectNeedsGuide)],
+    [restoring.select(selectIsRestoring), restoring.select(selectNeedsGuide)],
     [true, true],
   );
   const fresh = await restoring.restart();
@@ -111,6 +111,25 @@ test('a long first sync goes in parts, and resumes in both directions after a re
   await fresh.sync();
   assert.ok(line.requests.every(({ url }) => /since=[1-9]/.test(url)));
   assert.deepEqual([backupOf(fresh), fresh.select(selectNeedsGuide)], [backupOf(old), false]);
+});
+
+test('a restore is known to be unfinished after signing out and restarting, until it is whole', async () => {
+  const uid = newUid();
+  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
+  await signIn(old, uid);
+  const [restoring, line] = await phone({ stored: {} });
+  line.faults = ['ok', 'lost', 'lost', 'lost'];
+  await signIn(restoring, uid);
+  await restoring.signOut();
+  const later = await restoring.restart();
+  assert.deepEqual(
+    [later.select(selectAccount).session, later.select(selectIsRestoring)],
+    ['out', true],
+  );
+
+  line.faults = [];
+  await signIn(later, uid);
+  assert.deepEqual([backupOf(later), later.select(selectIsRestoring)], [backupOf(old), false]);
 });
 
 for (const [side, owed] of [
@@ -186,6 +205,18 @@ test('a full account is told, is not pushed to again, and can still be read', as
   first.tickAllDue(TODAY);
   for (let count = 0; count < 3; count++) await first.sync();
   assert.deepEqual([methodsOf(line), first.syncStatus().problem], [['POST', 'GET'], 'full']);
+});
+
+test('a closed alert stays closed while its problem lasts, and no longer', async () => {
+  const { first, firstLine: line } = await twoPhones();
+  line.faults = [413];
+  first.tickAllDue(TODAY);
+  await first.sync();
+  first.dismissSyncProblem('full');
+  await first.sync();
+  assert.equal(first.syncStatus().seenProblem, 'full');
+  await first.syncNow();
+  assert.deepEqual([first.syncStatus().problem, first.syncStatus().seenProblem], [null, null]);
 });
 
 test('another person’s sign-in sends nothing until asked, and starting afresh leaves no trace', async () => {

@@ -9,6 +9,8 @@ import { readValue, setValue } from '../pages.js';
  * @property {number} epoch That of the last deletion of its cloud data that this device knows of.
  * @property {'anew' | 'in' | 'out' | 'deletedElsewhere'} session `anew` lasts from signing in until
  *   the server's first answer, and takes on any deletion made before.
+ * @property {boolean} [isRestoring] Only part of the account's journal has come, so the counts are not
+ *   yet right. It outlasts signing out.
  */
 
 /** @param {import('../pages.js').Page} page @returns {Account | null} */

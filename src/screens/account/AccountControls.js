@@ -72,7 +72,8 @@ export function AccountControls({ restoreOnly }) {
           {signOutButton}
         </Row>
       </SyncSummary>
-      {!restoreOnly && (
+      {/* The records that have not come yet exist only in the cloud. */}
+      {!restoreOnly && !account.isRestoring && (
         <Button kind="plain" label={accountText.deleteCloud} onPress={() => setDeletion('asked')} />
       )}
       {deletion === 'asked' && (

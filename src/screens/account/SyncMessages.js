@@ -1,3 +1,4 @@
+import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { NewcomerDialog } from '../../components/account/NewcomerDialog.js';
@@ -14,15 +15,17 @@ import { common } from '../../strings/common.js';
 import { useOneAtATime } from '../useOneAtATime.js';
 
 /** They need the user, so they are told on every screen. @type {unknown[]} */
-const NEED_THE_USER = ['full', 'signInAgain', 'appOutdated'];
+const NEED_THE_USER = ['full', 'signInAgain', 'appOutdated', 'restoreLeft'];
 
 /** What sync has to ask or tell, on whichever screen is in front. */
 export function SyncMessages() {
   const { cancelSignIn, dismissSyncProblem } = useActions();
   const account = useSelect(selectAccount);
-  const { progress, isRestoring, problem, seenProblem, toMeet, newcomer } = useSyncStatus(
+  const { progress, seenProblem, toMeet, newcomer, ...status } = useSyncStatus(
     useShallow(({ isRunning, isWaiting, syncedAt, ...shown }) => shown),
   );
+  const isRestoring = account?.isRestoring && isSignedIn(account);
+  const problem = account?.isRestoring && !isRestoring ? 'restoreLeft' : status.problem;
 
   return (
     <>
@@ -38,7 +41,7 @@ export function SyncMessages() {
         </AlertBanner>
       )}
       {problem && problem !== seenProblem && NEED_THE_USER.includes(problem) && (
-        <AlertBanner action={{ label: common.done, onPress: dismissSyncProblem }}>
+        <AlertBanner action={{ label: common.done, onPress: () => dismissSyncProblem(problem) }}>
           {accountText.problems[problem]}
         </AlertBanner>
       )}

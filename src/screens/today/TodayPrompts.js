@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { RunEndDialog } from '../../components/day/RunEndDialog.js';
 import { Prompt } from '../../components/frame/Prompt.js';
+import { selectIsRestoring } from '../../store/account.js';
 import { selectCalendar } from '../../store/calendar.js';
 import { selectOffersEstimate } from '../../store/debts.js';
-import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
+import { useActions, useSelect } from '../../store/hooks.js';
 import { selectLapsedRun } from '../../store/journal.js';
 import { selectAbsence } from '../../store/ranges.js';
 import { selectOffersReminders } from '../../store/reminders.js';
@@ -27,7 +28,7 @@ export function TodayPrompts() {
   const isBusy = useSelect((state) => state.progress !== null);
   const isClockWrong = useSelect((state) => !isPlausibleToday(state.today, selectCalendar(state)));
   // Days that are still on their way from the cloud would pass for an absence.
-  const isRestoring = useSyncStatus((status) => status.isRestoring);
+  const isRestoring = useSelect(selectIsRestoring);
   if (isBusy || isClockWrong || isRestoring) return null;
   if (lapsedRun) return <LapsedRunPrompt run={lapsedRun} />;
   if (absence) return <AbsencePrompt {...absence} />;

@@ -3,7 +3,7 @@ import { ACCOUNT_KEY, DEVICE_KEY } from '@ibadet/core/journal/keys.js';
 import { editAccount, isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
 import pLimit from 'p-limit';
-import { selectAccount } from '../account.js';
+import { selectAccount, selectIsRestoring } from '../account.js';
 import { journalChanged } from '../journal.js';
 import { selectSettings } from '../settings.js';
 import { OtherEpochError } from './cloud.js';
@@ -56,14 +56,8 @@ export function createSyncEngine(tools, subscribe) {
       const now = signedInAccount();
       return link?.ledger === ledger && now !== null && ledgerName(now) === ledger.name;
     };
-    syncStatus.setState({
-      syncedAt: ledger.position.syncedAt,
-      isRestoring: ledger.position.isRestoring,
-    });
-    return (link = createLink(tools, account, ledger, {
-      isOpen,
-      onAnswer: () => updateAccount({ session: 'in' }),
-    }));
+    syncStatus.setState({ syncedAt: ledger.position.syncedAt });
+    return (link = createLink(tools, account, ledger, { isOpen, updateAccount }));
   }
 
   /** @param {Partial<Account>} changes */
@@ -100,14 +94,14 @@ export function createSyncEngine(tools, subscribe) {
       wantsPull = true;
       return exchange();
     }
-    syncStatus.setState({ problem: isFull ? 'full' : null });
+    syncStatus.setState(isFull ? { problem: 'full' } : { problem: null, seenProblem: null });
     const { gender, trackingStart } = selectSettings(getState());
     if (gender && trackingStart) change(DEVICE_KEY, markGuideDone);
   }
 
   /** @param {number} epoch */
   async function stopAfterDeletion(epoch) {
-    updateAccount({ epoch, session: 'deletedElsewhere' });
+    updateAccount({ epoch, session: 'deletedElsewhere', isRestoring: false });
     await services.auth?.signOut().catch(services.logError);
   }
 
@@ -133,7 +127,7 @@ export function createSyncEngine(tools, subscribe) {
       if (signedInAccount())
         syncStatus.setState({
           isRunning: false,
-          ...(!syncStatus.getState().isRestoring && { progress: null }),
+          ...(!selectIsRestoring(getState()) && { progress: null }),
           isWaiting: link?.hasUnsent() ?? false,
         });
     });

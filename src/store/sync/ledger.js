@@ -20,7 +20,6 @@ import {
 /**
  * @typedef {object} Position
  * @property {number} since
- * @property {boolean} isRestoring
  * @property {boolean} hasOthers Another phone's changes have been received.
  * @property {SyncStatus['syncedAt']} syncedAt
  */
@@ -45,7 +44,6 @@ export async function openLedger({ storage, sha256 }, account, pages) {
   /** @type {Position} */
   const position = {
     since: stored?.since ?? 0,
-    isRestoring: stored?.isRestoring ?? false,
     hasOthers: stored?.hasOthers ?? false,
     syncedAt: stored?.syncedAt ?? null,
   };

@@ -21,18 +21,20 @@ const LONGEST_RECORD = MAX_REQUEST_BYTES - 1000;
 export class LinkClosedError extends Error {}
 
 /** @param {Tools} tools @param {Account} account @param {Ledger} ledger
- * @param {{ isOpen: () => boolean, onAnswer: () => void }} session */
+ * @param {{ isOpen: () => boolean, updateAccount: (changes: Partial<Account>) => void }} session */
 export function createLink(
   { getState, persistence, services, syncStatus },
   { uid, epoch },
   ledger,
-  { isOpen, onAnswer },
+  { isOpen, updateAccount },
 ) {
   const cloud = cloudOf(services, uid);
   const { position } = ledger;
   /** The account's journal so far, while it cannot be merged without asking. @type {Received | null} */
   let fetched = null;
   let serverDigest = 0;
+
+  const onAnswer = () => updateAccount({ session: 'in' });
 
   /** @template Result @param {Promise<Result>} pending */
   async function whileOpen(pending) {
@@ -45,7 +47,7 @@ export function createLink(
   async function save() {
     await whileOpen(persistence.actions.save());
     await ledger.save(getState().pages).catch(services.logError);
-    syncStatus.setState({ isRestoring: position.isRestoring, syncedAt: position.syncedAt });
+    syncStatus.setState({ syncedAt: position.syncedAt });
   }
 
   /** @param {Received} received @param {Side} [side] Whose basis to keep, if the journals are meeting. */
@@ -55,7 +57,7 @@ export function createLink(
     const joined = joinJournals(own, pages, side, services.clock.now());
     if (pages.size > 0) persistence.adopt(joined, [...pages.keys()]);
     position.hasOthers ||= joined !== own;
-    position.isRestoring = remaining > 0 && (position.isRestoring || joined !== own);
+    if (remaining === 0 || joined !== own) updateAccount({ isRestoring: remaining > 0 });
     position.since = standing.since;
     serverDigest = standing.digest;
     await save();
@@ -97,9 +99,10 @@ export function createLink(
 
   /** @returns {Promise<boolean>} whether anything was sent */
   async function pushAll() {
-    const total = unsent().size;
+    let total = 0;
     for (let hasSent = false; ; hasSent = true) {
       const left = unsent();
+      total ||= left.size;
       const batch = firstRecords(left, BATCH_BYTES, LONGEST_RECORD);
       if (batch.size === 0) return hasSent;
       if (left.size > batch.size)
@@ -135,7 +138,8 @@ export function createLink(
       const { today, minute } = getState();
       position.syncedAt = { day: today, minute };
       await save();
-      if (unsent().size > 0 && firstRecords(unsent(), 1, LONGEST_RECORD).size === 0)
+      const left = unsent();
+      if (left.size > 0 && firstRecords(left, 1, LONGEST_RECORD).size === 0)
         throw new SyncError('recordTooLarge');
     },
   };

@@ -7,9 +7,8 @@ import { createStore } from 'zustand/vanilla';
  * @property {boolean} isRunning
  * @property {boolean} isWaiting There are changes to send.
  * @property {SyncProblem | null} problem
- * @property {SyncProblem | null} seenProblem The one whose alert the user has closed.
+ * @property {SyncProblem | 'restoreLeft' | null} seenProblem The one whose alert the user has closed, while it lasts.
  * @property {number | null} progress The share done of a long sync.
- * @property {boolean} isRestoring Part of the account's journal has come, so the counts are not yet right.
  * @property {{ day: string, minute: number } | null} syncedAt
  * @property {import('@ibadet/core/journal/pages.js').Pages | null} toMeet The account's journal, until
  *   the user has chosen whose basis to keep.
@@ -24,7 +23,6 @@ export const NOT_SYNCING = {
   problem: null,
   seenProblem: null,
   progress: null,
-  isRestoring: false,
   syncedAt: null,
   toMeet: null,
   newcomer: null,
