@@ -18,6 +18,7 @@ import {
   markAnswered,
   markGuideDone,
 } from '@ibadet/core/journal/kinds/device.js';
+import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
 import { beginJournal, editSetting } from '@ibadet/core/journal/kinds/settings.js';
@@ -33,13 +34,23 @@ export const MAX_MAKE_UPS = MAX_STARTING_DEBT * DUE_PRAYERS.length;
 const ISTANBUL = '34';
 const MONDAY = 0;
 
+const [CYCLE_DAYS, EXEMPT_DAYS] = [28, 6];
+
 const HOUR_MS = 3_600_000;
 
 /**
  * Returns an object of storage key → stored string. Each part is ticked at its own moment, and
- * make-ups are spread over the past days. With `complete`, no part of any day is left out.
+ * make-ups are spread over the past days. With `complete`, no part of any day is left out. A
+ * woman's has an "Özel hâl" every four weeks.
  */
-export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete = false }) {
+export function sampleJournal({
+  years,
+  makeUps = 0,
+  today,
+  seed = 1448,
+  complete = false,
+  gender = 'male',
+}) {
   const generator = xoroshiro128plus(seed);
   const chance = (percent) => complete || uniformInt(generator, 1, 100) <= percent;
   const makeId = seededIds(seed);
@@ -66,7 +77,7 @@ export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete
   record(
     SETTINGS_KEY,
     inTurn([
-      editSetting('gender', 'male'),
+      editSetting('gender', gender),
       editSetting('city', ISTANBUL),
       beginJournal(makeId(), start),
     ]),
@@ -77,7 +88,7 @@ export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete
 
   const partsPrayedOn = (day) =>
     TIMES.filter(() => chance(95))
-      .flatMap((time) => partsOf(time, 0, offersCuma(day, 'male')))
+      .flatMap((time) => partsOf(time, 0, offersCuma(day, gender)))
       .filter((part) => part.rank !== 'sunnah' || chance(98));
 
   let fastsOwed = 0;
@@ -94,14 +105,21 @@ export function sampleJournal({ years, makeUps = 0, today, seed = 1448, complete
     return 'madeUp';
   }
 
+  // Today falls in the middle of a cycle, so that it has prayers to tick.
+  const firstCycleDay = CYCLE_DAYS * 1.5 - (dayCount % CYCLE_DAYS);
   let madeUp = 0;
   for (let index = 0; index < dayCount; index++) {
     const day = addDays(start, index);
     const key = monthKey(day);
     clock.set(day, 6);
-    for (const { id } of partsPrayedOn(day)) record(key, setValue(id, dayId(day), DEFAULT_VALUE));
-    const fast = fastFor(day);
-    if (fast) record(key, editFast(day, fast));
+    const cycleDay = gender === 'female' ? (index + firstCycleDay) % CYCLE_DAYS : CYCLE_DAYS;
+    if (cycleDay === 0) record(key, editExemptions([day], { begins: 'period' }));
+    if (cycleDay === EXEMPT_DAYS) record(key, editExemptions([day], { ends: true }));
+    if (cycleDay >= EXEMPT_DAYS) {
+      for (const { id } of partsPrayedOn(day)) record(key, setValue(id, dayId(day), DEFAULT_VALUE));
+      const fast = fastFor(day);
+      if (fast) record(key, editFast(day, fast));
+    }
     const writer = deviceId + makeId().slice(DEVICE_ID_LENGTH);
     for (; madeUp < Math.round((makeUps * (index + 1)) / dayCount); madeUp++) {
       record(key, addMakeUps(day, DUE_PRAYERS[madeUp % DUE_PRAYERS.length], writer, 1));

@@ -10,6 +10,18 @@ export function cached(cache, key, compute) {
   return result;
 }
 
+const RECENT_KEYS = 8;
+
+/**
+ * Like `cached`, for keys that keep coming: it starts afresh once it holds a few.
+ * @template Result
+ * @param {Map<string, Result>} cache @param {string} key @param {() => Result} compute
+ */
+export function cachedRecently(cache, key, compute) {
+  if (cache.size === RECENT_KEYS && !cache.has(key)) cache.clear();
+  return cached(cache, key, compute);
+}
+
 /**
  * Computes a result once for each input. Inputs are never changed in place, so a result holds for
  * as long as its input lives.

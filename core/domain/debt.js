@@ -2,6 +2,7 @@ import { cachePerInput } from './cachePerInput.js';
 import { addDays, dayAt } from './calendar/days.js';
 import { toHijri } from './calendar/hijri.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
+import { createMonthFold } from './monthFold.js';
 import { cachePerSpan, monthsToCount } from './monthSpans.js';
 import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from './prayer/prayers.js';
 import { firstUncountedDay } from './wrongClock.js';
@@ -57,22 +58,28 @@ function addDay(change, madeUp, missed) {
 const noChange = () => ({ missed: 0, madeUp: 0, floor: 0 });
 
 /** What of a month holds in any Hijri calendar: the prayers' changes, and the days with a fast to count. */
-const sumUpMonth = cachePerSpan((entries, { from, to, end }, month) => {
-  const prayers = DUE_PRAYERS.map(noChange);
-  /** @type {FastDay[]} */
-  const fastDays = [];
-  for (let index = 0; index < end; index++) {
-    const entry = entries[index];
-    const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
-    for (let prayer = 0; prayer < prayers.length; prayer++) {
-      const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
-      const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
-      if (madeUp || missed) addDay(prayers[prayer], madeUp, missed);
+const sumUpMonth = cachePerSpan(
+  /** @returns {{ prayers: DebtChange[], fastDays: FastDay[] }} */ (
+    entries,
+    { from, to, end },
+    month,
+  ) => {
+    const prayers = DUE_PRAYERS.map(noChange);
+    /** @type {FastDay[]} */
+    const fastDays = [];
+    for (let index = 0; index < end; index++) {
+      const entry = entries[index];
+      const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
+      for (let prayer = 0; prayer < prayers.length; prayer++) {
+        const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
+        const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
+        if (madeUp || missed) addDay(prayers[prayer], madeUp, missed);
+      }
+      if (entry.fast || entry.exemptFromFast) fastDays.push({ day: dayAt(month, index), entry });
     }
-    if (entry.fast || entry.exemptFromFast) fastDays.push({ day: dayAt(month, index), entry });
-  }
-  return { prayers, fastDays };
-});
+    return { prayers, fastDays };
+  },
+);
 
 /** @param {FastDay[]} fastDays @param {HijriCalendar} calendar */
 function sumUpFasts(fastDays, calendar) {
@@ -86,25 +93,49 @@ function sumUpFasts(fastDays, calendar) {
   return change;
 }
 
-const fastChangesIn = cachePerInput(
-  /** @param {HijriCalendar} calendar */ (calendar) =>
-    cachePerInput(/** @param {FastDay[]} fastDays */ (fastDays) => sumUpFasts(fastDays, calendar)),
+/** @param {number} owed @param {DebtChange} change */
+const applyChange = (owed, { missed, madeUp, floor }) => Math.max(owed + missed - madeUp, floor);
+
+/** @param {DebtChange} first @param {DebtChange} then @returns {DebtChange} */
+const chain = (first, then) => ({
+  missed: first.missed + then.missed,
+  madeUp: first.madeUp + then.madeUp,
+  floor: applyChange(first.floor, then),
+});
+
+const NO_CHANGE = noChange();
+const NO_PRAYER_CHANGES = DUE_PRAYERS.map(() => NO_CHANGE);
+const foldPrayers = createMonthFold(NO_PRAYER_CHANGES);
+
+/** Only fasts are counted again when the Hijri calendar changes. */
+const fastCountersIn = cachePerInput(
+  /** @param {HijriCalendar} calendar */ (calendar) => ({
+    foldFasts: createMonthFold(NO_CHANGE),
+    changeOf: cachePerInput(/** @param {FastDay[]} days */ (days) => sumUpFasts(days, calendar)),
+  }),
 );
 
 /** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
  * @returns {Debts} */
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
-  const fastChangeOf = fastChangesIn(input.calendar);
-  const months = monthsToCount(input).map((month) => sumUpMonth(month, input, uncounted));
-  const debts = DEBT_KINDS.map((kind, index) => {
-    const starting = input.startingDebts[kind];
-    let [owed, missed, madeUp] = [starting, 0, 0];
-    for (const { prayers, fastDays } of months) {
-      const change = kind === 'fast' ? fastChangeOf(fastDays) : prayers[index];
-      owed = Math.max(owed + change.missed - change.madeUp, change.floor);
-      missed += change.missed;
-      madeUp += change.madeUp;
-    }
+  const { journal, trackingStart, today, calendar, startingDebts } = input;
+  const { foldFasts, changeOf } = fastCountersIn(calendar);
+  const [months, basis] = [monthsToCount(input), `${trackingStart} ${today} ${uncounted}`];
+  const prayerSteps = foldPrayers(journal, months, basis, (before, month) =>
+    sumUpMonth(month, input, uncounted).prayers.map((then, place) => chain(before[place], then)),
+  );
+  const fastSteps = foldFasts(journal, months, basis, (before, month) => {
+    const { fastDays } = sumUpMonth(month, input, uncounted);
+    return fastDays.length > 0 ? chain(before, changeOf(fastDays)) : before;
+  });
+  const changes = [
+    ...(prayerSteps.at(-1)?.result ?? NO_PRAYER_CHANGES),
+    fastSteps.at(-1)?.result ?? NO_CHANGE,
+  ];
+  const debts = DEBT_KINDS.map((kind, place) => {
+    const { missed, madeUp } = changes[place];
+    const starting = startingDebts[kind];
+    const owed = applyChange(starting, changes[place]);
     return [kind, { owed, starting, missed, madeUp, surplus: owed - starting - missed + madeUp }];
   });
   return /** @type {Debts} */ (Object.fromEntries(debts));

@@ -1,5 +1,5 @@
 // The debt and the statistics both sum up a month once, and again only when it changes.
-import { cachePerInput, cached } from './cachePerInput.js';
+import { cachePerInput, cached, cachedRecently } from './cachePerInput.js';
 import { daysBefore, monthOf, monthsBetween } from './calendar/days.js';
 import { entriesOf } from './entries.js';
 
@@ -32,14 +32,17 @@ export function cachePerSpan(sumUp) {
   };
 }
 
-/** The last run of tracked months asked for, since a tick never changes it. */
-let tracked = { first: '', last: '', months: /** @type {Month[]} */ ([]) };
+/** @type {Map<string, readonly Month[]>} */
+const monthLists = new Map();
+
+/** `monthsBetween` for the long lists that each tick asks for again. @param {Month} first @param {Month} last */
+export const listMonths = (first, last) =>
+  cachedRecently(monthLists, first + last, () => monthsBetween(first, last));
 
 /** Every month that is tracked or has records, in order. @param {TrackedJournal} input */
 export function monthsToCount({ journal, trackingStart, today }) {
   const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
-  if (first !== tracked.first || last !== tracked.last)
-    tracked = { first, last, months: monthsBetween(first, last) };
+  const tracked = listMonths(first, last);
   const untracked = [...journal.keys()].filter((month) => month < first || month > last);
-  return untracked.length > 0 ? [...untracked, ...tracked.months].sort() : tracked.months;
+  return untracked.length > 0 ? [...untracked, ...tracked].sort() : tracked;
 }

@@ -100,17 +100,15 @@ function isSound({ record: pattern, accepts }, record) {
 /** A longer table could exhaust the pattern matcher's stack. */
 const LONGEST_MATCHED_WHOLE = 10_000;
 
+/** The quick check, which nearly all long tables pass. @param {Field} field @param {string} table */
+export const isPlainlySound = ({ idLength, wholeTable }, table) =>
+  idLength > 0 &&
+  table.length < LONGEST_MATCHED_WHOLE &&
+  wholeTable.test(table) &&
+  idsRise(table, idLength);
+
 /** Keeps a table's sound records, each id once. @param {Field} field @param {string} table */
 export function checkTable(field, table) {
-  const { idLength, wholeTable } = field;
-  if (
-    idLength &&
-    table.length < LONGEST_MATCHED_WHOLE &&
-    wholeTable.test(table) &&
-    idsRise(table, idLength)
-  ) {
-    return { table, damaged: false };
-  }
   const records = splitTable(table);
   const sound = records.filter((record) => isSound(field, record));
   return { table: tableOf(sound), damaged: sound.length < records.length };

@@ -1,6 +1,6 @@
 // Format 2: the fields of each key. Read docs/format.md before changing it.
 import { monthLength } from '../domain/calendar/days.js';
-import { ANY_FIELD, checkTable } from './fields.js';
+import { ANY_FIELD, checkTable, isPlainlySound } from './fields.js';
 import { DEVICE_KEY, SETTINGS_KEY, STARTING_DEBT_KEY, dayIdPattern, monthOfKey } from './keys.js';
 import { CALENDAR_FIELDS, KEPT_RAMAZAN_FIELDS } from './kinds/calendar.js';
 import { DEVICE_FIELDS } from './kinds/device.js';
@@ -51,17 +51,22 @@ function fieldsOf(key) {
 const FIELD_NAME = /^[a-z]\w{1,63}$/;
 
 /** Makes a page of the sound records among tables that come from outside.
- * @param {string} key @param {Iterable<[string, unknown]>} tables
+ * @param {string} key @param {Record<string, unknown>} tables By field.
  * @returns {{ page: Page, damaged: boolean }} `damaged` if anything was left out */
 export function checkPage(key, tables) {
   const fields = fieldsOf(key);
   const page = new Map();
   let damaged = false;
-  for (const [name, table] of tables) {
+  for (const name of Object.keys(tables)) {
+    const table = tables[name];
     const field = fields?.get(name) ?? (FIELD_NAME.test(name) && ANY_FIELD);
-    const checked = field && typeof table === 'string' ? checkTable(field, table) : null;
-    if (checked?.table) page.set(name, checked.table);
-    damaged ||= !checked || checked.damaged;
+    if (!field || typeof table !== 'string') damaged = true;
+    else if (isPlainlySound(field, table)) page.set(name, table);
+    else {
+      const checked = checkTable(field, table);
+      if (checked.table) page.set(name, checked.table);
+      damaged ||= checked.damaged;
+    }
   }
   return { page, damaged };
 }
@@ -71,7 +76,7 @@ export function checkPage(key, tables) {
 export function applyEdit(key, before, edit, now) {
   const after = edit(before, now);
   const changed = [...after].filter(([field, table]) => table !== before.get(field));
-  if (checkPage(key, changed).damaged) {
+  if (checkPage(key, Object.fromEntries(changed)).damaged) {
     throw new Error(
       `An edit of ${key} made an unsound record in ${changed.map(([field]) => field)}.`,
     );

@@ -1,6 +1,6 @@
 import { cachePerInput } from '../domain/cachePerInput.js';
 import { BLANK_MONTH, blankEntry } from '../domain/entries.js';
-import { monthOfKey } from './keys.js';
+import { monthKey, monthOfKey } from './keys.js';
 import { readExemptions } from './kinds/exemptions.js';
 import { readFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
@@ -28,18 +28,34 @@ const partialEntriesOfPage = cachePerInput(
     entriesOfPage(page).map((entry) => ({ ...entry, unreadable: true })),
 );
 
+/** The last pages read, of which a tick changes one. @type {{ pages: Pages, journal: Journal }} */
+let lastRead = { pages: new Map(), journal: new Map() };
+
+/** @param {Pages} pages @returns {Journal} */
+function readMonths(pages) {
+  const journal = new Map(lastRead.journal);
+  let keptCount = 0;
+  pages.forEach((page, key) => {
+    const earlier = lastRead.pages.get(key);
+    if (earlier) keptCount++;
+    const month = page !== earlier && monthOfKey(key);
+    if (month) journal.set(month, entriesOfPage(page));
+  });
+  if (keptCount < lastRead.pages.size) {
+    for (const month of journal.keys()) if (!pages.has(monthKey(month))) journal.delete(month);
+  }
+  lastRead = { pages, journal };
+  return journal;
+}
+
 /** The months among `pages`, as the rules take them.
  * @param {Pages} pages @param {string[]} [unreadableKeys] Those whose page may lack records.
  * @returns {Journal} */
 export function readJournal(pages, unreadableKeys = []) {
-  const journal = new Map();
-  pages.forEach((page, key) => {
+  const partial = unreadableKeys.flatMap((key) => {
     const month = monthOfKey(key);
-    if (month) journal.set(month, entriesOfPage(page));
+    return month ? [/** @type {const} */ ([month, partialEntriesOfPage(pageAt(pages, key))])] : [];
   });
-  for (const key of unreadableKeys) {
-    const month = monthOfKey(key);
-    if (month) journal.set(month, partialEntriesOfPage(pageAt(pages, key)));
-  }
-  return journal;
+  const journal = readMonths(pages);
+  return partial.length > 0 ? new Map([...journal, ...partial]) : journal;
 }

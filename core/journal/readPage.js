@@ -12,7 +12,7 @@ import { EMPTY_PAGE, VERSION } from './pages.js';
  * @typedef {'damaged' | 'unreadable' | 'newer'} Fault
  */
 
-/** @typedef {{ version: unknown, tables: [string, unknown][], fault?: Fault }} Opened */
+/** @typedef {{ version: unknown, tables: Record<string, unknown>, fault?: Fault }} Opened */
 
 /**
  * Finds the tables in text that is no longer JSON, by the names that open them. Tables hold no
@@ -29,14 +29,18 @@ function salvage(text) {
   // A record that was cut short may look sound, with a smaller value.
   if (last) last[1] = last[1].replace(isWhole ? /"\}\s*$/ : /(^| )[^ ]*$/, '');
   const version = Number(/^\{"v":(\d+)/.exec(head)?.[1]);
-  return { version, tables, fault: isWhole && version ? 'damaged' : 'unreadable' };
+  return {
+    version,
+    tables: Object.fromEntries(tables),
+    fault: isWhole && version ? 'damaged' : 'unreadable',
+  };
 }
 
 /** @param {string} text @returns {Opened} */
 function open(text) {
   try {
-    const fields = JSON.parse(text);
-    return { version: fields.v, tables: Object.entries(fields).filter(([name]) => name !== 'v') };
+    const { v: version, ...tables } = JSON.parse(text);
+    return { version, tables };
   } catch {
     return salvage(text);
   }
@@ -53,7 +57,9 @@ export function readPage(key, text, today) {
   const { version, tables, fault } = open(text);
   if (typeof version === 'number' && version > VERSION) return { page: EMPTY_PAGE, fault: 'newer' };
   const outdated = version === 1;
-  const { page, damaged } = outdated ? migrateFormat1(key, tables, today) : checkPage(key, tables);
+  const { page, damaged } = outdated
+    ? migrateFormat1(key, Object.entries(tables), today)
+    : checkPage(key, tables);
   const isKnown = outdated || version === VERSION;
   if (!isKnown || (damaged && page.size === 0)) return { page, fault: 'unreadable' };
   return { page, outdated, fault: fault ?? (damaged ? 'damaged' : undefined) };

@@ -1,4 +1,4 @@
-import { cachePerInput, cached } from '@ibadet/core/domain/cachePerInput.js';
+import { cachePerInput, cachedRecently } from '@ibadet/core/domain/cachePerInput.js';
 import { buildCalendar } from '@ibadet/core/domain/calendar/adjustments.js';
 import { SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { readCalendarSettings, readKeptRamazans } from '@ibadet/core/journal/kinds/calendar.js';
@@ -25,7 +25,7 @@ const calendarOf = cachePerInput(
       choices: choices.map(({ stamp, ...choice }) => choice),
       kept: readKeptRamazans(pages),
     };
-    return cached(calendars, JSON.stringify(basis), () => buildCalendar(basis));
+    return cachedRecently(calendars, JSON.stringify(basis), () => buildCalendar(basis));
   },
 );
 

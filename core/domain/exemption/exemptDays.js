@@ -30,6 +30,11 @@ export const NO_EXEMPT_RECORD = {
   until: null,
 };
 
+/** For each place in `TIMES`, and its end: the parts of the times before it. */
+const PARTS_BEFORE = [...TIMES, null].map((_, place) =>
+  TIMES.slice(0, place).reduce((parts, time) => parts | ticksAt(ALL_PARTS, time), 0),
+);
+
 /** @param {ExemptRecord} record @param {boolean} isCarried An earlier day's run reaches this one.
  * @returns {Pick<Entry, 'exempt' | 'exemptParts' | 'exemptFromFast'>} */
 export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
@@ -43,10 +48,7 @@ export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
   const stop = lastTime ? TIMES.indexOf(lastTime) : TIMES.length;
   return {
     exempt: !hasEnded,
-    exemptParts: TIMES.slice(start, stop).reduce(
-      (parts, time) => parts | ticksAt(ALL_PARTS, time),
-      0,
-    ),
+    exemptParts: PARTS_BEFORE[stop] & ~PARTS_BEFORE[start],
     exemptFromFast: start < TIMES.indexOf('aksam'),
   };
 }

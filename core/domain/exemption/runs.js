@@ -1,8 +1,10 @@
 // Only a run's first day and its end are stored. The days between are derived, so it goes on while
 // the app is closed, and an end from any phone closes it.
 import { cachePerInput, cached } from '../cachePerInput.js';
-import { addDays, dayAt, daysBefore, monthOf, monthsBetween } from '../calendar/days.js';
-import { entriesOf, entryOf } from '../entries.js';
+import { addDays, dayAt, daysBefore, monthOf } from '../calendar/days.js';
+import { BLANK_MONTH, entriesOf, entryOf } from '../entries.js';
+import { createMonthFold } from '../monthFold.js';
+import { listMonths } from '../monthSpans.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
 
 /**
@@ -13,8 +15,10 @@ import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exempt
 /** `run` is the one that no end has closed, even if it is past its limit.
  * @typedef {{ entries: MonthEntries, run: Run | null }} CarriedMonth */
 
-/** The first day on which a run can no longer be on. @param {Run} run */
-export const dayPastLimit = ({ first, kind }) => addDays(first, RUN_LIMITS[kind]);
+/** The first day on which a run can no longer be on. */
+export const dayPastLimit = cachePerInput(
+  /** @param {Run} run */ ({ first, kind }) => addDays(first, RUN_LIMITS[kind]),
+);
 
 const hasBeginning = cachePerInput(
   /** @param {MonthEntries} entries */ (entries) =>
@@ -44,34 +48,35 @@ function carryThrough(month, marked, dayCount, open) {
 
 const carriedMonths = cachePerInput(() => /** @type {Map<string, CarriedMonth>} */ (new Map()));
 
+/** @type {CarriedMonth} */
+const NO_RUN = { entries: BLANK_MONTH, run: null };
+const foldRuns = createMonthFold(NO_RUN);
+
 /**
  * @param {Journal} marked @param {Day} today
  * @returns {{ journal: Journal, lapsedRun: Run | null }} the journal with each run carried up to
  *   today, and the run that reached its limit with no end
  */
 export function carryRuns(marked, today) {
-  const [firstMonth] = [...marked.keys()]
-    .filter((month) => hasBeginning(entriesOf(marked, month)))
-    .sort();
+  let firstMonth = '';
+  marked.forEach((entries, month) => {
+    if ((!firstMonth || month < firstMonth) && hasBeginning(entries)) firstMonth = month;
+  });
   if (!firstMonth) return { journal: marked, lapsedRun: null };
 
-  const journal = new Map(marked);
   const tomorrow = addDays(today, 1);
-  /** @type {Run | null} */
-  let run = null;
-  for (const month of monthsBetween(firstMonth, monthOf(today))) {
+  const months = listMonths(firstMonth, monthOf(today));
+  const steps = foldRuns(marked, months, today, ({ run }, month) => {
     const entries = entriesOf(marked, month);
-    if (!run && !hasBeginning(entries)) continue;
+    if (!run && !hasBeginning(entries)) return NO_RUN;
     const dayCount = daysBefore(tomorrow, month);
-    /** @type {string} */
     const key = `${month} ${dayCount} ${run?.first} ${run?.kind}`;
-    /** @type {CarriedMonth} */
-    const carried = cached(carriedMonths(entries), key, () =>
-      carryThrough(month, entries, dayCount, run),
-    );
-    journal.set(month, carried.entries);
-    run = carried.run;
-  }
+    return cached(carriedMonths(entries), key, () => carryThrough(month, entries, dayCount, run));
+  });
+
+  const journal = new Map(marked);
+  for (const { month, result } of steps) if (result !== NO_RUN) journal.set(month, result.entries);
+  const run = steps.at(-1)?.result.run;
   return { journal, lapsedRun: run && dayPastLimit(run) <= today ? run : null };
 }
 

@@ -101,7 +101,7 @@ export function migrateFormat1(key, tables, today) {
   }
   const { page, damaged } = checkPage(
     key,
-    [...records].map(([field, list]) => [field, list.join(' ')]),
+    Object.fromEntries([...records].map(([field, list]) => [field, list.join(' ')])),
   );
   return { page, damaged: damaged || unsound };
 }
