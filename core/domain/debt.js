@@ -1,6 +1,6 @@
 import { cachePerInput } from './cachePerInput.js';
-import { addDays, dayAt } from './calendar/days.js';
-import { toHijri } from './calendar/hijri.js';
+import { addDays, dayAt, toDayNumber } from './calendar/days.js';
+import { dayNumberToHijri } from './calendar/hijri.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
 import { createMonthFold } from './monthFold.js';
 import { cachePerSpan, monthsToCount } from './monthSpans.js';
@@ -43,7 +43,7 @@ import { firstUncountedDay } from './wrongClock.js';
  * @typedef {{ missed: number, madeUp: number, floor: number }} DebtChange
  */
 
-/** @typedef {{ day: Day, entry: Entry }} FastDay */
+/** @typedef {{ dayNumber: number, entry: Entry }} FastDay */
 
 export const DEBT_KINDS = /** @type {const} */ ([...DUE_PRAYERS, 'fast']);
 
@@ -64,6 +64,7 @@ const sumUpMonth = cachePerSpan(
     { from, to, end },
     month,
   ) => {
+    const first = toDayNumber(dayAt(month, 0));
     const prayers = DUE_PRAYERS.map(noChange);
     /** @type {FastDay[]} */
     const fastDays = [];
@@ -75,7 +76,7 @@ const sumUpMonth = cachePerSpan(
         const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
         if (madeUp || missed) addDay(prayers[prayer], madeUp, missed);
       }
-      if (entry.fast || entry.exemptFromFast) fastDays.push({ day: dayAt(month, index), entry });
+      if (entry.fast || entry.exemptFromFast) fastDays.push({ dayNumber: first + index, entry });
     }
     return { prayers, fastDays };
   },
@@ -84,8 +85,8 @@ const sumUpMonth = cachePerSpan(
 /** @param {FastDay[]} fastDays @param {HijriCalendar} calendar */
 function sumUpFasts(fastDays, calendar) {
   const change = noChange();
-  for (const { day, entry } of fastDays) {
-    const hijri = toHijri(day, calendar);
+  for (const { dayNumber, entry } of fastDays) {
+    const hijri = dayNumberToHijri(dayNumber, calendar);
     if (!hijri) continue;
     const fast = countedFast(entry, hijri);
     addDay(change, Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));

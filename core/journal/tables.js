@@ -27,11 +27,12 @@ export function encodeRecord({ id, stamp, value }) {
 /** @param {string} record @returns {StoredRecord} */
 export function decodeRecord(record) {
   const at = stampStart(record);
-  const [, value = DEFAULT_VALUE] = record.split('=');
+  const valueAt = at + STAMP_LENGTH + 1;
   return {
     id: record.slice(0, at),
     stamp: decodeStamp(record, at),
-    value: decodeURIComponent(value) || null,
+    value:
+      valueAt > record.length ? DEFAULT_VALUE : decodeURIComponent(record.slice(valueAt)) || null,
   };
 }
 

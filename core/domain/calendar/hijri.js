@@ -21,10 +21,12 @@ export const HIJRI_YEARS = LONG_MONTHS.map((_, index) => FIRST_YEAR + index);
 /** A month's place in a `HijriCalendar`. @param {HijriMonth} hijri */
 export const monthIndex = ({ year, month }) => (year - FIRST_YEAR) * 12 + month - 1;
 
+/** @param {Day} day @param {HijriCalendar} starts */
+export const toHijri = (day, starts) => dayNumberToHijri(toDayNumber(day), starts);
+
 /** The one source of a day's Hijri date.
- * @param {Day} day @param {HijriCalendar} starts @returns {HijriDate | null} null outside the table */
-export function toHijri(day, starts) {
-  const dayNumber = toDayNumber(day);
+ * @param {number} dayNumber @param {HijriCalendar} starts @returns {HijriDate | null} null outside the table */
+export function dayNumberToHijri(dayNumber, starts) {
   if (dayNumber < starts[0] || dayNumber >= starts[starts.length - 1]) return null;
   // No month is longer than 30 days, so this guess never overshoots.
   let index = Math.floor((dayNumber - starts[0]) / 30);

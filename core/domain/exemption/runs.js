@@ -41,7 +41,9 @@ function carryThrough(month, marked, dayCount, open) {
     };
     const current = begun ?? carried;
     run = record.ends ? null : (current ?? run);
-    return current ? { ...entry, ...exemptionOf(record, carried !== null), run: current } : entry;
+    if (!current) return entry;
+    const { exempt, exemptParts, exemptFromFast } = exemptionOf(record, carried !== null);
+    return { ...entry, exempt, exemptParts, exemptFromFast, run: current };
   });
   return { entries, run };
 }

@@ -1,10 +1,15 @@
 // Runs of complete days: those with all five farz and vitir, or all that "Özel hâl" left due.
-import { addDays, monthOf, monthsBetween } from '../calendar/days.js';
-import { cachePerSpan, monthsToCount } from '../monthSpans.js';
+import { addDays, monthOf } from '../calendar/days.js';
+import { cachePerSpan, listMonths, monthsToCount } from '../monthSpans.js';
 import { ALL_PARTS, SETTLED_BY, settledParts } from './prayers.js';
 
 /** @param {import('./prayers.js').Ticks} parts */
-const coversAllDue = (parts) => SETTLED_BY.every((bits) => parts & bits);
+function coversAllDue(parts) {
+  // A plain loop, since it is run for each day of a lifetime.
+  for (let place = 0; place < SETTLED_BY.length; place++)
+    if (!(parts & SETTLED_BY[place])) return false;
+  return true;
+}
 
 /** A month's runs in order. The first goes on from the month before, and the last into the next. */
 const runsIn = cachePerSpan((entries, { to, end }) => {
@@ -28,7 +33,7 @@ const runsIn = cachePerSpan((entries, { to, end }) => {
 export function countStreaks(input) {
   const tomorrow = addDays(input.today, 1);
   let [current, longest] = [0, 0];
-  for (const month of monthsBetween(
+  for (const month of listMonths(
     monthsToCount(input)[0] ?? monthOf(input.today),
     monthOf(input.today),
   )) {

@@ -10,7 +10,7 @@ import { defineField, sameFieldFor } from '../fields.js';
 import { ID_LENGTH } from '../ids.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
 import { readRecords, withRecord } from '../pages.js';
-import { STAMP_LENGTH, decodeStamp } from '../stamps.js';
+import { STAMP_LENGTH, decodeStamp, digitsPattern } from '../stamps.js';
 import { DEFAULT_VALUE, findRecord } from '../tables.js';
 
 /**
@@ -39,9 +39,9 @@ export const makeUpFields = (day) =>
   sameFieldFor(
     [...ADDITION_FIELDS, ...REMOVAL_FIELDS],
     defineField({
-      id: `${day}[\\w~-]{${ID_LENGTH}}${FORMAT_1_MARK}?`,
+      id: `${day}${'[\\w~-]'.repeat(ID_LENGTH)}${FORMAT_1_MARK}?`,
       idLength: TALLY_ID_LENGTH,
-      stamp: '000[\\w~]{3}',
+      stamp: `000${digitsPattern(3)}`,
       clearable: false,
     }),
   );
