@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import axe from 'axe-core';
 import { startEmulator } from '../scripts/authEmulator.js';
+import { sampleJournal } from '../scripts/sampleJournal.js';
 import { standInSource, startServer } from '../scripts/standInServer.js';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { PART } from '../tests/support/journal.js';
@@ -168,6 +169,33 @@ test('a deletion reaches a phone that was offline, which says so and uploads not
   await isSynced(first);
   await tap(third, 'button', 'Şimdi eşitle');
   await isTicked(third, 'Sabah farz');
+});
+
+test('after signing out during a restore, the counts are called incomplete until it is finished', async () => {
+  const email = newEmail();
+  const journal = sampleJournal({ years: 20, today: '2027-01-05' });
+  const first = await open('/ayarlar', { origin, journal });
+  await signIn(first, email);
+  await isSynced(first);
+
+  const page = await open('/ayarlar', { origin });
+  await page.route(/sync\?since=[1-9]/, (route) => route.abort());
+  await signIn(page, email);
+  await seesText(page, 'sayılar henüz eksik');
+  assert.equal(await control(page, 'button', 'Buluttaki verileri sil').count(), 0);
+  await tap(page, 'button', 'Çıkış yap');
+  await seesAlert(page, 'sayılar eksik');
+  await page.goto('/');
+  await seesAlert(page, 'sayılar eksik');
+  await tap(page, 'button', 'Tamam');
+  await page.getByRole('alert').waitFor({ state: 'detached' });
+  assert.equal(await control(page, 'button', 'Hepsini kıldım').count(), 0);
+
+  await page.unrouteAll();
+  await page.goto('/ayarlar');
+  await signIn(page, email);
+  await isSynced(page);
+  await sees(page, 'button', 'Buluttaki verileri sil');
 });
 
 test('with another starting debt on the new phone, the user picks one, and sees what each gives', async () => {

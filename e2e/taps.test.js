@@ -217,6 +217,28 @@ test('no tap, message or alert moves a control', async () => {
   }
 });
 
+test('a control looks pressed while a finger rests on it, and no longer', async () => {
+  const page = await open('/');
+  const cdp = await page.context().newCDPSession(page);
+  const target = await control(page, 'checkbox', 'Öğle farz').elementHandle();
+  const { x, y } = await target.boundingBox();
+  const hasOpacity = (value) =>
+    page.waitForFunction(
+      ([found, wanted]) => getComputedStyle(found).opacity === wanted,
+      [target, value],
+    );
+  for (const end of ['touchCancel', 'touchEnd']) {
+    await cdp.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 20, y: y + 20 }],
+    });
+    await hasOpacity('0.6');
+    await cdp.send('Input.dispatchTouchEvent', { type: end, touchPoints: [] });
+    await hasOpacity('1');
+  }
+  assert.equal(await target.getAttribute('aria-checked'), 'true');
+});
+
 test('a touch that scrolls, or that stops a scroll, ticks nothing', async () => {
   const page = await open('/', {
     viewport: { width: 320, height: 480 },
