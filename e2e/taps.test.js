@@ -217,26 +217,40 @@ test('no tap, message or alert moves a control', async () => {
   }
 });
 
+const hasOpacity = (page, element, value) =>
+  page.waitForFunction(
+    ([found, wanted]) => getComputedStyle(found).opacity === wanted,
+    [element, value],
+  );
+
 test('a control looks pressed while a finger rests on it, and no longer', async () => {
   const page = await open('/');
   const cdp = await page.context().newCDPSession(page);
   const target = await control(page, 'checkbox', 'Öğle farz').elementHandle();
   const { x, y } = await target.boundingBox();
-  const hasOpacity = (value) =>
-    page.waitForFunction(
-      ([found, wanted]) => getComputedStyle(found).opacity === wanted,
-      [target, value],
-    );
   for (const end of ['touchCancel', 'touchEnd']) {
     await cdp.send('Input.dispatchTouchEvent', {
       type: 'touchStart',
       touchPoints: [{ x: x + 20, y: y + 20 }],
     });
-    await hasOpacity('0.6');
+    await hasOpacity(page, target, '0.6');
     await cdp.send('Input.dispatchTouchEvent', { type: end, touchPoints: [] });
-    await hasOpacity('1');
+    await hasOpacity(page, target, '1');
   }
   assert.equal(await target.getAttribute('aria-checked'), 'true');
+});
+
+test('a day on which a swipe began does not stay pressed', async () => {
+  const page = await open('/takvim');
+  const cdp = await page.context().newCDPSession(page);
+  const day = await control(page, 'button', '13 Ocak 2027').elementHandle();
+  const { x, y } = await day.boundingBox();
+  const touch = (type, by) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 20 + by, y: y + 20 }] });
+  await touch('touchStart', 0);
+  await hasOpacity(page, day, '0.15');
+  for (const by of [10, 20, 30, 40]) await touch('touchMove', by);
+  await hasOpacity(page, day, '1');
 });
 
 test('a touch that scrolls, or that stops a scroll, ticks nothing', async () => {

@@ -104,7 +104,7 @@ export function accountActions({ getState, change, persistence, services, syncSt
       if (!account) return;
       const met = engine.withLink(account, ({ meet }) => meet(side));
       syncStatus.setState({ toMeet: null });
-      await Promise.allSettled([met, engine.syncNow()]);
+      await Promise.all([met.catch(logError), engine.syncNow()]);
     },
 
     /** The local records stay. @returns {Promise<import('./sync/syncStatus.js').SyncProblem | null>} */

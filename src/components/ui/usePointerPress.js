@@ -12,19 +12,19 @@ window.addEventListener('scroll', () => (scrolledAt = performance.now()), {
   passive: true,
 });
 
-// React walks the whole tree twice for each event, and a finger's tap brings these four, to no one.
-for (const type of /** @type {const} */ ([
-  'pointerover',
-  'pointerout',
-  'gotpointercapture',
-  'lostpointercapture',
-])) {
-  window.addEventListener(
-    type,
-    (event) => event.pointerType === 'touch' && event.stopPropagation(),
-    true,
-  );
-}
+/** Takes back the last pressed look, or calls it off if it is still to come. */
+let release = () => {};
+
+// A touch leaves its control by lifting, by scrolling, or when a swipe takes it over.
+window.addEventListener('lostpointercapture', () => release(), true);
+
+// React walks the whole tree twice for each event, and no control needs these four of a finger's.
+/** @param {globalThis.PointerEvent} event */
+const keepFromReact = (event) => event.pointerType === 'touch' && event.stopPropagation();
+window.addEventListener('pointerover', keepFromReact, true);
+window.addEventListener('pointerout', keepFromReact, true);
+window.addEventListener('gotpointercapture', keepFromReact, true);
+window.addEventListener('lostpointercapture', keepFromReact, true);
 
 /** A finger that lands to scroll has moved on by then, and makes no control flash. */
 const PRESSED_AFTER_MS = 50;
@@ -40,17 +40,15 @@ function isWithinTarget({ currentTarget, clientX: x, clientY: y }) {
 export function usePointerPress(onPress, actsOnLift) {
   const [pressed, setPressed] = useState(false);
   const touch = useRef(/** @type {'down' | 'acted' | null} */ (null));
-  /** Takes back the pressed look, or calls it off if it is still to come. */
-  const release = useRef(() => {});
 
   // The look never holds up what the tap does.
   function press() {
-    release.current();
+    release();
     const timer = setTimeout(() => {
       startTransition(() => setPressed(true));
-      release.current = () => startTransition(() => setPressed(false));
+      release = () => startTransition(() => setPressed(false));
     }, PRESSED_AFTER_MS);
-    release.current = () => clearTimeout(timer);
+    release = () => clearTimeout(timer);
   }
 
   const handlers = {
@@ -62,13 +60,12 @@ export function usePointerPress(onPress, actsOnLift) {
     },
     /** @param {PointerEvent} event */
     onPointerUp(event) {
-      release.current();
+      release();
       if (!actsOnLift || touch.current !== 'down' || !isWithinTarget(event)) return;
       touch.current = 'acted';
       onPress(event);
     },
-    onPointerCancel: () => release.current(),
-    onPointerLeave: () => release.current(),
+    onPointerLeave: () => release(),
     /** Calls off the click of a lift that has acted. @param {TouchEvent} event */
     onTouchEnd: (event) => touch.current === 'acted' && event.cancelable && event.preventDefault(),
     /** A key's click has no count. @param {MouseEvent} event */
