@@ -8,7 +8,7 @@ import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from './prayer/praye
 import { firstUncountedDay } from './wrongClock.js';
 
 /**
- * @import { Day } from './calendar/days.js'
+ * @import { Day, Month } from './calendar/days.js'
  * @import { HijriCalendar } from './calendar/hijri.js'
  * @import { Entry, Journal } from './entries.js'
  */
@@ -116,31 +116,48 @@ const fastCountersIn = cachePerInput(
   }),
 );
 
-/** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
- * @returns {Debts} */
-export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
-  const { journal, trackingStart, today, calendar, startingDebts } = input;
-  const { foldFasts, changeOf } = fastCountersIn(calendar);
-  const [months, basis] = [monthsToCount(input), `${trackingStart} ${today} ${uncounted}`];
-  const prayerSteps = foldPrayers(journal, months, basis, (before, month) =>
+/** @param {DebtInput} input @param {Day} uncounted @param {readonly Month[]} months */
+function prayerChanges(input, uncounted, months) {
+  const basis = `${input.trackingStart} ${input.today} ${uncounted}`;
+  const steps = foldPrayers(input.journal, months, basis, (before, month) =>
     sumUpMonth(month, input, uncounted).prayers.map((then, place) => chain(before[place], then)),
   );
-  const fastSteps = foldFasts(journal, months, basis, (before, month) => {
+  return steps.at(-1)?.result ?? NO_PRAYER_CHANGES;
+}
+
+/** @param {DebtInput} input @param {Day} uncounted @param {readonly Month[]} months */
+function fastChange(input, uncounted, months) {
+  const { foldFasts, changeOf } = fastCountersIn(input.calendar);
+  const steps = foldFasts(input.journal, months, uncounted, (before, month) => {
     const { fastDays } = sumUpMonth(month, input, uncounted);
     return fastDays.length > 0 ? chain(before, changeOf(fastDays)) : before;
   });
+  return steps.at(-1)?.result ?? NO_CHANGE;
+}
+
+/** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
+ * @returns {Debts} */
+export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
+  const months = monthsToCount(input);
   const changes = [
-    ...(prayerSteps.at(-1)?.result ?? NO_PRAYER_CHANGES),
-    fastSteps.at(-1)?.result ?? NO_CHANGE,
+    ...prayerChanges(input, uncounted, months),
+    fastChange(input, uncounted, months),
   ];
   const debts = DEBT_KINDS.map((kind, place) => {
     const { missed, madeUp } = changes[place];
-    const starting = startingDebts[kind];
+    const starting = input.startingDebts[kind];
     const owed = applyChange(starting, changes[place]);
     return [kind, { owed, starting, missed, madeUp, surplus: owed - starting - missed + madeUp }];
   });
   return /** @type {Debts} */ (Object.fromEntries(debts));
 }
+
+/** For a preview that needs no fasts. @param {DebtInput} input */
+export const countPrayersOwed = (input) =>
+  prayerChanges(input, firstUncountedDay(input.today), monthsToCount(input)).reduce(
+    (sum, change, place) => sum + applyChange(input.startingDebts[DUE_PRAYERS[place]], change),
+    0,
+  );
 
 /** @param {Debts} debts */
 export const prayersOwed = (debts) =>

@@ -82,7 +82,8 @@ export function monthsBetween(first, last) {
 
 /** @param {Month} month */
 export function monthLength(month) {
-  const number = monthNumberOf(month);
+  // Without slicing, since a count asks this of every month.
+  const number = (month[5] === '1' ? 10 : 0) + Number(month[6]);
   if (number !== 2) return MONTH_LENGTHS[number - 1];
   const year = yearOf(month);
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;
@@ -90,8 +91,8 @@ export function monthLength(month) {
 
 /** How many of the month's days come before `day`. @param {Day} day @param {Month} month */
 export function daysBefore(day, month) {
-  if (day.startsWith(month)) return dateOf(day) - 1;
-  return day > month ? monthLength(month) : 0;
+  if (day < month) return 0;
+  return day.startsWith(month) ? dateOf(day) - 1 : monthLength(month);
 }
 
 /** @param {Month} month @returns {Day[]} */

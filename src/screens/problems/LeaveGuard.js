@@ -1,13 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { Afterwards } from '../../components/frame/Afterwards.js';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { common } from '../../strings/common.js';
 
 /** Asks before its screen is left with something typed and not saved.
  * @param {{ isUnsaved: boolean, title: string, body: string }} props */
-export const LeaveGuard = ({ isUnsaved, ...words }) => isUnsaved && <ActiveGuard {...words} />;
+export const LeaveGuard = ({ isUnsaved, ...words }) =>
+  isUnsaved && (
+    <Afterwards>
+      <ActiveGuard {...words} />
+    </Afterwards>
+  );
 
-/** Apart, since its hook redraws the navigator. @param {{ title: string, body: string }} words */
+/** Apart, and drawn after the typed text, since its hook redraws the navigator. @param {{ title: string, body: string }} words */
 function ActiveGuard(words) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(
