@@ -96,6 +96,34 @@ test('checks 11 and 12: the records appear on a second phone, and an idle return
   assert.ok(push.postData().length <= 300, push.postData());
 });
 
+/** Runs in the page: makes each digest slow, and counts the most that one task holds. */
+function watchDigests() {
+  if (!isSecureContext) return;
+  const digest = crypto.subtle.digest.bind(crypto.subtle);
+  const { port1, port2 } = new MessageChannel();
+  let inThisTask = 0;
+  port1.onmessage = () => (inThisTask = 0);
+  window.digests = { all: 0, mostInOneTask: 0 };
+  crypto.subtle.digest = (...input) => {
+    const start = performance.now();
+    while (performance.now() - start < 5);
+    port2.postMessage(null);
+    window.digests.all++;
+    window.digests.mostInOneTask = Math.max(window.digests.mostInOneTask, ++inThisTask);
+    return digest(...input);
+  };
+}
+
+test('the sync at launch leaves room for a tap between the months that it hashes', async () => {
+  const journal = sampleJournal({ years: 2, today: '2027-01-05' });
+  const page = await open('/ayarlar', { origin, journal, init: watchDigests });
+  await signIn(page, newEmail());
+  await isSynced(page);
+  await Promise.all([page.waitForRequest('**/sync?*'), page.goto('/')]);
+  const { all, mostInOneTask } = await page.evaluate(() => window.digests);
+  assert.ok(all >= 24 && mostInOneTask <= 2, `${mostInOneTask} of ${all}`);
+});
+
 test('someone who never signs in fetches nothing of Firebase, and sends nothing', async () => {
   const page = await open('/', { origin });
   const requests = requestsOf(page);

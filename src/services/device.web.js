@@ -1,5 +1,6 @@
 import { browserAuth } from './browser/auth.js';
 import { browserFiles } from './browser/files.js';
+import { giveWay } from './browser/giveWay.js';
 import { createBrowserNotifier } from './browser/notifier.js';
 import { keepAppOffline } from './browser/offline.js';
 import { requesterFor } from './http.js';
@@ -17,6 +18,9 @@ export const deviceServices = {
   notifier: createBrowserNotifier(),
   auth: browserAuth,
   request: requesterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+
+  // Chromium settles a digest within the same task, so hashing every month would hold up a tap.
+  sha256: (text) => giveWay().then(() => sharedServices.sha256(text)),
 
   // A page that is not served over HTTPS or from localhost has no `navigator.storage`.
   askToKeepStorage: () =>
