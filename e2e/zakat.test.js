@@ -181,15 +181,31 @@ test('with 500 assets, few are drawn, and "Hesapla" brings its result into view'
   });
 });
 
+test('a long list is where it was left, after one of its rows is opened', async () => {
+  const page = await open('/zekat', {
+    origin,
+    journal: await holding(...Array(100).fill(assetOf('try', 'try', '1000'))),
+  });
+  await sees(page, 'group', 'Toplam: 100.000,00 TL');
+  const list = await assetRow(page, 'havl doldu')
+    .first()
+    .evaluateHandle((row) => {
+      while (getComputedStyle(row).overflowY !== 'auto') row = row.parentElement;
+      return row;
+    });
+  await list.evaluate((element) => (element.scrollTop = 4000));
+  await page.waitForTimeout(500);
+  const scrolled = await list.evaluate(({ scrollTop }) => scrollTop);
+  await page.touchscreen.tap(195, 400);
+  await tap(page, 'button', 'Geri');
+  await sees(page, 'button', 'Hesapla');
+  assert.ok(scrolled > 3000);
+  assert.equal(await list.evaluate(({ scrollTop }) => scrollTop), scrolled);
+});
+
 test('Today shows without the zakat screens, and they can be fetched again after a failure', async () => {
   const page = await open('/', { origin });
-  const [entry] = await page
-    .locator('script[src]')
-    .evaluateAll((scripts) =>
-      scripts
-        .map(({ src }) => src)
-        .filter((src) => document.head.querySelector(`[src="${new URL(src).pathname}"]`) === null),
-    );
+  const entry = await page.locator('body script[src]').evaluate(({ src }) => src);
   assert.doesNotMatch(await (await fetch(entry)).text(), /Hesapla/);
   const block = (url) => url.pathname.endsWith('.js') && url.href !== entry;
   await page.route(block, (route) => route.abort());

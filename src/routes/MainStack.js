@@ -1,4 +1,5 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useSelect } from '../store/hooks.js';
 import { selectNeedsGuide } from '../store/settings.js';
 import { STACK_ROUTES } from './routeTable.js';
@@ -6,14 +7,21 @@ import { ScreenLayout } from './ScreenLayout.js';
 import { Shell } from './Shell.js';
 import { Tabs } from './Tabs.js';
 
-const Stack = createStackNavigator();
+const Stack = createNativeStackNavigator();
+
+/** @type {import('@react-navigation/native-stack').NativeStackNavigationOptions} */
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // In a browser this only keeps the screen beneath laid out, which halves the time to go back.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 export function MainStack() {
   const needsGuide = useSelect(selectNeedsGuide);
   const routes = STACK_ROUTES.filter(({ name }) => !needsGuide || name === 'Guide');
   return (
     <Shell>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {!needsGuide && <Stack.Screen name="Tabs" component={Tabs} />}
         {/* The changing key drops the first launch's guide from the stack once it is finished. */}
         <Stack.Group

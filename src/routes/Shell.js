@@ -1,6 +1,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInert } from '../components/ui/useInert.js';
 import { usePalette } from '../theme.js';
 
 /** Keeps every screen clear of the status bar and the keyboard.
@@ -8,11 +9,10 @@ import { usePalette } from '../theme.js';
 export function Shell({ children }) {
   const paddingTop = useSafeAreaInsets().top;
   const backgroundColor = usePalette().background;
-  // A browser would let the keyboard wander behind the open menu.
-  const inert = useDrawerStatus() === 'open';
+  const inert = useInert(useDrawerStatus() === 'open');
   return (
     <KeyboardAvoidingView
-      {...(Platform.OS === 'web' && { inert })}
+      {...inert}
       behavior="padding"
       style={{ flex: 1, paddingTop, backgroundColor }}
     >

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { TabBar } from '../components/frame/TabBar.js';
 import { TAB_ROUTES } from './routeTable.js';
@@ -12,6 +13,7 @@ const DRAW_AHEAD_MS = 400;
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 function LiveTabBar({ state, navigation }) {
+  const isFocused = useIsFocused();
   useEffect(() => {
     const timer = setTimeout(() => navigation.preload('Calendar'), DRAW_AHEAD_MS);
     return () => clearTimeout(timer);
@@ -23,7 +25,7 @@ function LiveTabBar({ state, navigation }) {
     current: index === state.index,
     onPress: () => navigation.navigate(name),
   }));
-  return <TabBar tabs={tabs} />;
+  return <TabBar tabs={tabs} isHidden={!isFocused} />;
 }
 
 export function Tabs() {

@@ -13,7 +13,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
 /**
  * @import { DrawerNavigationProp } from '@react-navigation/drawer'
  * @import { CompositeNavigationProp, NavigatorScreenParams, ParamListBase, RouteProp } from '@react-navigation/native'
- * @import { StackNavigationOptions, StackNavigationProp } from '@react-navigation/stack'
+ * @import { NativeStackNavigationOptions, NativeStackNavigationProp } from '@react-navigation/native-stack'
  */
 
 /**
@@ -24,7 +24,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {import('../components/ui/Icon.js').IconName} [icon] With one, the menu lists it.
  * @property {() => import('react').ComponentType} [loadPrompts] Questions that lie over its foot.
  * @property {boolean} [isTab] Otherwise it opens over the tabs.
- * @property {StackNavigationOptions} [options]
+ * @property {NativeStackNavigationOptions} [options]
  */
 
 /** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Reminders' | 'Settings' | 'Privacy' | 'Guide' | 'NotFound'} RouteName */
@@ -45,7 +45,7 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @template {RouteName} Name
  * @typedef {object} ScreenProps
  * @property {CompositeNavigationProp<
- *   StackNavigationProp<RouteParams, Name>,
+ *   NativeStackNavigationProp<RouteParams, Name>,
  *   DrawerNavigationProp<RouteParams>
  * >} navigation
  * @property {RouteProp<RouteParams, Name>} route

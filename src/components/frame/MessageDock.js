@@ -1,7 +1,8 @@
 import { createContext, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { CONTENT_WIDTH } from '../../theme.js';
+import { View } from 'react-native';
+import { CONTENT_WIDTH, themedStyles } from '../../theme.js';
 import { Box } from '../ui/elements';
+import { useInert } from '../ui/useInert.js';
 
 /** @import { ReactNode } from 'react' */
 
@@ -15,9 +16,10 @@ export const CoveredHeightContext = createContext(0);
 export function MessageDock({ messages, bottomInset, isHidden, children }) {
   // It never shrinks, or content scrolled to its end would slide down when a message goes.
   const [covered, setCovered] = useState(0);
+  const styles = useStyles();
+  const inert = useInert(isHidden);
   return (
-    // A browser would let the keyboard into a tab that lies behind another.
-    <Box {...(Platform.OS === 'web' && { inert: isHidden })} style={styles.screen}>
+    <Box {...inert} style={styles.screen}>
       <CoveredHeightContext value={covered}>{children}</CoveredHeightContext>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
@@ -31,8 +33,9 @@ export function MessageDock({ messages, bottomInset, isHidden, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
+const useStyles = themedStyles((palette) => ({
+  // Hides the screen beneath, also while this one is still being fetched.
+  screen: { flex: 1, backgroundColor: palette.background },
   dock: {
     position: 'absolute',
     width: '100%',
@@ -42,4 +45,4 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 8,
   },
-});
+}));

@@ -4,15 +4,21 @@ import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
+import { useInert } from '../ui/useInert.js';
 
 /** @typedef {{ label: string, icon?: import('../ui/Icon.js').IconName, current: boolean, onPress: () => void }} Destination */
 
 /** Grows with the text size, where the navigator's own bar has a fixed height.
- * @param {{ tabs: Destination[] }} props */
-export function TabBar({ tabs }) {
+ * @param {{ tabs: Destination[], isHidden: boolean }} props */
+export function TabBar({ tabs, isHidden }) {
   const styles = useStyles();
+  const inert = useInert(isHidden);
   return (
-    <Box role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <Box
+      {...inert}
+      role="tablist"
+      style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}
+    >
       {tabs.map(({ label, icon, current, onPress }) => {
         const tone = current ? 'primary' : 'onSurfaceVariant';
         return (

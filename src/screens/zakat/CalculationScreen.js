@@ -1,5 +1,4 @@
 import { PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -19,7 +18,6 @@ import { paymentsTowards, usePaidInYearUpTo, useZakatActions } from './useZakat.
 /** One saved calculation, with every line and price that it rests on.
  * @param {import('../../routes/routeTable.js').ScreenProps<'Calculation'>} props */
 export function CalculationScreen({ navigation, route }) {
-  const isHidden = !useIsFocused();
   const { id } = route.params;
   const { deleteCalculation } = useZakatActions();
   const today = useToday();
@@ -39,7 +37,6 @@ export function CalculationScreen({ navigation, route }) {
   return (
     <>
       <ListScreen
-        isHidden={isHidden}
         title={formatDay(day)}
         onBack={navigation.goBack}
         action={<Button kind="plain" label={common.delete} onPress={() => setAsking(true)} />}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
@@ -12,14 +11,12 @@ import { paymentsTowards } from './useZakat.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'ZakatHistory'>} props */
 export function HistoryScreen({ navigation }) {
-  const isHidden = !useIsFocused();
   const calculations = useSelect(selectCalculations);
   const { payments } = useSelect(selectZakat);
   const [paying, setPaying] = useState(/** @type {string | null} */ (null));
   return (
     <>
       <ListScreen
-        isHidden={isHidden}
         title={zakatTitles.history}
         onBack={navigation.goBack}
         head={

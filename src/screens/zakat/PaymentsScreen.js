@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -17,7 +16,6 @@ import { usePaidInYearUpTo } from './useZakat.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Payments'>} props */
 export function PaymentsScreen({ navigation }) {
-  const isHidden = !useIsFocused();
   const { payments } = useSelect(selectZakat);
   const calculations = useSelect(selectCalculations);
   const paidLastYear = formatMoney(usePaidInYearUpTo(useToday()));
@@ -28,7 +26,6 @@ export function PaymentsScreen({ navigation }) {
   return (
     <>
       <ListScreen
-        isHidden={isHidden}
         title={zakatTitles.payments}
         onBack={navigation.goBack}
         head={

@@ -1,5 +1,4 @@
 import { MAX_ASSETS, PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListScreen } from '../../components/frame/ListScreen.js';
@@ -30,7 +29,6 @@ import { usePaidInYearUpTo, usePrices, useZakatActions } from './useZakat.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Zakat'>} props */
 export function ZakatScreen({ navigation }) {
-  const isHidden = !useIsFocused();
   const actions = useZakatActions();
   const { showToast } = useActions();
   const today = useToday();
@@ -126,7 +124,6 @@ export function ZakatScreen({ navigation }) {
   return (
     <>
       <ListScreen
-        isHidden={isHidden}
         title={zakatTitles.zakat}
         onMenu={navigation.openDrawer}
         action={<Button label={zakatText.calculate} disabled={!calculation} onPress={calculate} />}
