@@ -19,8 +19,8 @@ export const makeDay = (year, month, date) =>
 /** @param {Day | Month} day */
 export const yearOf = (day) => Number(day.slice(0, 4));
 
-/** @param {Day | Month} day @returns {number} 1–12 */
-export const monthNumberOf = (day) => Number(day.slice(5, 7));
+/** Without slicing, since a count asks this of every month. @param {Day | Month} day @returns {number} 1–12 */
+export const monthNumberOf = (day) => Number(day[5]) * 10 + Number(day[6]);
 
 /** @param {Day} day @returns {number} 1–31 */
 export const dateOf = (day) => Number(day.slice(8, 10));
@@ -82,8 +82,7 @@ export function monthsBetween(first, last) {
 
 /** @param {Month} month */
 export function monthLength(month) {
-  // Without slicing, since a count asks this of every month.
-  const number = (month[5] === '1' ? 10 : 0) + Number(month[6]);
+  const number = monthNumberOf(month);
   if (number !== 2) return MONTH_LENGTHS[number - 1];
   const year = yearOf(month);
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0) ? 29 : 28;

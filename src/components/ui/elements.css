@@ -42,3 +42,8 @@
   touch-action: pan-y;
   user-select: none;
 }
+
+/* The second half of a double tap that opens a dialog would select one of its words. */
+[aria-modal='true'] {
+  user-select: none;
+}
