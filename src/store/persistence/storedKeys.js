@@ -24,18 +24,17 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
    * @returns {boolean} whether any of them lacked records that memory has */
   function takeIn(items) {
     const before = getState();
-    const [pages, locked, damaged] = [
-      new Map(before.pages),
-      { ...before.locked },
-      [...before.damaged],
-    ];
+    const [locked, damaged] = [{ ...before.locked }, [...before.damaged]];
+    /** Not a copy of all the pages: each new key comes through here before it is written.
+     * @type {Map<string, import('@ibadet/core/journal/pages.js').Page>} */
+    const changed = new Map();
     let lacked = false;
     for (const [key, text] of items) {
       const { page: stored, fault, outdated } = readPage(key, text, before.today);
-      const known = pageAt(pages, key);
+      const known = changed.get(key) ?? pageAt(before.pages, key);
       const isKnownWhole = known.size > 0 && !locked[key];
       const merged = mergePages(known, stored);
-      if (merged !== known) pages.set(key, merged);
+      if (merged !== known) changed.set(key, merged);
       lastSeen.set(key, text);
 
       if (fault && fault !== 'newer' && text !== null) damagedTexts.set(key, text);
@@ -49,7 +48,7 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
       if (lacks || outdated || (fault && isKnownWhole)) unsaved.add(key);
       lacked ||= lacks;
     }
-    if (!shallow(before.pages, pages)) setState({ pages });
+    if (changed.size > 0) setState({ pages: new Map([...before.pages, ...changed]) });
     if (!shallow(before.locked, locked) || !shallow(before.damaged, damaged))
       setState({ locked, damaged });
     return lacked;
