@@ -92,14 +92,8 @@ export async function tap(page, role, name) {
 }
 
 export const sees = (page, role, name, state) => control(page, role, name, state).waitFor();
-/** A covered screen is still laid out, and so counts as visible. */
 export const seesText = (page, text) =>
-  page
-    .getByText(text)
-    .and(page.locator(':not([inert] *)'))
-    .filter({ visible: true })
-    .first()
-    .waitFor();
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 export const seesAlert = (page, hasText) => page.getByRole('alert').filter({ hasText }).waitFor();
 export const stored = (page) => page.evaluate(() => ({ ...localStorage }));
 export const isAt = (page, path) => page.waitForURL((url) => url.pathname + url.search === path);

@@ -57,7 +57,7 @@ function splitDate(text, monthNames) {
   if (digitsAlone) return digitsAlone.slice(1);
   const fields = text.replace(/\.$/, '').split(/ ?[./,-] ?| /);
   if (fields[0].length === 4) fields.reverse();
-  const named = monthNames.map(fold).indexOf(fold(fields[1] ?? ''));
+  const named = /\D/.test(fields[1] ?? '') ? monthNames.map(fold).indexOf(fold(fields[1])) : -1;
   if (named >= 0) fields[1] = String(named + 1);
   return fields;
 }

@@ -37,6 +37,11 @@
   cursor: pointer;
 }
 
+/* It lies under another screen, and would add to the cost of each frame there. */
+.box[inert] {
+  visibility: hidden;
+}
+
 .pan-area {
   flex-grow: 1;
   touch-action: pan-y;
