@@ -24,7 +24,7 @@ import { selectDeviceId } from './settings.js';
  * @typedef {'recorded' | 'countUnknown' | 'nothingOwed' | 'refused'} MakeUpOutcome */
 
 /** Whether records that the counts rest on cannot be read. @param {State} state */
-const selectCountsInDoubt = ({ locked, damaged }) =>
+export const selectCountsInDoubt = ({ locked, damaged }) =>
   [...Object.keys(locked), ...damaged].some(
     (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
   );

@@ -37,6 +37,8 @@ export const debtText = {
   addedDays: (days, count) => `${days} günlük kaza kaydedildi: ${formatCount(count)} namaz.`,
   daysOutOfRange: `Gün sayısı 1 ile ${MAX_KAZA_DAYS} arasında olmalı.`,
   noPrayerOwed: 'Kaza namazı borcunuz yok.',
+  inDoubt: 'Borç sayısı eksik olabilir',
+  noPrayerShown: 'Bazı kayıtlar okunamadığı için borç görünmüyor. “+1 kaza” ile kaydedin.',
   paceField: 'Günlük hedef',
   /** @param {number} days */
   pace: (days) => `Günde ${days} günlük kaza`,

@@ -43,6 +43,16 @@ test('a failed read offers a retry, not the guide', async () => {
   expect(control('button', 'Kaza borcu: 6')).toBeOnTheScreen();
 });
 
+test('with the starting debts unreadable, Debt never says that nothing is owed', async () => {
+  const { storage } = await begin('2027-01-05');
+  await storage.setItem('pft:startingDebt', '{"v":2,"sab');
+  await openApp({ storage, path: 'kaza' });
+  expect(screen.getByText('Borç sayısı eksik olabilir')).toBeOnTheScreen();
+  await press('button', '1 günlük kaza kıldım');
+  expect(screen.getByText(/okunamadığı için borç görünmüyor/)).toBeOnTheScreen();
+  expect(screen.queryByText(/(namazınız|borcunuz) yok/)).toBeNull();
+});
+
 test('a render error shows the recovery screen, which leads home', async () => {
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),

@@ -8,14 +8,14 @@ import { ProgressBar } from '../ui/ProgressBar.js';
 import { Text } from '../ui/Text.js';
 
 /** The prayers still owed, and how far the user has come.
- * @param {{ owed: number, percent: number | null, madeUpToday: number }} props */
-export function DebtPanel({ owed, percent, madeUpToday }) {
+ * @param {{ owed: number, percent: number | null, madeUpToday: number, isInDoubt: boolean }} props */
+export function DebtPanel({ owed, percent, madeUpToday, isInDoubt }) {
   return (
     <Panel plain style={styles.panel}>
       <LabelledFigure variant="figure" name={debtText.total} figure={formatCount(owed)} />
       <ProgressBar label={debtText.progress} percent={percent ?? 0} />
       <Text variant="smallLabel" tone="goldOnPanel" style={styles.foot}>
-        {debtText.standing(percent, madeUpToday)}
+        {isInDoubt ? debtText.inDoubt : debtText.standing(percent, madeUpToday)}
       </Text>
     </Panel>
   );

@@ -16,7 +16,7 @@ import { InlineNote } from '../../components/ui/InlineNote.js';
 import { selectDebts } from '../../store/debts.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
-import { selectUndoableMakeUps } from '../../store/makeUps.js';
+import { selectCountsInDoubt, selectUndoableMakeUps } from '../../store/makeUps.js';
 import { selectSettings } from '../../store/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { estimateText } from '../../strings/estimate.js';
@@ -31,6 +31,7 @@ export function DebtScreen({ navigation, route }) {
   const addMakeUp = useAddMakeUp();
   const today = useToday();
   const debts = useSelect(selectDebts);
+  const isInDoubt = useSelect(selectCountsInDoubt);
   const entry = useSelect((state) => selectEntry(state, state.today));
   const { kazaPace } = useSelect(selectSettings);
   const undoable = useSelect(useShallow(selectUndoableMakeUps));
@@ -42,7 +43,8 @@ export function DebtScreen({ navigation, route }) {
   /** @param {number} days */
   function recordDays(days) {
     const made = actions.addDaysOfKaza(days);
-    if (made === 'nothingOwed') actions.showToast({ text: debtText.noPrayerOwed });
+    if (made === 'nothingOwed')
+      actions.showToast({ text: isInDoubt ? debtText.noPrayerShown : debtText.noPrayerOwed });
     else if (made !== 'refused')
       actions.showToast({ text: debtText.addedDays(days, made.count), undo: made.undo });
   }
@@ -53,6 +55,7 @@ export function DebtScreen({ navigation, route }) {
         owed={prayersOwed(debts)}
         percent={percentMadeUp(debts)}
         madeUpToday={countMakeUps(entry)}
+        isInDoubt={isInDoubt}
       />
       <DaysOfKazaForm
         onRecord={recordDays}
