@@ -60,6 +60,11 @@ const WEB_ONLY = [
     message: 'Yoga has no automatic minimum. Size from the content, with a numeric minWidth.',
   },
   { selector: 'JSXAttribute[name.name="aria-live"]', message: 'iOS ignores it. Use LiveRegion.' },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+    message: 'A phone draws text only inside Text.',
+  },
 ];
 
 const CLOCK = [

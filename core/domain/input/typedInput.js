@@ -18,7 +18,6 @@ export const MAX_TYPED_LENGTH = 100;
  * @param {string} text */
 export const tidy = (text) =>
   text
-
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) =>
       String(digit.charCodeAt(0) % 16),

@@ -49,7 +49,6 @@ export function SettingsScreen({ navigation }) {
         <HijriSetting />
       </Card>
       <Afterwards>
-        {' '}
         <Card style={styles.card}>
           <AccountControls />
         </Card>
