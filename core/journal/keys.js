@@ -46,11 +46,8 @@ export const dayId = (day) => day.slice(8);
 const ZERO = '0'.charCodeAt(0);
 
 /** The place in its month, from 0, of the day whose id starts at `at`. @param {string} text */
-export const dayIndex = (text, at = 0) =>
-  (text.charCodeAt(at) - ZERO) * 10 + (text.charCodeAt(at + 1) - ZERO) - 1;
+export function dayIndex(text, at = 0) {
+  return (text.charCodeAt(at) - ZERO) * 10 + (text.charCodeAt(at + 1) - ZERO) - 1;
+}
 
 export const DAY_ID_LENGTH = 2;
-
-/** A pattern for the day ids of a month of 28 to 31 days. @param {number} length */
-export const dayIdPattern = (length) =>
-  `(?:0[1-9]|1\\d|${length < 30 ? `2[0-${length - 20}]` : `2\\d|3[0-${length - 30}]`})`;

@@ -8,6 +8,7 @@ import { readTicks } from './kinds/ticks.js';
 import { pageAt } from './pages.js';
 
 /**
+ * @import { Month } from '../domain/calendar/days.js'
  * @import { Journal, MonthEntries } from '../domain/entries.js'
  * @import { Page, Pages } from './pages.js'
  */
@@ -31,19 +32,20 @@ const partialEntriesOfPage = cachePerInput(
 /** The last pages read, of which a tick changes one. @type {{ pages: Pages, journal: Journal }} */
 let lastRead = { pages: new Map(), journal: new Map() };
 
-/** @param {Pages} pages @returns {Journal} */
+/** @param {Pages} pages @returns {Journal} the same one as before if no month has changed */
 function readMonths(pages) {
-  const journal = new Map(lastRead.journal);
+  /** @type {Map<Month, MonthEntries> | undefined} */
+  let changed;
   let keptCount = 0;
   pages.forEach((page, key) => {
     const earlier = lastRead.pages.get(key);
     if (earlier) keptCount++;
     const month = page !== earlier && monthOfKey(key);
-    if (month) journal.set(month, entriesOfPage(page));
+    if (month) (changed ??= new Map(lastRead.journal)).set(month, entriesOfPage(page));
   });
-  if (keptCount < lastRead.pages.size) {
-    for (const month of journal.keys()) if (!pages.has(monthKey(month))) journal.delete(month);
-  }
+  let journal = changed ?? lastRead.journal;
+  if (keptCount < lastRead.pages.size)
+    journal = new Map([...journal].filter(([month]) => pages.has(monthKey(month))));
   lastRead = { pages, journal };
   return journal;
 }

@@ -12,7 +12,7 @@ import { EMPTY_PAGE, VERSION } from './pages.js';
  * @typedef {'damaged' | 'unreadable' | 'newer'} Fault
  */
 
-/** @typedef {{ version: unknown, tables: Record<string, unknown>, fault?: Fault }} Opened */
+/** @typedef {{ stored: Record<string, unknown>, fault?: Fault }} Opened */
 
 /**
  * Finds the tables in text that is no longer JSON, by the names that open them. Tables hold no
@@ -30,8 +30,7 @@ function salvage(text) {
   if (last) last[1] = last[1].replace(isWhole ? /"\}\s*$/ : /(^| )[^ ]*$/, '');
   const version = Number(/^\{"v":(\d+)/.exec(head)?.[1]);
   return {
-    version,
-    tables: Object.fromEntries(tables),
+    stored: { ...Object.fromEntries(tables), v: version },
     fault: isWhole && version ? 'damaged' : 'unreadable',
   };
 }
@@ -39,8 +38,7 @@ function salvage(text) {
 /** @param {string} text @returns {Opened} */
 function open(text) {
   try {
-    const { v: version, ...tables } = JSON.parse(text);
-    return { version, tables };
+    return { stored: Object(JSON.parse(text)) };
   } catch {
     return salvage(text);
   }
@@ -54,12 +52,18 @@ function open(text) {
  */
 export function readPage(key, text, today) {
   if (text === null) return { page: EMPTY_PAGE };
-  const { version, tables, fault } = open(text);
+  const { stored, fault } = open(text);
+  const version = stored.v;
   if (typeof version === 'number' && version > VERSION) return { page: EMPTY_PAGE, fault: 'newer' };
   const outdated = version === 1;
+  const names = Object.keys(stored).filter((name) => name !== 'v');
   const { page, damaged } = outdated
-    ? migrateFormat1(key, Object.entries(tables), today)
-    : checkPage(key, tables);
+    ? migrateFormat1(
+        key,
+        names.map((name) => [name, stored[name]]),
+        today,
+      )
+    : checkPage(key, stored, names);
   const isKnown = outdated || version === VERSION;
   if (!isKnown || (damaged && page.size === 0)) return { page, fault: 'unreadable' };
   return { page, outdated, fault: fault ?? (damaged ? 'damaged' : undefined) };

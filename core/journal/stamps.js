@@ -35,14 +35,16 @@ export function encodeStamp(stamp) {
   return text;
 }
 
-/** @param {string} text @param {number} [at] Where in the text the stamp starts. */
-export function decodeStamp(text, at = 0) {
-  let stamp = 0;
-  for (let place = at; place < at + STAMP_LENGTH; place++) {
-    stamp = stamp * DIGITS.length + VALUES[text.charCodeAt(place)];
-  }
-  return stamp;
+/** @param {string} text @param {number} start @param {number} end */
+export function decodeDigits(text, start, end) {
+  let number = 0;
+  for (let at = start; at < end; at++)
+    number = number * DIGITS.length + VALUES[text.charCodeAt(at)];
+  return number;
 }
+
+/** @param {string} text @param {number} [at] Where in the text the stamp starts. */
+export const decodeStamp = (text, at = 0) => decodeDigits(text, at, at + STAMP_LENGTH);
 
 const LAST_STAMP = decodeStamp('j~~~~~');
 

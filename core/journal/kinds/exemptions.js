@@ -1,9 +1,10 @@
 // "Özel hâl": single days, the beginnings and ends of runs, and the vakit of each.
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf } from '../../domain/exemption/exemptDays.js';
 import { TIMES } from '../../domain/prayer/prayers.js';
-import { defineField, oneOf, sameFieldFor } from '../fields.js';
-import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
-import { inTurn, readRecords, setValues } from '../pages.js';
+import { eachDayValue } from '../dayTables.js';
+import { BY_DAY, defineField, oneOf, sameFieldFor } from '../fields.js';
+import { dayId } from '../keys.js';
+import { inTurn, setValues } from '../pages.js';
 import { DEFAULT_VALUE } from '../tables.js';
 
 /**
@@ -22,28 +23,23 @@ const FIELDS = {
 };
 const NAMES = /** @type {(keyof ExemptRecord)[]} */ (Object.keys(FIELDS));
 
-/** @param {string} day A pattern for the month's day ids. */
-export function exemptFields(day) {
-  const byDay = { id: day, idLength: DAY_ID_LENGTH };
-  return {
-    ...sameFieldFor([FIELDS.marked, FIELDS.ends], defineField(byDay)),
-    ...sameFieldFor([FIELDS.from, FIELDS.until], defineField({ ...byDay, value: oneOf(TIMES) })),
-    [FIELDS.begins]: defineField({ ...byDay, value: oneOf(Object.keys(RUN_LIMITS)) }),
-  };
-}
+export const EXEMPT_FIELDS = {
+  ...sameFieldFor([FIELDS.marked, FIELDS.ends], defineField(BY_DAY)),
+  ...sameFieldFor([FIELDS.from, FIELDS.until], defineField({ ...BY_DAY, value: oneOf(TIMES) })),
+  [FIELDS.begins]: defineField({ ...BY_DAY, value: oneOf(Object.keys(RUN_LIMITS)) }),
+};
 
 /** @param {Page} page @param {Entry[]} entries */
 export function readExemptions(page, entries) {
   for (const name of NAMES) {
-    for (const { id, value } of readRecords(page, FIELDS[name])) {
-      if (value === null) continue;
-      const entry = entries[dayIndex(id)];
-      const exemptRecord = {
+    eachDayValue(page.get(FIELDS[name]), (index, value) => {
+      const entry = entries[index];
+      entry.exemptRecord = {
         ...(entry.exemptRecord ?? NO_EXEMPT_RECORD),
         [name]: value === DEFAULT_VALUE || value,
       };
-      Object.assign(entry, { exemptRecord }, exemptionOf(exemptRecord, false));
-    }
+      Object.assign(entry, exemptionOf(entry.exemptRecord, false));
+    });
   }
 }
 

@@ -1,7 +1,8 @@
 import { FAST_STATUSES } from '../../domain/fasting/fasts.js';
-import { defineField, oneOf } from '../fields.js';
-import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
-import { readRecords, readValue, setValue, setValues } from '../pages.js';
+import { eachDayValue } from '../dayTables.js';
+import { BY_DAY, defineField, oneOf } from '../fields.js';
+import { dayId } from '../keys.js';
+import { readValue, setValue, setValues } from '../pages.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -11,24 +12,18 @@ import { readRecords, readValue, setValue, setValues } from '../pages.js';
  */
 
 const CODES = { kept: 'k', missed: 'm', excused: 'e', madeUp: 'q' };
+const STATUS_BY_CODE = new Map(FAST_STATUSES.map((status) => [CODES[status], status]));
 
-/** @param {string} day A pattern for the month's day ids. */
-export const fastFields = (day) => ({
+export const FAST_FIELDS = {
   // `ek` and `eq` are excused days that remember the fast which "Özel hâl" voided.
-  fast: defineField({
-    id: day,
-    idLength: DAY_ID_LENGTH,
-    value: oneOf([...Object.values(CODES), 'e[kq]']),
-  }),
-});
+  fast: defineField({ ...BY_DAY, value: oneOf([...Object.values(CODES), 'e[kq]']) }),
+};
 
 /** @param {Page} page @param {Entry[]} entries */
-export function readFasts(page, entries) {
-  for (const { id, value } of readRecords(page, 'fast')) {
-    entries[dayIndex(id)].fast =
-      FAST_STATUSES.find((status) => CODES[status] === value?.[0]) ?? null;
-  }
-}
+export const readFasts = (page, entries) =>
+  eachDayValue(page.get('fast'), (index, code) => {
+    entries[index].fast = STATUS_BY_CODE.get(code[0]) ?? null;
+  });
 
 /** @param {Day} day @param {FastStatus | null} status */
 export const editFast = (day, status) => setValue('fast', dayId(day), status && CODES[status]);

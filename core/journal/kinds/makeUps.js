@@ -6,12 +6,12 @@
 //   sabahMakeUps         05AbcXyz000003 05DefUvw000002    3 by one phone, and 2 by another
 //   sabahMakeUpsRemoved  05AbcXyz000001                   1 of the first three taken back: 4 count
 import { DUE_PRAYERS } from '../../domain/prayer/prayers.js';
-import { defineField, sameFieldFor } from '../fields.js';
+import { BY_DAY, defineField, sameFieldFor } from '../fields.js';
 import { ID_LENGTH } from '../ids.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
 import { readRecords, withRecord } from '../pages.js';
-import { STAMP_LENGTH, decodeStamp, digitsPattern } from '../stamps.js';
-import { DEFAULT_VALUE, findRecord } from '../tables.js';
+import { STAMP_LENGTH, decodeDigits, digitsPattern } from '../stamps.js';
+import { DEFAULT_VALUE, decodeRecord, encodeRecord, findRecord, splitTable } from '../tables.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -34,17 +34,18 @@ const NO_MAKE_UPS = DUE_PRAYERS.map(() => 0);
 const ADDITION_FIELDS = DUE_PRAYERS.map(additionsField);
 const REMOVAL_FIELDS = ADDITION_FIELDS.map(removalsField);
 
-/** @param {string} day A pattern for the month's day ids. */
-export const makeUpFields = (day) =>
-  sameFieldFor(
-    [...ADDITION_FIELDS, ...REMOVAL_FIELDS],
-    defineField({
-      id: `${day}${'[\\w~-]'.repeat(ID_LENGTH)}${FORMAT_1_MARK}?`,
-      idLength: TALLY_ID_LENGTH,
-      stamp: `000${digitsPattern(3)}`,
-      clearable: false,
-    }),
-  );
+/** The last digits of a tally's stamp. The others are zeros. */
+const COUNT_DIGITS = 3;
+
+export const MAKE_UP_FIELDS = sameFieldFor(
+  [...ADDITION_FIELDS, ...REMOVAL_FIELDS],
+  defineField({
+    id: `${BY_DAY.id}${'[\\w~-]'.repeat(ID_LENGTH)}${FORMAT_1_MARK}?`,
+    dayIdLength: TALLY_ID_LENGTH,
+    stamp: '0'.repeat(STAMP_LENGTH - COUNT_DIGITS) + digitsPattern(COUNT_DIGITS),
+    clearable: false,
+  }),
+);
 
 /** @param {string} id @param {number} count */
 export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE });
@@ -52,50 +53,50 @@ export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE 
 /** @param {string | undefined} table @param {string} id */
 const countIn = (table, id) => findRecord(table, id)?.stamp ?? 0;
 
-/**
- * Visits each tally of a prayer with the number of its make-ups that still count. It does not split
- * the table, as every month is read at start-up.
- * @param {Page} page @param {number} place In `DUE_PRAYERS`.
- * @param {(table: string, idStart: number, idEnd: number, count: number) => void} visit
- */
-function eachTally(page, place, visit) {
-  const table = page.get(ADDITION_FIELDS[place]) ?? '';
-  const removals = page.has(REMOVAL_FIELDS[place])
-    ? new Map(readRecords(page, REMOVAL_FIELDS[place]).map(({ id, stamp }) => [id, stamp]))
-    : null;
+/** A prayer's table of tallies, less what was taken back.
+ * @param {Page} page @param {number} place In `DUE_PRAYERS`. */
+function talliesLeft(page, place) {
+  if (!page.has(REMOVAL_FIELDS[place])) return page.get(ADDITION_FIELDS[place]) ?? '';
+  const removed = new Map(
+    readRecords(page, REMOVAL_FIELDS[place]).map(({ id, stamp }) => [id, stamp]),
+  );
+  return readRecords(page, ADDITION_FIELDS[place])
+    .map(({ id, stamp }) => encodeRecord(tallyOf(id, Math.max(stamp - (removed.get(id) ?? 0), 0))))
+    .join(' ');
+}
+
+/** It does not split the table, as every month is read at start-up.
+ * @param {string} table @param {number} place @param {Entry[]} entries */
+function readTallies(table, place, entries) {
   for (let at = 0; at < table.length;) {
     const idEnd = at + TALLY_ID_LENGTH + Number(table[at + TALLY_ID_LENGTH] === FORMAT_1_MARK);
-    const count = decodeStamp(table, idEnd) - (removals?.get(table.slice(at, idEnd)) ?? 0);
-    if (count > 0) visit(table, at, idEnd, count);
-    at = idEnd + STAMP_LENGTH + 1;
+    const end = idEnd + STAMP_LENGTH;
+    const count = decodeDigits(table, end - COUNT_DIGITS, end);
+    if (count > 0) {
+      const counts = (entries[dayIndex(table, at)].makeUps ??= NO_MAKE_UPS.slice());
+      /** @type {number[]} */ (counts)[place] += count;
+    }
+    at = end + 1;
   }
 }
 
 /** @param {Page} page @param {Entry[]} entries */
-export function readMakeUps(page, entries) {
-  /** @type {number[][]} */
-  const counts = [];
-  DUE_PRAYERS.forEach((_, place) =>
-    eachTally(page, place, (table, idStart, _idEnd, count) => {
-      const index = dayIndex(table, idStart);
-      entries[index].makeUps = counts[index] ??= NO_MAKE_UPS.slice();
-      counts[index][place] += count;
-    }),
-  );
-}
+export const readMakeUps = (page, entries) =>
+  DUE_PRAYERS.forEach((_, place) => readTallies(talliesLeft(page, place), place, entries));
 
 /** A day's tallies that still count, with those of the phone `deviceId` first.
  * @param {Page} page @param {Day} day @param {DuePrayer} prayer @param {string} deviceId */
-export function talliesOn(page, day, prayer, deviceId) {
-  /** @type {{ id: string, count: number, own: boolean }[]} */
-  const tallies = [];
-  eachTally(page, DUE_PRAYERS.indexOf(prayer), (table, idStart, idEnd, count) => {
-    const id = table.slice(idStart, idEnd);
-    const own = id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK);
-    if (id.startsWith(dayId(day))) tallies.push({ id, count, own });
-  });
-  return tallies.sort((a, b) => Number(b.own) - Number(a.own));
-}
+export const talliesOn = (page, day, prayer, deviceId) =>
+  splitTable(talliesLeft(page, DUE_PRAYERS.indexOf(prayer)))
+    .filter((record) => record.startsWith(dayId(day)))
+    .map(decodeRecord)
+    .filter(({ stamp }) => stamp > 0)
+    .map(({ id, stamp }) => ({
+      id,
+      count: stamp,
+      own: id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK),
+    }))
+    .sort((a, b) => Number(b.own) - Number(a.own));
 
 /** @param {Day} day @param {DuePrayer} prayer @param {string} writer @param {number} count
  * @returns {Edit} */

@@ -1,7 +1,7 @@
 // A field a prayer part, and in it a record for each day on which that part was ticked.
 import { zeroPad } from '../../domain/calendar/days.js';
 import { BIT, NOON_FARZ } from '../../domain/prayer/prayers.js';
-import { defineField, sameFieldFor } from '../fields.js';
+import { BY_DAY, defineField, sameFieldFor } from '../fields.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
 import { inTurn, readValue, setValue, setValues } from '../pages.js';
 import { STAMP_LENGTH } from '../stamps.js';
@@ -17,9 +17,7 @@ import { DEFAULT_VALUE, findRecord } from '../tables.js';
 const PART_IDS = /** @type {PartId[]} */ (Object.keys(BIT));
 const BARE_LENGTH = DAY_ID_LENGTH + STAMP_LENGTH;
 
-/** @param {string} day A pattern for the month's day ids. */
-export const tickFields = (day) =>
-  sameFieldFor(PART_IDS, defineField({ id: day, idLength: DAY_ID_LENGTH }));
+export const TICK_FIELDS = sameFieldFor(PART_IDS, defineField(BY_DAY));
 
 /** Two phones may have recorded one Friday as Cuma and as öğle. The later holds.
  * @param {Page} page @param {string} id @param {Ticks} ticks @returns {Ticks} */
@@ -30,18 +28,20 @@ function withOneNoonFarz(page, id, ticks) {
   return ticks & ~(stampOf('ogleFarz') > stampOf('cuma') ? BIT.cuma : BIT.ogleFarz);
 }
 
-/** Fills in a month's ticks without splitting its tables, as every month is read at start-up.
- * @param {Page} page @param {Entry[]} entries */
-export function readTicks(page, entries) {
-  for (const part of PART_IDS) {
-    const table = page.get(part) ?? '';
-    const bit = BIT[part];
-    for (let at = 0; at < table.length; at += BARE_LENGTH + 1) {
-      const index = dayIndex(table, at);
-      if (table[at + BARE_LENGTH] === '=') at++;
-      else entries[index].ticks |= bit;
-    }
+/** It does not split the table, as every month is read at start-up.
+ * @param {string} table @param {Ticks} bit @param {Entry[]} entries */
+function readPart(table, bit, entries) {
+  for (let at = 0; at < table.length; at += BARE_LENGTH + 1) {
+    const end = at + BARE_LENGTH;
+    if (end < table.length && table[end] === '=') at++;
+    else entries[dayIndex(table, at)].ticks |= bit;
   }
+}
+
+/** @param {Page} page @param {Entry[]} entries */
+export function readTicks(page, entries) {
+  for (const part of PART_IDS) readPart(page.get(part) ?? '', BIT[part], entries);
+  if (!page.has('cuma')) return;
   entries.forEach((entry, index) => {
     if (entry.ticks & BIT.cuma)
       entry.ticks = withOneNoonFarz(page, zeroPad(index + 1), entry.ticks);
