@@ -1,14 +1,15 @@
 import { cachePerInput } from './cachePerInput.js';
 import { addDays, dayAt, toDayNumber } from './calendar/days.js';
 import { dayNumberToHijri } from './calendar/hijri.js';
+import { BLANK_MONTH, entriesOf } from './entries.js';
 import { countedFast, owesFast } from './fasting/fasts.js';
-import { createMonthFold } from './monthFold.js';
-import { cachePerSpan, monthsToCount } from './monthSpans.js';
+import { spanOf } from './monthSpans.js';
 import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from './prayer/prayers.js';
 import { firstUncountedDay } from './wrongClock.js';
+import { cachePerYear } from './yearSums.js';
 
 /**
- * @import { Day, Month } from './calendar/days.js'
+ * @import { Day } from './calendar/days.js'
  * @import { HijriCalendar } from './calendar/hijri.js'
  * @import { Entry, Journal } from './entries.js'
  */
@@ -38,8 +39,8 @@ import { firstUncountedDay } from './wrongClock.js';
 
 /**
  * What a run of days does to any debt `x` that enters it: `max(x + missed - madeUp, floor)`.
- * The rule for one day has that form and keeps it when chained, so a month is summed up once
- * and a tick recounts only its own month.
+ * The rule for one day has that form and keeps it when chained, so a year is summed up once
+ * and a tick recounts only its own year.
  * @typedef {{ missed: number, madeUp: number, floor: number }} DebtChange
  */
 
@@ -57,30 +58,37 @@ function addDay(change, madeUp, missed) {
 /** @returns {DebtChange} */
 const noChange = () => ({ missed: 0, madeUp: 0, floor: 0 });
 
-/** What of a month holds in any Hijri calendar: the prayers' changes, and the days with a fast to count. */
-const sumUpMonth = cachePerSpan(
-  /** @returns {{ prayers: DebtChange[], fastDays: FastDay[] }} */ (
-    entries,
-    { from, to, end },
-    month,
-  ) => {
+/** @param {DebtChange[]} changes @param {Entry['makeUps']} makeUps @param {number} settled */
+function addPrayers(changes, makeUps, settled) {
+  for (let prayer = 0; prayer < changes.length; prayer++)
+    addDay(changes[prayer], makeUps ? makeUps[prayer] : 0, settled & SETTLED_BY[prayer] ? 0 : 1);
+}
+
+/** What of a year holds in any Hijri calendar: the prayers' changes, and the days with a fast to count. */
+const sumUpYears = cachePerYear((months, input, uncounted) => {
+  const prayers = DUE_PRAYERS.map(noChange);
+  /** @type {FastDay[]} */
+  const fastDays = [];
+  for (const month of months) {
+    const entries = entriesOf(input.journal, month);
+    const { from, to, end } = spanOf(month, input, uncounted);
+    if (entries === BLANK_MONTH) {
+      for (const change of prayers) addDay(change, 0, Math.max(to - from, 0));
+      continue;
+    }
     const first = toDayNumber(dayAt(month, 0));
-    const prayers = DUE_PRAYERS.map(noChange);
-    /** @type {FastDay[]} */
-    const fastDays = [];
     for (let index = 0; index < end; index++) {
       const entry = entries[index];
-      const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
-      for (let prayer = 0; prayer < prayers.length; prayer++) {
-        const madeUp = entry.makeUps ? entry.makeUps[prayer] : 0;
-        const missed = settled & SETTLED_BY[prayer] ? 0 : 1;
-        if (madeUp || missed) addDay(prayers[prayer], madeUp, missed);
-      }
+      addPrayers(
+        prayers,
+        entry.makeUps,
+        index >= from && index < to ? settledParts(entry) : ALL_PARTS,
+      );
       if (entry.fast || entry.exemptFromFast) fastDays.push({ dayNumber: first + index, entry });
     }
-    return { prayers, fastDays };
-  },
-);
+  }
+  return { prayers, fastDays };
+});
 
 /** @param {FastDay[]} fastDays @param {HijriCalendar} calendar */
 function sumUpFasts(fastDays, calendar) {
@@ -94,70 +102,37 @@ function sumUpFasts(fastDays, calendar) {
   return change;
 }
 
-/** @param {number} owed @param {DebtChange} change */
-const applyChange = (owed, { missed, madeUp, floor }) => Math.max(owed + missed - madeUp, floor);
-
-/** @param {DebtChange} first @param {DebtChange} then @returns {DebtChange} */
-const chain = (first, then) => ({
-  missed: first.missed + then.missed,
-  madeUp: first.madeUp + then.madeUp,
-  floor: applyChange(first.floor, then),
-});
-
-const NO_CHANGE = noChange();
-const NO_PRAYER_CHANGES = DUE_PRAYERS.map(() => NO_CHANGE);
-const foldPrayers = createMonthFold(NO_PRAYER_CHANGES);
-
 /** Only fasts are counted again when the Hijri calendar changes. */
-const fastCountersIn = cachePerInput(
-  /** @param {HijriCalendar} calendar */ (calendar) => ({
-    foldFasts: createMonthFold(NO_CHANGE),
-    changeOf: cachePerInput(/** @param {FastDay[]} days */ (days) => sumUpFasts(days, calendar)),
-  }),
+const fastChangesIn = cachePerInput(
+  /** @param {HijriCalendar} calendar */ (calendar) =>
+    cachePerInput(/** @param {FastDay[]} days */ (days) => sumUpFasts(days, calendar)),
 );
 
-/** @param {DebtInput} input @param {Day} uncounted @param {readonly Month[]} months */
-function prayerChanges(input, uncounted, months) {
-  const basis = `${input.trackingStart} ${input.today} ${uncounted}`;
-  const steps = foldPrayers(input.journal, months, basis, (before, month) =>
-    sumUpMonth(month, input, uncounted).prayers.map((then, place) => chain(before[place], then)),
-  );
-  return steps.at(-1)?.result ?? NO_PRAYER_CHANGES;
-}
-
-/** @param {DebtInput} input @param {Day} uncounted @param {readonly Month[]} months */
-function fastChange(input, uncounted, months) {
-  const { foldFasts, changeOf } = fastCountersIn(input.calendar);
-  const steps = foldFasts(input.journal, months, uncounted, (before, month) => {
-    const { fastDays } = sumUpMonth(month, input, uncounted);
-    return fastDays.length > 0 ? chain(before, changeOf(fastDays)) : before;
-  });
-  return steps.at(-1)?.result ?? NO_CHANGE;
+/** @param {number} starting @param {DebtChange[]} changes In order. @returns {Debt} */
+function debtAfter(starting, changes) {
+  const debt = { owed: starting, starting, missed: 0, madeUp: 0, surplus: 0 };
+  for (const { missed, madeUp, floor } of changes) {
+    debt.owed = Math.max(debt.owed + missed - madeUp, floor);
+    debt.missed += missed;
+    debt.madeUp += madeUp;
+  }
+  debt.surplus = debt.owed - starting - debt.missed + debt.madeUp;
+  return debt;
 }
 
 /** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
  * @returns {Debts} */
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
-  const months = monthsToCount(input);
-  const changes = [
-    ...prayerChanges(input, uncounted, months),
-    fastChange(input, uncounted, months),
-  ];
+  const years = sumUpYears(input, uncounted);
+  const fastChangeOf = fastChangesIn(input.calendar);
   const debts = DEBT_KINDS.map((kind, place) => {
-    const { missed, madeUp } = changes[place];
-    const starting = input.startingDebts[kind];
-    const owed = applyChange(starting, changes[place]);
-    return [kind, { owed, starting, missed, madeUp, surplus: owed - starting - missed + madeUp }];
+    const changes = years.map(({ prayers, fastDays }) =>
+      kind === 'fast' ? fastChangeOf(fastDays) : prayers[place],
+    );
+    return [kind, debtAfter(input.startingDebts[kind], changes)];
   });
   return /** @type {Debts} */ (Object.fromEntries(debts));
 }
-
-/** For a preview that needs no fasts. @param {DebtInput} input */
-export const countPrayersOwed = (input) =>
-  prayerChanges(input, firstUncountedDay(input.today), monthsToCount(input)).reduce(
-    (sum, change, place) => sum + applyChange(input.startingDebts[DUE_PRAYERS[place]], change),
-    0,
-  );
 
 /** @param {Debts} debts */
 export const prayersOwed = (debts) =>

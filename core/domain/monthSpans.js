@@ -1,4 +1,4 @@
-// The debt and the statistics both sum up a month once, and again only when it changes.
+// Which months, and which days of each, the debt and the statistics count.
 import { cachePerInput, cached, cachedRecently } from './cachePerInput.js';
 import { daysBefore, monthOf, monthsBetween } from './calendar/days.js';
 import { entriesOf } from './entries.js';
@@ -14,21 +14,26 @@ import { entriesOf } from './entries.js';
  * @typedef {{ from: number, to: number, end: number }} Span
  */
 
+/** @param {Month} month @param {TrackedJournal} input @param {Day} uncounted @returns {Span} */
+export const spanOf = (month, { trackingStart, today }, uncounted) => ({
+  from: daysBefore(trackingStart ?? today, month),
+  to: daysBefore(today, month),
+  end: daysBefore(uncounted, month),
+});
+
 /**
- * Blank months share their entries and so their sums, which may use `month` only for a marked day.
+ * Sums up a month once, and again only when it changes. Blank months share their sums.
  * @template Sums
- * @param {(entries: MonthEntries, span: Span, month: Month) => Sums} sumUp
+ * @param {(entries: MonthEntries, span: Span) => Sums} sumUp
  * @returns {(month: Month, input: TrackedJournal, uncounted: Day) => Sums}
  */
 export function cachePerSpan(sumUp) {
   const sumsOf = cachePerInput(() => /** @type {Map<number, Sums>} */ (new Map()));
-  return (month, { journal, trackingStart, today }, uncounted) => {
-    const from = daysBefore(trackingStart ?? today, month);
-    const to = daysBefore(today, month);
-    const end = daysBefore(uncounted, month);
-    const entries = entriesOf(journal, month);
-    const key = (from * 32 + to) * 32 + end;
-    return cached(sumsOf(entries), key, () => sumUp(entries, { from, to, end }, month));
+  return (month, input, uncounted) => {
+    const span = spanOf(month, input, uncounted);
+    const entries = entriesOf(input.journal, month);
+    const key = (span.from * 32 + span.to) * 32 + span.end;
+    return cached(sumsOf(entries), key, () => sumUp(entries, span));
   };
 }
 

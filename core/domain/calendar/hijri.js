@@ -16,6 +16,8 @@ export const RAMAZAN = 9;
 export const SEVVAL = 10;
 export const ZILHICCE = 12;
 
+const MEAN_MONTH_DAYS = 29.53;
+
 export const HIJRI_YEARS = LONG_MONTHS.map((_, index) => FIRST_YEAR + index);
 
 /** A month's place in a `HijriCalendar`. @param {HijriMonth} hijri */
@@ -28,8 +30,8 @@ export const toHijri = (day, starts) => dayNumberToHijri(toDayNumber(day), start
  * @param {number} dayNumber @param {HijriCalendar} starts @returns {HijriDate | null} null outside the table */
 export function dayNumberToHijri(dayNumber, starts) {
   if (dayNumber < starts[0] || dayNumber >= starts[starts.length - 1]) return null;
-  // No month is longer than 30 days, so this guess never overshoots.
-  let index = Math.floor((dayNumber - starts[0]) / 30);
+  let index = Math.min(Math.floor((dayNumber - starts[0]) / MEAN_MONTH_DAYS), starts.length - 1);
+  while (starts[index] > dayNumber) index--;
   while (starts[index + 1] <= dayNumber) index++;
   return {
     year: FIRST_YEAR + Math.floor(index / 12),

@@ -1,24 +1,21 @@
 // Only a run's first day and its end are stored. The days between are derived, so it goes on while
 // the app is closed, and an end from any phone closes it.
-import { cachePerInput, cached } from '../cachePerInput.js';
-import { addDays, dayAt, daysBefore, monthOf } from '../calendar/days.js';
-import { BLANK_MONTH, entriesOf, entryOf } from '../entries.js';
-import { createMonthFold } from '../monthFold.js';
+import { cachePerInput } from '../cachePerInput.js';
+import { addDays, dayAt, daysBefore, daysFrom, monthOf } from '../calendar/days.js';
+import { entriesOf, entryOf } from '../entries.js';
 import { listMonths } from '../monthSpans.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
 
 /**
  * @import { Day, Month } from '../calendar/days.js'
- * @import { Journal, MonthEntries } from '../entries.js'
+ * @import { Entry, Journal, MonthEntries } from '../entries.js'
  * @import { Run } from './exemptDays.js'
  */
 /** `run` is the one that no end has closed, even if it is past its limit.
  * @typedef {{ entries: MonthEntries, run: Run | null }} CarriedMonth */
 
-/** The first day on which a run can no longer be on. */
-export const dayPastLimit = cachePerInput(
-  /** @param {Run} run */ ({ first, kind }) => addDays(first, RUN_LIMITS[kind]),
-);
+/** The first day on which a run can no longer be on. @param {Run} run */
+export const dayPastLimit = ({ first, kind }) => addDays(first, RUN_LIMITS[kind]);
 
 const hasBeginning = cachePerInput(
   /** @param {MonthEntries} entries */ (entries) =>
@@ -29,30 +26,42 @@ const hasBeginning = cachePerInput(
  * @returns {CarriedMonth} */
 function carryThrough(month, marked, dayCount, open) {
   let run = open;
-  const entries = marked.map((entry, index) => {
+  let firstIndex = open ? daysFrom(dayAt(month, 0), open.first) : 0;
+  /** @type {Entry[] | undefined} */
+  let entries;
+  for (let index = 0; index < dayCount; index++) {
+    const entry = marked[index];
     const record = entry.exemptRecord ?? NO_EXEMPT_RECORD;
-    if (index >= dayCount || !(run || record.begins)) return entry;
-    const day = dayAt(month, index);
-    const carried = run && day < dayPastLimit(run) ? run : null;
-    // Two phones may each have begun the same run, and then the earlier day holds.
-    const begun = record.begins && {
-      first: carried?.first ?? day,
-      kind: carried?.kind === 'postnatal' ? carried.kind : record.begins,
-    };
-    const current = begun ?? carried;
-    run = record.ends ? null : (current ?? run);
-    if (!current) return entry;
-    const { exempt, exemptParts, exemptFromFast } = exemptionOf(record, carried !== null);
-    return { ...entry, exempt, exemptParts, exemptFromFast, run: current };
-  });
-  return { entries, run };
+    const carried = run && index - firstIndex < RUN_LIMITS[run.kind] ? run : null;
+    if (record.begins) {
+      // Two phones may each have begun the same run, and then the earlier day holds.
+      if (!carried) firstIndex = index;
+      run = {
+        first: carried?.first ?? dayAt(month, index),
+        kind: carried?.kind === 'postnatal' ? carried.kind : record.begins,
+      };
+    }
+    if (record.begins || carried) {
+      const { exempt, exemptParts, exemptFromFast } = exemptionOf(record, carried !== null);
+      (entries ??= [...marked])[index] = { ...entry, exempt, exemptParts, exemptFromFast, run };
+    }
+    if (record.ends) run = null;
+  }
+  return { entries: entries ?? marked, run };
 }
 
-const carriedMonths = cachePerInput(() => /** @type {Map<string, CarriedMonth>} */ (new Map()));
+/** @type {Map<Month, CarriedMonth & { marked: MonthEntries, dayCount: number, open: Run | null }>} */
+const lastCarried = new Map();
 
-/** @type {CarriedMonth} */
-const NO_RUN = { entries: BLANK_MONTH, run: null };
-const foldRuns = createMonthFold(NO_RUN);
+/** A month that has not changed keeps its entries, and so is not recounted. @type {typeof carryThrough} */
+function carryOnce(month, marked, dayCount, open) {
+  const last = lastCarried.get(month);
+  if (last?.marked === marked && last.dayCount === dayCount && last.open === open) return last;
+  const { entries, run } = carryThrough(month, marked, dayCount, open);
+  const carried = { entries, run, marked, dayCount, open };
+  lastCarried.set(month, carried);
+  return carried;
+}
 
 /**
  * @param {Journal} marked @param {Day} today
@@ -67,18 +76,15 @@ export function carryRuns(marked, today) {
   if (!firstMonth) return { journal: marked, lapsedRun: null };
 
   const tomorrow = addDays(today, 1);
-  const months = listMonths(firstMonth, monthOf(today));
-  const steps = foldRuns(marked, months, today, ({ run }, month) => {
-    const entries = entriesOf(marked, month);
-    if (!run && !hasBeginning(entries)) return NO_RUN;
-    const dayCount = daysBefore(tomorrow, month);
-    const key = `${month} ${dayCount} ${run?.first} ${run?.kind}`;
-    return cached(carriedMonths(entries), key, () => carryThrough(month, entries, dayCount, run));
-  });
-
   const journal = new Map(marked);
-  for (const { month, result } of steps) if (result !== NO_RUN) journal.set(month, result.entries);
-  const run = steps.at(-1)?.result.run;
+  /** @type {Run | null} */
+  let run = null;
+  for (const month of listMonths(firstMonth, monthOf(today))) {
+    const entries = entriesOf(marked, month);
+    const carried = carryOnce(month, entries, daysBefore(tomorrow, month), run);
+    if (carried.entries !== entries) journal.set(month, carried.entries);
+    run = carried.run;
+  }
   return { journal, lapsedRun: run && dayPastLimit(run) <= today ? run : null };
 }
 
