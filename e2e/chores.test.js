@@ -145,3 +145,10 @@ test('Statistics shows a year, and a cell opens its month', async () => {
   await sees(page, 'button', '6 Kasım 2026');
   await isAt(page, '/takvim?ay=2026-11');
 });
+
+test('a link to a month stays on it once the tabs are drawn ahead', async () => {
+  const page = await open('/takvim?ay=2026-11', { journal: await journalOf() });
+  await page.locator('[aria-label^="Kaza borcu:"]').waitFor({ state: 'attached' });
+  await sees(page, 'button', '6 Kasım 2026');
+  await isAt(page, '/takvim?ay=2026-11');
+});

@@ -8,14 +8,17 @@ import { useReminderTaps } from './useReminderTaps.js';
 
 const Tab = createBottomTabNavigator();
 
-/** The calendar is drawn out of sight once Today is up, so that a tap only has to show it. */
+/** The other tab is drawn out of sight once the first is up, so that a tap only has to show it. */
 const DRAW_AHEAD_MS = 400;
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 function LiveTabBar({ state, navigation }) {
   const isFocused = useIsFocused();
   useEffect(() => {
-    const timer = setTimeout(() => navigation.preload('Calendar'), DRAW_AHEAD_MS);
+    const timer = setTimeout(() => {
+      // Preloading replaces a tab's params, so each is given its own again.
+      for (const { name, params } of navigation.getState().routes) navigation.preload(name, params);
+    }, DRAW_AHEAD_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
 
