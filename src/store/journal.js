@@ -46,6 +46,9 @@ export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 
 /** What belongs to the device, such as prices, does not count.
  * @param {State['pages']} pages @param {State['pages']} before */
-export const journalChanged = (pages, before) =>
-  pages !== before &&
-  [...pages].some(([key, page]) => page !== before.get(key) && isJournalKey(key));
+export function journalChanged(pages, before) {
+  let isChanged = false;
+  if (pages !== before)
+    pages.forEach((page, key) => (isChanged ||= page !== before.get(key) && isJournalKey(key)));
+  return isChanged;
+}

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 
-/** Drawn just after the rest of its screen: for what lies below the fold, or can wait a frame.
+/** Drawn and redrawn just after the rest of its screen: for what lies below the fold, or can wait a frame.
  * @param {{ children: import('react').ReactNode }} props */
 export function Afterwards({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+  return useDeferredValue(children, null);
 }
