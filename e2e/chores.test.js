@@ -147,7 +147,7 @@ test('Statistics shows a year, and a cell opens its month', async () => {
 });
 
 test('a link to a month stays on it once the tabs are drawn ahead', async () => {
-  const page = await open('/takvim?ay=2026-11', { journal: await journalOf() });
+  const page = await open('/takvim?ay=2026-11');
   await page.locator('[aria-label^="Kaza borcu:"]').waitFor({ state: 'attached' });
   await sees(page, 'button', '6 Kasım 2026');
   await isAt(page, '/takvim?ay=2026-11');

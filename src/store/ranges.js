@@ -1,5 +1,5 @@
 import { findAbsence } from '@ibadet/core/domain/absence.js';
-import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { addDays, dayAt } from '@ibadet/core/domain/calendar/days.js';
 import { additionsIn, monthsOfFill } from '@ibadet/core/domain/rangeFill.js';
 import { SETTINGS_KEY, monthKey } from '@ibadet/core/journal/keys.js';
 import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
@@ -31,11 +31,12 @@ export const selectAbsence = cachePerJournal((state) =>
   findAbsence(selectDebtInput(state), selectSettings(state).leftOwedUntil),
 );
 
-/** @param {Fill['kind']} kind @param {Addition[]} additions */
-function editFor(kind, additions) {
-  const days = additions.map(({ day }) => day);
+/** @param {string} month @param {Fill['kind']} kind @param {Addition[]} additions */
+function editFor(month, kind, additions) {
+  const gains = additions.map(({ index, ticks }) => ({ day: dayAt(month, index), ticks }));
+  const days = gains.map(({ day }) => day);
   if (kind === 'exempt') return editExemptions(days, { marked: true, from: null, until: null });
-  return kind === 'fast' ? markFastsKept(days) : addTicks(additions);
+  return kind === 'fast' ? markFastsKept(days) : addTicks(gains);
 }
 
 /** @param {Tools} tools */
@@ -77,7 +78,9 @@ export function rangeActions({ getState, setState, persistence, change }) {
         months.flatMap((month) => {
           const additions = additionsIn(month, fill, selectFillInput(getState()));
           dayCount += additions.length;
-          return additions.length > 0 ? [[monthKey(month), editFor(fill.kind, additions)]] : [];
+          return additions.length > 0
+            ? [[monthKey(month), editFor(month, fill.kind, additions)]]
+            : [];
         }),
       );
       return { dayCount, undo: () => changeInSlices(undoEdits, (edits) => edits) };

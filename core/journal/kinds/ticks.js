@@ -66,11 +66,11 @@ export const editTicks = (day, change) => (page, now) => {
   return inTurn(edits)(page, now);
 };
 
-/** @param {{ day: Day, ticks?: Ticks }[]} additions Of one month. @returns {Edit} */
+/** @param {{ day: Day, ticks: Ticks }[]} additions Of one month. @returns {Edit} */
 export const addTicks = (additions) =>
   inTurn(
     PART_IDS.map((part) => {
-      const gaining = additions.filter(({ ticks = 0 }) => ticks & BIT[part]);
+      const gaining = additions.filter(({ ticks }) => ticks & BIT[part]);
       return setValues(
         part,
         gaining.map(({ day }) => [dayId(day), DEFAULT_VALUE]),
