@@ -5,27 +5,35 @@ import { monthsToCount } from './monthSpans.js';
 
 /**
  * @import { Day, Month } from './calendar/days.js'
+ * @import { Journal, MonthEntries } from './entries.js'
  * @import { TrackedJournal } from './monthSpans.js'
  */
 
+/** The months of one year that are counted. `name` lists them, and `after` sorts after their days.
+ * @typedef {{ months: Month[], name: string, after: string }} Year */
+
 const inYears = cachePerInput(
-  /** @param {readonly Month[]} all In order. */ (all) => {
+  /** @param {readonly Month[]} all In order. @returns {Year[]} */ (all) => {
     const years = [];
     for (let first = 0, end = 1; first < all.length; end++) {
-      const year = yearOf(all[first]);
-      if (end < all.length && yearOf(all[end]) === year) continue;
-      years.push({ year, months: all.slice(first, end), after: dayAt(all[end - 1], 31) });
+      if (end < all.length && yearOf(all[end]) === yearOf(all[first])) continue;
+      const months = all.slice(first, end);
+      years.push({ months, name: months.join(), after: dayAt(all[end - 1], 31) });
       first = end;
     }
     return years;
   },
 );
 
-/** @param {string} text @param {string} least @param {string} most */
-const clamp = (text, least, most) => (text < least ? least : text > most ? most : text);
+/** All days before a year count alike for it, as do all after it. @param {Day} day @param {Year} year */
+const clampTo = (day, { months, after }) => (day < months[0] ? '' : day > after ? after : day);
 
-/** @param {unknown[]} a @param {unknown[]} b */
-const isSame = (a, b) => a.length === b.length && a.every((part, at) => part === b[at]);
+/** @param {Journal} journal @param {Month[]} months @param {MonthEntries[]} entries */
+function stillHolds(journal, months, entries) {
+  for (let place = 0; place < months.length; place++)
+    if (entriesOf(journal, months[place]) !== entries[place]) return false;
+  return true;
+}
 
 /** For each year, so that a few previews do not push out the journal's own. */
 const SUMS_KEPT = 4;
@@ -38,23 +46,26 @@ const SUMS_KEPT = 4;
  * @returns {(input: TrackedJournal, uncounted: Day) => Sums[]} in order
  */
 export function cachePerYear(sumUp) {
-  /** @type {Map<number, { basis: unknown[], sums: Sums }[]>} */
+  /** @type {Map<string, { from: string, to: string, end: string, entries: MonthEntries[], sums: Sums }[]>} */
   const recent = new Map();
 
-  return (input, uncounted) => {
-    const days = [input.trackingStart ?? input.today, input.today, uncounted];
-    return inYears(monthsToCount(input))
-      .filter(({ months }) => months[0] < uncounted)
-      .map(({ year, months, after }) => {
-        /** @type {unknown[]} */
-        const basis = days.map((day) => clamp(day, months[0], after));
-        for (const month of months) basis.push(month, entriesOf(input.journal, month));
-        const kept = recent.get(year) ?? [];
-        const known = kept.find((earlier) => isSame(earlier.basis, basis));
-        if (known) return known.sums;
-        const sums = sumUp(months, input, uncounted);
-        recent.set(year, [{ basis, sums }, ...kept].slice(0, SUMS_KEPT));
-        return sums;
-      });
-  };
+  /** @param {Year} year @param {TrackedJournal} input @param {Day} uncounted */
+  function sumsOf(year, input, uncounted) {
+    const { journal, trackingStart, today } = input;
+    const from = clampTo(trackingStart ?? today, year);
+    const to = clampTo(today, year);
+    const end = clampTo(uncounted, year);
+    const kept = recent.get(year.name) ?? [];
+    for (const known of kept) {
+      const hasSameDays = known.from === from && known.to === to && known.end === end;
+      if (hasSameDays && stillHolds(journal, year.months, known.entries)) return known.sums;
+    }
+    const sums = sumUp(year.months, input, uncounted);
+    const entries = year.months.map((month) => entriesOf(journal, month));
+    recent.set(year.name, [{ from, to, end, entries, sums }, ...kept].slice(0, SUMS_KEPT));
+    return sums;
+  }
+
+  return (input, uncounted) =>
+    inYears(monthsToCount(input)).map((year) => sumsOf(year, input, uncounted));
 }

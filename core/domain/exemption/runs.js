@@ -1,7 +1,7 @@
 // Only a run's first day and its end are stored. The days between are derived, so it goes on while
 // the app is closed, and an end from any phone closes it.
 import { cachePerInput } from '../cachePerInput.js';
-import { addDays, dayAt, daysBefore, daysFrom, monthOf } from '../calendar/days.js';
+import { addDays, dateOf, dayAt, daysFrom, monthLength, monthOf } from '../calendar/days.js';
 import { entriesOf, entryOf } from '../entries.js';
 import { listMonths } from '../monthSpans.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
@@ -22,9 +22,11 @@ const hasBeginning = cachePerInput(
     entries.some(({ exemptRecord }) => exemptRecord?.begins),
 );
 
-/** @param {Month} month @param {MonthEntries} marked @param {number} dayCount @param {Run | null} open
+/** @param {Month} month @param {MonthEntries} marked @param {Run | null} open
+ * @param {Day | null} today For its own month; earlier ones are carried to their end.
  * @returns {CarriedMonth} */
-function carryThrough(month, marked, dayCount, open) {
+function carryThrough(month, marked, open, today) {
+  const dayCount = today ? dateOf(today) : monthLength(month);
   let run = open;
   let firstIndex = open ? daysFrom(dayAt(month, 0), open.first) : 0;
   /** @type {Entry[] | undefined} */
@@ -50,15 +52,15 @@ function carryThrough(month, marked, dayCount, open) {
   return { entries: entries ?? marked, run };
 }
 
-/** @type {Map<Month, CarriedMonth & { marked: MonthEntries, dayCount: number, open: Run | null }>} */
+/** @type {Map<Month, CarriedMonth & { marked: MonthEntries, open: Run | null, today: Day | null }>} */
 const lastCarried = new Map();
 
 /** A month that has not changed keeps its entries, and so is not recounted. @type {typeof carryThrough} */
-function carryOnce(month, marked, dayCount, open) {
+function carryOnce(month, marked, open, today) {
   const last = lastCarried.get(month);
-  if (last?.marked === marked && last.dayCount === dayCount && last.open === open) return last;
-  const { entries, run } = carryThrough(month, marked, dayCount, open);
-  const carried = { entries, run, marked, dayCount, open };
+  if (last?.marked === marked && last.open === open && last.today === today) return last;
+  const { entries, run } = carryThrough(month, marked, open, today);
+  const carried = { entries, run, marked, open, today };
   lastCarried.set(month, carried);
   return carried;
 }
@@ -75,13 +77,13 @@ export function carryRuns(marked, today) {
   });
   if (!firstMonth) return { journal: marked, lapsedRun: null };
 
-  const tomorrow = addDays(today, 1);
+  const thisMonth = monthOf(today);
   const journal = new Map(marked);
   /** @type {Run | null} */
   let run = null;
-  for (const month of listMonths(firstMonth, monthOf(today))) {
+  for (const month of listMonths(firstMonth, thisMonth)) {
     const entries = entriesOf(marked, month);
-    const carried = carryOnce(month, entries, daysBefore(tomorrow, month), run);
+    const carried = carryOnce(month, entries, run, month === thisMonth ? today : null);
     if (carried.entries !== entries) journal.set(month, carried.entries);
     run = carried.run;
   }
