@@ -8,7 +8,8 @@ import { useReminderTaps } from './useReminderTaps.js';
 
 const Tab = createBottomTabNavigator();
 
-/** The other tab is drawn out of sight once the first is up, so that a tap only has to show it. */
+/** Drawn out of sight once the first screen is up, so that a tap only has to show them. */
+const DRAWN_AHEAD = ['Today', 'Calendar'];
 const DRAW_AHEAD_MS = 400;
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
@@ -17,7 +18,8 @@ function LiveTabBar({ state, navigation }) {
   useEffect(() => {
     const timer = setTimeout(() => {
       // Preloading replaces a tab's params, so each is given its own again.
-      for (const { name, params } of navigation.getState().routes) navigation.preload(name, params);
+      for (const { name, params } of navigation.getState().routes)
+        if (DRAWN_AHEAD.includes(name)) navigation.preload(name, params);
     }, DRAW_AHEAD_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
