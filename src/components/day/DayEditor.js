@@ -3,14 +3,13 @@ import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
-import { TEXT_SCALE } from '../../theme.js';
-import { Button } from '../ui/Button.js';
 import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { ExemptSwitch } from './ExemptSwitch.js';
 import { FastControl } from './FastControl.js';
 import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
+import { TickAllButton } from './TickAllButton.js';
 
 /**
  * @import { Time } from '@ibadet/core/domain/prayer/prayers.js'
@@ -74,12 +73,10 @@ export function DayEditor({
       {fastsFirst && fast}
       <Row style={styles.head}>
         {!closedNote && (
-          <Button
+          <TickAllButton
             label={lastNight ? prayerText.tickAllYesterday : prayerText.tickAll}
-            icon={allPrayed ? 'check-all' : 'check'}
-            kind="tonal"
+            isDone={allPrayed}
             onPress={bulkDay.onTickAll}
-            style={styles.tickAll}
           />
         )}
         {(offersExempt || entry.exempt) && (
@@ -112,6 +109,5 @@ export function DayEditor({
 
 const styles = StyleSheet.create({
   head: { gap: 0, justifyContent: 'flex-end' },
-  tickAll: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * TEXT_SCALE, paddingHorizontal: 6 },
   cards: { gap: 6 },
 });

@@ -21,6 +21,7 @@ const TONES = /** @type {const} */ ({
  * @param {keyof typeof TONES} [props.kind]
  * @param {import('./Icon.js').IconName} [props.icon]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
+ * @param {import('react').ReactNode} [props.children] In place of an icon.
  */
 export function Button({
   label,
@@ -31,6 +32,7 @@ export function Button({
   disabled,
   expanded,
   style,
+  children,
 }) {
   const styles = useStyles();
   return (
@@ -41,7 +43,7 @@ export function Button({
       disabled={disabled}
       style={[styles.button, styles[kind], style]}
     >
-      {icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
+      {icon ? <Icon name={icon} size={20} tone={TONES[kind]} /> : children}
       <Text variant="label" tone={TONES[kind]} style={styles.label}>
         {label}
       </Text>
