@@ -134,6 +134,15 @@ export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
   return /** @type {Debts} */ (Object.fromEntries(debts));
 }
 
+/** For a preview that needs no fasts. @param {DebtInput} input */
+export function countPrayersOwed(input) {
+  const years = sumUpYears(input, firstUncountedDay(input.today));
+  return DUE_PRAYERS.reduce((sum, prayer, place) => {
+    const changes = years.map(({ prayers }) => prayers[place]);
+    return sum + debtAfter(input.startingDebts[prayer], changes).owed;
+  }, 0);
+}
+
 /** @param {Debts} debts */
 export const prayersOwed = (debts) =>
   DUE_PRAYERS.reduce((sum, prayer) => sum + debts[prayer].owed, 0);

@@ -1,4 +1,4 @@
-import { countDebts, prayersOwed } from '@ibadet/core/domain/debt.js';
+import { countPrayersOwed } from '@ibadet/core/domain/debt.js';
 import { parsePastDay } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
 import { TrackingStartForm } from '../../components/settings/TrackingStartForm.js';
@@ -30,7 +30,7 @@ export function TrackingStartSetting() {
     <>
       <TrackingStartForm
         {...{ current, today, draft, owed }}
-        owedFrom={(trackingStart) => prayersOwed(countDebts({ ...debtInput, trackingStart }))}
+        owedFrom={(trackingStart) => countPrayersOwed({ ...debtInput, trackingStart })}
         onDraft={setDraft}
         onSave={save}
       />
