@@ -8,20 +8,12 @@ const FORBIDDEN_LAYERS = {
   server: ['src'],
   src: ['server'],
   'core/domain': ['core/journal'],
-  'src/App.js': ['src/services'],
-  'src/routes': ['src/App.js', 'src/services'],
-  'src/screens': ['src/App.js', 'src/services', 'src/routes'],
-  'src/components': ['src/App.js', 'src/services', 'src/routes', 'src/screens', 'src/store'],
-  'src/store': ['src/App.js', 'src/services', 'src/routes', 'src/screens', 'src/components'],
-  'src/services': ['src/App.js', 'src/routes', 'src/screens', 'src/components', 'src/store'],
-  'src/strings': [
-    'src/App.js',
-    'src/services',
-    'src/routes',
-    'src/screens',
-    'src/components',
-    'src/store',
-  ],
+  'src/routes': ['src/services'],
+  'src/screens': ['src/services', 'src/routes'],
+  'src/components': ['src/services', 'src/routes', 'src/screens', 'src/store'],
+  'src/store': ['src/services', 'src/routes', 'src/screens', 'src/components'],
+  'src/services': ['src/routes', 'src/screens', 'src/components', 'src/store'],
+  'src/strings': ['src/services', 'src/routes', 'src/screens', 'src/components', 'src/store'],
 };
 
 const zones = Object.entries(FORBIDDEN_LAYERS).map(([target, from]) => ({
@@ -89,12 +81,12 @@ export default defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...WEB_ONLY] },
   },
   { files: ['core/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK] } },
-  restrictPackages('src/{*.js,routes/**,screens/**}', DEVICE),
+  restrictPackages('src/{routes,screens}/**', DEVICE),
   restrictPackages('src/{components,store,strings}/**', DEVICE, NAVIGATION),
   restrictPackages('core/**', PLATFORM),
   { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['*.cjs', 'server/**', 'scripts/**', 'e2e/**'],
+    files: ['*.cjs', 'server/**', 'scripts/**', 'bench/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

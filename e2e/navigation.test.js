@@ -3,7 +3,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { serve } from '../scripts/browser.js';
+import { serve } from '../tests/support/browser.js';
 import {
   control,
   isAt,

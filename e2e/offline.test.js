@@ -3,8 +3,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { serve } from '../scripts/browser.js';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
+import { serve } from '../tests/support/browser.js';
 import { open, sees, server, tap } from './support.js';
 
 async function openStored(origin) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { sampleJournal } from '../scripts/sampleJournal.js';
+import { sampleJournal } from '../tests/support/sampleJournal.js';
 import {
   control,
   journalOf,

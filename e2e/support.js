@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { launchChromium, newPhone, serve } from '../scripts/browser.js';
+import { launchChromium, newPhone, serve } from '../tests/support/browser.js';
 import { begin } from '../tests/support/journal.js';
 
 export const [browser, server] = await Promise.all([launchChromium(), serve()]);

@@ -7,10 +7,10 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import axe from 'axe-core';
 import { startEmulator } from '../scripts/authEmulator.js';
-import { sampleJournal } from '../scripts/sampleJournal.js';
-import { standInSource, startServer } from '../scripts/standInServer.js';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { PART } from '../tests/support/journal.js';
+import { sampleJournal } from '../tests/support/sampleJournal.js';
+import { standInSource, startServer } from '../tests/support/standInServer.js';
 import { findAxeFaults, findLayoutFaults } from './layoutFaults.js';
 import {
   control,

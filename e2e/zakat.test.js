@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { standInSource, startServer, truncgilReply } from '../scripts/standInServer.js';
+import { standInSource, startServer, truncgilReply } from '../tests/support/standInServer.js';
 import { NOTE, assetOf } from '../tests/support/zakat.js';
 import {
   control,

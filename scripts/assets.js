@@ -2,7 +2,7 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import { ARCH_PATH, starPath } from '../src/components/ui/motifs.js';
-import { launchChromium } from './browser.js';
+import { launchChromium } from '../tests/support/browser.js';
 
 // Names from Material Design Icons.
 const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline calendar-month-outline

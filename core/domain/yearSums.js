@@ -1,12 +1,12 @@
 import { cachePerInput } from './cachePerInput.js';
 import { dayAt, yearOf } from './calendar/days.js';
-import { entriesOf } from './entries.js';
-import { monthsToCount } from './monthSpans.js';
+import { entriesOf } from './entries/entries.js';
+import { monthsToCount } from './entries/monthSpans.js';
 
 /**
  * @import { Day, Month } from './calendar/days.js'
- * @import { Journal, MonthEntries } from './entries.js'
- * @import { TrackedJournal } from './monthSpans.js'
+ * @import { Journal, MonthEntries } from './entries/entries.js'
+ * @import { TrackedJournal } from './entries/monthSpans.js'
  */
 
 /** The months of one year that are counted. `name` lists them, and `after` sorts after their days.

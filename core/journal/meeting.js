@@ -1,7 +1,7 @@
 // Joining another journal to one's own. Their records simply merge, but each has counted its debt
 // from its own basis: the starting debts and the tracking start. A mix of the two would be wrong.
-import { DEBT_KINDS } from '../domain/debt.js';
-import { isMarked } from '../domain/entries.js';
+import { DEBT_KINDS } from '../domain/debt/debts.js';
+import { isMarked } from '../domain/entries/entries.js';
 import { SETTINGS_KEY, STARTING_DEBT_KEY } from './keys.js';
 import { editSetting, readChosenStart, readJournalIds, readSettings } from './kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from './kinds/startingDebts.js';

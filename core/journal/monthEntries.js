@@ -1,5 +1,5 @@
 import { cachePerInput } from '../domain/cachePerInput.js';
-import { BLANK_MONTH, blankEntry } from '../domain/entries.js';
+import { BLANK_MONTH, blankEntry } from '../domain/entries/entries.js';
 import { monthKey, monthOfKey } from './keys.js';
 import { readExemptions } from './kinds/exemptions.js';
 import { readFasts } from './kinds/fasts.js';
@@ -9,7 +9,7 @@ import { pageAt } from './pages.js';
 
 /**
  * @import { Month } from '../domain/calendar/days.js'
- * @import { Journal, MonthEntries } from '../domain/entries.js'
+ * @import { Journal, MonthEntries } from '../domain/entries/entries.js'
  * @import { Page, Pages } from './pages.js'
  */
 

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useSelect } from '../store/hooks.js';
-import { selectNeedsGuide } from '../store/settings.js';
+import { selectNeedsGuide } from '../store/subjects/settings.js';
 import { STACK_ROUTES } from './routeTable.js';
 import { ScreenLayout } from './ScreenLayout.js';
 import { Shell } from './Shell.js';

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
+import { navigationColors, usePalette } from '../components/theme.js';
 import { common } from '../strings/common.js';
-import { navigationColors, usePalette } from '../theme.js';
 import { preloadScreens } from './lateScreen.js';
 import { linking } from './linking.js';
 import { MenuDrawer } from './MenuDrawer.js';

@@ -1,8 +1,8 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../components/theme.js';
 import { useInert } from '../components/ui/useInert.js';
-import { usePalette } from '../theme.js';
 
 /** Keeps every screen clear of the status bar and the keyboard.
  * @param {{ children: import('react').ReactNode }} props */

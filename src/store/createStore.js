@@ -1,24 +1,24 @@
 import { monthKey } from '@ibadet/core/journal/keys.js';
 import { createStore as createVanillaStore } from 'zustand/vanilla';
-import { accountActions } from './account.js';
-import { backupActions } from './backup.js';
-import { calendarActions } from './calendarChanges.js';
-import { debtActions } from './debts.js';
-import { exemptionActions } from './exemptions.js';
-import { fastActions } from './fasts.js';
-import { makeUpActions } from './makeUps.js';
 import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
-import { prayerActions } from './prayers.js';
-import { rangeActions } from './ranges.js';
-import { reminderActions } from './reminders.js';
 import { createReminderScheduler } from './reminderScheduler.js';
-import { settingsActions } from './settings.js';
+import { accountActions } from './subjects/account.js';
+import { backupActions } from './subjects/backup.js';
+import { calendarActions } from './subjects/calendarChanges.js';
+import { debtActions } from './subjects/debts.js';
+import { exemptionActions } from './subjects/exemptions.js';
+import { fastActions } from './subjects/fasts.js';
+import { makeUpActions } from './subjects/makeUps.js';
+import { prayerActions } from './subjects/prayers.js';
+import { rangeActions } from './subjects/ranges.js';
+import { reminderActions } from './subjects/reminders.js';
+import { settingsActions } from './subjects/settings.js';
+import { wrongClockActions } from './subjects/wrongClock.js';
 import { createSyncEngine } from './sync/engine.js';
 import { createSyncStatus } from './sync/syncStatus.js';
 import { createTimekeeper, readTime } from './time.js';
 import { toastActions } from './toast.js';
-import { wrongClockActions } from './wrongClock.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'

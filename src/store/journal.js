@@ -1,5 +1,5 @@
 import { cachePerInput, cached } from '@ibadet/core/domain/cachePerInput.js';
-import { entryOf } from '@ibadet/core/domain/entries.js';
+import { entryOf } from '@ibadet/core/domain/entries/entries.js';
 import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
 import { isJournalKey } from '@ibadet/core/journal/keys.js';
 import { readJournal } from '@ibadet/core/journal/monthEntries.js';

@@ -3,8 +3,8 @@ import { planReminders } from '@ibadet/core/domain/reminders/plan.js';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { wordReminder } from '../strings/reminders.js';
-import { planInputOf } from './reminders.js';
-import { selectNeedsGuide } from './settings.js';
+import { planInputOf } from './subjects/reminders.js';
+import { selectNeedsGuide } from './subjects/settings.js';
 
 /**
  * @import { State, StateApi } from './createStore.js'

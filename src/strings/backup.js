@@ -5,7 +5,7 @@ import { formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { BackupPreview, LoadRefusal } from '../store/backup.js'
+ * @import { BackupPreview, LoadRefusal } from '../store/subjects/backup.js'
  */
 
 const NOTHING_CHANGED = 'Kayıtlarınız değişmedi.';

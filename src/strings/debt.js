@@ -1,9 +1,9 @@
-import { MAX_KAZA_DAYS } from '@ibadet/core/domain/kazaPlan.js';
+import { MAX_KAZA_DAYS } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { fastText } from './fasting.js';
 import { formatCount, formatPercent } from './numbers.js';
 import { prayerNames } from './prayers.js';
 
-/** @param {import('@ibadet/core/domain/debt.js').DebtKind} kind */
+/** @param {import('@ibadet/core/domain/debt/debts.js').DebtKind} kind */
 export const nameOfDebt = (kind) => (kind === 'fast' ? fastText.title : prayerNames[kind]);
 
 export const debtText = {

@@ -1,7 +1,7 @@
-import { ESTIMATE_LIMITS } from '@ibadet/core/domain/input/estimateForm.js';
+import { ESTIMATE_LIMITS } from '@ibadet/core/domain/debt/estimateForm.js';
 import { countRefusal } from './typedInput.js';
 
-/** @import { Answer, EstimateField } from '@ibadet/core/domain/input/estimateForm.js' */
+/** @import { Answer, EstimateField } from '@ibadet/core/domain/debt/estimateForm.js' */
 
 /** @type {Record<EstimateField, { label: string, hint?: string }>} */
 const FIELDS = {

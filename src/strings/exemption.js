@@ -4,7 +4,7 @@ import { formatDayOfYear } from './dates.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { Entry } from '@ibadet/core/domain/entries.js'
+ * @import { Entry } from '@ibadet/core/domain/entries/entries.js'
  * @import { Run } from '@ibadet/core/domain/exemption/exemptDays.js'
  */
 

@@ -4,7 +4,7 @@ import { formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { Fill } from '@ibadet/core/domain/rangeFill.js'
+ * @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js'
  */
 
 const FILLED = {

@@ -2,10 +2,10 @@
 // that the text does not say.
 import { readFileSync } from 'node:fs';
 import { isDay } from '@ibadet/core/domain/calendar/days.js';
+import { summariseJournal } from '@ibadet/core/domain/entries/journalSummary.js';
 import { parseAmount, toTypedAmount } from '@ibadet/core/domain/input/typedAmount.js';
 import { parseCount, parsePastDay, tidy } from '@ibadet/core/domain/input/typedInput.js';
 import { parseTime } from '@ibadet/core/domain/input/typedTime.js';
-import { summariseJournal } from '@ibadet/core/domain/journalSummary.js';
 import { readBackup } from '@ibadet/core/journal/backupFile.js';
 import { readZakat } from '@ibadet/core/journal/kinds/zakat.js';
 import { readJournal } from '@ibadet/core/journal/monthEntries.js';

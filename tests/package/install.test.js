@@ -6,8 +6,8 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
 import { globSync } from 'tinyglobby';
-import { launchChromium, newPhone } from '../../scripts/browser.js';
-import { standInSource, startServer, truncgilReply } from '../../scripts/standInServer.js';
+import { launchChromium, newPhone } from '../support/browser.js';
+import { standInSource, startServer, truncgilReply } from '../support/standInServer.js';
 
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 

@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
-import { memoryStorage } from '../../scripts/standIns.js';
 import { native } from '../support/nativeModules.js';
 import { control, openApp, press, queryControl } from '../support/phone.js';
+import { memoryStorage } from '../support/standIns.js';
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

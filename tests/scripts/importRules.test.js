@@ -9,7 +9,7 @@ function brokenRules(file, source) {
 test.each([
   ['src/components/ui/deep/X.js', '../../../store/hooks.js', ['import/no-restricted-paths']],
   ['src/screens/day/X.js', '../../services/device.js', ['import/no-restricted-paths']],
-  ['core/domain/prayer/X.js', '../../../src/theme.js', ['import/no-restricted-paths']],
+  ['core/domain/prayer/X.js', '../../../src/components/theme.js', ['import/no-restricted-paths']],
   ['core/domain/prayer/X.js', 'react', ['no-restricted-imports']],
   ['src/screens/day/X.js', '../../store/hooks.js', []],
 ])('%s importing %s breaks %j', (file, source, rules) => {

@@ -1,13 +1,13 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { BLANK_ENTRY } from '@ibadet/core/domain/entries.js';
+import { BLANK_ENTRY } from '@ibadet/core/domain/entries/entries.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
-import { sampleJournal } from '../../scripts/sampleJournal.js';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectDebts } from '../../src/store/debts.js';
-import { selectNeedsGuide } from '../../src/store/settings.js';
+import { selectDebts } from '../../src/store/subjects/debts.js';
+import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
 import { each, launch } from '../support/journal.js';
+import { sampleJournal } from '../support/sampleJournal.js';
+import { memoryStorage } from '../support/standIns.js';
 
-const command = (options) => ['scripts/sample.js', '--today', '2027-01-05', ...options.split(' ')];
+const command = (options) => ['bench/sample.js', '--today', '2027-01-05', ...options.split(' ')];
 const sample = (options) =>
   execFileSync(process.execPath, command(options), { encoding: 'utf8', maxBuffer: 1e7 });
 const open = (json) => launch({ storage: memoryStorage(JSON.parse(json)) });

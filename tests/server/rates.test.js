@@ -3,11 +3,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
-import { standInSource, truncgilReply } from '../../scripts/standInServer.js';
 import { buildApp } from '../../server/app.js';
 import { openDatabase } from '../../server/database/database.js';
 import { migrate } from '../../server/database/migrations.js';
 import { priceSources } from '../../server/rates/sources.js';
+import { standInSource, truncgilReply } from '../support/standInServer.js';
 import { ratesAt } from '../support/zakat.js';
 
 const NOON = Date.parse('2027-01-05T12:00+03:00');

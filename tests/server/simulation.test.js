@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { PACES } from '@ibadet/core/domain/kazaPlan.js';
+import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
 import { METHODS } from '@ibadet/core/domain/zakat/assessment.js';
 import { writeBackup } from '@ibadet/core/journal/backupFile.js';

@@ -3,8 +3,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { standInSource, startServer, truncgilReply } from '../../scripts/standInServer.js';
 import { readServerSettings } from '../../server/settings.js';
+import { standInSource, startServer, truncgilReply } from '../support/standInServer.js';
 
 for (const [env, message] of [
   [{ PORT: '80a' }, /^PORT must be/],

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { zeroPad } from '@ibadet/core/domain/calendar/days.js';
 import { STANDING_HEADER, readStanding } from '@ibadet/core/protocol.js';
-import { PROJECT, agentTo, makeCertificate, standInGoogle } from '../../scripts/standInGoogle.js';
 import { createTokenVerifier } from '../../server/auth/tokens.js';
+import { PROJECT, agentTo, makeCertificate, standInGoogle } from '../support/standInGoogle.js';
 import { anotherServer, cloud, google, newUid, rowsOf } from '../support/syncServer.js';
 
 const KEY = 'pft:month:2027-01';

@@ -1,11 +1,11 @@
 // Real stores against the real server.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sampleJournal } from '../../scripts/sampleJournal.js';
-import { memoryFile, memoryStorage } from '../../scripts/standIns.js';
-import { selectAccount, selectIsRestoring } from '../../src/store/account.js';
-import { selectNeedsGuide } from '../../src/store/settings.js';
+import { selectAccount, selectIsRestoring } from '../../src/store/subjects/account.js';
+import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
 import { PART, backupOf, begin, launch } from '../support/journal.js';
+import { sampleJournal } from '../support/sampleJournal.js';
+import { memoryFile, memoryStorage } from '../support/standIns.js';
 import { backUp, connection, newUid, rowsOf } from '../support/syncServer.js';
 
 const TODAY = '2027-01-05';

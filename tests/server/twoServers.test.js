@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { STANDING_HEADER, readStanding } from '@ibadet/core/protocol.js';
-import { standInGoogle } from '../../scripts/standInGoogle.js';
 import { requesterFor } from '../../src/services/http.js';
+import { standInGoogle } from '../support/standInGoogle.js';
 
 const [ACCOUNTS, WRITERS, PUSHES] = [4, 4, 60];
 
@@ -14,7 +14,7 @@ test(
   { skip: !process.env.TEST_ON_POSTGRES },
   async (t) => {
     const google = await standInGoogle();
-    const servers = [0, 1].map(() => fork('scripts/standInServerProcess.js', [google.port]));
+    const servers = [0, 1].map(() => fork('tests/support/standInServerProcess.js', [google.port]));
     t.after(() => (google.close(), servers.forEach((server) => server.kill('SIGKILL'))));
     const origins = (await Promise.all(servers.map((server) => once(server, 'message')))).map(
       ([origin]) => origin,

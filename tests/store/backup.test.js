@@ -1,10 +1,14 @@
 import { readBackup } from '@ibadet/core/journal/backupFile.js';
 import { splitTable } from '@ibadet/core/journal/tables.js';
 import * as fc from 'fast-check';
-import { previewBackup } from '../../src/store/backup.js';
-import { selectDebts, selectPrayersOwed } from '../../src/store/debts.js';
 import { selectJournal } from '../../src/store/journal.js';
-import { selectNeedsGuide, selectSettings, selectTheme } from '../../src/store/settings.js';
+import { previewBackup } from '../../src/store/subjects/backup.js';
+import { selectDebts, selectPrayersOwed } from '../../src/store/subjects/debts.js';
+import {
+  selectNeedsGuide,
+  selectSettings,
+  selectTheme,
+} from '../../src/store/subjects/settings.js';
 import { PART, backupOf, begin, each, launch, loadText } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 

@@ -4,10 +4,10 @@ import { TABLE_CALENDARS } from '@ibadet/core/domain/calendar/tables.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
 import * as fc from 'fast-check';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectCalendar } from '../../src/store/calendar.js';
-import { selectDebtInput, selectDebts } from '../../src/store/debts.js';
+import { selectCalendar } from '../../src/store/subjects/calendar.js';
+import { selectDebtInput, selectDebts } from '../../src/store/subjects/debts.js';
 import { backupOf, begin, launch, loadText } from '../support/journal.js';
+import { memoryStorage } from '../support/standIns.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 
 const daysFrom = (first, count) =>

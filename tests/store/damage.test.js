@@ -1,6 +1,6 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
-import { selectNeedsGuide } from '../../src/store/settings.js';
+import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
 import { PART, backupOf, begin, each, launch, loadText } from '../support/journal.js';
 
 const TODAY = '2027-01-05';

@@ -1,7 +1,7 @@
 import { zeroPad } from '@ibadet/core/domain/calendar/days.js';
 import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
-import { selectDebtInput } from '../../src/store/debts.js';
 import { selectLapsedRun } from '../../src/store/journal.js';
+import { selectDebtInput } from '../../src/store/subjects/debts.js';
 import { backupOf, begin, each, launch, loadText } from '../support/journal.js';
 
 const january = (date) => `2027-01-${zeroPad(date)}`;

@@ -1,7 +1,7 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
-import { selectCalendar } from '../../src/store/calendar.js';
 import { selectJournal } from '../../src/store/journal.js';
+import { selectCalendar } from '../../src/store/subjects/calendar.js';
 import { begin, each } from '../support/journal.js';
 
 const ramazan = (date) => addDays('2027-02-08', date - 1);

@@ -2,12 +2,16 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { BIT, isTicked } from '@ibadet/core/domain/prayer/prayers.js';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectCalendarSettings } from '../../src/store/calendar.js';
-import { selectDebts } from '../../src/store/debts.js';
-import { selectNeedsGuide, selectSettings, selectTheme } from '../../src/store/settings.js';
+import { selectCalendarSettings } from '../../src/store/subjects/calendar.js';
+import { selectDebts } from '../../src/store/subjects/debts.js';
+import {
+  selectNeedsGuide,
+  selectSettings,
+  selectTheme,
+} from '../../src/store/subjects/settings.js';
 import frozen from '../fixtures/format-1.json';
 import { PART, backupOf, launch, loadText } from '../support/journal.js';
+import { memoryStorage } from '../support/standIns.js';
 
 const open = () => launch({ today: '2027-02-13', storage: memoryStorage(frozen) });
 

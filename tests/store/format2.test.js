@@ -1,14 +1,18 @@
 // Release 0.2.0's journal and backup file. They never change, and every release must open them.
 import { readFileSync } from 'node:fs';
 import { prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectAccount } from '../../src/store/account.js';
-import { selectDebtInput } from '../../src/store/debts.js';
-import { selectReminderSettings } from '../../src/store/reminders.js';
-import { selectOpenOffers, selectSettings, selectTheme } from '../../src/store/settings.js';
-import { selectCalculations, selectRates, selectZakat } from '../../src/store/zakat.js';
+import { selectAccount } from '../../src/store/subjects/account.js';
+import { selectDebtInput } from '../../src/store/subjects/debts.js';
+import { selectReminderSettings } from '../../src/store/subjects/reminders.js';
+import {
+  selectOpenOffers,
+  selectSettings,
+  selectTheme,
+} from '../../src/store/subjects/settings.js';
+import { selectCalculations, selectRates, selectZakat } from '../../src/store/subjects/zakat.js';
 import stored from '../fixtures/format-2.json';
 import { launch, loadText } from '../support/journal.js';
+import { memoryStorage } from '../support/standIns.js';
 import { NOTE } from '../support/zakat.js';
 
 const TODAY = '2027-02-20';

@@ -1,7 +1,7 @@
-import { readEstimateForm } from '@ibadet/core/domain/input/estimateForm.js';
-import { finishDay } from '@ibadet/core/domain/kazaPlan.js';
+import { readEstimateForm } from '@ibadet/core/domain/debt/estimateForm.js';
+import { finishDay } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { percentOf, prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
-import { selectDebtInput, selectDebts } from '../../src/store/debts.js';
+import { selectDebtInput, selectDebts } from '../../src/store/subjects/debts.js';
 import { PART, begin, each } from '../support/journal.js';
 
 const TODAY = '2027-01-05';

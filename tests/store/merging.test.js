@@ -1,7 +1,7 @@
 import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
 import { mergeJournals } from '@ibadet/core/journal/pages.js';
 import * as fc from 'fast-check';
-import { selectUndoableMakeUps } from '../../src/store/makeUps.js';
+import { selectUndoableMakeUps } from '../../src/store/subjects/makeUps.js';
 import { PART, backupOf, begin, launch, loadText } from '../support/journal.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 

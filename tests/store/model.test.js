@@ -1,10 +1,10 @@
+import { FILL_KINDS, previewFill } from '@ibadet/core/domain/entries/rangeFill.js';
 import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
 import { prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
 import { countStreaks } from '@ibadet/core/domain/prayer/streaks.js';
-import { FILL_KINDS, previewFill } from '@ibadet/core/domain/rangeFill.js';
 import * as fc from 'fast-check';
-import { selectDebtInput, selectDebts } from '../../src/store/debts.js';
-import { selectFillInput } from '../../src/store/ranges.js';
+import { selectDebtInput, selectDebts } from '../../src/store/subjects/debts.js';
+import { selectFillInput } from '../../src/store/subjects/ranges.js';
 import { begin } from '../support/journal.js';
 import { naiveModel } from '../support/naiveModel.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';

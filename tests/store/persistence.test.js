@@ -1,11 +1,15 @@
 import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
 import * as fc from 'fast-check';
-import { sampleJournal } from '../../scripts/sampleJournal.js';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectStartingDebts } from '../../src/store/debts.js';
 import { selectJournal } from '../../src/store/journal.js';
-import { selectNeedsGuide, selectSettings, selectTheme } from '../../src/store/settings.js';
+import { selectStartingDebts } from '../../src/store/subjects/debts.js';
+import {
+  selectNeedsGuide,
+  selectSettings,
+  selectTheme,
+} from '../../src/store/subjects/settings.js';
 import { PART, begin, each, launch } from '../support/journal.js';
+import { sampleJournal } from '../support/sampleJournal.js';
+import { memoryStorage } from '../support/standIns.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
 
 const TODAY = '2027-01-05';

@@ -1,8 +1,8 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { memoryFile } from '../../scripts/standIns.js';
-import { selectNeedsGuide } from '../../src/store/settings.js';
+import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
 import { PART, begin, each, launch } from '../support/journal.js';
 import { androidStore, emptyDisk, iosStore } from '../support/phoneStores.js';
+import { memoryFile } from '../support/standIns.js';
 
 const DECEMBER = 'pft:month:2026-12';
 const TODAY = '2027-01-01';

@@ -1,9 +1,9 @@
-import { BLANK_ENTRY } from '@ibadet/core/domain/entries.js';
+import { BLANK_ENTRY } from '@ibadet/core/domain/entries/entries.js';
 import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
 import { BIT, TIMES, isTicked, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
-import { selectDebts, selectPrayersOwed } from '../../src/store/debts.js';
-import { selectSettings } from '../../src/store/settings.js';
-import { selectDaysAhead } from '../../src/store/wrongClock.js';
+import { selectDebts, selectPrayersOwed } from '../../src/store/subjects/debts.js';
+import { selectSettings } from '../../src/store/subjects/settings.js';
+import { selectDaysAhead } from '../../src/store/subjects/wrongClock.js';
 import { PART, backupOf, begin, each, launch, loadText } from '../support/journal.js';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY] = [4, 5, 6, 7, 8, 9].map(

@@ -1,7 +1,7 @@
 import { BIT, NOON_FARZ } from '@ibadet/core/domain/prayer/prayers.js';
-import { memoryStorage } from '../../scripts/standIns.js';
-import { selectAbsence } from '../../src/store/ranges.js';
+import { selectAbsence } from '../../src/store/subjects/ranges.js';
 import { PART, begin, each } from '../support/journal.js';
+import { memoryStorage } from '../support/standIns.js';
 
 const TODAY = '2027-01-05';
 const TEN_YEARS = { first: '2017-01-05', last: '2027-01-04', kind: 'withSunnahs' };

@@ -2,7 +2,7 @@ import { parseTime } from '@ibadet/core/domain/input/typedTime.js';
 import { planReminders, subjectOf } from '@ibadet/core/domain/reminders/plan.js';
 import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
 import * as fc from 'fast-check';
-import { planInputOf } from '../../src/store/reminders.js';
+import { planInputOf } from '../../src/store/subjects/reminders.js';
 import { formatTime } from '../../src/strings/dates.js';
 import { wordReminder } from '../../src/strings/reminders.js';
 import { PART, begin } from '../support/journal.js';

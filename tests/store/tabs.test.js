@@ -1,6 +1,6 @@
 import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
-import { memoryStorage } from '../../scripts/standIns.js';
 import { PART, begin, launch } from '../support/journal.js';
+import { memoryStorage } from '../support/standIns.js';
 
 const TODAY = '2027-01-05';
 

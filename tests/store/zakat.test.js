@@ -1,13 +1,13 @@
 import { assess } from '@ibadet/core/domain/zakat/assessment.js';
 import { calculationOf } from '@ibadet/core/domain/zakat/calculations.js';
 import { pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
-import { selectDebtInput } from '../../src/store/debts.js';
+import { selectDebtInput } from '../../src/store/subjects/debts.js';
 import {
   selectCalculations,
   selectRates,
   selectUnsoundZakatCount,
   selectZakat,
-} from '../../src/store/zakat.js';
+} from '../../src/store/subjects/zakat.js';
 import { backupOf, begin, launch, loadText } from '../support/journal.js';
 import { NOTE, OLD, assetOf, ratesAt } from '../support/zakat.js';
 

@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { entryOf } from '@ibadet/core/domain/entries.js';
+import { entryOf } from '@ibadet/core/domain/entries/entries.js';
 import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { readBackup, writeBackup } from '@ibadet/core/journal/backupFile.js';
-import { manualClock, memoryStorage, seededIds, unaskedNotifier } from '../../scripts/standIns.js';
-import { previewBackup } from '../../src/store/backup.js';
-import { selectCalendar } from '../../src/store/calendar.js';
 import { createStore } from '../../src/store/createStore.js';
-import { selectDebts } from '../../src/store/debts.js';
 import { selectJournal } from '../../src/store/journal.js';
-import { zakatActions } from '../../src/store/zakat.js';
+import { previewBackup } from '../../src/store/subjects/backup.js';
+import { selectCalendar } from '../../src/store/subjects/calendar.js';
+import { selectDebts } from '../../src/store/subjects/debts.js';
+import { zakatActions } from '../../src/store/subjects/zakat.js';
+import { manualClock, memoryStorage, seededIds, unaskedNotifier } from './standIns.js';
 
 /** Every toggle, by id; `ogleInstead` is the quieter one on a man's Friday. */
 export const PART = {

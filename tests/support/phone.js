@@ -1,13 +1,13 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { manualClock, memoryStorage } from '../../scripts/standIns.js';
-import { App } from '../../src/App.js';
+import { App } from '../../src/routes/App.js';
 import { deviceServices } from '../../src/services/device.js';
 import { createStore } from '../../src/store/createStore.js';
 import { begin, makeId } from './journal.js';
 import { resetNative } from './nativeModules.js';
 import { resetNotifications, system } from './notificationsDouble.js';
 import { resetSignIn } from './signInDoubles.js';
+import { manualClock, memoryStorage } from './standIns.js';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -1,7 +1,7 @@
 // Random runs of what a user can do.
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { FILL_KINDS } from '@ibadet/core/domain/entries/rangeFill.js';
 import { edgesOn } from '@ibadet/core/domain/exemption/runs.js';
-import { FILL_KINDS } from '@ibadet/core/domain/rangeFill.js';
 import * as fc from 'fast-check';
 import { selectJournal } from '../../src/store/journal.js';
 import { PART } from './journal.js';

@@ -6,10 +6,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import { parseJson } from '@ibadet/core/journal/json.js';
-import { PROJECT, agentTo, standInGoogle } from '../../scripts/standInGoogle.js';
 import { buildApp } from '../../server/app.js';
 import { createTokenVerifier } from '../../server/auth/tokens.js';
 import { openDatabase } from '../../server/database/database.js';
+import { PROJECT, agentTo, standInGoogle } from './standInGoogle.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'sync-'));
 export const [database, google] = await Promise.all([

@@ -60,7 +60,7 @@ const standing = (choices) =>
 
 /**
  * @param {object} adjustments
- * @param {import('../preferences.js').HijriTable} adjustments.table
+ * @param {import('../settings/preferences.js').HijriTable} adjustments.table
  * @param {OffsetChoice[]} adjustments.choices Oldest first.
  * @param {KeptRamazan[]} adjustments.kept
  * @returns {HijriCalendar}

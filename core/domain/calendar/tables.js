@@ -16,5 +16,5 @@ const diyanet = [...ummAlQura];
 for (const [year, month, day] of DIYANET_STARTS)
   diyanet[monthIndex({ year, month })] = toDayNumber(day);
 
-/** The calendars before any offset. @type {Record<import('../preferences.js').HijriTable, HijriCalendar>} */
+/** The calendars before any offset. @type {Record<import('../settings/preferences.js').HijriTable, HijriCalendar>} */
 export const TABLE_CALENDARS = { diyanet, ummAlQura };

@@ -4,7 +4,7 @@ import { ALL_PARTS, TIMES, ticksAt } from '../prayer/prayers.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
- * @import { Entry } from '../entries.js'
+ * @import { Entry } from '../entries/entries.js'
  * @import { Time } from '../prayer/prayers.js'
  */
 /** @typedef {keyof typeof RUN_LIMITS} RunKind */

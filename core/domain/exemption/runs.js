@@ -2,13 +2,13 @@
 // the app is closed, and an end from any phone closes it.
 import { cachePerInput } from '../cachePerInput.js';
 import { addDays, dateOf, dayAt, daysFrom, monthLength, monthOf } from '../calendar/days.js';
-import { entriesOf, entryOf } from '../entries.js';
-import { listMonths } from '../monthSpans.js';
+import { entriesOf, entryOf } from '../entries/entries.js';
+import { listMonths } from '../entries/monthSpans.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
 
 /**
  * @import { Day, Month } from '../calendar/days.js'
- * @import { Entry, Journal, MonthEntries } from '../entries.js'
+ * @import { Entry, Journal, MonthEntries } from '../entries/entries.js'
  * @import { Run } from './exemptDays.js'
  */
 /** `run` is the one that no end has closed, even if it is past its limit.

@@ -1,14 +1,14 @@
 import { yearOf } from '../calendar/days.js';
 import { HIJRI_YEARS, RAMAZAN, fromHijri, hijriMonthLength, toHijri } from '../calendar/hijri.js';
-import { entryOf } from '../entries.js';
+import { entryOf } from '../entries/entries.js';
+import { firstUncountedDay } from '../entries/wrongClock.js';
 import { EARLIEST_TYPED_YEAR } from '../input/typedInput.js';
-import { firstUncountedDay } from '../wrongClock.js';
 import { countedFast } from './fasts.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
  * @import { HijriCalendar, HijriMonth } from '../calendar/hijri.js'
- * @import { Journal } from '../entries.js'
+ * @import { Journal } from '../entries/entries.js'
  * @import { CountedFast } from './fasts.js'
  */
 

@@ -1,7 +1,7 @@
 import { RAMAZAN, SEVVAL, ZILHICCE } from '../calendar/hijri.js';
 
 /**
- * @import { Marks } from '../entries.js'
+ * @import { Marks } from '../entries/entries.js'
  * @import { HijriDate } from '../calendar/hijri.js'
  */
 

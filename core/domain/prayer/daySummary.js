@@ -2,7 +2,7 @@ import { TIMES, isPrayed, isTrackedAndOver, settledParts, ticksAt } from './pray
 
 /**
  * @import { Day } from '../calendar/days.js'
- * @import { Marks } from '../entries.js'
+ * @import { Marks } from '../entries/entries.js'
  */
 
 /**

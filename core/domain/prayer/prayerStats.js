@@ -1,6 +1,6 @@
 import { addDays, monthsBetween, yearOf } from '../calendar/days.js';
-import { countMakeUps } from '../entries.js';
-import { cachePerSpan, monthsToCount } from '../monthSpans.js';
+import { countMakeUps } from '../entries/entries.js';
+import { cachePerSpan, monthsToCount } from '../entries/monthSpans.js';
 import {
   ALL_PARTS,
   BIT,
@@ -12,7 +12,7 @@ import {
 } from './prayers.js';
 
 /**
- * @import { TrackedJournal } from '../monthSpans.js'
+ * @import { TrackedJournal } from '../entries/monthSpans.js'
  */
 /** @typedef {{ prayed: number, missed: number }} Score */
 

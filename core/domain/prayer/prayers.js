@@ -2,8 +2,8 @@ import { isFriday } from '../calendar/days.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
- * @import { Marks } from '../entries.js'
- * @import { Gender } from '../preferences.js'
+ * @import { Marks } from '../entries/entries.js'
+ * @import { Gender } from '../settings/preferences.js'
  */
 
 /** @typedef {(typeof TIMES)[number]} Time */

@@ -1,6 +1,6 @@
 // Runs of complete days: those with all five farz and vitir, or all that "Özel hâl" left due.
 import { addDays, monthOf } from '../calendar/days.js';
-import { cachePerSpan, listMonths, monthsToCount } from '../monthSpans.js';
+import { cachePerSpan, listMonths, monthsToCount } from '../entries/monthSpans.js';
 import { ALL_PARTS, SETTLED_BY, settledParts } from './prayers.js';
 
 /** @param {import('./prayers.js').Ticks} parts */
@@ -29,7 +29,7 @@ const runsIn = cachePerSpan((entries, { to, end }) => {
   };
 });
 
-/** @param {import('../monthSpans.js').TrackedJournal} input */
+/** @param {import('../entries/monthSpans.js').TrackedJournal} input */
 export function countStreaks(input) {
   const tomorrow = addDays(input.today, 1);
   let [current, longest] = [0, 0];

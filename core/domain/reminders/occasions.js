@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, addDays, isFriday } from '../calendar/days.js';
 import { toHijri } from '../calendar/hijri.js';
 import { isKandil, namesOf } from '../calendar/namedDays.js';
 import { instantOf } from '../calendar/wallClock.js';
-import { entryOf } from '../entries.js';
+import { entryOf } from '../entries/entries.js';
 import { DUE_PRAYERS, isPrayed, settledParts } from '../prayer/prayers.js';
 import { timesHere } from '../prayer/prayerTimes.js';
 import { clearOfQuiet } from './quietHours.js';

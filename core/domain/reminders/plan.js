@@ -11,11 +11,11 @@ import { REMINDER_TYPES } from './reminderSettings.js';
  */
 /**
  * @typedef {object} PlanInput
- * @property {import('../entries.js').Journal} journal With "Özel hâl" carried on to its limit.
+ * @property {import('../entries/entries.js').Journal} journal With "Özel hâl" carried on to its limit.
  * @property {import('../calendar/hijri.js').HijriCalendar} calendar
  * @property {ReminderSettings} settings
  * @property {Day | null} trackingStart
- * @property {import('../preferences.js').Gender | null} gender
+ * @property {import('../settings/preferences.js').Gender | null} gender
  * @property {import('../prayer/provinces.js').Province | null} province
  * @property {number} now
  * @property {import('../calendar/wallClock.js').OffsetAt} offsetAt

@@ -1,7 +1,7 @@
 // What the user's Hijri calendar is derived from.
 import { MS_PER_MINUTE, zeroPad } from '../../domain/calendar/days.js';
 import { monthIndex } from '../../domain/calendar/hijri.js';
-import { HIJRI_OFFSETS, HIJRI_TABLES } from '../../domain/preferences.js';
+import { HIJRI_OFFSETS, HIJRI_TABLES } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
 import { readRecords, readValue, setValue, withRecord } from '../pages.js';
 import { stampAfter, stampAt } from '../stamps.js';
@@ -9,7 +9,7 @@ import { stampAfter, stampAt } from '../stamps.js';
 /**
  * @import { KeptRamazan, OffsetChoice } from '../../domain/calendar/adjustments.js'
  * @import { HijriMonth } from '../../domain/calendar/hijri.js'
- * @import { HijriTable } from '../../domain/preferences.js'
+ * @import { HijriTable } from '../../domain/settings/preferences.js'
  * @import { Edit, Page, Pages } from '../pages.js'
  * @import { StoredRecord } from '../tables.js'
  */

@@ -1,11 +1,11 @@
 // What belongs to one phone or browser, and never travels.
-import { THEMES } from '../../domain/preferences.js';
+import { THEMES } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
 import { readValue, setValue } from '../pages.js';
 import { DEFAULT_VALUE } from '../tables.js';
 
 /**
- * @import { Theme } from '../../domain/preferences.js'
+ * @import { Theme } from '../../domain/settings/preferences.js'
  * @import { Page } from '../pages.js'
  */
 

@@ -6,7 +6,7 @@ import { readValue, setValue, setValues } from '../pages.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
- * @import { Entry } from '../../domain/entries.js'
+ * @import { Entry } from '../../domain/entries/entries.js'
  * @import { FastStatus } from '../../domain/fasting/fasts.js'
  * @import { Edit, Page } from '../pages.js'
  */

@@ -15,7 +15,7 @@ import { DEFAULT_VALUE, decodeRecord, encodeRecord, findRecord, splitTable } fro
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
- * @import { Entry } from '../../domain/entries.js'
+ * @import { Entry } from '../../domain/entries/entries.js'
  * @import { DuePrayer } from '../../domain/prayer/prayers.js'
  * @import { Edit, Page } from '../pages.js'
  */

@@ -1,13 +1,13 @@
 import { isDay } from '../../domain/calendar/days.js';
-import { PACES } from '../../domain/kazaPlan.js';
+import { PACES } from '../../domain/debt/kazaPlan.js';
 import { ABROAD, PROVINCES } from '../../domain/prayer/provinces.js';
-import { GENDERS } from '../../domain/preferences.js';
+import { GENDERS } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
 import { readRecords, readValue, setValue } from '../pages.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
- * @import { Gender } from '../../domain/preferences.js'
+ * @import { Gender } from '../../domain/settings/preferences.js'
  * @import { Page } from '../pages.js'
  */
 

@@ -1,9 +1,9 @@
-import { DEBT_KINDS } from '../../domain/debt.js';
+import { DEBT_KINDS } from '../../domain/debt/debts.js';
 import { defineField, sameFieldFor } from '../fields.js';
 import { readValue, setValue } from '../pages.js';
 
 /**
- * @import { DebtKind } from '../../domain/debt.js'
+ * @import { DebtKind } from '../../domain/debt/debts.js'
  * @import { Page } from '../pages.js'
  */
 

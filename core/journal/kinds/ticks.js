@@ -9,7 +9,7 @@ import { DEFAULT_VALUE, findRecord } from '../tables.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
- * @import { Entry } from '../../domain/entries.js'
+ * @import { Entry } from '../../domain/entries/entries.js'
  * @import { PartId, Ticks } from '../../domain/prayer/prayers.js'
  * @import { Edit, Page } from '../pages.js'
  */

@@ -14,7 +14,7 @@ import { Text } from '../ui/Text.js';
 /**
  * Shows what another journal holds and what it does to the debt, and asks before joining it.
  * @param {object} props
- * @param {import('../../store/backup.js').BackupPreview} props.preview
+ * @param {import('../../store/subjects/backup.js').BackupPreview} props.preview
  * @param {{ title: string, contents: string, merges: string, other: string }} props.words
  * @param {string | null} [props.damagedParts] The names of the parts that have unsound records.
  * @param {(side: Side | undefined) => void} props.onConfirm

@@ -10,8 +10,8 @@ import { formatDay, formatHijri } from '../../strings/dates.js';
 import { exemptText } from '../../strings/exemption.js';
 import { fastText } from '../../strings/fasting.js';
 import { dayNames } from '../../strings/namedDays.js';
-import { IS_NARROW, RADIUS, themedStyles } from '../../theme.js';
 import { FastIcon } from '../fasting/FastIcon.js';
+import { IS_NARROW, RADIUS, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { TapCover } from '../ui/TapCover.js';
@@ -29,7 +29,7 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  */
 
 /** The marks come as separate props, because a tick makes new entries for its whole month.
- * @typedef {CalendarProps & import('@ibadet/core/domain/entries.js').Marks & { day: Day, makeUpCount: number }} CellProps */
+ * @typedef {CalendarProps & import('@ibadet/core/domain/entries/entries.js').Marks & { day: Day, makeUpCount: number }} CellProps */
 
 export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   const { day, makeUpCount, today, trackingStart, calendar, onOpenDay, ...marks } = props;

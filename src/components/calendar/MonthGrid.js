@@ -1,10 +1,10 @@
 import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { countMakeUps } from '@ibadet/core/domain/entries.js';
+import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
 import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
-import { IS_NARROW, TEXT_SCALE } from '../../theme.js';
+import { IS_NARROW, TEXT_SCALE } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Text } from '../ui/Text.js';
 import { DayCell } from './DayCell.js';
@@ -39,7 +39,7 @@ function HijriCaption({ week, calendar }) {
 /**
  * @param {import('./DayCell.js').CalendarProps & {
  *   month: import('@ibadet/core/domain/calendar/days.js').Month,
- *   entries: import('@ibadet/core/domain/entries.js').MonthEntries,
+ *   entries: import('@ibadet/core/domain/entries/entries.js').MonthEntries,
  * }} props
  */
 function Grid({ month, entries, ...shared }) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../../theme.js';
+import { TOUCH_SIZE } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';

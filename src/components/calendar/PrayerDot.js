@@ -1,4 +1,4 @@
-import { IS_NARROW, RADIUS, TEXT_SCALE, themedStyles } from '../../theme.js';
+import { IS_NARROW, RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 
 /** Each state has a shape of its own, and all take the same room, so a dot's place names its prayer.

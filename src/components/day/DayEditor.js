@@ -19,7 +19,7 @@ import { TickAllButton } from './TickAllButton.js';
 /**
  * One day's prayers, and what a tap on them does.
  * @typedef {object} PrayerDay
- * @property {import('@ibadet/core/domain/entries.js').Entry} entry
+ * @property {import('@ibadet/core/domain/entries/entries.js').Entry} entry
  * @property {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} times
  * @property {boolean} withCuma
  * @property {boolean} disabled

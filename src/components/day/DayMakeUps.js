@@ -1,11 +1,11 @@
-import { countMakeUps } from '@ibadet/core/domain/entries.js';
+import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
-import { TEXT_SCALE, TOUCH_SIZE } from '../../theme.js';
+import { TEXT_SCALE, TOUCH_SIZE } from '../theme.js';
 import { Card } from '../ui/Card.js';
 import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
@@ -20,7 +20,7 @@ import { Touchable } from '../ui/Touchable.js';
 /**
  * The make-ups prayed on a day, folded away until they are wanted.
  * @param {object} props
- * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
+ * @param {import('@ibadet/core/domain/entries/entries.js').Entry} props.entry
  * @param {(prayer: DuePrayer) => void} props.onAdd
  * @param {(prayer: DuePrayer) => void} props.onRemove
  * @param {() => void} props.onUnfolded Called once the rows are laid out.

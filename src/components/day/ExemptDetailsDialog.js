@@ -9,7 +9,7 @@ import { SwitchRow } from '../forms/SwitchRow.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 
-/** @import { EdgeTime, ExemptDetails } from '../../store/exemptions.js' */
+/** @import { EdgeTime, ExemptDetails } from '../../store/subjects/exemptions.js' */
 
 const TIME_OPTIONS = TIMES.map((value) => ({
   value,
@@ -24,7 +24,7 @@ const placeOf = (time) => TIME_OPTIONS.findIndex(({ value }) => value === time);
 /**
  * The vakit at which "Özel hâl" began or ended, and whether it is lohusalık.
  * @param {object} props
- * @param {import('@ibadet/core/domain/entries.js').Entry} props.entry
+ * @param {import('@ibadet/core/domain/entries/entries.js').Entry} props.entry
  * @param {{ began: boolean, ended: boolean }} props.edges
  * @param {(details: ExemptDetails) => void} props.onSave Only what was changed.
  * @param {() => void} props.onClose

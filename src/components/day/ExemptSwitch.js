@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { exemptText } from '../../strings/exemption.js';
-import { TOUCH_SIZE } from '../../theme.js';
 import { SwitchTrack } from '../forms/SwitchTrack.js';
+import { TOUCH_SIZE } from '../theme.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 

@@ -1,13 +1,13 @@
 import { countedFast, restrictionOn } from '@ibadet/core/domain/fasting/fasts.js';
 import { StyleSheet } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
-import { SMALL_LINE_HEIGHT } from '../../theme.js';
+import { SMALL_LINE_HEIGHT } from '../theme.js';
 import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 
 /**
  * @import { HijriDate } from '@ibadet/core/domain/calendar/hijri.js'
- * @import { Entry } from '@ibadet/core/domain/entries.js'
+ * @import { Entry } from '@ibadet/core/domain/entries/entries.js'
  */
 
 /** Why a choice is closed, or why the day counts otherwise than it is marked. A day has this note

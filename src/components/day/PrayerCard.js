@@ -2,7 +2,7 @@ import { OGLE_INSTEAD_OF_CUMA, isTicked, partsOf } from '@ibadet/core/domain/pra
 import { memo } from 'react';
 import { exemptText } from '../../strings/exemption.js';
 import { prayerText } from '../../strings/prayers.js';
-import { TEXT_SCALE, themedStyles } from '../../theme.js';
+import { TEXT_SCALE, themedStyles } from '../theme.js';
 import { Card } from '../ui/Card.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { formatTime } from '../../strings/dates.js';
 import { prayerNames, prayerText } from '../../strings/prayers.js';
-import { RADIUS, TEXT_SCALE, themedStyles } from '../../theme.js';
+import { RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TEXT_SCALE } from '../../theme.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';

@@ -1,11 +1,11 @@
+import { MAX_KAZA_DAYS } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { parseCount } from '@ibadet/core/domain/input/typedInput.js';
-import { MAX_KAZA_DAYS } from '@ibadet/core/domain/kazaPlan.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { countRefusal } from '../../strings/typedInput.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { TextBox } from '../forms/TextBox.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Box } from '../ui/elements';
 

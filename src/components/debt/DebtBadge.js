@@ -1,6 +1,6 @@
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

@@ -13,8 +13,8 @@ import { InlineNote } from '../ui/InlineNote.js';
 /**
  * How one count comes about, and its starting debt.
  * @param {object} props
- * @param {import('@ibadet/core/domain/debt.js').DebtKind} props.kind
- * @param {import('@ibadet/core/domain/debt.js').Debt} props.debt
+ * @param {import('@ibadet/core/domain/debt/debts.js').DebtKind} props.kind
+ * @param {import('@ibadet/core/domain/debt/debts.js').Debt} props.debt
  * @param {(starting: number) => void} props.onSave
  * @param {() => void} props.onClose
  */

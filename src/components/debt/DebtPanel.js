@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
-import { SMALL_LINE_HEIGHT, TEXT_SCALE } from '../../theme.js';
+import { SMALL_LINE_HEIGHT, TEXT_SCALE } from '../theme.js';
 import { LabelledFigure } from '../ui/LabelledFigure.js';
 import { Panel } from '../ui/Panel.js';
 import { ProgressBar } from '../ui/ProgressBar.js';

@@ -1,6 +1,6 @@
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
-import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';

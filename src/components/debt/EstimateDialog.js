@@ -1,19 +1,19 @@
-import { readEstimateForm } from '@ibadet/core/domain/input/estimateForm.js';
+import { readEstimateForm } from '@ibadet/core/domain/debt/estimateForm.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { estimateText } from '../../strings/estimate.js';
 import { formatCount } from '../../strings/numbers.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { Field } from '../forms/Field.js';
 import { TextBox } from '../forms/TextBox.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Card } from '../ui/Card.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 
-/** @import { EstimateField } from '@ibadet/core/domain/input/estimateForm.js' */
+/** @import { EstimateField } from '@ibadet/core/domain/debt/estimateForm.js' */
 
 /**
  * Works out an old debt from ages. The result can be written over before it is saved.

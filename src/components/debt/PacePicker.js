@@ -1,10 +1,10 @@
-import { PACES } from '@ibadet/core/domain/kazaPlan.js';
+import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { StyleSheet } from 'react-native';
 import { formatDay } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
 import { NO_FIGURE } from '../../strings/numbers.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { Select } from '../forms/Select.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

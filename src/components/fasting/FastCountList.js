@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
-import { TEXT_SCALE } from '../../theme.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';

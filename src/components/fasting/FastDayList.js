@@ -1,7 +1,7 @@
 import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
 import { HIJRI_MONTHS, formatDayOfYear } from '../../strings/dates.js';
 import { fastText } from '../../strings/fasting.js';
-import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

@@ -1,7 +1,7 @@
 import { TALLIED_OUTCOMES } from '@ibadet/core/domain/fasting/fastStats.js';
 import { HIJRI_MONTHS } from '../../strings/dates.js';
 import { fastText } from '../../strings/fasting.js';
-import { TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Card } from '../ui/Card.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { fastText } from '../../strings/fasting.js';
-import { TEXT_SCALE, usePalette } from '../../theme.js';
+import { TEXT_SCALE, usePalette } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';

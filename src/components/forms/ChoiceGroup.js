@@ -1,4 +1,4 @@
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

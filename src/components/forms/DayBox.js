@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
 import { MONTHS, formatTypedDay } from '../../strings/dates.js';
 import { dayRefusals } from '../../strings/typedInput.js';
-import { TEXT_SCALE } from '../../theme.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Row } from '../ui/Row.js';
 import { DatePicker } from './DatePicker';
 import { TextBox } from './TextBox.js';

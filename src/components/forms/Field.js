@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SMALL_LINE_HEIGHT } from '../../theme.js';
+import { SMALL_LINE_HEIGHT } from '../theme.js';
 import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 import { Text } from '../ui/Text.js';

@@ -1,4 +1,4 @@
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';

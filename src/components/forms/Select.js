@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { SelectControl } from './SelectControl';
 

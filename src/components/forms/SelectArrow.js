@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../../theme.js';
+import { TOUCH_SIZE } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 
 /** The room that a picker's text takes, clear of its arrow. */

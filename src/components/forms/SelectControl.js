@@ -3,7 +3,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { common } from '../../strings/common.js';
-import { usePalette } from '../../theme.js';
+import { usePalette } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Dialog } from '../ui/Dialog.js';
 import { Text } from '../ui/Text.js';

@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { RADIUS, fontSize, usePalette } from '../../theme.js';
+import { RADIUS, fontSize, usePalette } from '../theme.js';
 import { SELECT_BOX, SelectArrow } from './SelectArrow.js';
 
 /** The browser's own list, drawn directly. It can have 145 options, so they come after the first paint.

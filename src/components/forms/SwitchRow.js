@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../../theme.js';
+import { TOUCH_SIZE } from '../theme.js';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Touchable } from '../ui/Touchable.js';
 import { SwitchTrack } from './SwitchTrack.js';

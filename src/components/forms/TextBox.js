@@ -1,6 +1,6 @@
 import { Platform, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS, TOUCH_SIZE, fontSize, themedStyles, usePalette } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, fontSize, themedStyles, usePalette } from '../theme.js';
 
 /** @type {import('react-native').TextInputProps} */
 const NUMBER_KEYS = {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../strings/common.js';
-import { RADIUS } from '../../theme.js';
+import { RADIUS } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Panel } from '../ui/Panel.js';
 import { Text } from '../ui/Text.js';

@@ -1,6 +1,6 @@
 import { createContext, useState } from 'react';
 import { View } from 'react-native';
-import { CONTENT_WIDTH, themedStyles } from '../../theme.js';
+import { CONTENT_WIDTH, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { useInert } from '../ui/useInert.js';
 

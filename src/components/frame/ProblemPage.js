@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { themedStyles } from '../../theme.js';
+import { themedStyles } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
 import { LiveRegion } from '../ui/LiveRegion.js';

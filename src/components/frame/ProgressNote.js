@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FLOATING_LOOK } from '../../theme.js';
+import { FLOATING_LOOK } from '../theme.js';
 import { Panel } from '../ui/Panel.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { Text } from '../ui/Text.js';

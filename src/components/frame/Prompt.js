@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { FLOATING_LOOK, RADIUS, themedStyles } from '../../theme.js';
+import { FLOATING_LOOK, RADIUS, themedStyles } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

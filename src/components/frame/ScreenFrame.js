@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../strings/common.js';
-import { CONTENT_WIDTH, GUTTER, themedStyles } from '../../theme.js';
+import { CONTENT_WIDTH, GUTTER, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { IconButton } from '../ui/IconButton.js';
 import { Row } from '../ui/Row.js';

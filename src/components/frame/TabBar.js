@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { usePalette } from '../../theme.js';
+import { usePalette } from '../theme.js';
 import { Box } from '../ui/elements';
 import { ARCH_PATH, starPath } from '../ui/motifs.js';
 

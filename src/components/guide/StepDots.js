@@ -1,5 +1,5 @@
 import { guideText } from '../../strings/guide.js';
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 
 /** @param {{ step: number, count: number }} props `step` counts from 0. */

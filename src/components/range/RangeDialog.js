@@ -1,5 +1,5 @@
-import { prayersOwed } from '@ibadet/core/domain/debt.js';
-import { FILL_KINDS } from '@ibadet/core/domain/rangeFill.js';
+import { prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { FILL_KINDS } from '@ibadet/core/domain/entries/rangeFill.js';
 import { useMemo, useState } from 'react';
 import { formatTypedDay } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
@@ -14,8 +14,8 @@ import { FigureList } from '../ui/FigureList.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { Debts } from '@ibadet/core/domain/debt.js'
- * @import { Fill } from '@ibadet/core/domain/rangeFill.js'
+ * @import { Debts } from '@ibadet/core/domain/debt/debts.js'
+ * @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js'
  */
 
 const KIND_CHOICES = FILL_KINDS.map((value) => ({ value, label: rangeText.kinds[value] }));

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
-import { DISABLED_LOOK } from '../../theme.js';
 import { SwitchTrack } from '../forms/SwitchTrack.js';
+import { DISABLED_LOOK } from '../theme.js';
 import { Box } from '../ui/elements';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';

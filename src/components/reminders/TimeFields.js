@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { Field } from '../forms/Field.js';
 import { TextBox } from '../forms/TextBox.js';
+import { TEXT_SCALE } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

@@ -1,11 +1,11 @@
 import { ABROAD, PROVINCES } from '@ibadet/core/domain/prayer/provinces.js';
-import { GENDERS } from '@ibadet/core/domain/preferences.js';
+import { GENDERS } from '@ibadet/core/domain/settings/preferences.js';
 import { profileText } from '../../strings/settings.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
 import { Field } from '../forms/Field.js';
 import { Select } from '../forms/Select.js';
 
-/** @import { Gender } from '@ibadet/core/domain/preferences.js' */
+/** @import { Gender } from '@ibadet/core/domain/settings/preferences.js' */
 
 const GENDER_CHOICES = GENDERS.map((value) => ({
   value,

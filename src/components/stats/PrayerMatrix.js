@@ -4,7 +4,7 @@ import { MONTHS } from '../../strings/dates.js';
 import { formatPercent } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
 import { statsText } from '../../strings/stats.js';
-import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';

@@ -1,4 +1,4 @@
-import { GUTTER, RADIUS, TEXT_SCALE, themedStyles } from '../../theme.js';
+import { GUTTER, RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
 import { Button } from './Button.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Row } from './Row.js';

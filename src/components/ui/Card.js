@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from './elements';
 
 /** @param {import('./elements').BoxProps} props */

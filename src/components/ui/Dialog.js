@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { Surface } from 'react-native-paper';
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Text } from './Text.js';
 
 /** Built on `Modal`, which holds the keyboard's focus where Paper's dialog does not.

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import glyphs from '../../../assets/icons.json';
-import { ICON_FONT, useToneStyles } from '../../theme.js';
+import { ICON_FONT, useToneStyles } from '../theme.js';
 import { BareText } from './elements';
 
 /** @typedef {keyof typeof glyphs} IconName To add one, see `scripts/assets.js`. */

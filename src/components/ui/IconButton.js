@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, TOUCH_SIZE } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE } from '../theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 

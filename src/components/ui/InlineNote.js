@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from './elements';
 import { Icon } from './Icon.js';
 import { LiveRegion } from './LiveRegion.js';

@@ -1,4 +1,4 @@
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { HintedLabel } from './HintedLabel.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { RADIUS, themedStyles, usePalette } from '../../theme.js';
+import { RADIUS, themedStyles, usePalette } from '../theme.js';
 import { Box } from './elements';
 import { starPath } from './motifs.js';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from './elements';
 
 /** Drawn for the green panel. @param {{ label: string, percent: number }} props */

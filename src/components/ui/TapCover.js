@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Touchable } from './Touchable.js';
 
 /**

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { DISPLAY_FONT, fontSize, useToneStyles } from '../../theme.js';
+import { DISPLAY_FONT, fontSize, useToneStyles } from '../theme.js';
 import { BareText } from './elements';
 
-/** @typedef {keyof import('../../theme.js').Palette} Tone */
+/** @typedef {keyof import('../theme.js').Palette} Tone */
 
 /** Seven calendar cells share the screen's width, and a figure is large already. */
 const LIMITED_SCALE = 1.5;

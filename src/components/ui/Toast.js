@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { common } from '../../strings/common.js';
-import { FLOATING_LOOK, RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../../theme.js';
+import { FLOATING_LOOK, RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from './Button.js';
 import { Box } from './elements';
 import { LiveRegion } from './LiveRegion.js';

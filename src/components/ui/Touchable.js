@@ -1,5 +1,5 @@
 import { createContext, useContext, useId } from 'react';
-import { DISABLED_LOOK, PRESSED_LOOK } from '../../theme.js';
+import { DISABLED_LOOK, PRESSED_LOOK } from '../theme.js';
 import { isAimedAt } from './doubleTaps.js';
 import { BareButton } from './elements';
 

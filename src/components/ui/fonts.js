@@ -1,4 +1,4 @@
-import { DISPLAY_FONT, ICON_FONT } from '../../theme.js';
+import { DISPLAY_FONT, ICON_FONT } from '../theme.js';
 
 export const FONTS = {
   [DISPLAY_FONT]: require('../../../assets/literata.ttf'),

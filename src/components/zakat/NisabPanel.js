@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { zakatText } from '../../strings/zakat.js';
-import { RADIUS, themedStyles } from '../../theme.js';
+import { RADIUS, themedStyles } from '../theme.js';
 import { Box } from '../ui/elements';
 import { LabelledFigure } from '../ui/LabelledFigure.js';
 import { Panel } from '../ui/Panel.js';

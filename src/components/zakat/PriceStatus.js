@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { priceText, zakatText } from '../../strings/zakat.js';
-import { IS_NARROW, SMALL_LINE_HEIGHT } from '../../theme.js';
+import { IS_NARROW, SMALL_LINE_HEIGHT } from '../theme.js';
 import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 

@@ -1,5 +1,5 @@
-import { countMakeUps, isMarked } from '@ibadet/core/domain/entries.js';
-import { firstUncountedDay } from '@ibadet/core/domain/wrongClock.js';
+import { countMakeUps, isMarked } from '@ibadet/core/domain/entries/entries.js';
+import { firstUncountedDay } from '@ibadet/core/domain/entries/wrongClock.js';
 import { Button } from '../../components/ui/Button.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';

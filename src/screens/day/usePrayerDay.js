@@ -3,7 +3,7 @@ import { prayerTimes } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { useCallback, useMemo } from 'react';
 import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
-import { selectProvince, selectSettings } from '../../store/settings.js';
+import { selectProvince, selectSettings } from '../../store/subjects/settings.js';
 import { prayerText } from '../../strings/prayers.js';
 
 /**

@@ -1,6 +1,6 @@
 import { TURKEY_OFFSET } from '@ibadet/core/domain/calendar/days.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectProvince } from '../../store/settings.js';
+import { selectProvince } from '../../store/subjects/settings.js';
 import { dayText } from '../../strings/day.js';
 
 /** Names the province whose prayer times are shown, if any are. */

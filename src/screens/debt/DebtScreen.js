@@ -1,6 +1,6 @@
-import { DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt.js';
-import { countMakeUps } from '@ibadet/core/domain/entries.js';
-import { finishDay, percentMadeUp } from '@ibadet/core/domain/kazaPlan.js';
+import { DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { finishDay, percentMadeUp } from '@ibadet/core/domain/debt/kazaPlan.js';
+import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -13,17 +13,17 @@ import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
-import { selectDebts } from '../../store/debts.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
-import { selectCountsInDoubt, selectUndoableMakeUps } from '../../store/makeUps.js';
-import { selectSettings } from '../../store/settings.js';
+import { selectDebts } from '../../store/subjects/debts.js';
+import { selectCountsInDoubt, selectUndoableMakeUps } from '../../store/subjects/makeUps.js';
+import { selectSettings } from '../../store/subjects/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { estimateText } from '../../strings/estimate.js';
 import { Estimator } from './Estimator.js';
 import { useAddMakeUp } from './useAddMakeUp.js';
 
-/** @import { DebtKind } from '@ibadet/core/domain/debt.js' */
+/** @import { DebtKind } from '@ibadet/core/domain/debt/debts.js' */
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Debt'>} props */
 export function DebtScreen({ navigation, route }) {

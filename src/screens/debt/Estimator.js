@@ -1,7 +1,7 @@
 import { EstimateDialog } from '../../components/debt/EstimateDialog.js';
-import { selectStartingDebts } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectSettings } from '../../store/settings.js';
+import { selectStartingDebts } from '../../store/subjects/debts.js';
+import { selectSettings } from '../../store/subjects/settings.js';
 import { estimateText } from '../../strings/estimate.js';
 
 /** "Borcumu hesapla", for Debt and Today. @param {{ onClose: () => void }} props */

@@ -1,8 +1,8 @@
 import { unrecordedRamazan } from '@ibadet/core/domain/fasting/fastStats.js';
 import { useState } from 'react';
 import { LinkRow } from '../../components/ui/LinkRow.js';
-import { selectDebtInput } from '../../store/debts.js';
 import { useSelect } from '../../store/hooks.js';
+import { selectDebtInput } from '../../store/subjects/debts.js';
 import { fastText } from '../../strings/fasting.js';
 import { RangeFiller } from '../range/RangeFiller.js';
 

@@ -11,7 +11,7 @@ import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Row } from '../../components/ui/Row.js';
 import { Swipeable } from '../../components/ui/Swipeable.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectNeedsGuide, selectSettings } from '../../store/settings.js';
+import { selectNeedsGuide, selectSettings } from '../../store/subjects/settings.js';
 import { common } from '../../strings/common.js';
 import { dayText } from '../../strings/day.js';
 import { guideText } from '../../strings/guide.js';

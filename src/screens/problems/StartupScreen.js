@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
+import { usePalette } from '../../components/theme.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { common } from '../../strings/common.js';
 import { problemText } from '../../strings/problems.js';
-import { usePalette } from '../../theme.js';
 
 /** Stands in for the routes until the journal has been read. */
 export function StartupScreen() {

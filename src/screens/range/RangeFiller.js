@@ -1,12 +1,12 @@
-import { previewFill } from '@ibadet/core/domain/rangeFill.js';
+import { previewFill } from '@ibadet/core/domain/entries/rangeFill.js';
 import { useCallback } from 'react';
 import { RangeDialog } from '../../components/range/RangeDialog.js';
-import { selectDebts } from '../../store/debts.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectFillInput } from '../../store/ranges.js';
+import { selectDebts } from '../../store/subjects/debts.js';
+import { selectFillInput } from '../../store/subjects/ranges.js';
 import { useFillRange } from './useFillRange.js';
 
-/** @import { Fill } from '@ibadet/core/domain/rangeFill.js' */
+/** @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js' */
 
 /** The range form, for Calendar, Today and Fasting. @param {{ initial: Fill, onClose: () => void }} props */
 export function RangeFiller({ initial, onClose }) {

@@ -4,7 +4,7 @@ import { rangeText } from '../../strings/range.js';
 /** Fills a range, and then says so, with its undo. */
 export function useFillRange() {
   const { fillRange, showToast } = useActions();
-  /** @param {import('@ibadet/core/domain/rangeFill.js').Fill} fill */
+  /** @param {import('@ibadet/core/domain/entries/rangeFill.js').Fill} fill */
   return async (fill) => {
     const { dayCount, undo } = await fillRange(fill);
     if (dayCount > 0) showToast({ text: rangeText.filled(fill.kind, dayCount), undo });

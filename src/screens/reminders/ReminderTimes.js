@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { TimeFields } from '../../components/reminders/TimeFields.js';
 import { Card } from '../../components/ui/Card.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectReminderSettings } from '../../store/reminders.js';
+import { selectReminderSettings } from '../../store/subjects/reminders.js';
 import { formatTime } from '../../strings/dates.js';
 import { reminderText } from '../../strings/reminders.js';
 import { LeaveGuard } from '../problems/LeaveGuard.js';

@@ -5,7 +5,7 @@ import { ReminderRow } from '../../components/reminders/ReminderRow.js';
 import { Card } from '../../components/ui/Card.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectReminderSettings } from '../../store/reminders.js';
+import { selectReminderSettings } from '../../store/subjects/reminders.js';
 import { reminderText } from '../../strings/reminders.js';
 import { PermissionNote } from './PermissionNote.js';
 import { ReminderTimes } from './ReminderTimes.js';

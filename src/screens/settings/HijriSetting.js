@@ -1,14 +1,14 @@
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { HIJRI_OFFSETS, HIJRI_TABLES } from '@ibadet/core/domain/preferences.js';
+import { HIJRI_OFFSETS, HIJRI_TABLES } from '@ibadet/core/domain/settings/preferences.js';
 import { useState } from 'react';
 import { ChoiceField } from '../../components/forms/ChoiceField.js';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
-import { selectCalendar, selectCalendarSettings } from '../../store/calendar.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
+import { selectCalendar, selectCalendarSettings } from '../../store/subjects/calendar.js';
 import { common } from '../../strings/common.js';
 import { settingsText } from '../../strings/settings.js';
 
-/** @import { CalendarChange } from '../../store/calendarChanges.js' */
+/** @import { CalendarChange } from '../../store/subjects/calendarChanges.js' */
 
 const TABLE_CHOICES = HIJRI_TABLES.map((value) => ({ value, label: settingsText.tables[value] }));
 const OFFSET_CHOICES = HIJRI_OFFSETS.map((value) => ({

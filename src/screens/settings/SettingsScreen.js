@@ -1,4 +1,4 @@
-import { THEMES } from '@ibadet/core/domain/preferences.js';
+import { THEMES } from '@ibadet/core/domain/settings/preferences.js';
 import { StyleSheet } from 'react-native';
 import { ChoiceField } from '../../components/forms/ChoiceField.js';
 import { Afterwards } from '../../components/frame/Afterwards.js';
@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { Text } from '../../components/ui/Text.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectSettings, selectTheme } from '../../store/settings.js';
+import { selectSettings, selectTheme } from '../../store/subjects/settings.js';
 import { privacyText } from '../../strings/privacy.js';
 import { reminderText } from '../../strings/reminders.js';
 import { settingsText } from '../../strings/settings.js';

@@ -1,9 +1,9 @@
-import { countPrayersOwed } from '@ibadet/core/domain/debt.js';
+import { countPrayersOwed } from '@ibadet/core/domain/debt/debts.js';
 import { parsePastDay } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
 import { TrackingStartForm } from '../../components/settings/TrackingStartForm.js';
-import { selectDebtInput, selectPrayersOwed } from '../../store/debts.js';
 import { useActions, useSelect } from '../../store/hooks.js';
+import { selectDebtInput, selectPrayersOwed } from '../../store/subjects/debts.js';
 import { MONTHS } from '../../strings/dates.js';
 import { settingsText } from '../../strings/settings.js';
 import { LeaveGuard } from '../problems/LeaveGuard.js';

@@ -6,6 +6,7 @@ import { Select } from '../../components/forms/Select.js';
 import { Afterwards } from '../../components/frame/Afterwards.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { PrayerMatrix } from '../../components/stats/PrayerMatrix.js';
+import { TEXT_SCALE } from '../../components/theme.js';
 import { Card } from '../../components/ui/Card.js';
 import { FigureList } from '../../components/ui/FigureList.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
@@ -13,13 +14,12 @@ import { LabelledFigure } from '../../components/ui/LabelledFigure.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { Row } from '../../components/ui/Row.js';
 import { Text } from '../../components/ui/Text.js';
-import { selectDebtInput } from '../../store/debts.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectSettings } from '../../store/settings.js';
+import { selectDebtInput } from '../../store/subjects/debts.js';
+import { selectSettings } from '../../store/subjects/settings.js';
 import { calendarText } from '../../strings/calendar.js';
 import { formatCount, formatPercent } from '../../strings/numbers.js';
 import { statsText } from '../../strings/stats.js';
-import { TEXT_SCALE } from '../../theme.js';
 import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Stats'>} props */

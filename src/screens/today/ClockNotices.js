@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectDaysAhead, selectStartAhead } from '../../store/wrongClock.js';
+import { selectDaysAhead, selectStartAhead } from '../../store/subjects/wrongClock.js';
 import { dayText } from '../../strings/day.js';
 
 /** What a wrong date on the device has left behind, with the way to mend it.

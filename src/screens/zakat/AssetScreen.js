@@ -7,7 +7,7 @@ import { Button } from '../../components/ui/Button.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { AssetForm } from '../../components/zakat/AssetForm.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectZakat } from '../../store/zakat.js';
+import { selectZakat } from '../../store/subjects/zakat.js';
 import { assetText } from '../../strings/assets.js';
 import { common } from '../../strings/common.js';
 import { MONTHS, formatTypedDay } from '../../strings/dates.js';

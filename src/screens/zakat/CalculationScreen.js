@@ -8,7 +8,7 @@ import { AssetRow } from '../../components/zakat/AssetRow.js';
 import { PriceCard } from '../../components/zakat/PriceCard.js';
 import { WorkingCard } from '../../components/zakat/WorkingCard.js';
 import { useSelect, useToday } from '../../store/hooks.js';
-import { selectCalculations, selectZakat } from '../../store/zakat.js';
+import { selectCalculations, selectZakat } from '../../store/subjects/zakat.js';
 import { common } from '../../strings/common.js';
 import { formatDay } from '../../strings/dates.js';
 import { historyText, priceText } from '../../strings/zakat.js';

@@ -3,7 +3,7 @@ import { ListScreen } from '../../components/frame/ListScreen.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { CalculationCard } from '../../components/zakat/CalculationCard.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectCalculations, selectZakat } from '../../store/zakat.js';
+import { selectCalculations, selectZakat } from '../../store/subjects/zakat.js';
 import { historyText } from '../../strings/zakat.js';
 import { zakatTitles } from '../../strings/zakatTitles.js';
 import { PaymentEditor } from './PaymentEditor.js';

@@ -2,7 +2,7 @@ import { balanceOf } from '@ibadet/core/domain/zakat/calculations.js';
 import { useState } from 'react';
 import { PaymentDialog } from '../../components/zakat/PaymentDialog.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectCalculations, selectZakat } from '../../store/zakat.js';
+import { selectCalculations, selectZakat } from '../../store/subjects/zakat.js';
 import { paymentText } from '../../strings/zakat.js';
 import { paymentsTowards, useZakatActions } from './useZakat.js';
 

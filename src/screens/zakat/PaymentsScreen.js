@@ -6,7 +6,7 @@ import { LabelledFigure } from '../../components/ui/LabelledFigure.js';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Panel } from '../../components/ui/Panel.js';
 import { useSelect, useToday } from '../../store/hooks.js';
-import { selectCalculations, selectZakat } from '../../store/zakat.js';
+import { selectCalculations, selectZakat } from '../../store/subjects/zakat.js';
 import { formatMoney } from '../../strings/amounts.js';
 import { formatDay } from '../../strings/dates.js';
 import { paymentText } from '../../strings/zakat.js';

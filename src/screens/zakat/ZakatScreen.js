@@ -15,7 +15,7 @@ import { PriceStatus } from '../../components/zakat/PriceStatus.js';
 import { TypedPriceDialog } from '../../components/zakat/TypedPriceDialog.js';
 import { WorkingCard } from '../../components/zakat/WorkingCard.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectUnsoundZakatCount, selectZakat } from '../../store/zakat.js';
+import { selectUnsoundZakatCount, selectZakat } from '../../store/subjects/zakat.js';
 import { formatMoney } from '../../strings/amounts.js';
 import { assetText } from '../../strings/assets.js';
 import { paymentText, priceText, zakatText } from '../../strings/zakat.js';

@@ -2,9 +2,9 @@ import { assess } from '@ibadet/core/domain/zakat/assessment.js';
 import { calculationOf, isSameCalculation } from '@ibadet/core/domain/zakat/calculations.js';
 import { pricesNeededBy } from '@ibadet/core/domain/zakat/prices.js';
 import { useMemo } from 'react';
-import { selectCalendar } from '../../store/calendar.js';
 import { useSelect, useToday } from '../../store/hooks.js';
-import { selectCalculations, selectZakat } from '../../store/zakat.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
+import { selectCalculations, selectZakat } from '../../store/subjects/zakat.js';
 import { usePrices } from './useZakat.js';
 
 /** Today's valuation of the assets, and the calculation that "Hesapla" would save. */

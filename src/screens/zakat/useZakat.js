@@ -2,9 +2,9 @@ import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { paidInYearUpTo } from '@ibadet/core/domain/zakat/calculations.js';
 import { pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
 import { useMemo } from 'react';
-import { selectCalendar } from '../../store/calendar.js';
 import { useLateActions, useSelect } from '../../store/hooks.js';
-import { selectRates, selectZakat, zakatActions } from '../../store/zakat.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
+import { selectRates, selectZakat, zakatActions } from '../../store/subjects/zakat.js';
 
 const actionsOf = cachePerInput(zakatActions);
 

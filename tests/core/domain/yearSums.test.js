@@ -1,6 +1,6 @@
 import { daysIn, monthsBetween } from '@ibadet/core/domain/calendar/days.js';
-import { BLANK_MONTH, entriesOf } from '@ibadet/core/domain/entries.js';
-import { monthsToCount, spanOf } from '@ibadet/core/domain/monthSpans.js';
+import { BLANK_MONTH, entriesOf } from '@ibadet/core/domain/entries/entries.js';
+import { monthsToCount, spanOf } from '@ibadet/core/domain/entries/monthSpans.js';
 import { cachePerYear } from '@ibadet/core/domain/yearSums.js';
 import * as fc from 'fast-check';
 

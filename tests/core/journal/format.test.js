@@ -15,7 +15,7 @@ import {
 import { readPage } from '@ibadet/core/journal/readPage.js';
 import { splitTable } from '@ibadet/core/journal/tables.js';
 import * as fc from 'fast-check';
-import { sampleJournal } from '../../../scripts/sampleJournal.js';
+import { sampleJournal } from '../../support/sampleJournal.js';
 import { SEEDED } from '../../support/steps.js';
 
 const FEBRUARY = 'pft:month:2026-02';

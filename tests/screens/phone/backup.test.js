@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { memoryStorage } from '../../../scripts/standIns.js';
 import { copyFile } from '../../../src/services/phone/copyFile.js';
 import { backupOf, begin } from '../../support/journal.js';
 import { native } from '../../support/nativeModules.js';
 import { control, openApp, press, queryControl, settle } from '../../support/phone.js';
+import { memoryStorage } from '../../support/standIns.js';
 
 const backupText = async () => {
   const journal = await begin('2027-01-03');

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
-import { memoryStorage } from '../../../scripts/standIns.js';
-import { App } from '../../../src/App.js';
+import { App } from '../../../src/routes/App.js';
 import { createPhoneClock } from '../../../src/services/phone/clock.js';
 import { native } from '../../support/nativeModules.js';
 import { control, openApp, press, queryControl, settle } from '../../support/phone.js';
+import { memoryStorage } from '../../support/standIns.js';
 
 describe('Back', () => {
   const isAndroid = Platform.OS === 'android';

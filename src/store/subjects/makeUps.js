@@ -1,0 +1,100 @@
+import { debtsDuring } from '@ibadet/core/domain/debt/debts.js';
+import { kazaForDays } from '@ibadet/core/domain/debt/kazaPlan.js';
+import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
+import {
+  DEVICE_KEY,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
+  monthKey,
+  monthOfKey,
+} from '@ibadet/core/journal/keys.js';
+import { DEVICE_ID_LENGTH, editDeviceId } from '@ibadet/core/journal/kinds/device.js';
+import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
+import { inTurn } from '@ibadet/core/journal/pages.js';
+import { selectPage } from '../journal.js';
+import { selectDebtInput, selectDebts } from './debts.js';
+import { selectDeviceId } from './settings.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { DuePrayer } from '@ibadet/core/domain/prayer/prayers.js'
+ * @import { State, Tools } from '../createStore.js'
+ */
+/** `countUnknown`: recorded although the count shows 0, because some records cannot be read.
+ * @typedef {'recorded' | 'countUnknown' | 'nothingOwed' | 'refused'} MakeUpOutcome */
+
+/** Whether records that the counts rest on cannot be read. @param {State} state */
+export const selectCountsInDoubt = ({ locked, damaged }) =>
+  [...Object.keys(locked), ...damaged].some(
+    (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
+  );
+
+/** The prayers for which "Geri al" has one of this phone's make-ups of today to take back.
+ * @param {State} state */
+export function selectUndoableMakeUps(state) {
+  const page = selectPage(state, monthKey(state.today));
+  return DUE_PRAYERS.filter((prayer) =>
+    talliesOn(page, state.today, prayer, selectDeviceId(state)).some(({ own }) => own),
+  );
+}
+
+/** The phone's id, which is stored when first needed, and then the rest of this launch's.
+ * @param {Tools} tools */
+export function claimWriterId({ getState, change }) {
+  const { launchId, locked } = getState();
+  const deviceId = selectDeviceId(getState());
+  if (!locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
+  return deviceId + launchId.slice(DEVICE_ID_LENGTH);
+}
+
+/** @param {Tools} tools */
+export function makeUpActions(tools) {
+  const { getState, changeDay, readClock, services } = tools;
+
+  /** Any phone's, this one's first. @param {DuePrayer} prayer @param {Day} day */
+  const removeMakeUp = (prayer, day) =>
+    changeDay(day, removeMakeUps(day, prayer, selectDeviceId(getState()), 1));
+
+  return {
+    removeMakeUp,
+
+    /** @param {DuePrayer} prayer @param {Day} [pastDay] Otherwise today. @returns {MakeUpOutcome} */
+    addMakeUp(prayer, pastDay) {
+      const today = readClock();
+      const [day, state] = [pastDay ?? today, getState()];
+      const debts = day < today ? debtsDuring(selectDebtInput(state), day) : selectDebts(state);
+      const isOwed = debts[prayer].owed > 0;
+      if (!isOwed && !selectCountsInDoubt(state)) return 'nothingOwed';
+      if (!changeDay(day, addMakeUps(day, prayer, claimWriterId(tools), 1))) return 'refused';
+      services.confirmByTouch?.();
+      return isOwed ? 'recorded' : 'countUnknown';
+    },
+
+    /** @param {DuePrayer} prayer */
+    undoMakeUp(prayer) {
+      const state = getState();
+      if (selectUndoableMakeUps(state).includes(prayer)) removeMakeUp(prayer, state.today);
+    },
+
+    /** @param {number} days
+     * @returns {{ count: number, undo: () => void } | 'nothingOwed' | 'refused'} `count` is of prayers */
+    addDaysOfKaza(days) {
+      const today = readClock();
+      const counts = kazaForDays(selectDebts(getState()), days);
+      const made = DUE_PRAYERS.map((prayer, place) => ({ prayer, count: counts[place] })).filter(
+        ({ count }) => count > 0,
+      );
+      if (made.length === 0) return 'nothingOwed';
+      /** @param {typeof addMakeUps} edit @param {string} id */
+      const changeEach = (edit, id) =>
+        changeDay(today, inTurn(made.map(({ prayer, count }) => edit(today, prayer, id, count))));
+      const writer = claimWriterId(tools);
+      if (!changeEach(addMakeUps, writer)) return 'refused';
+      services.confirmByTouch?.();
+      return {
+        count: counts.reduce((sum, count) => sum + count),
+        undo: () => changeEach(removeMakeUps, writer),
+      };
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { ALL_PARTS, offersCuma, partsToAdd, withPart } from '@ibadet/core/domain/prayer/prayers.js';
+import { currentTime, isBeforeDawn } from '@ibadet/core/domain/prayer/prayerTimes.js';
+import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
+import { selectEntry } from '../journal.js';
+import { selectProvince, selectSettings } from './settings.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Part, Ticks } from '@ibadet/core/domain/prayer/prayers.js'
+ * @import { State, Tools } from '../createStore.js'
+ */
+
+/** @param {State} state */
+export const selectIsBeforeDawn = (state) => isBeforeDawn(state, selectProvince(state));
+
+/** @param {State} state */
+export const selectCurrentTime = (state) => currentTime(state, selectProvince(state));
+
+/** @param {Tools} tools */
+export function prayerActions({ getState, changeDay, services }) {
+  /** @param {Day} day @param {(ticks: Ticks) => Ticks} update */
+  function changeTicks(day, update) {
+    const isMade = changeDay(day, editTicks(day, update));
+    if (isMade) services.confirmByTouch?.();
+    return isMade;
+  }
+
+  return {
+    /** @param {Day} day @param {Part} part @param {boolean} ticked */
+    setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
+
+    /** @param {Day} day @param {{ withSunnahs?: boolean }} [options] @returns {import('../undo.js').Undo} */
+    tickAllDue(day, { withSunnahs = false } = {}) {
+      const { ticks: before, exemptParts } = selectEntry(getState(), day);
+      const added = partsToAdd(before, {
+        withCuma: offersCuma(day, selectSettings(getState()).gender),
+        withSunnahs,
+        // On a wholly exempt day, she can only mean that she prayed after all.
+        skipped: exemptParts === ALL_PARTS ? 0 : exemptParts,
+      });
+      const isAdded = added !== 0 && changeTicks(day, (ticks) => ticks | added);
+      return isAdded ? () => changeTicks(day, (ticks) => ticks & ~added) : null;
+    },
+  };
+}

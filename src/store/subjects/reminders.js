@@ -1,0 +1,80 @@
+import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { RUN_LIMITS } from '@ibadet/core/domain/exemption/exemptDays.js';
+import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
+import { comingReminders, subjectOf } from '@ibadet/core/domain/reminders/plan.js';
+import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
+import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
+import { markAnswered } from '@ibadet/core/journal/kinds/device.js';
+import {
+  editReminderOn,
+  editReminderTime,
+  readReminderSettings,
+} from '@ibadet/core/journal/kinds/reminders.js';
+import { selectMarkedJournal, selectPage } from '../journal.js';
+import { selectCalendar } from './calendar.js';
+import { selectOpenOffers, selectProvince, selectSettings } from './settings.js';
+
+/**
+ * @import { PlanInput } from '@ibadet/core/domain/reminders/plan.js'
+ * @import { ReminderType, TimeSetting } from '@ibadet/core/domain/reminders/reminderSettings.js'
+ * @import { State, Tools } from '../createStore.js'
+ */
+
+const reminderSettingsOf = cachePerInput(readReminderSettings);
+
+/** @param {State} state */
+export const selectReminderSettings = (state) =>
+  reminderSettingsOf(selectPage(state, SETTINGS_KEY));
+
+/** @param {State} state */
+export const selectOffersReminders = (state) =>
+  state.permission === 'unasked' && selectOpenOffers(state).includes('reminders');
+
+/** @param {State} state @param {import('../services.js').Clock} clock @returns {PlanInput} */
+export function planInputOf(state, clock) {
+  const { trackingStart, gender } = selectSettings(state);
+  return {
+    journal: carryRuns(selectMarkedJournal(state), addDays(state.today, RUN_LIMITS.postnatal))
+      .journal,
+    calendar: selectCalendar(state),
+    settings: selectReminderSettings(state),
+    trackingStart,
+    gender,
+    province: selectProvince(state),
+    now: clock.now(),
+    offsetAt: clock.offsetAt,
+  };
+}
+
+/** @param {Tools} tools */
+export function reminderActions({ setState, change, services }) {
+  const { notifier, clock, logError } = services;
+  return {
+    /** @param {ReminderType} type @param {boolean} isOn */
+    setReminderOn: (type, isOn) => change(SETTINGS_KEY, editReminderOn(type, isOn)),
+
+    /** @param {TimeSetting} name @param {number} minute */
+    setReminderTime: (name, minute) => change(SETTINGS_KEY, editReminderTime(name, minute)),
+
+    /** The next of each type, or none. @param {State} state */
+    nextReminders(state) {
+      const input = planInputOf(state, clock);
+      return REMINDER_TYPES.map((type) => comingReminders(type, 1, input).at(0));
+    },
+
+    async askForReminders() {
+      change(DEVICE_KEY, markAnswered('reminders'));
+      await notifier.askPermission().then((permission) => setState({ permission }), logError);
+    },
+
+    openNotificationSettings: () => notifier.openSystemSettings?.(),
+
+    /** @param {(subject: NonNullable<ReturnType<typeof subjectOf>>) => void} open */
+    onReminderTap: (open) =>
+      notifier.onTap((id) => {
+        const subject = subjectOf(id);
+        if (subject) open(subject);
+      }),
+  };
+}

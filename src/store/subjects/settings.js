@@ -1,0 +1,87 @@
+import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
+import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
+import { provinceOf } from '@ibadet/core/domain/prayer/provinces.js';
+import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
+import {
+  DEVICE_ID_LENGTH,
+  editTheme,
+  markAnswered,
+  markGuideDone,
+  readDevice,
+} from '@ibadet/core/journal/kinds/device.js';
+import { beginJournal, editSetting, readSettings } from '@ibadet/core/journal/kinds/settings.js';
+import { selectPage } from '../journal.js';
+import { selectCalendar } from './calendar.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Gender, Theme } from '@ibadet/core/domain/settings/preferences.js'
+ * @import { State, Tools } from '../createStore.js'
+ */
+
+const settingsOf = cachePerInput(readSettings);
+const deviceOf = cachePerInput(readDevice);
+
+/** @param {State} state */
+export const selectSettings = (state) => settingsOf(selectPage(state, SETTINGS_KEY));
+
+/** @param {State} state */
+const selectDevice = (state) => deviceOf(selectPage(state, DEVICE_KEY));
+
+/** @param {State} state */
+export const selectProvince = (state) => provinceOf(selectSettings(state).city);
+
+/** @param {State} state */
+export const selectTheme = (state) => selectDevice(state).theme;
+
+/** @param {State} state */
+export const selectDeviceId = (state) =>
+  selectDevice(state).deviceId ?? state.launchId.slice(0, DEVICE_ID_LENGTH);
+
+/** @param {State} state */
+export const selectOpenOffers = (state) => selectDevice(state).openOffers;
+
+/** Finishing the guide writes two keys, so it shows until both are stored. If either exists but
+ * cannot be read, this is no first launch.
+ * @param {State} state */
+export function selectNeedsGuide(state) {
+  if (state.locked[DEVICE_KEY] || state.locked[SETTINGS_KEY]) return false;
+  return !selectDevice(state).guideDone || !selectSettings(state).trackingStart;
+}
+
+/** @param {Tools} tools */
+export function settingsActions({ getState, change, readClock, persistence, services }) {
+  /** @param {Gender} gender */
+  const setGender = (gender) => change(SETTINGS_KEY, editSetting('gender', gender));
+
+  /** @param {string | null} city */
+  const setCity = (city) => change(SETTINGS_KEY, editSetting('city', city));
+
+  return {
+    setGender,
+    setCity,
+
+    /** @param {Day} day @returns {Promise<boolean>} whether it is stored */
+    setTrackingStart: async (day) =>
+      change(SETTINGS_KEY, editSetting('trackingStart', day)) && persistence.actions.save(),
+
+    /** @param {import('@ibadet/core/journal/kinds/device.js').Offer} offer */
+    answerOffer: (offer) => change(DEVICE_KEY, markAnswered(offer)),
+
+    /** @param {Theme} theme */
+    setTheme: (theme) => change(DEVICE_KEY, editTheme(theme)),
+
+    /** @param {Gender} gender @param {string | null} city
+     * @returns {boolean} false, with nothing stored, if the device's date cannot be right */
+    finishGuide(gender, city) {
+      const today = readClock();
+      const isNew = !selectSettings(getState()).trackingStart;
+      if (isNew && !isPlausibleToday(today, selectCalendar(getState()))) return false;
+      setGender(gender);
+      setCity(city);
+      if (isNew) change(SETTINGS_KEY, beginJournal(services.makeId(), today));
+      change(DEVICE_KEY, markGuideDone);
+      return true;
+    },
+  };
+}
