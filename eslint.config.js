@@ -29,7 +29,7 @@ const DEVICE = {
 };
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'This layer knows no navigation.' };
 const PLATFORM = {
-  regex: '^(@?react|@?expo|node:|zustand)',
+  regex: '^(@?react|@?expo|node:|zustand|reselect)',
   message: 'core has no React and no I/O.',
 };
 
@@ -64,6 +64,11 @@ const CLOCK = [
   'NewExpression[callee.name="Date"][arguments.length=0]',
 ].map((selector) => ({ selector, message: 'core is handed the date.' }));
 
+const STATE = [
+  'Program > VariableDeclaration[kind="let"]',
+  'NewExpression[callee.name="WeakMap"]',
+].map((selector) => ({ selector, message: 'core keeps no state. Caches belong to the store.' }));
+
 export default defineConfig([
   { ignores: ['dist/', 'dist-phones/', '.expo/', 'data/'] },
   expo,
@@ -80,7 +85,10 @@ export default defineConfig([
     files: ['src/**'],
     rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...WEB_ONLY] },
   },
-  { files: ['core/**'], rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK] } },
+  {
+    files: ['core/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES, ...CLOCK, ...STATE] },
+  },
   restrictPackages('src/{routes,screens}/**', DEVICE),
   restrictPackages('src/{components,store,strings}/**', DEVICE, NAVIGATION),
   restrictPackages('core/**', PLATFORM),

@@ -7,6 +7,7 @@ const screensOn = (platform) => ({
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation|p-limit|yocto-queue))',
     '/node_modules/react-native-reanimated/plugin/',
   ],
+  moduleNameMapper: { '^\\./lateScreens\\.js$': '<rootDir>/tests/support/lateScreens.js' },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneSetup.js'],
 });
@@ -18,7 +19,7 @@ export default {
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/**/*.test.js'],
       transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue))'],
-      testPathIgnorePatterns: ['<rootDir>/tests/(screens|server|package)/'],
+      testPathIgnorePatterns: ['<rootDir>/tests/(screens|server|package|phones)/'],
     },
     screensOn('android'),
     screensOn('ios'),

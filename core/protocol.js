@@ -62,7 +62,7 @@ export function readPages(object) {
   /** @type {Map<string, Page>} */
   const pages = new Map();
   for (const [key, tables] of Object.entries(object)) {
-    const checked = isJournalKey(key) && isObject(tables) && checkPage(key, tables);
+    const checked = isJournalKey(key) && isObject(tables) && checkPage(tables);
     if (!checked || checked.damaged) return null;
     if (checked.page.size > 0) pages.set(key, checked.page);
   }

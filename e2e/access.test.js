@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { addSampleZakat } from '../tests/support/zakat.js';
 import { findAxeFaults, findLayoutFaults } from './layoutFaults.js';
-import { control, isAt, journalOf, open, sees, seesText, tap } from './support.js';
+import { control, isAt, isStill, journalOf, open, sees, seesText, tap } from './support.js';
 
 // A Friday in Ramazan, before dawn, with long counts and every kind of mark.
 const time = '2027-02-19T01:00';
@@ -71,8 +71,7 @@ async function findInViews(options, inspect) {
     await page.goto(path);
     await page.getByRole('button').first().waitFor();
     for (const name of buttons) await tap(page, 'button', name);
-    // Lets the pressed look fade and the drawer arrive.
-    await page.waitForTimeout(buttons.length ? 500 : 0);
+    await isStill(page);
     findings.push(
       ...(await inspect(page)).map((found) => `${[path, ...buttons].join(' → ')}: ${found}`),
     );

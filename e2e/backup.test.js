@@ -6,6 +6,7 @@ import {
   control,
   journalOf,
   open,
+  passTime,
   pickFile,
   sees,
   seesAlert,
@@ -62,7 +63,7 @@ test('a double tap on "Yedeği kaydet" downloads one file', async () => {
   page.on('download', (file) => downloads.push(file));
   await control(page, 'button', 'Yedeği kaydet').dblclick({ delay: 40 });
   await seesText(page, 'Yedek hazır');
-  await page.waitForTimeout(500);
+  await passTime(page, 1000);
   assert.equal(downloads.length, 1);
 });
 

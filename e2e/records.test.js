@@ -3,9 +3,11 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sampleJournal } from '../tests/support/sampleJournal.js';
 import {
+  BREATH_MS,
   control,
   journalOf,
   open,
+  passTime,
   sees,
   seesAlert,
   seesText,
@@ -41,7 +43,7 @@ test('20 quick taps on one spot all count, and survive a restart', async () => {
   await tap(page, 'button', 'Sabah: başlangıç borcu');
   await control(page, 'textbox', 'Başlangıç borcu').fill(' 020 ');
   await tap(page, 'button', 'Kaydet');
-  await page.waitForTimeout(500);
+  await passTime(page, BREATH_MS);
   const { x, y } = await control(page, 'button', 'Sabah: +1 kaza kılındı').boundingBox();
   for (let count = 0; count < 20; count++) await page.touchscreen.tap(x + 10, y + 10);
   await page.reload();

@@ -1,6 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { control, isAt, open, openFromMenu, sees, seesAlert, seesText, tap } from './support.js';
+import {
+  control,
+  isAt,
+  isStill,
+  open,
+  openFromMenu,
+  passTime,
+  sees,
+  seesAlert,
+  seesText,
+  tap,
+} from './support.js';
 
 const HOUR_MS = 3_600_000;
 const PLANNED_MS = 2000;
@@ -19,7 +30,7 @@ async function openAllowed(path, options) {
     init: watchNotifications,
     ...options,
   });
-  await page.waitForTimeout(PLANNED_MS);
+  await passTime(page, PLANNED_MS);
   return page;
 }
 
@@ -44,7 +55,7 @@ test('a blank day brings one notification however many tabs are open, and a clic
   const page = await openAllowed('/ayarlar', { time: '2027-01-05T20:00' });
   const other = await page.context().newPage();
   await other.goto('/');
-  await other.waitForTimeout(PLANNED_MS);
+  await passTime(other, PLANNED_MS);
   await page.clock.fastForward(HOUR_MS);
   assert.deepEqual([await titlesIn(page), await titlesIn(other)], [['Bugünün kaydı'], []]);
   await page.clock.fastForward(4 * HOUR_MS);
@@ -55,7 +66,7 @@ test('a blank day brings one notification however many tabs are open, and a clic
 test('a complete day brings none, and nor does waking in the quiet hours', async () => {
   const page = await openAllowed('/', { time: '2027-01-05T20:00' });
   await tap(page, 'button', 'Farzları ve vitri kıldım');
-  await page.waitForTimeout(PLANNED_MS);
+  await passTime(page, PLANNED_MS);
   await page.clock.fastForward(HOUR_MS);
   await page.clock.fastForward(26 * HOUR_MS);
   assert.deepEqual(await titlesIn(page), []);
@@ -75,8 +86,7 @@ test('where a page may not make one, as on Android, a service worker shows it', 
       const registration = await navigator.serviceWorker.getRegistration('/reminders/');
       return (await registration?.getNotifications())?.map(({ title }) => title) ?? [];
     });
-  for (let tries = 0; tries < 50 && (await titles()).length === 0; tries++)
-    await page.waitForTimeout(200);
+  for (let tries = 0; tries < 100 && (await titles()).length === 0; tries++) await isStill(page);
   assert.deepEqual(await titles(), ['Bugünün kaydı']);
 });
 

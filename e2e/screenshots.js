@@ -48,8 +48,8 @@ for (const [path, colorScheme] of SHOTS) {
   }
   if (path === '/istatistik') await page.getByLabel('Yıl').selectOption('2026');
   if (path === '/ayarlar') await page.getByLabel('Gizlilik').scrollIntoViewIfNeeded();
-  // Lets the pressed look fade.
-  await page.waitForTimeout(500);
+  // Lets start-up finish, and the pressed look fade.
+  await page.clock.runFor(1000);
   const png = (await page.screenshot()).toString('base64');
   images.push(`<img width="390" style="border-radius: 20px" src="data:image/png;base64,${png}">`);
 }

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
 import { launchChromium, newPhone, serve } from '../tests/support/browser.js';
 import { begin } from '../tests/support/journal.js';
 
@@ -78,6 +77,24 @@ const nameOf = (name) => new RegExp(`^${name.replace(/[+.()?]/g, '\\$&')}(,|$)`)
 export const control = (page, role, name, state) =>
   page.getByRole(role, { name: nameOf(name), ...state });
 
+/** Waits until nothing moves: no transition is running, and the page is the same for a few frames. */
+export const isStill = (page) =>
+  page.waitForFunction(
+    (seen) => {
+      const html = document.getAnimations().length === 0 && document.body.innerHTML;
+      seen.frames = html && html === seen.html ? seen.frames + 1 : 0;
+      seen.html = html;
+      return seen.frames > 5;
+    },
+    { frames: 0 },
+  );
+
+/** Moves the page's clock on, with every timer that falls due, and waits for what they draw. */
+export const passTime = (page, ms) => page.clock.runFor(ms).then(() => isStill(page));
+
+/** Longer than the two halves of a double tap can lie apart. */
+export const BREATH_MS = 500;
+
 let lastTap = { name: '', x: 0, y: 0 };
 
 /** A deliberate tap: on the spot of the last one but another control, it first takes a breath. */
@@ -86,7 +103,8 @@ export async function tap(page, role, name) {
   await target.tap({ trial: true });
   const box = await target.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  if (name !== lastTap.name && Math.hypot(x - lastTap.x, y - lastTap.y) < 40) await pause(500);
+  if (name !== lastTap.name && Math.hypot(x - lastTap.x, y - lastTap.y) < 40)
+    await target.page().clock.runFor(BREATH_MS);
   lastTap = { name, x, y };
   await target.tap();
 }
@@ -132,6 +150,6 @@ export async function swipe(page, direction, { rest = false } = {}) {
       touchPoints: [{ x, y: 300 }],
     });
   }
-  if (rest) await page.waitForTimeout(200);
-  await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const timestamp = rest ? Date.now() / 1000 + 0.2 : undefined;
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
 }

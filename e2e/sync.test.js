@@ -14,9 +14,11 @@ import { standInSource, startServer } from '../tests/support/standInServer.js';
 import { findAxeFaults, findLayoutFaults } from './layoutFaults.js';
 import {
   control,
+  isStill,
   journalOf,
   open,
   openFromMenu,
+  passTime,
   sees,
   seesAlert,
   seesText,
@@ -83,10 +85,10 @@ test('checks 11 and 12: the records appear on a second phone, and an idle return
   const email = newEmail();
   await sees(await firstPhone(email), 'group', 'Son eşitleme: 5 Ocak 2027 13:00');
   const page = await secondPhone(email);
-  await page.waitForTimeout(2500);
+  await passTime(page, 2500);
   const requests = requestsOf(page);
   await leaveAndReturn(page);
-  await page.waitForTimeout(2500);
+  await passTime(page, 2500);
   assert.deepEqual(requests, []);
 
   const [push] = await Promise.all([
@@ -130,7 +132,7 @@ test('someone who never signs in fetches nothing of Firebase, and sends nothing'
   await page.goto('/ayarlar');
   await tap(page, 'radio', 'Kadın');
   await leaveAndReturn(page);
-  await page.waitForTimeout(2500);
+  await passTime(page, 2500);
   assert.deepEqual(
     requests.map((request) => request.url()).filter((url) => /sync|firebase|googleapis/i.test(url)),
     [],
@@ -252,7 +254,7 @@ test('signed in and asked about another person’s journal, nothing clips and ax
       viewport: { width: 320, height: 568 },
     });
     async function inspect() {
-      await page.waitForTimeout(500);
+      await isStill(page);
       assert.deepEqual(
         [await page.evaluate(findLayoutFaults), await findAxeFaults(page)],
         [[], []],
@@ -279,7 +281,7 @@ test('a signed-in walk through every screen logs no error, and calls only our ow
 
 test('with no network, signing in says so', async () => {
   const page = await open('/ayarlar', { origin });
-  await page.waitForTimeout(1000);
+  await passTime(page, 1000);
   await page.context().setOffline(true);
   await signIn(page, newEmail());
   await seesAlert(page, 'Bağlantı kurulamadı');

@@ -3,7 +3,17 @@ import { test } from 'node:test';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { writeBackup } from '@ibadet/core/journal/backupFile.js';
 import { addSampleZakat } from '../tests/support/zakat.js';
-import { control, journalOf, open, pickFile, seesAlert, stored, tap } from './support.js';
+import {
+  control,
+  isStill,
+  journalOf,
+  open,
+  passTime,
+  pickFile,
+  seesAlert,
+  stored,
+  tap,
+} from './support.js';
 
 const SIZES = [
   { width: 360, height: 740 },
@@ -122,8 +132,7 @@ async function findStrayTaps(viewport) {
       await page.getByRole('button').first().waitFor();
       const before = steps.length > 0 ? await namesOn(page) : [];
       for (const step of steps) await step(page);
-      // Lets the drawer arrive.
-      if (steps.length > 0) await page.waitForTimeout(400);
+      await isStill(page);
       return (await namesOn(page)).flatMap((name, place) =>
         before.includes(name) || LEAVES_THE_PAGE.test(name) || LIKE_ANOTHER.test(name)
           ? []
@@ -285,6 +294,6 @@ test('a touch that scrolls, or that stops a scroll, ticks nothing', async () => 
       );
     }
   });
-  await page.waitForTimeout(300);
+  await passTime(page, 300);
   assert.equal(await page.getByRole('checkbox', { checked: true }).count(), 0);
 });

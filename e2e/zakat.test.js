@@ -8,6 +8,7 @@ import { NOTE, assetOf } from '../tests/support/zakat.js';
 import {
   control,
   isAt,
+  isStill,
   journalOf,
   open,
   pickFile,
@@ -194,7 +195,7 @@ test('a long list is where it was left, after one of its rows is opened', async 
       return row;
     });
   await list.evaluate((element) => (element.scrollTop = 4000));
-  await page.waitForTimeout(500);
+  await isStill(page);
   const scrolled = await list.evaluate(({ scrollTop }) => scrollTop);
   await page.touchscreen.tap(195, 400);
   await tap(page, 'button', 'Geri');

@@ -6,7 +6,6 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <script src="/openStorage.js" async></script>
     <style>
       html,
       body,
@@ -29,6 +28,12 @@
       select {
         appearance: none;
         cursor: pointer;
+      }
+      /* A double tap would select a word of a control, or of the dialog that it opens. */
+      [tabindex],
+      [aria-modal='true'] {
+        -webkit-user-select: none;
+        user-select: none;
       }
       :focus-visible {
         outline: 3px solid #a67c14;

@@ -19,13 +19,7 @@ rewrite('dist/index.html', (page) => page.replace('</head>', `${fontLinks.join('
 
 await generateSW({
   globDirectory: 'dist',
-  globPatterns: [
-    'index.html',
-    'manifest.json',
-    'openStorage.js',
-    '*.{ico,png}',
-    '{_expo,assets}/**',
-  ],
+  globPatterns: ['index.html', 'manifest.json', '*.{ico,png}', '{_expo,assets}/**'],
   // Only someone who signs in fetches Firebase, and it needs the network anyway.
   globIgnores: ['**/firebaseClient-*', '**/*.map'],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

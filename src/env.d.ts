@@ -3,4 +3,7 @@ declare const process: {
   env: { NODE_ENV: string; [name: `EXPO_PUBLIC_${string}`]: string | undefined };
 };
 
-declare module '*.css';
+// Metro's way to bundle every file that matches a pattern.
+interface NodeRequire {
+  context(folder: string, deep: boolean, pattern: RegExp): (file: string) => any;
+}

@@ -52,7 +52,7 @@ export function readBackup(fileText) {
   const pages = new Map();
   const damagedKeys = [];
   for (const [key, tables] of Object.entries(file.journal)) {
-    const checked = isJournalKey(key) && isObject(tables) && checkPage(key, tables);
+    const checked = isJournalKey(key) && isObject(tables) && checkPage(tables);
     if (checked && checked.page.size > 0) pages.set(key, checked.page);
     if (!checked || checked.damaged) damagedKeys.push(key);
   }

@@ -1,6 +1,6 @@
 // What a journal has that another copy of it lacks, and how that is cut up to be sent.
 import { MAX_PAGES_A_REQUEST } from '../protocol.js';
-import { mergeTables, splitTable } from './tables.js';
+import { mergeTables, splitTable, tableOf } from './tables.js';
 
 /** @import { Page, Pages } from './pages.js' */
 
@@ -15,7 +15,7 @@ export function recordsNotIn(page, other) {
     const records = splitTable(mergeTables(held, table)).filter(
       (record) => !heldRecords.has(record),
     );
-    if (records.length > 0) lacking.set(field, records.join(' '));
+    if (records.length > 0) lacking.set(field, tableOf(records));
   });
   return lacking;
 }
@@ -47,7 +47,7 @@ export function firstRecords(pages, room, longestRecord) {
         used += cost;
       }
       if (taken.length > 0)
-        batch.set(key, (batch.get(key) ?? new Map()).set(field, taken.join(' ')));
+        batch.set(key, (batch.get(key) ?? new Map()).set(field, tableOf(taken)));
       if (isFull) return batch;
     }
     if (batch.size === MAX_PAGES_A_REQUEST) break;

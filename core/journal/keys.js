@@ -43,11 +43,14 @@ export const setAsideKey = (key, id) => `${key}:damaged:${id}`;
 /** The id of a day's record in its month's page: `01` to `31`. @param {Day} day */
 export const dayId = (day) => day.slice(8);
 
+export const DAY_ID_LENGTH = 2;
+
 const ZERO = '0'.charCodeAt(0);
 
-/** The place in its month, from 0, of the day whose id starts at `at`. @param {string} text */
-export function dayIndex(text, at = 0) {
-  return (text.charCodeAt(at) - ZERO) * 10 + (text.charCodeAt(at + 1) - ZERO) - 1;
+/** The place in its month, from 0, of the day that an id names. It is -1 for any other id.
+ * @param {string} id */
+export function dayIndex(id) {
+  const tens = id.charCodeAt(0) - ZERO;
+  const ones = id.charCodeAt(1) - ZERO;
+  return id.length === DAY_ID_LENGTH && ones >= 0 && ones <= 9 ? tens * 10 + ones - 1 : -1;
 }
-
-export const DAY_ID_LENGTH = 2;

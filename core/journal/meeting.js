@@ -2,10 +2,10 @@
 // from its own basis: the starting debts and the tracking start. A mix of the two would be wrong.
 import { DEBT_KINDS } from '../domain/debt/debts.js';
 import { isMarked } from '../domain/entries/entries.js';
-import { SETTINGS_KEY, STARTING_DEBT_KEY } from './keys.js';
+import { SETTINGS_KEY, STARTING_DEBT_KEY, monthOfKey } from './keys.js';
 import { editSetting, readChosenStart, readJournalIds, readSettings } from './kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from './kinds/startingDebts.js';
-import { readJournal } from './monthEntries.js';
+import { readMonth } from './monthEntries.js';
 import { inTurn, mergeJournals, pageAt } from './pages.js';
 
 /** @import { Pages } from './pages.js' */
@@ -28,7 +28,10 @@ function haveMet(own, other) {
 const holdsSomething = (pages) =>
   readChosenStart(pageAt(pages, SETTINGS_KEY)) !== null ||
   Object.values(basisOf(pages).startingDebts).some((count) => count > 0) ||
-  [...readJournal(pages).values()].some((entries) => entries.some(isMarked));
+  [...pages].some(([key, page]) => {
+    const month = monthOfKey(key);
+    return month !== null && readMonth(page, month).some(isMarked);
+  });
 
 /** @param {Pages} own @param {Pages} other */
 const isSameBasis = (own, other) => JSON.stringify(basisOf(own)) === JSON.stringify(basisOf(other));

@@ -1,63 +1,38 @@
-import { cachePerInput } from '../domain/cachePerInput.js';
-import { BLANK_MONTH, blankEntry } from '../domain/entries/entries.js';
-import { monthKey, monthOfKey } from './keys.js';
-import { readExemptions } from './kinds/exemptions.js';
-import { readFasts } from './kinds/fasts.js';
+// Between a month's page and its days' entries, in both directions.
+import { monthLength } from '../domain/calendar/days.js';
+import { blankEntry } from '../domain/entries/entries.js';
+import { monthOfKey } from './keys.js';
+import { readExemptions, writeExemptions } from './kinds/exemptions.js';
+import { readFasts, writeFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
-import { readTicks } from './kinds/ticks.js';
-import { pageAt } from './pages.js';
+import { readTicks, writeTicks } from './kinds/ticks.js';
+import { inTurn } from './pages.js';
 
 /**
  * @import { Month } from '../domain/calendar/days.js'
- * @import { Journal, MonthEntries } from '../domain/entries/entries.js'
+ * @import { DayChange, MonthEntries } from '../domain/entries/entries.js'
  * @import { Page, Pages } from './pages.js'
  */
 
-const entriesOfPage = cachePerInput(
-  /** @param {Page} page @returns {MonthEntries} */ (page) => {
-    const entries = BLANK_MONTH.map(blankEntry);
-    readTicks(page, entries);
-    readMakeUps(page, entries);
-    readFasts(page, entries);
-    readExemptions(page, entries);
-    return entries;
-  },
-);
-
-const partialEntriesOfPage = cachePerInput(
-  /** @param {Page} page @returns {MonthEntries} */ (page) =>
-    entriesOfPage(page).map((entry) => ({ ...entry, unreadable: true })),
-);
-
-/** The last pages read, of which a tick changes one. @type {{ pages: Pages, journal: Journal }} */
-let lastRead = { pages: new Map(), journal: new Map() };
-
-/** @param {Pages} pages @returns {Journal} the same one as before if no month has changed */
-function readMonths(pages) {
-  /** @type {Map<Month, MonthEntries> | undefined} */
-  let changed;
-  let keptCount = 0;
-  pages.forEach((page, key) => {
-    const earlier = lastRead.pages.get(key);
-    if (earlier) keptCount++;
-    const month = page !== earlier && monthOfKey(key);
-    if (month) (changed ??= new Map(lastRead.journal)).set(month, entriesOfPage(page));
-  });
-  let journal = changed ?? lastRead.journal;
-  if (keptCount < lastRead.pages.size)
-    journal = new Map([...journal].filter(([month]) => pages.has(monthKey(month))));
-  lastRead = { pages, journal };
-  return journal;
+/** @param {Page} page @param {Month} month @returns {MonthEntries} */
+export function readMonth(page, month) {
+  const entries = Array(monthLength(month)).fill(null).map(blankEntry);
+  for (const read of [readTicks, readMakeUps, readFasts, readExemptions]) read(page, entries);
+  return entries;
 }
 
 /** The months among `pages`, as the rules take them.
- * @param {Pages} pages @param {string[]} [unreadableKeys] Those whose page may lack records.
- * @returns {Journal} */
-export function readJournal(pages, unreadableKeys = []) {
-  const partial = unreadableKeys.flatMap((key) => {
+ * @param {Pages} pages @param {typeof readMonth} [read] The store gives one that remembers. */
+export function readJournal(pages, read = readMonth) {
+  /** @type {Map<Month, MonthEntries>} */
+  const journal = new Map();
+  pages.forEach((page, key) => {
     const month = monthOfKey(key);
-    return month ? [/** @type {const} */ ([month, partialEntriesOfPage(pageAt(pages, key))])] : [];
+    if (month) journal.set(month, read(page, month));
   });
-  const journal = readMonths(pages);
-  return partial.length > 0 ? new Map([...journal, ...partial]) : journal;
+  return journal;
 }
+
+/** Stores the days' new ticks, fasts and "Özel hâl". @param {DayChange[]} changes Of one month. */
+export const writeEntries = (changes) =>
+  inTurn([writeTicks, writeFasts, writeExemptions].map((write) => write(changes)));

@@ -1,5 +1,5 @@
 import { stampAfter } from './stamps.js';
-import { decodeRecord, encodeRecord, findRecord, mergeTables, splitTable } from './tables.js';
+import { decodeTable, encodeRecord, findRecord, mergeTables, tableOf } from './tables.js';
 
 /** @typedef {ReadonlyMap<string, string>} Page What one storage key holds: its tables, by field. */
 /** @typedef {ReadonlyMap<string, Page>} Pages By storage key. */
@@ -48,21 +48,13 @@ export function mergeJournals(pages, other) {
 export const readValue = (page, field, id = '') => findRecord(page.get(field), id)?.value ?? null;
 
 /** Tombstones included. @param {Page} page @param {string} field */
-export const readRecords = (page, field) => splitTable(page.get(field)).map(decodeRecord);
+export const readRecords = (page, field) => decodeTable(page.get(field));
 
 /** @param {Page} page @param {string} field @param {import('./tables.js').StoredRecord} record */
 export const withRecord = (page, field, record) =>
   mergePages(page, new Map([[field, encodeRecord(record)]]));
 
-/** Gives a record a value, or clears it with null. @param {string} field @param {string} id
- * @param {string | null} value @returns {Edit} */
-export const setValue = (field, id, value) => (page, now) => {
-  const previous = findRecord(page.get(field), id);
-  if ((previous?.value ?? null) === value) return page;
-  return withRecord(page, field, { id, value, stamp: stampAfter(previous?.stamp ?? 0, now) });
-};
-
-/** `setValue` for many records of one field, in one merge.
+/** Gives records of one field their values, or clears them with null.
  * @param {string} field @param {(readonly [id: string, value: string | null])[]} values @returns {Edit} */
 export const setValues = (field, values) => (page, now) => {
   if (values.length === 0) return page;
@@ -72,8 +64,11 @@ export const setValues = (field, values) => (page, now) => {
     .map(([id, value]) =>
       encodeRecord({ id, value, stamp: stampAfter(held.get(id)?.stamp ?? 0, now) }),
     );
-  return changed.length > 0 ? mergePages(page, new Map([[field, changed.join(' ')]])) : page;
+  return changed.length > 0 ? mergePages(page, new Map([[field, tableOf(changed)]])) : page;
 };
+
+/** @param {string} field @param {string} id @param {string | null} value */
+export const setValue = (field, id, value) => setValues(field, [[id, value]]);
 
 /** Gives the records that an edit changed their old values again. It is not for tallies.
  * @param {Page} before @param {Page} after @returns {Edit} */

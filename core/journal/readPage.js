@@ -53,17 +53,10 @@ function open(text) {
 export function readPage(key, text, today) {
   if (text === null) return { page: EMPTY_PAGE };
   const { stored, fault } = open(text);
-  const version = stored.v;
+  const { v: version, ...tables } = stored;
   if (typeof version === 'number' && version > VERSION) return { page: EMPTY_PAGE, fault: 'newer' };
   const outdated = version === 1;
-  const names = Object.keys(stored).filter((name) => name !== 'v');
-  const { page, damaged } = outdated
-    ? migrateFormat1(
-        key,
-        names.map((name) => [name, stored[name]]),
-        today,
-      )
-    : checkPage(key, stored, names);
+  const { page, damaged } = outdated ? migrateFormat1(key, tables, today) : checkPage(tables);
   const isKnown = outdated || version === VERSION;
   if (!isKnown || (damaged && page.size === 0)) return { page, fault: 'unreadable' };
   return { page, outdated, fault: fault ?? (damaged ? 'damaged' : undefined) };

@@ -8,11 +8,8 @@ const VALUES = Array.from({ length: 128 }, (_, code) => DIGITS.indexOf(String.fr
 
 export const STAMP_LENGTH = 6;
 
-/** Written out, since V8 matches that twice as fast as a count in braces. @param {number} count */
-export const digitsPattern = (count) => '[\\w~]'.repeat(count);
-
-/** Matches the stamps up to the year 2129. */
-export const STAMP_PATTERN = `[0-9A-Z_a-j]${digitsPattern(5)}`;
+/** Matches the stamps up to the year 2129. V8 matches it twice as fast written out as with `{5}`. */
+export const STAMP_PATTERN = `[0-9A-Z_a-j]${'[\\w~]'.repeat(STAMP_LENGTH - 1)}`;
 
 const MS_PER_STAMP = 100;
 
@@ -35,16 +32,13 @@ export function encodeStamp(stamp) {
   return text;
 }
 
-/** @param {string} text @param {number} start @param {number} end */
-export function decodeDigits(text, start, end) {
-  let number = 0;
-  for (let at = start; at < end; at++)
-    number = number * DIGITS.length + VALUES[text.charCodeAt(at)];
-  return number;
+/** @param {string} text @param {number} [start] Where in the text the stamp starts. */
+export function decodeStamp(text, start = 0) {
+  let stamp = 0;
+  for (let at = start; at < start + STAMP_LENGTH; at++)
+    stamp = stamp * DIGITS.length + VALUES[text.charCodeAt(at)];
+  return stamp;
 }
-
-/** @param {string} text @param {number} [at] Where in the text the stamp starts. */
-export const decodeStamp = (text, at = 0) => decodeDigits(text, at, at + STAMP_LENGTH);
 
 const LAST_STAMP = decodeStamp('j~~~~~');
 

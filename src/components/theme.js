@@ -1,6 +1,6 @@
-import { cached } from '@ibadet/core/domain/cachePerInput.js';
 import { Dimensions, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { weakMapMemoize } from 'reselect';
 
 /** @typedef {typeof light} Palette */
 
@@ -58,10 +58,10 @@ const dark = {
   goldOnPanel: '#EBCB7B',
 };
 
-// Importing Paper's own themes to extend them would pull the whole library into the bundle.
+// Paper's own themes and its `PaperProvider` would each bring its 1.3 MB icon font into the bundle.
 export const paperThemes = {
-  light: { dark: false, colors: light },
-  dark: { dark: true, colors: dark },
+  light: { isV3: true, dark: false, colors: light },
+  dark: { isV3: true, dark: true, colors: dark },
 };
 
 /** @param {Palette} palette */
@@ -115,10 +115,11 @@ export const usePalette = () => (useTheme().dark ? dark : light);
  * @param {(palette: Palette) => Styles} define @returns {() => Styles}
  */
 export function themedStyles(define) {
-  /** @type {Map<Palette, Styles>} */
-  const sheets = new Map();
+  const stylesFor = weakMapMemoize((/** @type {Palette} */ palette) =>
+    StyleSheet.create(define(palette)),
+  );
   return function useStyles() {
-    return cached(sheets, usePalette(), (palette) => StyleSheet.create(define(palette)));
+    return stylesFor(usePalette());
   };
 }
 

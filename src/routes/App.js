@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { paperThemes } from '../components/theme.js';
 import { FONTS } from '../components/ui/fonts.js';
@@ -34,7 +34,7 @@ function ThemedApp() {
   const [recovered, setRecovered] = useState(false);
 
   return (
-    <PaperProvider theme={isDark ? paperThemes.dark : paperThemes.light}>
+    <ThemeProvider theme={isDark ? paperThemes.dark : paperThemes.light}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setRecovered(true)}>
         {isRead && (fontsLoaded || fontError) ? (
@@ -43,6 +43,6 @@ function ThemedApp() {
           <StartupScreen />
         )}
       </ErrorBoundary>
-    </PaperProvider>
+    </ThemeProvider>
   );
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useSelect } from '../store/hooks.js';
 import { selectNeedsGuide } from '../store/subjects/settings.js';
+import { loadScreen } from './loadScreen.js';
 import { STACK_ROUTES } from './routeTable.js';
 import { ScreenLayout } from './ScreenLayout.js';
 import { Shell } from './Shell.js';
@@ -30,8 +31,8 @@ export function MainStack() {
             <ScreenLayout name={route.name}>{children}</ScreenLayout>
           )}
         >
-          {routes.map(({ name, load, options }) => (
-            <Stack.Screen key={name} name={name} getComponent={load} options={options} />
+          {routes.map(({ name, file, options }) => (
+            <Stack.Screen key={name} name={name} component={loadScreen(file)} options={options} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

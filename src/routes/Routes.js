@@ -1,9 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { navigationColors, usePalette } from '../components/theme.js';
 import { common } from '../strings/common.js';
-import { preloadScreens } from './lateScreen.js';
 import { linking } from './linking.js';
 import { MenuDrawer } from './MenuDrawer.js';
 import { ROUTE_LIST } from './routeTable.js';
@@ -18,14 +17,8 @@ const documentTitle = {
   },
 };
 
-const PRELOAD_DELAY_MS = 50;
-
 /** @param {{ startAtHome: boolean }} props After a crash, the URL may name the screen that failed. */
 export function Routes({ startAtHome }) {
-  useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const { dark } = useTheme();
   const palette = usePalette();
   const theme = useMemo(

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createElement, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Afterwards } from '../components/frame/Afterwards.js';
 import { MessageDock } from '../components/frame/MessageDock.js';
 import { Messages } from '../screens/problems/Messages.js';
+import { TodayPrompts } from '../screens/today/TodayPrompts.js';
 import { ShownStateContext, useActions, useShownState } from '../store/hooks.js';
-import { ROUTE_LIST } from './routeTable.js';
+import { TAB_ROUTES } from './routeTable.js';
 
 /** Shows the messages over whichever screen is in front, and ends its toast when it is left.
  * @param {{ name: string, children: import('react').ReactNode }} props */
@@ -14,11 +15,11 @@ export function ScreenLayout({ name, children }) {
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => (isFocused ? leaveScreen : undefined), [isFocused, leaveScreen]);
-  const { isTab, loadPrompts } = ROUTE_LIST.find((route) => route.name === name) ?? {};
+  const isTab = TAB_ROUTES.some((route) => route.name === name);
   const messages = isFocused && (
     <Afterwards>
       <Messages />
-      {loadPrompts && createElement(loadPrompts())}
+      {name === 'Today' && <TodayPrompts />}
     </Afterwards>
   );
   return (

@@ -20,14 +20,14 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @typedef {object} Route
  * @property {string} path
  * @property {string} title
- * @property {() => import('react').ComponentType<any>} load Runs the screen's module on first use.
+ * @property {string} file Under `src/screens`, with no ending.
  * @property {import('../components/ui/Icon.js').IconName} [icon] With one, the menu lists it.
- * @property {() => import('react').ComponentType} [loadPrompts] Questions that lie over its foot.
  * @property {boolean} [isTab] Otherwise it opens over the tabs.
+ * @property {boolean} [isDrawnAhead] A tab that is drawn out of sight, so that a tap only has to show it.
  * @property {NativeStackNavigationOptions} [options]
  */
 
-/** @typedef {'Today' | 'Calendar' | 'Zakat' | 'Asset' | 'ZakatHistory' | 'Calculation' | 'Payments' | 'Day' | 'Debt' | 'Fasting' | 'Stats' | 'Reminders' | 'Settings' | 'Privacy' | 'Guide' | 'NotFound'} RouteName */
+/** @typedef {keyof typeof ROUTES} RouteName */
 
 /**
  * What each route is opened with.
@@ -51,92 +51,90 @@ import { zakatTitles } from '../strings/zakatTitles.js';
  * @property {RouteProp<RouteParams, Name>} route
  */
 
-/** @param {keyof typeof import('./lateScreens.js').LATE_SCREENS} name */
-const late = (name) => () => require('./lateScreen.js').lateScreen(name);
-
-/** Every screen, in the order of the tabs and the menu. @type {Record<RouteName, Route>} */
+/** Every screen, in the order of the tabs and the menu. @satisfies {Record<string, Route>} */
 const ROUTES = {
   Today: {
     path: '',
     title: dayText.todayTitle,
     icon: 'mosque-outline',
     isTab: true,
-    load: () => require('../screens/today/TodayScreen.js').TodayScreen,
-    loadPrompts: () => require('../screens/today/TodayPrompts.js').TodayPrompts,
+    file: 'today/TodayScreen',
+    isDrawnAhead: true,
   },
   Calendar: {
     path: 'takvim',
     title: calendarText.title,
     icon: 'calendar-month-outline',
     isTab: true,
-    load: late('CalendarScreen'),
+    file: 'calendar/CalendarScreen',
+    isDrawnAhead: true,
   },
   Zakat: {
     path: 'zekat',
     title: zakatTitles.zakat,
     icon: 'hand-coin-outline',
     isTab: true,
-    load: late('ZakatScreen'),
+    file: 'zakat/ZakatScreen',
   },
   Asset: {
     path: 'zekat/varlik/:id',
     title: zakatTitles.asset,
-    load: late('AssetScreen'),
+    file: 'zakat/AssetScreen',
   },
   ZakatHistory: {
     path: 'zekat/gecmis',
     title: zakatTitles.history,
-    load: late('HistoryScreen'),
+    file: 'zakat/HistoryScreen',
   },
   Calculation: {
     path: 'zekat/gecmis/:id',
     title: zakatTitles.calculation,
-    load: late('CalculationScreen'),
+    file: 'zakat/CalculationScreen',
   },
   Payments: {
     path: 'zekat/odemeler',
     title: zakatTitles.payments,
-    load: late('PaymentsScreen'),
+    file: 'zakat/PaymentsScreen',
   },
   Day: {
     path: 'gun/:day',
     title: dayText.title,
-    load: late('DayScreen'),
+    file: 'day/DayScreen',
   },
   Debt: {
     path: 'kaza',
     title: debtText.title,
     icon: 'history',
-    load: late('DebtScreen'),
+    file: 'debt/DebtScreen',
   },
   Fasting: {
     path: 'oruc',
     title: fastText.title,
     icon: 'moon-waning-crescent',
-    load: late('FastingScreen'),
+    file: 'fasting/FastingScreen',
   },
   Stats: {
     path: 'istatistik',
     title: statsText.title,
     icon: 'chart-box-outline',
-    load: late('StatsScreen'),
+    file: 'stats/StatsScreen',
   },
   Reminders: {
     path: 'bildirimler',
     title: reminderText.title,
     icon: 'bell-outline',
-    load: late('RemindersScreen'),
+    file: 'reminders/RemindersScreen',
   },
   Settings: {
     path: 'ayarlar',
     title: settingsText.title,
     icon: 'cog-outline',
-    load: late('SettingsScreen'),
+    file: 'settings/SettingsScreen',
   },
   Privacy: {
     path: 'gizlilik',
     title: privacyText.title,
-    load: late('PrivacyScreen'),
+    file: 'privacy/PrivacyScreen',
   },
   Guide: {
     path: 'rehber',
@@ -144,15 +142,16 @@ const ROUTES = {
     icon: 'book-open-page-variant-outline',
     // iOS's swipe back would fight the page swipe.
     options: { gestureEnabled: false },
-    load: () => require('../screens/guide/GuideScreen.js').GuideScreen,
+    file: 'guide/GuideScreen',
   },
   NotFound: {
     path: '*',
     title: problemText.notFoundTitle,
-    load: () => require('../screens/problems/NotFoundScreen.js').NotFoundScreen,
+    file: 'problems/NotFoundScreen',
   },
 };
 
+/** @type {(Route & { name: string })[]} */
 export const ROUTE_LIST = Object.entries(ROUTES).map(([name, route]) => ({ name, ...route }));
 export const TAB_ROUTES = ROUTE_LIST.filter(({ isTab }) => isTab);
 export const STACK_ROUTES = ROUTE_LIST.filter(({ isTab }) => !isTab);

@@ -8,8 +8,6 @@ import { sharedServices } from './shared.js';
 
 const AFTER_THE_TICK_MS = 200;
 
-keepAppOffline();
-
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
   ...sharedServices,
@@ -17,6 +15,7 @@ export const deviceServices = {
   files: browserFiles,
   notifier: createBrowserNotifier(),
   auth: browserAuth,
+  keepAppOffline,
   request: requesterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // Chromium settles a digest within the same task, so hashing every month would hold up a tap.

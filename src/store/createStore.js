@@ -131,6 +131,8 @@ export function createStore(services) {
       ...accountActions(tools, syncEngine),
       sync: syncEngine.sync,
       scheduleReminders: reminders.schedule,
+      readPermission: reminders.readPermission,
+      keepAppOffline: () => services.keepAppOffline?.(),
     },
   };
 }

@@ -1,39 +1,58 @@
-import { cachePerInput, cached } from '@ibadet/core/domain/cachePerInput.js';
+// The journal as the rules take it. Pages never change in place, so a month is read once, and all that
+// is counted from the months is counted afresh after each change.
 import { entryOf } from '@ibadet/core/domain/entries/entries.js';
 import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
-import { isJournalKey } from '@ibadet/core/journal/keys.js';
-import { readJournal } from '@ibadet/core/journal/monthEntries.js';
+import { isJournalKey, monthOfKey } from '@ibadet/core/journal/keys.js';
+import { readJournal, readMonth } from '@ibadet/core/journal/monthEntries.js';
 import { pageAt } from '@ibadet/core/journal/pages.js';
+import { createSelector, weakMapMemoize } from 'reselect';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { State } from './createStore.js'
  */
+
+/** @param {State} state */
+export const selectPages = (state) => state.pages;
+
+/** @param {State} state */
+export const selectToday = (state) => state.today;
 
 /** @param {State} state @param {string} key */
 export const selectPage = (state, key) => pageAt(state.pages, key);
 
-/** Without the days that "Özel hâl" carries on to. @param {State} state */
-export const selectMarkedJournal = ({ pages, locked }) => readJournal(pages, Object.keys(locked));
+/** A selector that reads one page, and reads it again only when it has changed.
+ * @template Result @param {string} key @param {(page: Page) => Result} read
+ * @returns {(state: State) => Result} */
+export const pageSelector = (key, read) =>
+  createSelector([(/** @type {State} */ state) => selectPage(state, key)], read);
 
-/** By pages, locks and day, so that a toast or a new minute recounts nothing. */
-const carriedJournals = cachePerInput(() =>
-  cachePerInput(() => /** @type {Map<Day, ReturnType<typeof carryRuns>>} */ (new Map())),
+/** The cache by month. An entry lives as long as its page, so a preview pushes nothing out. */
+const readMonthOnce = weakMapMemoize(readMonth);
+
+/** @param {Pages} pages */
+export const journalOf = (pages) => readJournal(pages, readMonthOnce);
+
+/** Without the days that "Özel hâl" carries on to. */
+export const selectMarkedJournal = createSelector(
+  [selectPages, (/** @type {State} */ state) => state.locked],
+  (pages, locked) => {
+    const journal = journalOf(pages);
+    for (const key of Object.keys(locked)) {
+      const month = monthOfKey(key);
+      if (!month) continue;
+      const entries = readMonthOnce(pageAt(pages, key), month);
+      journal.set(
+        month,
+        entries.map((entry) => ({ ...entry, unreadable: true })),
+      );
+    }
+    return journal;
+  },
 );
 
-/** @param {State} state */
-const selectCarried = (state) =>
-  cached(carriedJournals(state.pages)(state.locked), state.today, (today) =>
-    carryRuns(selectMarkedJournal(state), today),
-  );
-
-/** A selector that is run once for each version of the pages and each day. It may read nothing else.
- * @template Result @param {(state: State) => Result} select @returns {(state: State) => Result} */
-export function cachePerJournal(select) {
-  /** @type {WeakMap<object, Result>} */
-  const results = new WeakMap();
-  return (state) => cached(results, selectCarried(state), () => select(state));
-}
+const selectCarried = createSelector([selectMarkedJournal, selectToday], carryRuns);
 
 /** @param {State} state */
 export const selectJournal = (state) => selectCarried(state).journal;
@@ -45,10 +64,7 @@ export const selectLapsedRun = (state) => selectCarried(state).lapsedRun;
 export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 
 /** What belongs to the device, such as prices, does not count.
- * @param {State['pages']} pages @param {State['pages']} before */
-export function journalChanged(pages, before) {
-  let isChanged = false;
-  if (pages !== before)
-    pages.forEach((page, key) => (isChanged ||= page !== before.get(key) && isJournalKey(key)));
-  return isChanged;
-}
+ * @param {Pages} pages @param {Pages} before */
+export const journalChanged = (pages, before) =>
+  pages !== before &&
+  [...pages.keys()].some((key) => pages.get(key) !== before.get(key) && isJournalKey(key));

@@ -81,8 +81,6 @@ export function createReminderScheduler(
   }
 
   function follow() {
-    // Today's offer waits for this, and the plan for the quiet after it.
-    const firstRead = setTimeout(() => readPermission().catch(logError));
     const unsubscribe = subscribe((state, before) => {
       if (shallow(planBasis(state), planBasis(before))) return;
       clearTimeout(timer);
@@ -90,9 +88,9 @@ export function createReminderScheduler(
     });
     return () => {
       unsubscribe();
-      [firstRead, timer].forEach(clearTimeout);
+      clearTimeout(timer);
     };
   }
 
-  return { schedule, follow };
+  return { schedule, follow, readPermission: () => readPermission().catch(logError) };
 }

@@ -75,6 +75,7 @@
  * @property {CopyFile} [copyFile] On phones.
  * @property {() => void} [confirmByTouch] On phones.
  * @property {(listener: (key: string, text: string | null) => void) => Unsubscribe} [onOtherTabWrite]
+ * @property {() => void} [keepAppOffline] In browsers, which must store the app's own files.
  * @property {() => void} [askToKeepStorage] In browsers, which may evict a site's data.
  */
 

@@ -107,7 +107,7 @@ test('malformed, oversized and deeply nested requests get a 4xx and store nothin
     ['{"since":0,"epoch":0,"pages":{"__proto__":{"a":"b"}}}', 400],
     [{ ...withPages(), since: -1 }, 400],
     [{ ...withPages(), epoch: '0' }, 400],
-    [withPages({ 'pft:month:2027-02': { vitir: '31GT_o4W' } }), 400],
+    [withPages({ 'pft:month:2027-02': { vitir: '31GT#o4W' } }), 400],
     [withPages({ 'pft:device': { theme: 'GT_o4W=dark' } }), 400],
     [withPages({ 'pft:notes': { text: 'GT_o4W=\u0000' } }), 400],
     [withPages({ 'pft:notes': { text: 'a'.repeat(900_000) } }), 400],

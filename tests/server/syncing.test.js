@@ -1,9 +1,11 @@
 // Real stores against the real server.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { readBackup } from '@ibadet/core/journal/backupFile.js';
 import { selectAccount, selectIsRestoring } from '../../src/store/subjects/account.js';
 import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
-import { PART, backupOf, begin, launch } from '../support/journal.js';
+import { PART, backupOf, begin, launch, loadText } from '../support/journal.js';
+import { lostRecords, withUnknownRecords } from '../support/laterVersion.js';
 import { sampleJournal } from '../support/sampleJournal.js';
 import { memoryFile, memoryStorage } from '../support/standIns.js';
 import { backUp, connection, newUid, rowsOf } from '../support/syncServer.js';
@@ -256,4 +258,27 @@ test('a tab that heard nothing of a fresh start writes none of the old journal b
   await frozen.settled();
   await frozen.sync();
   assert.doesNotMatch(Object.keys(journal.storage.dump()).join(), /pft:month/);
+});
+
+test('unknown keys, fields and values outlast an edit, a backup, the server and a second phone', async () => {
+  const uid = newUid();
+  const plain = await begin('2027-02-01');
+  const [first] = await phone({ stored: withUnknownRecords(plain.storage.dump()) });
+  first.goTo('2027-02-12');
+  first.tickAllDue('2027-02-02');
+  first.setFast('2027-02-09', 'missed');
+  first.setGender('female');
+  assert.deepEqual(readBackup(backupOf(first)).value.damagedKeys, []);
+
+  const [[restored], [second]] = [await phone({ stored: {} }), await phone({ stored: {} })];
+  await loadText(restored, backupOf(first));
+  await signIn(restored, uid);
+  await signIn(second, uid);
+  second.goTo('2027-02-12');
+  for (const journal of [first, restored, second]) {
+    const { locked, damaged } = (await journal.restart()).state();
+    assert.deepEqual([locked, damaged, journal.syncStatus().problem], [{}, [], null]);
+    assert.deepEqual(lostRecords(journal.storage.dump()), []);
+  }
+  assert.deepEqual([second.owed(), second.owed().fast], [first.owed(), 1]);
 });

@@ -18,7 +18,7 @@ import {
   markAnswered,
   markGuideDone,
 } from '@ibadet/core/journal/kinds/device.js';
-import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
+import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
 import { beginJournal, editSetting } from '@ibadet/core/journal/kinds/settings.js';
@@ -113,8 +113,8 @@ export function sampleJournal({
     const key = monthKey(day);
     clock.set(day, 6);
     const cycleDay = gender === 'female' ? (index + firstCycleDay) % CYCLE_DAYS : CYCLE_DAYS;
-    if (cycleDay === 0) record(key, editExemptions([day], { begins: 'period' }));
-    if (cycleDay === EXEMPT_DAYS) record(key, editExemptions([day], { ends: true }));
+    if (cycleDay === 0) record(key, editExemption(day, { begins: 'period' }));
+    if (cycleDay === EXEMPT_DAYS) record(key, editExemption(day, { ends: true }));
     if (cycleDay >= EXEMPT_DAYS) {
       for (const { id } of partsPrayedOn(day)) record(key, setValue(id, dayId(day), DEFAULT_VALUE));
       const fast = fastFor(day);

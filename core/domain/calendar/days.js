@@ -19,8 +19,8 @@ export const makeDay = (year, month, date) =>
 /** @param {Day | Month} day */
 export const yearOf = (day) => Number(day.slice(0, 4));
 
-/** Without slicing, since a count asks this of every month. @param {Day | Month} day @returns {number} 1–12 */
-export const monthNumberOf = (day) => Number(day[5]) * 10 + Number(day[6]);
+/** @param {Day | Month} day @returns {number} 1–12 */
+export const monthNumberOf = (day) => Number(day.slice(5, 7));
 
 /** @param {Day} day @returns {number} 1–31 */
 export const dateOf = (day) => Number(day.slice(8, 10));

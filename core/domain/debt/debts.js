@@ -1,17 +1,16 @@
-import { cachePerInput } from '../cachePerInput.js';
 import { addDays, dayAt, toDayNumber } from '../calendar/days.js';
 import { dayNumberToHijri } from '../calendar/hijri.js';
 import { BLANK_MONTH, entriesOf } from '../entries/entries.js';
-import { spanOf } from '../entries/monthSpans.js';
+import { monthsToCount, spanOf } from '../entries/monthSpans.js';
 import { firstUncountedDay } from '../entries/wrongClock.js';
 import { countedFast, owesFast } from '../fasting/fasts.js';
 import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from '../prayer/prayers.js';
-import { cachePerYear } from '../yearSums.js';
 
 /**
- * @import { Day } from '../calendar/days.js'
+ * @import { Day, Month } from '../calendar/days.js'
  * @import { HijriCalendar } from '../calendar/hijri.js'
- * @import { Entry, Journal } from '../entries/entries.js'
+ * @import { Journal, MonthEntries } from '../entries/entries.js'
+ * @import { Span } from '../entries/monthSpans.js'
  */
 
 /** @typedef {(typeof DEBT_KINDS)[number]} DebtKind */
@@ -37,110 +36,62 @@ import { cachePerYear } from '../yearSums.js';
  * @property {HijriCalendar} calendar
  */
 
-/**
- * What a run of days does to any debt `x` that enters it: `max(x + missed - madeUp, floor)`.
- * The rule for one day has that form and keeps it when chained, so a year is summed up once
- * and a tick recounts only its own year.
- * @typedef {{ missed: number, madeUp: number, floor: number }} DebtChange
- */
-
-/** @typedef {{ dayNumber: number, entry: Entry }} FastDay */
-
 export const DEBT_KINDS = /** @type {const} */ ([...DUE_PRAYERS, 'fast']);
 
-/** @param {DebtChange} change @param {number} madeUp @param {number} missed */
-function addDay(change, madeUp, missed) {
-  change.floor = (change.floor > madeUp ? change.floor - madeUp : 0) + missed;
-  change.madeUp += madeUp;
-  change.missed += missed;
+/** A day's make-ups come before its misses, and cancel only what is already owed.
+ * @param {Debt} debt @param {number} madeUp @param {number} missed */
+function addDay(debt, madeUp, missed) {
+  debt.owed = (debt.owed > madeUp ? debt.owed - madeUp : 0) + missed;
+  debt.madeUp += madeUp;
+  debt.missed += missed;
 }
 
-/** @returns {DebtChange} */
-const noChange = () => ({ missed: 0, madeUp: 0, floor: 0 });
-
-/** @param {DebtChange[]} changes @param {Entry['makeUps']} makeUps @param {number} settled */
-function addPrayers(changes, makeUps, settled) {
-  for (let prayer = 0; prayer < changes.length; prayer++)
-    addDay(changes[prayer], makeUps ? makeUps[prayer] : 0, settled & SETTLED_BY[prayer] ? 0 : 1);
-}
-
-/** What of a year holds in any Hijri calendar: the prayers' changes, and the days with a fast to count. */
-const sumUpYears = cachePerYear((months, input, uncounted) => {
-  const prayers = DUE_PRAYERS.map(noChange);
-  /** @type {FastDay[]} */
-  const fastDays = [];
-  for (const month of months) {
-    const entries = entriesOf(input.journal, month);
-    const { from, to, end } = spanOf(month, input, uncounted);
-    if (entries === BLANK_MONTH) {
-      for (const change of prayers) addDay(change, 0, Math.max(to - from, 0));
-      continue;
-    }
-    const first = toDayNumber(dayAt(month, 0));
-    for (let index = 0; index < end; index++) {
-      const entry = entries[index];
-      addPrayers(
-        prayers,
-        entry.makeUps,
-        index >= from && index < to ? settledParts(entry) : ALL_PARTS,
-      );
-      if (entry.fast || entry.exemptFromFast) fastDays.push({ dayNumber: first + index, entry });
+/** @param {Debt[]} debts In the order of `DUE_PRAYERS`. @param {MonthEntries} entries @param {Span} span */
+function addPrayers(debts, entries, { from, to, end }) {
+  if (entries === BLANK_MONTH) {
+    for (const debt of debts) addDay(debt, 0, Math.max(to - from, 0));
+    return;
+  }
+  for (let index = 0; index < end; index++) {
+    const { makeUps } = entries[index];
+    const settled = index >= from && index < to ? settledParts(entries[index]) : ALL_PARTS;
+    for (let place = 0; place < debts.length; place++) {
+      const madeUp = makeUps ? makeUps[place] : 0;
+      const missed = settled & SETTLED_BY[place] ? 0 : 1;
+      if (madeUp || missed) addDay(debts[place], madeUp, missed);
     }
   }
-  return { prayers, fastDays };
-});
+}
 
-/** @param {FastDay[]} fastDays @param {HijriCalendar} calendar */
-function sumUpFasts(fastDays, calendar) {
-  const change = noChange();
-  for (const { dayNumber, entry } of fastDays) {
-    const hijri = dayNumberToHijri(dayNumber, calendar);
-    if (!hijri) continue;
+/** @param {Debt} debt @param {Month} month @param {Span} span @param {DebtInput} input */
+function addFasts(debt, month, { end }, { journal, calendar }) {
+  const first = toDayNumber(dayAt(month, 0));
+  journal.get(month)?.forEach((entry, index) => {
+    const hasFast = index < end && (entry.fast || entry.exemptFromFast);
+    const hijri = hasFast && dayNumberToHijri(first + index, calendar);
+    if (!hijri) return;
     const fast = countedFast(entry, hijri);
-    addDay(change, Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
-  }
-  return change;
-}
-
-/** Only fasts are counted again when the Hijri calendar changes. */
-const fastChangesIn = cachePerInput(
-  /** @param {HijriCalendar} calendar */ (calendar) =>
-    cachePerInput(/** @param {FastDay[]} days */ (days) => sumUpFasts(days, calendar)),
-);
-
-/** @param {number} starting @param {DebtChange[]} changes In order. @returns {Debt} */
-function debtAfter(starting, changes) {
-  const debt = { owed: starting, starting, missed: 0, madeUp: 0, surplus: 0 };
-  for (const { missed, madeUp, floor } of changes) {
-    debt.owed = Math.max(debt.owed + missed - madeUp, floor);
-    debt.missed += missed;
-    debt.madeUp += madeUp;
-  }
-  debt.surplus = debt.owed - starting - debt.missed + debt.madeUp;
-  return debt;
+    addDay(debt, Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
+  });
 }
 
 /** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
  * @returns {Debts} */
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
-  const years = sumUpYears(input, uncounted);
-  const fastChangeOf = fastChangesIn(input.calendar);
-  const debts = DEBT_KINDS.map((kind, place) => {
-    const changes = years.map(({ prayers, fastDays }) =>
-      kind === 'fast' ? fastChangeOf(fastDays) : prayers[place],
-    );
-    return [kind, debtAfter(input.startingDebts[kind], changes)];
-  });
-  return /** @type {Debts} */ (Object.fromEntries(debts));
-}
-
-/** For a preview that needs no fasts. @param {DebtInput} input */
-export function countPrayersOwed(input) {
-  const years = sumUpYears(input, firstUncountedDay(input.today));
-  return DUE_PRAYERS.reduce((sum, prayer, place) => {
-    const changes = years.map(({ prayers }) => prayers[place]);
-    return sum + debtAfter(input.startingDebts[prayer], changes).owed;
-  }, 0);
+  const debts = /** @type {Debts} */ ({});
+  for (const kind of DEBT_KINDS) {
+    const starting = input.startingDebts[kind];
+    debts[kind] = { owed: starting, starting, missed: 0, madeUp: 0, surplus: 0 };
+  }
+  const prayers = DUE_PRAYERS.map((prayer) => debts[prayer]);
+  for (const month of monthsToCount(input)) {
+    const span = spanOf(month, input, uncounted);
+    addPrayers(prayers, entriesOf(input.journal, month), span);
+    addFasts(debts.fast, month, span, input);
+  }
+  for (const debt of Object.values(debts))
+    debt.surplus = debt.owed - debt.starting - debt.missed + debt.madeUp;
+  return debts;
 }
 
 /** @param {Debts} debts */

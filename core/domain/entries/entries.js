@@ -22,7 +22,8 @@ import { dateOf, monthOf } from '../calendar/days.js';
  */
 
 /** @typedef {Omit<Entry, 'makeUps' | 'exemptRecord' | 'run'>} Marks What an entry says of the day itself. */
-/** @typedef {readonly Entry[]} MonthEntries Always 31; the first is the 1st of the month. */
+/** @typedef {readonly Entry[]} MonthEntries The first is the 1st of the month. */
+/** What an action makes of one day. @typedef {{ day: Day, before: Entry, after: Entry }} DayChange */
 /** @typedef {ReadonlyMap<Month, MonthEntries>} Journal */
 
 /** @returns {Entry} */

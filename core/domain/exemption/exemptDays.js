@@ -53,5 +53,12 @@ export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
   };
 }
 
+/** The entry with these changes to its own record, before any run is carried over it.
+ * @param {Entry} entry @param {Partial<ExemptRecord>} changes @returns {Entry} */
+export function withExemptRecord(entry, changes) {
+  const exemptRecord = { ...(entry.exemptRecord ?? NO_EXEMPT_RECORD), ...changes };
+  return { ...entry, exemptRecord, ...exemptionOf(exemptRecord, false) };
+}
+
 /** Whether a run begun on an earlier day is still on. @param {Day} day @param {Entry} entry */
 export const isCarriedOn = (day, { run, exempt }) => exempt && run !== null && run.first < day;

@@ -1,9 +1,15 @@
 // Only a run's first day and its end are stored. The days between are derived, so it goes on while
 // the app is closed, and an end from any phone closes it.
-import { cachePerInput } from '../cachePerInput.js';
-import { addDays, dateOf, dayAt, daysFrom, monthLength, monthOf } from '../calendar/days.js';
+import {
+  addDays,
+  dateOf,
+  dayAt,
+  daysFrom,
+  monthLength,
+  monthOf,
+  monthsBetween,
+} from '../calendar/days.js';
 import { entriesOf, entryOf } from '../entries/entries.js';
-import { listMonths } from '../entries/monthSpans.js';
 import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exemptDays.js';
 
 /**
@@ -17,11 +23,6 @@ import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exempt
 /** The first day on which a run can no longer be on. @param {Run} run */
 export const dayPastLimit = ({ first, kind }) => addDays(first, RUN_LIMITS[kind]);
 
-const hasBeginning = cachePerInput(
-  /** @param {MonthEntries} entries */ (entries) =>
-    entries.some(({ exemptRecord }) => exemptRecord?.begins),
-);
-
 /** @param {Month} month @param {MonthEntries} marked @param {Run | null} open
  * @param {Day | null} today For its own month; earlier ones are carried to their end.
  * @returns {CarriedMonth} */
@@ -33,6 +34,7 @@ function carryThrough(month, marked, open, today) {
   let entries;
   for (let index = 0; index < dayCount; index++) {
     const entry = marked[index];
+    if (!run && !entry.exemptRecord) continue;
     const record = entry.exemptRecord ?? NO_EXEMPT_RECORD;
     const carried = run && index - firstIndex < RUN_LIMITS[run.kind] ? run : null;
     if (record.begins) {
@@ -52,38 +54,20 @@ function carryThrough(month, marked, open, today) {
   return { entries: entries ?? marked, run };
 }
 
-/** @type {Map<Month, CarriedMonth & { marked: MonthEntries, open: Run | null, today: Day | null }>} */
-const lastCarried = new Map();
-
-/** A month that has not changed keeps its entries, and so is not recounted. @type {typeof carryThrough} */
-function carryOnce(month, marked, open, today) {
-  const last = lastCarried.get(month);
-  if (last?.marked === marked && last.open === open && last.today === today) return last;
-  const { entries, run } = carryThrough(month, marked, open, today);
-  const carried = { entries, run, marked, open, today };
-  lastCarried.set(month, carried);
-  return carried;
-}
-
 /**
  * @param {Journal} marked @param {Day} today
  * @returns {{ journal: Journal, lapsedRun: Run | null }} the journal with each run carried up to
  *   today, and the run that reached its limit with no end
  */
 export function carryRuns(marked, today) {
-  let firstMonth = '';
-  marked.forEach((entries, month) => {
-    if ((!firstMonth || month < firstMonth) && hasBeginning(entries)) firstMonth = month;
-  });
-  if (!firstMonth) return { journal: marked, lapsedRun: null };
-
   const thisMonth = monthOf(today);
+  const [firstMonth = thisMonth] = [...marked.keys()].sort();
   const journal = new Map(marked);
   /** @type {Run | null} */
   let run = null;
-  for (const month of listMonths(firstMonth, thisMonth)) {
+  for (const month of monthsBetween(firstMonth, thisMonth)) {
     const entries = entriesOf(marked, month);
-    const carried = carryOnce(month, entries, run, month === thisMonth ? today : null);
+    const carried = carryThrough(month, entries, run, month === thisMonth ? today : null);
     if (carried.entries !== entries) journal.set(month, carried.entries);
     run = carried.run;
   }

@@ -1,6 +1,6 @@
 import { addDays, monthsBetween, yearOf } from '../calendar/days.js';
-import { countMakeUps } from '../entries/entries.js';
-import { cachePerSpan, monthsToCount } from '../entries/monthSpans.js';
+import { countMakeUps, entriesOf } from '../entries/entries.js';
+import { monthsToCount, spanOf } from '../entries/monthSpans.js';
 import {
   ALL_PARTS,
   BIT,
@@ -28,7 +28,10 @@ const sumOf = (scores) => ({
 
 const SUNNAH_BITS = Object.values(BIT).filter((bit) => bit & SUNNAH_PARTS);
 
-const sumUpMonth = cachePerSpan((entries, { from, to, end }) => {
+/** @param {import('../calendar/days.js').Month} month @param {TrackedJournal} input */
+function sumUpMonth(month, input) {
+  const entries = entriesOf(input.journal, month);
+  const { from, to, end } = spanOf(month, input, addDays(input.today, 1));
   /** @type {Score[]} */
   const scores = DUE_PRAYERS.map(() => ({ prayed: 0, missed: 0 }));
   const sums = { scores, fridays: 0, sunnahs: 0, makeUps: 0 };
@@ -43,14 +46,13 @@ const sumUpMonth = cachePerSpan((entries, { from, to, end }) => {
     sums.makeUps += countMakeUps(entry);
   });
   return sums;
-});
+}
 
 /** @param {number} year @param {TrackedJournal} input */
 export function prayerYear(year, input) {
-  const tomorrow = addDays(input.today, 1);
   const months = monthsBetween(`${year}-01`, `${year}-12`).map((month) => ({
     month,
-    ...sumUpMonth(month, input, tomorrow),
+    ...sumUpMonth(month, input),
   }));
   const byPrayer = DUE_PRAYERS.map((_, place) => sumOf(months.map(({ scores }) => scores[place])));
   /** @param {'fridays' | 'sunnahs' | 'makeUps'} name */

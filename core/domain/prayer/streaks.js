@@ -1,6 +1,7 @@
 // Runs of complete days: those with all five farz and vitir, or all that "Özel hâl" left due.
-import { addDays, monthOf } from '../calendar/days.js';
-import { cachePerSpan, listMonths, monthsToCount } from '../entries/monthSpans.js';
+import { addDays, monthOf, monthsBetween } from '../calendar/days.js';
+import { entriesOf } from '../entries/entries.js';
+import { monthsToCount, spanOf } from '../entries/monthSpans.js';
 import { ALL_PARTS, SETTLED_BY, settledParts } from './prayers.js';
 
 /** @param {import('./prayers.js').Ticks} parts */
@@ -11,35 +12,21 @@ function coversAllDue(parts) {
   return true;
 }
 
-/** A month's runs in order. The first goes on from the month before, and the last into the next. */
-const runsIn = cachePerSpan((entries, { to, end }) => {
-  const runs = [0];
-  for (let index = 0; index < end; index++) {
-    const entry = entries[index];
-    const isOver = index < to;
-    // A wholly exempt day, an unreadable one and an unfinished today neither count nor break the run.
-    if (coversAllDue(entry.ticks | (entry.exemptParts === ALL_PARTS ? 0 : entry.exemptParts)))
-      runs[runs.length - 1]++;
-    else if (isOver && !coversAllDue(settledParts(entry))) runs.push(0);
-  }
-  return {
-    first: runs[0],
-    last: runs.length > 1 ? runs[runs.length - 1] : null,
-    longest: Math.max(...runs),
-  };
-});
-
 /** @param {import('../entries/monthSpans.js').TrackedJournal} input */
 export function countStreaks(input) {
-  const tomorrow = addDays(input.today, 1);
+  const [thisMonth, tomorrow] = [monthOf(input.today), addDays(input.today, 1)];
   let [current, longest] = [0, 0];
-  for (const month of listMonths(
-    monthsToCount(input)[0] ?? monthOf(input.today),
-    monthOf(input.today),
-  )) {
-    const runs = runsIn(month, input, tomorrow);
-    longest = Math.max(longest, current + runs.first, runs.longest);
-    current = runs.last ?? current + runs.first;
+  for (const month of monthsBetween(monthsToCount(input)[0] ?? thisMonth, thisMonth)) {
+    const entries = entriesOf(input.journal, month);
+    const { to, end } = spanOf(month, input, tomorrow);
+    for (let index = 0; index < end; index++) {
+      const entry = entries[index];
+      const isOver = index < to;
+      // A wholly exempt day, an unreadable one and an unfinished today neither count nor break the run.
+      if (coversAllDue(entry.ticks | (entry.exemptParts === ALL_PARTS ? 0 : entry.exemptParts)))
+        longest = Math.max(longest, ++current);
+      else if (isOver && !coversAllDue(settledParts(entry))) current = 0;
+    }
   }
   return { current, longest };
 }

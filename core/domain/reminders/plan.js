@@ -34,6 +34,9 @@ import { REMINDER_TYPES } from './reminderSettings.js';
 
 /** iOS keeps 64. */
 const MAX_PENDING = 60;
+/** A whole year of these is kept pending, and the others share the room that is left.
+ * @type {ReminderType[]} */
+const RARE_TYPES = ['night', 'month'];
 const DAYS_AHEAD = 366;
 const STALE_AFTER_MINUTES = 180;
 
@@ -65,16 +68,17 @@ const byTime = (a, b) => a.at - b.at;
 
 /** @param {PlanInput} input @returns {Reminder[]} soonest first */
 export function planReminders(input) {
-  const [evenings, mornings, fridays, nights, months] = REMINDER_TYPES.map((type) =>
-    comingReminders(type, MAX_PENDING, input),
-  );
-  const yearly = [...nights, ...months];
-  // At one moment, both would speak of missing records.
-  const unsaid = mornings.filter((morning) => !evenings.some(({ at }) => at === morning.at));
-  const daily = [...evenings, ...unsaid, ...fridays]
+  const coming = REMINDER_TYPES.flatMap((type) => comingReminders(type, MAX_PENDING, input));
+  /** At one moment, the morning's and the evening's would both speak of missing records.
+   * @param {Reminder} reminder */
+  const isSaidTwice = ({ type, at }) =>
+    type === 'morning' && coming.some((other) => other.type === 'evening' && other.at === at);
+  const rare = coming.filter(({ type }) => RARE_TYPES.includes(type));
+  const frequent = coming
+    .filter((reminder) => !RARE_TYPES.includes(reminder.type) && !isSaidTwice(reminder))
     .sort(byTime)
-    .slice(0, MAX_PENDING - yearly.length);
-  return [...yearly, ...daily].sort(byTime);
+    .slice(0, MAX_PENDING - rare.length);
+  return [...rare, ...frequent].sort(byTime);
 }
 
 /** What a tapped reminder is about. @param {string} id @returns {{ type: string, day: Day } | null} */

@@ -31,7 +31,10 @@ export function readAssetDraft(draft, { today, monthNames, original }) {
   // A price that was left alone keeps its age.
   const pricedOn =
     original?.own && original.own.price === price.value ? original.own.pricedOn : today;
-  const own = hasOwnPrice && price.value ? { name, price: price.value, pricedOn } : undefined;
+  const own =
+    hasOwnPrice && price.value
+      ? { ...original?.own, name, price: price.value, pricedOn }
+      : undefined;
   /** @type {Asset | null} */
   const valued = quantity.value
     ? {

@@ -19,7 +19,7 @@ const { ummAlQura } = TABLE_CALENDARS;
  * @returns {Migrated[] | null} null if it is unsound */
 export function migrateDatedMark(field, record, month, today) {
   if (record.value === null) return [[field, record]];
-  const match = /^([a-z]?)(1[3-5]\d\d)(\d\d)(\d\d)$/.exec(record.value);
+  const match = /^([kmeq]?)(1[3-5]\d\d)(\d\d)(\d\d)$/.exec(record.value);
   if (!match) return null;
   /** @type {Migrated} */
   const mark = [field, { ...record, value: match[1] || DEFAULT_VALUE }];

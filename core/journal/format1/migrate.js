@@ -1,10 +1,11 @@
 // Turns a key of format 1 into a page. Each key stands alone, so a kill between two writes leaves
 // a journal that still opens whole. docs/format.md describes both formats.
+import { isDay } from '../../domain/calendar/days.js';
 import { checkPage } from '../format.js';
 import { DAY_ID_LENGTH, monthOfKey } from '../keys.js';
 import { FORMAT_1_MARK, removalsField, tallyOf } from '../kinds/makeUps.js';
 import { stampAt } from '../stamps.js';
-import { DEFAULT_VALUE, encodeRecord, splitTable } from '../tables.js';
+import { DEFAULT_VALUE, encodeRecord, splitTable, tableOf } from '../tables.js';
 import { migrateDatedMark, migrateOffset } from './hijriDates.js';
 
 /**
@@ -60,6 +61,7 @@ function migrateMakeUp(field, text) {
 /** @param {string} field @param {string} text @param {Month} month @param {Day} today
  * @returns {Migrated[] | null} null if it is unsound */
 function migrateMonthRecord(field, text, month, today) {
+  if (!isDay(`${month}-${text.slice(0, DAY_ID_LENGTH)}`)) return null;
   const parts = PARTS_BY_BIT.get(field);
   if (parts) return migrateTicks(parts, text);
   if (field.endsWith('MakeUps')) return migrateMakeUp(field, text);
@@ -76,17 +78,16 @@ function migrateSetting(field, text, journalId, today) {
   return record && [[field, record]];
 }
 
-/** @param {string} key @param {[string, unknown][]} tables @param {Day} today */
+/** @param {string} key @param {Record<string, unknown>} tables @param {Day} today */
 export function migrateFormat1(key, tables, today) {
   // Format 1 had no name for a journal. The moment at which its gender was chosen tells it apart.
-  const gender = tables.find(([field]) => field === 'gender')?.[1];
-  const journalId = /^[0-9a-z]{9}/.exec(String(gender))?.[0] ?? '000000000';
+  const journalId = /^[0-9a-z]{9}/.exec(String(tables.gender))?.[0] ?? '000000000';
   const month = monthOfKey(key);
 
   /** @type {Map<string, string[]>} */
   const records = new Map();
   let unsound = false;
-  for (const [oldField, table] of tables) {
+  for (const [oldField, table] of Object.entries(tables)) {
     unsound ||= typeof table !== 'string';
     for (const text of typeof table === 'string' ? splitTable(table) : []) {
       const migrated = month
@@ -100,8 +101,7 @@ export function migrateFormat1(key, tables, today) {
     }
   }
   const { page, damaged } = checkPage(
-    key,
-    Object.fromEntries([...records].map(([field, list]) => [field, list.join(' ')])),
+    Object.fromEntries([...records].map(([field, list]) => [field, tableOf(list)])),
   );
   return { page, damaged: damaged || unsound };
 }

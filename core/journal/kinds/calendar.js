@@ -1,32 +1,30 @@
 // What the user's Hijri calendar is derived from.
 import { MS_PER_MINUTE, zeroPad } from '../../domain/calendar/days.js';
-import { monthIndex } from '../../domain/calendar/hijri.js';
+import { HIJRI_YEARS, monthIndex } from '../../domain/calendar/hijri.js';
 import { HIJRI_OFFSETS, HIJRI_TABLES } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
-import { readRecords, readValue, setValue, withRecord } from '../pages.js';
+import { readRecords, withRecord } from '../pages.js';
 import { stampAfter, stampAt } from '../stamps.js';
 
 /**
  * @import { KeptRamazan, OffsetChoice } from '../../domain/calendar/adjustments.js'
  * @import { HijriMonth } from '../../domain/calendar/hijri.js'
  * @import { HijriTable } from '../../domain/settings/preferences.js'
- * @import { Edit, Page, Pages } from '../pages.js'
+ * @import { Edit, Page } from '../pages.js'
  * @import { StoredRecord } from '../tables.js'
  */
 
-const YEAR = '(?:135[6-9]|13[6-9]\\d|14\\d\\d|1500)';
-const OFFSET = { value: oneOf(HIJRI_OFFSETS), clearable: false };
-const OFFSET_BY_MONTH = defineField({ ...OFFSET, id: `${YEAR}(?:0[1-9]|1[0-2])` });
+const TABLE = defineField('hijriTable', oneOf(HIJRI_TABLES));
+const OFFSET = defineField('hijriOffset', oneOf(HIJRI_OFFSETS));
 
-/** In the settings. Only the migration from format 1 writes `upgradedOffset`. */
-export const CALENDAR_FIELDS = {
-  hijriTable: defineField({ value: oneOf(HIJRI_TABLES) }),
-  hijriOffset: OFFSET_BY_MONTH,
-  upgradedOffset: OFFSET_BY_MONTH,
-};
+// Only the migration from format 1 writes these two. The second is in the months of a Ramazan's marks.
+const UPGRADED_OFFSET = defineField('upgradedOffset', oneOf(HIJRI_OFFSETS));
+const KEPT_RAMAZAN = defineField('keptRamazan', oneOf(HIJRI_OFFSETS));
 
-/** In the months that hold a Ramazan's marks. Only the migration writes it. */
-export const KEPT_RAMAZAN_FIELDS = { keptRamazan: defineField({ ...OFFSET, id: YEAR }) };
+const isHijriYear = oneOf(HIJRI_YEARS);
+
+/** @param {string} id */
+const isHijriMonthId = (id) => isHijriYear(id.slice(0, 4)) && /^(0[1-9]|1[0-2])$/.test(id.slice(4));
 
 /** @param {HijriMonth} hijri */
 export const hijriMonthId = ({ year, month }) => `${year}${zeroPad(month)}`;
@@ -37,36 +35,37 @@ const byAge = (a, b) =>
 
 /** @param {Page} page @returns {(OffsetChoice & { stamp: number })[]} oldest first */
 const readChoices = (page) =>
-  ['upgradedOffset', 'hijriOffset']
-    .flatMap((field) => readRecords(page, field).map((record) => ({ ...record, field })))
+  [UPGRADED_OFFSET, OFFSET]
+    .flatMap((field) => field.list(page).map((record) => ({ ...record, field })))
+    .filter(({ id }) => isHijriMonthId(id))
     .sort(byAge)
     .map(({ id, value, stamp, field }) => ({
       from: { year: Number(id.slice(0, 4)), month: Number(id.slice(4)) },
       offset: Number(value),
-      upgraded: field === 'upgradedOffset',
+      upgraded: field === UPGRADED_OFFSET,
       stamp,
     }));
 
 /** @param {Page} page The settings. */
 export function readCalendarSettings(page) {
   const choices = readChoices(page);
-  const table = /** @type {HijriTable} */ (readValue(page, 'hijriTable') ?? 'diyanet');
+  const table = /** @type {HijriTable} */ (TABLE.read(page) ?? 'diyanet');
   return { table, choices, offset: choices.at(-1)?.offset ?? 0 };
 }
 
-/** A Ramazan spans two months' pages, and the later mark decides. @param {Pages} pages
+/** @param {Page} page */
+export const keepsRamazan = (page) => page.has(KEPT_RAMAZAN.name);
+
+/** A Ramazan spans two months' pages, and the later mark decides. @param {Page[]} pages
  * @returns {KeptRamazan[]} */
 export function readKeptRamazans(pages) {
-  const records = [...pages.values()]
-    .filter((page) => page.has('keptRamazan'))
-    .flatMap((page) => readRecords(page, 'keptRamazan'));
+  const records = pages.flatMap(KEPT_RAMAZAN.list).filter(({ id }) => isHijriYear(id));
   const latest = new Map(records.sort(byAge).map(({ id, value }) => [id, value]));
   return [...latest].map(([year, offset]) => ({ year: Number(year), offset: Number(offset) }));
 }
 
 /** @param {HijriTable} table */
-export const editHijriTable = (table) =>
-  setValue('hijriTable', '', table === 'diyanet' ? null : table);
+export const editHijriTable = (table) => TABLE.set(table === 'diyanet' ? null : table);
 
 const SECOND_THOUGHTS_MS = 24 * 60 * MS_PER_MINUTE;
 
@@ -80,9 +79,11 @@ export const chooseOffset = (monthOnShow, offset) => (page, now) => {
     !last.upgraded &&
     last.stamp > stampAt(now - SECOND_THOUGHTS_MS) &&
     monthIndex(last.from) === monthIndex(monthOnShow) - 1;
-  return withRecord(page, 'hijriOffset', {
+  // Later than every choice, also one whose value this version does not understand.
+  const stamps = [last?.stamp ?? 0, ...readRecords(page, OFFSET.name).map(({ stamp }) => stamp)];
+  return withRecord(page, OFFSET.name, {
     id: hijriMonthId(takesBack ? last.from : monthOnShow),
     value: String(offset),
-    stamp: stampAfter(last?.stamp ?? 0, now),
+    stamp: stampAfter(Math.max(...stamps), now),
   });
 };

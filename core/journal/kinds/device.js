@@ -1,8 +1,6 @@
 // What belongs to one phone or browser, and never travels.
 import { THEMES } from '../../domain/settings/preferences.js';
-import { defineField, oneOf } from '../fields.js';
-import { readValue, setValue } from '../pages.js';
-import { DEFAULT_VALUE } from '../tables.js';
+import { defineField, flagOf, isFlag, oneOf } from '../fields.js';
 
 /**
  * @import { Theme } from '../../domain/settings/preferences.js'
@@ -15,28 +13,26 @@ export const DEVICE_ID_LENGTH = 3;
 /** What Today offers once. @typedef {(typeof OFFERS)[number]} Offer */
 const OFFERS = /** @type {const} */ (['estimate', 'reminders']);
 
-export const DEVICE_FIELDS = {
-  answered: defineField({ id: oneOf(OFFERS) }),
-  theme: defineField({ value: oneOf(THEMES) }),
-  guideDone: defineField({ value: 'true' }),
-  deviceId: defineField({ value: `[\\w~]{${DEVICE_ID_LENGTH}}` }),
-};
+const ANSWERED = defineField('answered', isFlag);
+const THEME = defineField('theme', oneOf(THEMES));
+const GUIDE_DONE = defineField('guideDone', oneOf(['true']));
+const DEVICE_ID = defineField('deviceId', (id) => /^[\w~]{3}$/.test(id));
 
 /** @param {Page} page */
 export const readDevice = (page) => ({
-  theme: /** @type {Theme} */ (readValue(page, 'theme') ?? 'system'),
-  guideDone: readValue(page, 'guideDone') !== null,
-  deviceId: readValue(page, 'deviceId'),
-  openOffers: OFFERS.filter((offer) => !readValue(page, 'answered', offer)),
+  theme: /** @type {Theme} */ (THEME.read(page) ?? 'system'),
+  guideDone: GUIDE_DONE.read(page) !== null,
+  deviceId: DEVICE_ID.read(page),
+  openOffers: OFFERS.filter((offer) => !ANSWERED.read(page, offer)),
 });
 
 /** @param {Theme} theme */
-export const editTheme = (theme) => setValue('theme', '', theme === 'system' ? null : theme);
+export const editTheme = (theme) => THEME.set(theme === 'system' ? null : theme);
 
-export const markGuideDone = setValue('guideDone', '', 'true');
+export const markGuideDone = GUIDE_DONE.set('true');
 
 /** @param {string} id */
-export const editDeviceId = (id) => setValue('deviceId', '', id);
+export const editDeviceId = (id) => DEVICE_ID.set(id);
 
 /** @param {Offer} offer */
-export const markAnswered = (offer) => setValue('answered', offer, DEFAULT_VALUE);
+export const markAnswered = (offer) => ANSWERED.set(flagOf(true), offer);

@@ -1,12 +1,11 @@
 import { FAST_STATUSES } from '../../domain/fasting/fasts.js';
-import { eachDayValue } from '../dayTables.js';
-import { BY_DAY, defineField, oneOf } from '../fields.js';
+import { eachDay, writeDays } from '../dayFields.js';
+import { defineField, oneOf } from '../fields.js';
 import { dayId } from '../keys.js';
-import { readValue, setValue, setValues } from '../pages.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
- * @import { Entry } from '../../domain/entries/entries.js'
+ * @import { DayChange, Entry } from '../../domain/entries/entries.js'
  * @import { FastStatus } from '../../domain/fasting/fasts.js'
  * @import { Edit, Page } from '../pages.js'
  */
@@ -14,31 +13,23 @@ import { readValue, setValue, setValues } from '../pages.js';
 const CODES = { kept: 'k', missed: 'm', excused: 'e', madeUp: 'q' };
 const STATUS_BY_CODE = new Map(FAST_STATUSES.map((status) => [CODES[status], status]));
 
-export const FAST_FIELDS = {
-  // `ek` and `eq` are excused days that remember the fast which "Özel hâl" voided.
-  fast: defineField({ ...BY_DAY, value: oneOf([...Object.values(CODES), 'e[kq]']) }),
-};
+// `ek` and `eq` are excused days that remember the fast which "Özel hâl" voided.
+const FAST = defineField('fast', oneOf([...Object.values(CODES), 'ek', 'eq']));
 
 /** @param {Page} page @param {Entry[]} entries */
 export const readFasts = (page, entries) =>
-  eachDayValue(page.get('fast'), (index, code) => {
-    entries[index].fast = STATUS_BY_CODE.get(code[0]) ?? null;
-  });
+  eachDay(FAST, page, entries, (entry, code) => (entry.fast = STATUS_BY_CODE.get(code[0]) ?? null));
 
 /** @param {Day} day @param {FastStatus | null} status */
-export const editFast = (day, status) => setValue('fast', dayId(day), status && CODES[status]);
+export const editFast = (day, status) => FAST.set(status && CODES[status], dayId(day));
 
-/** @param {Day[]} days Of one month. */
-export const markFastsKept = (days) =>
-  setValues(
-    'fast',
-    days.map((day) => [dayId(day), CODES.kept]),
-  );
+/** @param {DayChange[]} changes */
+export const writeFasts = (changes) => writeDays(FAST, changes, ({ fast }) => fast && CODES[fast]);
 
 /** @param {Day} day @param {(code: string) => string} change @returns {Edit} */
 const editCode = (day, change) => (page, now) => {
-  const code = readValue(page, 'fast', dayId(day));
-  return code ? setValue('fast', dayId(day), change(code))(page, now) : page;
+  const code = FAST.read(page, dayId(day));
+  return code ? FAST.set(change(code), dayId(day))(page, now) : page;
 };
 
 /** @param {Day} day */

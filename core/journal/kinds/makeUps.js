@@ -6,12 +6,11 @@
 //   sabahMakeUps         05AbcXyz000003 05DefUvw000002    3 by one phone, and 2 by another
 //   sabahMakeUpsRemoved  05AbcXyz000001                   1 of the first three taken back: 4 count
 import { DUE_PRAYERS } from '../../domain/prayer/prayers.js';
-import { BY_DAY, defineField, sameFieldFor } from '../fields.js';
+import { defineField, isFlag } from '../fields.js';
 import { ID_LENGTH } from '../ids.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
-import { readRecords, withRecord } from '../pages.js';
-import { STAMP_LENGTH, decodeDigits, digitsPattern } from '../stamps.js';
-import { DEFAULT_VALUE, decodeRecord, encodeRecord, findRecord, splitTable } from '../tables.js';
+import { withRecord } from '../pages.js';
+import { DEFAULT_VALUE, findRecord } from '../tables.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -23,98 +22,85 @@ import { DEFAULT_VALUE, decodeRecord, encodeRecord, findRecord, splitTable } fro
 /** Ends the id of a make-up that was recorded in format 1, which named no phone. */
 export const FORMAT_1_MARK = '-';
 
-/** @param {DuePrayer} prayer */
-const additionsField = (prayer) => `${prayer}MakeUps`;
-
 /** @param {string} field The one that holds the additions. */
 export const removalsField = (field) => `${field}Removed`;
 
-const TALLY_ID_LENGTH = DAY_ID_LENGTH + ID_LENGTH;
+/** In the order of `DUE_PRAYERS`. */
+const FIELDS = DUE_PRAYERS.map((prayer) => ({
+  added: defineField(`${prayer}MakeUps`, isFlag),
+  removed: defineField(removalsField(`${prayer}MakeUps`), isFlag),
+}));
+
+/** @param {DuePrayer} prayer */
+const fieldsOf = (prayer) => FIELDS[DUE_PRAYERS.indexOf(prayer)];
+
 const NO_MAKE_UPS = DUE_PRAYERS.map(() => 0);
-const ADDITION_FIELDS = DUE_PRAYERS.map(additionsField);
-const REMOVAL_FIELDS = ADDITION_FIELDS.map(removalsField);
 
-/** The last digits of a tally's stamp. The others are zeros. */
-const COUNT_DIGITS = 3;
+/** A greater stamp is no count of one day's prayers. */
+const MAX_TALLY = 64 ** 3 - 1;
 
-export const MAKE_UP_FIELDS = sameFieldFor(
-  [...ADDITION_FIELDS, ...REMOVAL_FIELDS],
-  defineField({
-    id: `${BY_DAY.id}${'[\\w~-]'.repeat(ID_LENGTH)}${FORMAT_1_MARK}?`,
-    dayIdLength: TALLY_ID_LENGTH,
-    stamp: '0'.repeat(STAMP_LENGTH - COUNT_DIGITS) + digitsPattern(COUNT_DIGITS),
-    clearable: false,
-  }),
-);
-
-/** @param {string} id @param {number} count */
+/** A tally is stored with its count where other records have their stamp.
+ * @param {string} id @param {number} count */
 export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE });
 
-/** @param {string | undefined} table @param {string} id */
-const countIn = (table, id) => findRecord(table, id)?.stamp ?? 0;
+/** @param {Page} page @param {string} field @param {string} id @param {number} count */
+const raiseTally = (page, field, id, count) =>
+  withRecord(page, field, tallyOf(id, (findRecord(page.get(field), id)?.stamp ?? 0) + count));
 
-/** A prayer's table of tallies, less what was taken back.
- * @param {Page} page @param {number} place In `DUE_PRAYERS`. */
-function talliesLeft(page, place) {
-  if (!page.has(REMOVAL_FIELDS[place])) return page.get(ADDITION_FIELDS[place]) ?? '';
-  const removed = new Map(
-    readRecords(page, REMOVAL_FIELDS[place]).map(({ id, stamp }) => [id, stamp]),
+/** @param {{ id: string, stamp: number }} record */
+const isTally = ({ id, stamp }) => id.length >= DAY_ID_LENGTH + ID_LENGTH && stamp <= MAX_TALLY;
+
+/** The tallies that still count, less what was taken back of each.
+ * @param {Page} page @param {(typeof FIELDS)[number]} fields */
+function talliesLeft(page, { added, removed }) {
+  const takenBack = new Map(
+    removed
+      .list(page)
+      .filter(isTally)
+      .map(({ id, stamp }) => [id, stamp]),
   );
-  return readRecords(page, ADDITION_FIELDS[place])
-    .map(({ id, stamp }) => encodeRecord(tallyOf(id, Math.max(stamp - (removed.get(id) ?? 0), 0))))
-    .join(' ');
-}
-
-/** It does not split the table, as every month is read at start-up.
- * @param {string} table @param {number} place @param {Entry[]} entries */
-function readTallies(table, place, entries) {
-  for (let at = 0; at < table.length;) {
-    const idEnd = at + TALLY_ID_LENGTH + Number(table[at + TALLY_ID_LENGTH] === FORMAT_1_MARK);
-    const end = idEnd + STAMP_LENGTH;
-    const count = decodeDigits(table, end - COUNT_DIGITS, end);
-    if (count > 0) {
-      const counts = (entries[dayIndex(table, at)].makeUps ??= NO_MAKE_UPS.slice());
-      /** @type {number[]} */ (counts)[place] += count;
-    }
-    at = end + 1;
+  const left = [];
+  for (const record of added.list(page)) {
+    const count = record.stamp - (takenBack.get(record.id) ?? 0);
+    if (count > 0 && isTally(record)) left.push({ id: record.id, count });
   }
+  return left;
 }
 
 /** @param {Page} page @param {Entry[]} entries */
 export const readMakeUps = (page, entries) =>
-  DUE_PRAYERS.forEach((_, place) => readTallies(talliesLeft(page, place), place, entries));
+  FIELDS.forEach((fields, place) => {
+    for (const { id, count } of talliesLeft(page, fields)) {
+      const entry = entries[dayIndex(id.slice(0, DAY_ID_LENGTH))];
+      if (entry) /** @type {number[]} */ (entry.makeUps ??= NO_MAKE_UPS.slice())[place] += count;
+    }
+  });
 
 /** A day's tallies that still count, with those of the phone `deviceId` first.
  * @param {Page} page @param {Day} day @param {DuePrayer} prayer @param {string} deviceId */
 export const talliesOn = (page, day, prayer, deviceId) =>
-  splitTable(talliesLeft(page, DUE_PRAYERS.indexOf(prayer)))
-    .filter((record) => record.startsWith(dayId(day)))
-    .map(decodeRecord)
-    .filter(({ stamp }) => stamp > 0)
-    .map(({ id, stamp }) => ({
+  talliesLeft(page, fieldsOf(prayer))
+    .filter(({ id }) => id.startsWith(dayId(day)))
+    .map(({ id, count }) => ({
       id,
-      count: stamp,
+      count,
       own: id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK),
     }))
     .sort((a, b) => Number(b.own) - Number(a.own));
 
 /** @param {Day} day @param {DuePrayer} prayer @param {string} writer @param {number} count
  * @returns {Edit} */
-export const addMakeUps = (day, prayer, writer, count) => (page) => {
-  const [field, id] = [additionsField(prayer), dayId(day) + writer];
-  return withRecord(page, field, tallyOf(id, countIn(page.get(field), id) + count));
-};
+export const addMakeUps = (day, prayer, writer, count) => (page) =>
+  raiseTally(page, fieldsOf(prayer).added.name, dayId(day) + writer, count);
 
 /** Takes back up to `count` of a day's make-ups: the phone's own first, and then any other's.
  * @param {Day} day @param {DuePrayer} prayer @param {string} deviceId @param {number} count
  * @returns {Edit} */
 export const removeMakeUps = (day, prayer, deviceId, count) => (start) => {
-  const field = removalsField(additionsField(prayer));
   let [page, left] = [start, count];
   for (const { id, count: held } of talliesOn(start, day, prayer, deviceId)) {
     const taken = Math.min(held, left);
-    if (taken > 0)
-      page = withRecord(page, field, tallyOf(id, countIn(page.get(field), id) + taken));
+    if (taken > 0) page = raiseTally(page, fieldsOf(prayer).removed.name, id, taken);
     left -= taken;
   }
   return page;

@@ -3,7 +3,6 @@ import { PACES } from '../../domain/debt/kazaPlan.js';
 import { ABROAD, PROVINCES } from '../../domain/prayer/provinces.js';
 import { GENDERS } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
-import { readRecords, readValue, setValue } from '../pages.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -20,40 +19,42 @@ import { readRecords, readValue, setValue } from '../pages.js';
  * @property {Day | null} leftOwedUntil Today does not ask again about blank days up to this one.
  */
 
-const DAY = { value: '(?:19|2[01])\\d\\d-\\d\\d-\\d\\d', accepts: isDay };
+/** @param {string} value */
+const isLikelyDay = (value) => /^(19|2[01])/.test(value) && isDay(value);
 
-export const SETTINGS_FIELDS = {
-  gender: defineField({ value: oneOf(GENDERS) }),
-  city: defineField({ value: oneOf([...PROVINCES.map(({ plate }) => plate), ABROAD]) }),
-  trackingStart: defineField(DAY),
-  kazaPace: defineField({ value: oneOf(PACES) }),
-  leftOwedUntil: defineField(DAY),
-  // The day on which a journal was begun, under that journal's id. Merged journals have several.
-  begun: defineField({ ...DAY, id: '[\\w~]{6,9}', clearable: false }),
+const FIELDS = {
+  gender: defineField('gender', oneOf(GENDERS)),
+  city: defineField('city', oneOf([...PROVINCES.map(({ plate }) => plate), ABROAD])),
+  trackingStart: defineField('trackingStart', isLikelyDay),
+  kazaPace: defineField('kazaPace', oneOf(PACES)),
+  leftOwedUntil: defineField('leftOwedUntil', isLikelyDay),
 };
 
+/** The day on which a journal was begun, under that journal's id. Merged journals have several. */
+const BEGUN = defineField('begun', isLikelyDay);
+
 /** @param {Page} page @returns {Day | null} the start that the user set, if any */
-export const readChosenStart = (page) => readValue(page, 'trackingStart');
+export const readChosenStart = (page) => FIELDS.trackingStart.read(page);
 
 /** @param {Page} page @returns {Settings} */
 export function readSettings(page) {
-  const [firstBegun = null] = readRecords(page, 'begun')
+  const [firstBegun = null] = BEGUN.list(page)
     .map(({ value }) => value)
     .sort();
   return {
-    gender: /** @type {Gender | null} */ (readValue(page, 'gender')),
-    city: readValue(page, 'city'),
+    gender: /** @type {Gender | null} */ (FIELDS.gender.read(page)),
+    city: FIELDS.city.read(page),
     trackingStart: readChosenStart(page) ?? firstBegun,
-    kazaPace: Number(readValue(page, 'kazaPace') ?? PACES[0]),
-    leftOwedUntil: readValue(page, 'leftOwedUntil'),
+    kazaPace: Number(FIELDS.kazaPace.read(page) ?? PACES[0]),
+    leftOwedUntil: FIELDS.leftOwedUntil.read(page),
   };
 }
 
 /** The ids of the journals that have been merged into this one, and its own. @param {Page} page */
-export const readJournalIds = (page) => readRecords(page, 'begun').map(({ id }) => id);
+export const readJournalIds = (page) => BEGUN.list(page).map(({ id }) => id);
 
 /** @param {keyof Settings} name @param {string | null} value */
-export const editSetting = (name, value) => setValue(name, '', value);
+export const editSetting = (name, value) => FIELDS[name].set(value);
 
 /** @param {string} journalId @param {Day} day */
-export const beginJournal = (journalId, day) => setValue('begun', journalId, day);
+export const beginJournal = (journalId, day) => BEGUN.set(day, journalId);

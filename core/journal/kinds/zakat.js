@@ -29,7 +29,7 @@ const AssetSchema = v.pipe(
     quantity: PositiveDecimal,
     acquiredOn: day,
     note: v.string(),
-    own: v.optional(v.object({ name: v.string(), price: PositiveDecimal, pricedOn: day })),
+    own: v.optional(v.looseObject({ name: v.string(), price: PositiveDecimal, pricedOn: day })),
   }),
   v.check(
     (asset) =>

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { accountText } from '../../strings/account.js';
 import { Field } from '../forms/Field.js';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text.js';
 
 /** Who is signed in, and the true state of sync.
@@ -16,14 +16,14 @@ export function SyncSummary({ email, status, error, doneText, children }) {
       hintLines={2}
       error={error ?? (problem && !isRunning ? accountText.problems[problem] : undefined)}
     >
-      <Box>
+      <View>
         <Text>{email}</Text>
-        <Box accessible role="group" aria-label={accountText.lastSync(syncedAt)}>
+        <View accessible role="group" aria-label={accountText.lastSync(syncedAt)}>
           <Text variant="small" tone="onSurfaceVariant">
             {accountText.lastSync(syncedAt)}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       {children}
     </Field>
   );

@@ -1,11 +1,10 @@
 import { FAST_STATUSES } from '@ibadet/core/domain/fasting/fasts.js';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { fastText } from '../../strings/fasting.js';
 import { FastIcon } from '../fasting/FastIcon.js';
 import { RADIUS } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -17,19 +16,19 @@ const DOT_STATES = /** @type {const} */ (['prayed', 'missed', 'vitirMissed', 'ex
 /** @param {{ label: string, children?: import('react').ReactNode }} props */
 function Item({ label, children }) {
   return (
-    <Box style={styles.item}>
+    <View style={styles.item}>
       {children}
       <Text variant="tiny" tone="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
-    </Box>
+    </View>
   );
 }
 
 export const CalendarLegend = memo(function CalendarLegend() {
   const looks = useCellLooks();
   return (
-    <Box style={styles.legend}>
+    <View style={styles.legend}>
       <Item label={calendarText.dotOrder} />
       <Row style={styles.items}>
         {DOT_STATES.map((state) => (
@@ -48,19 +47,19 @@ export const CalendarLegend = memo(function CalendarLegend() {
       </Row>
       <Row style={styles.items}>
         <Item label={calendarText.gap}>
-          <Box style={[looks.plain, looks.gap, styles.swatch]} />
+          <View style={[looks.plain, looks.gap, styles.swatch]} />
         </Item>
         <Item label={calendarText.madeUp}>
           <Icon name="plus-thick" size={14} tone="primary" />
         </Item>
         <Item label={calendarText.ramazan}>
-          <Box style={[looks.plain, looks.ramazan, styles.swatch]} />
+          <View style={[looks.plain, looks.ramazan, styles.swatch]} />
         </Item>
         <Item label={calendarText.namedDay}>
           <Icon name="star-four-points" size={14} tone="gold" />
         </Item>
       </Row>
-    </Box>
+    </View>
   );
 });
 

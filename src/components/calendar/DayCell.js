@@ -5,6 +5,7 @@ import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
 import { countPrayedTimes } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { formatDay, formatHijri } from '../../strings/dates.js';
 import { exemptText } from '../../strings/exemption.js';
@@ -12,7 +13,6 @@ import { fastText } from '../../strings/fasting.js';
 import { dayNames } from '../../strings/namedDays.js';
 import { FastIcon } from '../fasting/FastIcon.js';
 import { IS_NARROW, RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
@@ -36,7 +36,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   const styles = useStyles();
   const looks = useCellLooks();
   const hijri = toHijri(day, calendar);
-  if (!hijri) return <Box style={styles.cell} />;
+  if (!hijri) return <View style={styles.cell} />;
 
   const { dots, hasGap } = summariseDay(day, marks, trackingStart, today);
   const fast = countedFast(marks, hijri);
@@ -56,7 +56,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   ];
 
   return (
-    <Box
+    <View
       style={[
         styles.cell,
         looks.plain,
@@ -76,11 +76,11 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       <Text aria-hidden variant="cellHijri" tone="gold">
         {hijri.date}
       </Text>
-      <Box style={styles.marks}>
+      <View style={styles.marks}>
         {(day <= today || marks.ticks !== 0) &&
           dots.map((state, place) => <PrayerDot key={place} state={state} />)}
         {fast && <FastIcon outcome={fast} size={DOT_SIZE + 2} style={styles.fast} />}
-      </Box>
+      </View>
       {names.length > 0 && (
         <Icon name="star-four-points" size={11} tone="gold" style={styles.star} />
       )}
@@ -90,7 +90,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
         aria-current={isToday ? 'date' : undefined}
         onPress={() => onOpenDay(day)}
       />
-    </Box>
+    </View>
   );
 });
 

@@ -2,10 +2,9 @@ import { dateOf, weeksOf } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
 import { Fragment, memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HIJRI_MONTHS, SHORT_WEEKDAYS } from '../../strings/dates.js';
 import { IS_NARROW, TEXT_SCALE } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text.js';
 import { DayCell } from './DayCell.js';
 
@@ -45,7 +44,7 @@ function HijriCaption({ week, calendar }) {
 function Grid({ month, entries, ...shared }) {
   /** @param {Day | null} day @param {number} column */
   function cell(day, column) {
-    if (!day) return <Box key={column} style={styles.blank} />;
+    if (!day) return <View key={column} style={styles.blank} />;
     const entry = entries[dateOf(day) - 1];
     const { makeUps, exemptRecord, run, ...marks } = entry;
     return (
@@ -54,22 +53,22 @@ function Grid({ month, entries, ...shared }) {
   }
 
   return (
-    <Box style={styles.grid}>
-      <Box aria-hidden style={styles.row}>
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.row}>
         {SHORT_WEEKDAYS.map((name) => (
           <Text key={name} variant="cellWeekday" tone="onSurfaceVariant" style={styles.weekday}>
             {name}
           </Text>
         ))}
-      </Box>
+      </View>
       {/* Keyed by place, so that turning the month reuses the cells. */}
       {weeksOf(month).map((week, row) => (
         <Fragment key={row}>
           <HijriCaption week={week} calendar={shared.calendar} />
-          <Box style={[styles.row, styles.week]}>{week.map(cell)}</Box>
+          <View style={[styles.row, styles.week]}>{week.map(cell)}</View>
         </Fragment>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
 import { dayNames } from '../../strings/namedDays.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
@@ -9,16 +8,16 @@ import { Text } from '../ui/Text.js';
 export function NamedDayList({ runs }) {
   if (runs.length === 0) return null;
   return (
-    <Box style={styles.list}>
+    <View style={styles.list}>
       {runs.map(({ name, first, last }) => (
-        <Box key={name + first} accessible style={styles.line}>
+        <View key={name + first} accessible style={styles.line}>
           <Icon name="star-four-points" size={14} tone="gold" />
           <Text variant="small" style={styles.words}>
             <Text variant="smallLabel">{calendarText.run(first, last)}</Text> {dayNames[name]}
           </Text>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

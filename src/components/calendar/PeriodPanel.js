@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
@@ -31,7 +30,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
   /** @param {number} count */
   const arrow = (count) =>
     stepper && (
-      <Box style={styles.arrow}>
+      <View style={styles.arrow}>
         <IconButton
           icon={count < 0 ? 'chevron-left' : 'chevron-right'}
           spoken={count < 0 ? stepper.previous : stepper.next}
@@ -39,14 +38,14 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           disabled={!stepper.canStep(count)}
           onPress={() => stepper.onStep(count)}
         />
-      </Box>
+      </View>
     );
   const align = stepper && styles.centred;
   const spoken = [gregorian, hijri, place, occasion].filter(Boolean).join(', ');
   // The spaces keep the texts apart for voice control, which reads them as one.
   const names = (
     <LiveRegion kind="change" message={spoken}>
-      <Box style={[styles.line, stepper && styles.centredLine]}>
+      <View style={[styles.line, stepper && styles.centredLine]}>
         <Text
           variant={stepper ? 'subtitle' : 'title'}
           tone="onPanel"
@@ -55,7 +54,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           {gregorian}{' '}
         </Text>
         {stepper && action && <Icon name="chevron-down" size={20} tone="onPanel" />}
-      </Box>
+      </View>
       <Row style={[styles.secondLine, stepper && styles.centredLine]}>
         <Text
           variant={stepper ? 'smallLabel' : 'label'}
@@ -90,7 +89,7 @@ export function PeriodPanel({ gregorian, hijri, occasion, place, stepper, action
           {names}
         </Touchable>
       ) : (
-        <Box style={styles.names}>{names}</Box>
+        <View style={styles.names}>{names}</View>
       )}
       {arrow(1)}
     </Panel>

@@ -1,10 +1,10 @@
+import { View } from 'react-native';
 import { IS_NARROW, RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 
 /** Each state has a shape of its own, and all take the same room, so a dot's place names its prayer.
  * @param {{ state: import('@ibadet/core/domain/prayer/daySummary.js').DotState }} props */
 export function PrayerDot({ state }) {
-  return <Box style={useStyles()[state]} />;
+  return <View style={useStyles()[state]} />;
 }
 
 /** It grows with the text, until two no longer fit a cell side by side. */

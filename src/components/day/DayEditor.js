@@ -1,9 +1,8 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { ExemptSwitch } from './ExemptSwitch.js';
 import { FastControl } from './FastControl.js';
@@ -68,7 +67,7 @@ export function DayEditor({
   );
 
   return (
-    <Box style={styles.cards}>
+    <View style={styles.cards}>
       {closedNote}
       {fastsFirst && fast}
       <Row style={styles.head}>
@@ -103,7 +102,7 @@ export function DayEditor({
       {note}
       {!fastsFirst && fast}
       <FastNote entry={entry} hijri={hijri} />
-    </Box>
+    </View>
   );
 }
 

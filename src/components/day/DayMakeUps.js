@@ -7,7 +7,6 @@ import { formatCount } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
 import { TEXT_SCALE, TOUCH_SIZE } from '../theme.js';
 import { Card } from '../ui/Card.js';
-import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -45,7 +44,7 @@ export function DayMakeUps({ entry, onAdd, onRemove, onUnfolded }) {
             const [name, count] = [prayerNames[prayer], entry.makeUps?.[place] ?? 0];
             const spoken = debtText.spoken(name);
             return (
-              <Box key={prayer} style={styles.row}>
+              <View key={prayer} style={styles.row}>
                 <Text style={styles.name}>{name}</Text>
                 <IconButton
                   icon="minus"
@@ -71,7 +70,7 @@ export function DayMakeUps({ entry, onAdd, onRemove, onUnfolded }) {
                   spoken={spoken.add}
                   onPress={() => onAdd(prayer)}
                 />
-              </Box>
+              </View>
             );
           })}
         </View>

@@ -1,7 +1,7 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { FAST_STATUSES, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
 import { FAST_ICONS } from '../fasting/FastIcon.js';
@@ -9,7 +9,6 @@ import { ChoiceGroup } from '../forms/ChoiceGroup.js';
 import { SMALL_LINE_HEIGHT, TEXT_SCALE, TOUCH_SIZE } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 
@@ -46,20 +45,20 @@ function Control({ chosen, hijri, times, owed, disabled, onFast, onOpenSummary }
         <Text role="heading" aria-level={2} variant="heading">
           {fastText.title}
         </Text>
-        <Box style={styles.facts}>
+        <View style={styles.facts}>
           {times && hijri.month === RAMAZAN && (
             <Text variant="smallLabel" tone="gold">
               {fastText.hours(times.imsak, times.aksam)}
             </Text>
           )}
           {owed ? (
-            <Box accessible role="group" aria-label={debtText.owed(fastText.title, owed)}>
+            <View accessible role="group" aria-label={debtText.owed(fastText.title, owed)}>
               <Text variant="small" tone="onSurfaceVariant">
                 {debtText.owedShort(owed)}
               </Text>
-            </Box>
+            </View>
           ) : null}
-        </Box>
+        </View>
         {onOpenSummary && (
           <Button kind="plain" label={fastText.openSummary} onPress={onOpenSummary} />
         )}

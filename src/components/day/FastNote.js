@@ -1,8 +1,7 @@
 import { countedFast, restrictionOn } from '@ibadet/core/domain/fasting/fasts.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
 import { SMALL_LINE_HEIGHT } from '../theme.js';
-import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 
 /**
@@ -22,9 +21,9 @@ export function FastNote({ entry, hijri }) {
   else if (counted && counted !== entry.fast)
     text = entry.fast ? fastText.countsAsKept : fastText.countsAsExcused;
   return (
-    <Box style={styles.note}>
+    <View style={styles.note}>
       <InlineNote>{text}</InlineNote>
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { exemptText } from '../../strings/exemption.js';
 import { prayerText } from '../../strings/prayers.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -24,7 +24,7 @@ const TONES = /** @type {const} */ ({
   sunnah: { open: 'onSurfaceVariant', ticked: 'primary' },
 });
 
-/** @param {ToggleProps & Pick<import('../ui/elements').BoxProps, 'style' | 'children'>} props */
+/** @param {ToggleProps & Pick<import('react-native').ViewProps, 'style' | 'children'>} props */
 function PartCheckbox({ part, ticked, isExempt, disabled, onTick, style, children }) {
   const spoken = [prayerText.parts[part.id][1], prayerText.rakats(part.rakats)];
   if (part.rank === 'vacip') spoken.push(prayerText.vacip);
@@ -66,9 +66,9 @@ export const PartToggle = memo(function PartToggle(/** @type {ToggleProps} */ pr
         {prayerText.rakats(part.rakats)}
       </Text>
       {/* Always there, so that a tick changes only colours and needs no layout. */}
-      <Box style={[styles.check, !ticked && styles.unseen]}>
+      <View style={[styles.check, !ticked && styles.unseen]}>
         <Icon name="check-bold" size={10} tone="primary" />
-      </Box>
+      </View>
     </PartCheckbox>
   );
 });

@@ -1,8 +1,8 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { formatTime } from '../../strings/dates.js';
 import { prayerNames, prayerText } from '../../strings/prayers.js';
 import { RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
@@ -35,11 +35,11 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
   const moments = time === 'sabah' ? /** @type {const} */ (['imsak', 'gunes']) : [time];
 
   return (
-    <Box
+    <View
       aria-current={isCurrent ? 'time' : undefined}
       style={[styles.heading, isLastNight && styles.line]}
     >
-      {isCurrent && <Box style={styles.bar} />}
+      {isCurrent && <View style={styles.bar} />}
       {!times && <Icon name={ICONS[time]} size={20} tone="gold" />}
       <Text
         role="heading"
@@ -52,7 +52,7 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
       </Text>
       {times &&
         moments.map((moment) => (
-          <Box
+          <View
             key={moment}
             accessible
             role="group"
@@ -65,9 +65,9 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
               {time === 'sabah' && `${prayerText.moments[moment]} `}
               {formatTime(times[moment])}
             </Text>
-          </Box>
+          </View>
         ))}
-    </Box>
+    </View>
   );
 });
 

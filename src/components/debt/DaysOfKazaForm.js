@@ -1,13 +1,12 @@
 import { MAX_KAZA_DAYS } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { parseCount } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { countRefusal } from '../../strings/typedInput.js';
 import { TextBox } from '../forms/TextBox.js';
 import { TEXT_SCALE } from '../theme.js';
 import { Button } from '../ui/Button.js';
-import { Box } from '../ui/elements';
 
 /** Records whole days of kaza: one, unless a number is typed.
  * @param {{ onRecord: (days: number) => void, onRefuse: (why: string) => void }} props */
@@ -27,7 +26,7 @@ export function DaysOfKazaForm({ onRecord, onRefuse }) {
   }
 
   return (
-    <Box style={styles.form}>
+    <View style={styles.form}>
       <TextBox
         aria-label={debtText.dayCount}
         placeholder="1"
@@ -38,7 +37,7 @@ export function DaysOfKazaForm({ onRecord, onRefuse }) {
         style={styles.box}
       />
       <Button label={debtText.addDays(days)} onPress={record} style={styles.button} />
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from '../ui/Button.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
@@ -24,7 +24,7 @@ export function DebtRow({ name, owed, isFirst, onOpen, makeUps }) {
   const [spoken, count] = [debtText.spoken(name), debtText.owed(name, owed)];
   return (
     <Row style={[styles.row, !isFirst && styles.ruled]}>
-      <Box style={styles.summary}>
+      <View style={styles.summary}>
         <LiveRegion
           kind="change"
           message={count}
@@ -38,9 +38,9 @@ export function DebtRow({ name, owed, isFirst, onOpen, makeUps }) {
         </LiveRegion>
         <Icon name="chevron-right" size={18} />
         <TapCover aria-label={spoken.starting} onPress={onOpen} />
-      </Box>
+      </View>
       {/* It has one width, so that "+1" never moves under a tapping thumb, and the counts line up. */}
-      <Box style={styles.actions}>
+      <View style={styles.actions}>
         {makeUps?.canUndo && (
           <IconButton
             icon="undo-variant"
@@ -58,7 +58,7 @@ export function DebtRow({ name, owed, isFirst, onOpen, makeUps }) {
             style={styles.add}
           />
         )}
-      </Box>
+      </View>
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { readEstimateForm } from '@ibadet/core/domain/debt/estimateForm.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { common } from '../../strings/common.js';
 import { estimateText } from '../../strings/estimate.js';
 import { formatCount } from '../../strings/numbers.js';
@@ -10,7 +10,6 @@ import { TEXT_SCALE } from '../theme.js';
 import { Card } from '../ui/Card.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
-import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 
 /** @import { EstimateField } from '@ibadet/core/domain/debt/estimateForm.js' */
@@ -62,7 +61,7 @@ export function EstimateDialog({ isWoman, replaces, onSave, onClose }) {
 
   /** @param {EstimateField} name */
   const line = (name) => (
-    <Box style={styles.line}>
+    <View style={styles.line}>
       <HintedLabel {...estimateText.fields[name]} />
       <TextBox
         aria-label={estimateText.fields[name].label}
@@ -72,7 +71,7 @@ export function EstimateDialog({ isWoman, replaces, onSave, onClose }) {
         onSubmitEditing={save}
         style={styles.box}
       />
-    </Box>
+    </View>
   );
 
   const cause = submitted && faulty && answers[faulty].cause;

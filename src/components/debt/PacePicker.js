@@ -1,11 +1,10 @@
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
 import { NO_FIGURE } from '../../strings/numbers.js';
 import { Select } from '../forms/Select.js';
 import { TEXT_SCALE } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 
@@ -23,12 +22,17 @@ export function PacePicker({ pace, finish, onPace }) {
         onChange={(value) => onPace(Number(value))}
         style={styles.picker}
       />
-      <Box accessible role="group" aria-label={`${debtText.finish}: ${date}`} style={styles.finish}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${debtText.finish}: ${date}`}
+        style={styles.finish}
+      >
         <Text variant="tiny" tone="onSurfaceVariant">
           {debtText.finish}
         </Text>
         <Text variant="smallLabel">{date}</Text>
-      </Box>
+      </View>
     </Row>
   );
 }

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { FAST_ICONS } from './FastIcon.js';
@@ -14,9 +13,9 @@ import { FAST_ICONS } from './FastIcon.js';
  */
 export function FastCountList({ counts, outcomes, tone }) {
   return (
-    <Box style={styles.list}>
+    <View style={styles.list}>
       {outcomes.map((outcome) => (
-        <Box
+        <View
           key={outcome}
           accessible
           role="group"
@@ -30,9 +29,9 @@ export function FastCountList({ counts, outcomes, tone }) {
           <Text variant="heading" tone={tone}>
             {counts[outcome]}
           </Text>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
+import { View } from 'react-native';
 import { HIJRI_MONTHS, formatDayOfYear } from '../../strings/dates.js';
 import { fastText } from '../../strings/fasting.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -32,17 +32,17 @@ export function FastDayList({ month, days, today, onOpenDay }) {
             onPress={() => onOpenDay(day)}
             style={[styles.day, isFasted(outcome) && styles.fasted, day === today && styles.today]}
           >
-            <Box style={styles.words}>
+            <View style={styles.words}>
               <Text variant="smallLabel">{title} </Text>
               <Text variant="tiny" tone="onSurfaceVariant">
                 {details.join(' · ')}
               </Text>
-            </Box>
+            </View>
             {outcome && <FastIcon outcome={outcome} size={16} />}
           </Touchable>
         );
       })}
-      {days.length % 2 === 1 && <Box style={styles.column} />}
+      {days.length % 2 === 1 && <View style={styles.column} />}
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import { TALLIED_OUTCOMES } from '@ibadet/core/domain/fasting/fastStats.js';
+import { View } from 'react-native';
 import { HIJRI_MONTHS } from '../../strings/dates.js';
 import { fastText } from '../../strings/fasting.js';
 import { TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Card } from '../ui/Card.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { TapCover } from '../ui/TapCover.js';
@@ -28,17 +28,17 @@ export function FastYearCard(
         const present = TALLIED_OUTCOMES.filter((outcome) => counts[outcome] > 0);
         const spoken = present.map((outcome) => `${fastText.outcomes[outcome]} ${counts[outcome]}`);
         return (
-          <Box key={name} style={styles.month}>
+          <View key={name} style={styles.month}>
             <Text aria-hidden style={styles.name}>
               {name}
             </Text>
             {present.map((outcome) => (
-              <Box key={outcome} style={styles.count}>
+              <View key={outcome} style={styles.count}>
                 <FastIcon outcome={outcome} size={15} />
                 <Text aria-hidden variant="label">
                   {counts[outcome]}
                 </Text>
-              </Box>
+              </View>
             ))}
             {present.length === 0 && (
               <Text aria-hidden variant="small" tone="onSurfaceVariant">
@@ -50,7 +50,7 @@ export function FastYearCard(
               aria-label={fastText.monthSummary(name, spoken)}
               onPress={() => onOpenMonth(index + 1)}
             />
-          </Box>
+          </View>
         );
       })}
     </Card>

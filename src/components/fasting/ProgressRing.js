@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { fastText } from '../../strings/fasting.js';
 import { TEXT_SCALE, usePalette } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 
@@ -33,8 +32,8 @@ export function ProgressRing({ fasted, isDue, spoken }) {
   const palette = usePalette();
   const done = fasted.filter(Boolean).length;
   return (
-    <Box accessible role="img" aria-label={spoken} style={styles.ring}>
-      <Box style={styles.arcs}>
+    <View accessible role="img" aria-label={spoken} style={styles.ring}>
+      <View style={styles.arcs}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           {isDue ? (
             <Circle {...CIRCLE} stroke={palette.onPanel} strokeOpacity={0.18} />
@@ -59,7 +58,7 @@ export function ProgressRing({ fasted, isDue, spoken }) {
               <Path d={beadsPath(fasted, true)} {...LIT} stroke={palette.goldOnPanel} />
             ))}
         </Svg>
-      </Box>
+      </View>
       {isDue || done > 0 ? (
         <>
           <Text variant="figure" tone="onPanel">
@@ -72,7 +71,7 @@ export function ProgressRing({ fasted, isDue, spoken }) {
       ) : (
         <Icon name="moon-waning-crescent" size={44} tone="goldOnPanel" />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SMALL_LINE_HEIGHT } from '../theme.js';
-import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 import { Text } from '../ui/Text.js';
 
@@ -18,11 +17,11 @@ import { Text } from '../ui/Text.js';
 export function Field({ label, hint, error, status, hintLines = 1, children }) {
   const message = error ?? status;
   return (
-    <Box style={styles.field}>
+    <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {(hint ?? message) && (
-        <Box style={[styles.foot, { minHeight: hintLines * SMALL_LINE_HEIGHT }]}>
+        <View style={[styles.foot, { minHeight: hintLines * SMALL_LINE_HEIGHT }]}>
           <Text
             aria-hidden={Boolean(message)}
             variant="small"
@@ -32,13 +31,13 @@ export function Field({ label, hint, error, status, hintLines = 1, children }) {
             {hint}
           </Text>
           {message && (
-            <Box style={[styles.layer, styles.over]}>
+            <View style={[styles.layer, styles.over]}>
               <InlineNote kind={error ? 'error' : 'status'}>{message}</InlineNote>
-            </Box>
+            </View>
           )}
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

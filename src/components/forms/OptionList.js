@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable.js';
 export function OptionList({ label, options, value, onChoose }) {
   const styles = useStyles();
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.list}>
+    <View role="radiogroup" aria-label={label} style={styles.list}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -33,7 +33,7 @@ export function OptionList({ label, options, value, onChoose }) {
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

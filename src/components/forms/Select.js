@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { SelectControl } from './SelectControl';
 
 /**
@@ -14,9 +14,9 @@ import { SelectControl } from './SelectControl';
  * @param {SelectProps & { style?: import('react-native').ViewStyle }} props */
 export function Select({ style, ...props }) {
   return (
-    <Box style={[useStyles().frame, style]}>
+    <View style={[useStyles().frame, style]}>
       <SelectControl {...props} />
-    </Box>
+    </View>
   );
 }
 

@@ -33,6 +33,7 @@ const LOOK = {
   minWidth: 0,
   borderWidth: 0,
   borderRadius: RADIUS.control,
-  fontFamily: 'inherit',
+  // What react-native-web gives every `Text`.
+  fontFamily: "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif",
   fontSize: fontSize(16),
 };

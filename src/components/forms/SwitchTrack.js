@@ -1,13 +1,13 @@
+import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 
 /** The picture of a switch. @param {{ on: boolean }} props */
 export function SwitchTrack({ on }) {
   const styles = useStyles();
   return (
-    <Box style={[styles.track, on && styles.trackOn]}>
-      <Box style={[styles.thumb, on && styles.thumbOn]} />
-    </Box>
+    <View style={[styles.track, on && styles.trackOn]}>
+      <View style={[styles.thumb, on && styles.thumbOn]} />
+    </View>
   );
 }
 

@@ -10,15 +10,15 @@ import { ScreenFrame } from './ScreenFrame.js';
  *   renderItem: (item: Item) => import('react').ReactElement,
  *   head?: import('react').ReactNode,
  *   foot?: import('react').ReactNode,
- *   listRef?: import('react').Ref<import('@shopify/flash-list').FlashListRef<Item>>,
+ *   list?: Pick<import('react').ComponentProps<typeof FlashList<Item>>, 'ref' | 'onScroll' | 'onContentSizeChange'>,
  * }} props
  */
-export function ListScreen({ items, renderItem, head, foot, listRef, ...frame }) {
+export function ListScreen({ items, renderItem, head, foot, list, ...frame }) {
   return (
     <ScreenFrame {...frame}>
       {(padding) => (
         <FlashList
-          ref={listRef}
+          {...list}
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View style={styles.part}>{renderItem(item)}</View>}

@@ -1,7 +1,6 @@
 import { createContext, useState } from 'react';
 import { View } from 'react-native';
 import { CONTENT_WIDTH, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { useInert } from '../ui/useInert.js';
 
 /** @import { ReactNode } from 'react' */
@@ -19,7 +18,7 @@ export function MessageDock({ messages, bottomInset, isHidden, children }) {
   const styles = useStyles();
   const inert = useInert(isHidden);
   return (
-    <Box {...inert} style={styles.screen}>
+    <View {...inert} style={styles.screen}>
       <CoveredHeightContext value={covered}>{children}</CoveredHeightContext>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
@@ -29,7 +28,7 @@ export function MessageDock({ messages, bottomInset, isHidden, children }) {
       >
         {messages}
       </View>
-    </Box>
+    </View>
   );
 }
 

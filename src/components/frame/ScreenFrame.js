@@ -1,9 +1,8 @@
 import { useContext } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../../strings/common.js';
 import { CONTENT_WIDTH, GUTTER, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { IconButton } from '../ui/IconButton.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -28,8 +27,8 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, 
   const { bottom } = useSafeAreaInsets();
   const foot = { paddingBottom: GUTTER + (onMenu ? 0 : bottom) + useContext(CoveredHeightContext) };
   return (
-    <Box role="main" style={styles.screen}>
-      <Box style={[styles.column, styles.header]}>
+    <View role="main" style={styles.screen}>
+      <View style={[styles.column, styles.header]}>
         {onMenu && <IconButton icon="menu" spoken={common.menu} onPress={onMenu} />}
         {onBack && <IconButton icon="arrow-left" spoken={common.back} onPress={onBack} />}
         <Row spread style={[styles.titleRow, !onMenu && !onBack && styles.alone]}>
@@ -38,11 +37,11 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, 
           </Text>
           {action}
         </Row>
-      </Box>
+      </View>
       {typeof children === 'function' ? (
-        <Box style={[styles.column, styles.list]}>
+        <View style={[styles.column, styles.list]}>
           {children({ paddingHorizontal: GUTTER, ...foot })}
-        </Box>
+        </View>
       ) : (
         <ScrollView
           ref={scrollRef}
@@ -53,8 +52,8 @@ export function ScreenFrame({ title, onMenu, onBack, action, footer, scrollRef, 
           {children}
         </ScrollView>
       )}
-      {footer && <Box style={[styles.column, styles.footer, foot]}>{footer}</Box>}
-    </Box>
+      {footer && <View style={[styles.column, styles.footer, foot]}>{footer}</View>}
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -14,7 +14,7 @@ export function TabBar({ tabs, isHidden }) {
   const styles = useStyles();
   const inert = useInert(isHidden);
   return (
-    <Box
+    <View
       {...inert}
       role="tablist"
       style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}
@@ -30,16 +30,16 @@ export function TabBar({ tabs, isHidden }) {
             onPress={onPress}
             style={styles.tab}
           >
-            <Box style={[styles.pill, current && styles.current]}>
+            <View style={[styles.pill, current && styles.current]}>
               {icon && <Icon name={icon} tone={tone} />}
-            </Box>
+            </View>
             <Text variant={current ? 'smallLabel' : 'small'} tone={tone}>
               {label}
             </Text>
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Box } from '../ui/elements';
+import { StyleSheet, View } from 'react-native';
 import { LiveRegion } from '../ui/LiveRegion.js';
 import { Text } from '../ui/Text.js';
 import { GuidePicture } from './GuidePicture.js';
@@ -13,7 +12,7 @@ import { GuidePicture } from './GuidePicture.js';
  */
 export function GuidePage({ scene, title, body, children }) {
   return (
-    <Box style={styles.page}>
+    <View style={styles.page}>
       {scene && <GuidePicture scene={scene} />}
       <LiveRegion
         kind="change"
@@ -27,8 +26,8 @@ export function GuidePage({ scene, title, body, children }) {
           {body}
         </Text>
       </LiveRegion>
-      {children && <Box style={styles.controls}>{children}</Box>}
-    </Box>
+      {children && <View style={styles.controls}>{children}</View>}
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../theme.js';
-import { Box } from '../ui/elements';
 import { ARCH_PATH, starPath } from '../ui/motifs.js';
 
 /** @typedef {'prayer' | 'debt' | 'fasting' | 'zakat' | 'calendar' | 'backup'} Scene */
@@ -113,7 +112,7 @@ export function GuidePicture({ scene }) {
   const palette = usePalette();
   const height = Math.min(300, useWindowDimensions().height * 0.34);
   return (
-    <Box aria-hidden>
+    <View aria-hidden>
       <Svg width={(height * 200) / 240} height={height} viewBox="0 0 200 240">
         <Path d={ARCH_PATH} fill={palette.panel} />
         <G transform="translate(9 13) scale(0.91)">
@@ -122,6 +121,6 @@ export function GuidePicture({ scene }) {
         <Path d={starPath(100, 56, 10)} fill={palette.goldOnPanel} />
         {SCENES[scene]({ gold: palette.goldOnPanel, cream: palette.onPanel })}
       </Svg>
-    </Box>
+    </View>
   );
 }

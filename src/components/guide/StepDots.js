@@ -1,16 +1,21 @@
+import { View } from 'react-native';
 import { guideText } from '../../strings/guide.js';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 
 /** @param {{ step: number, count: number }} props `step` counts from 0. */
 export function StepDots({ step, count }) {
   const styles = useStyles();
   return (
-    <Box accessible role="img" aria-label={guideText.progress(step + 1, count)} style={styles.dots}>
+    <View
+      accessible
+      role="img"
+      aria-label={guideText.progress(step + 1, count)}
+      style={styles.dots}
+    >
       {Array.from({ length: count }, (_, index) => (
-        <Box key={index} style={[styles.dot, index === step && styles.current]} />
+        <View key={index} style={[styles.dot, index === step && styles.current]} />
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
 import { SwitchTrack } from '../forms/SwitchTrack.js';
 import { DISABLED_LOOK } from '../theme.js';
-import { Box } from '../ui/elements';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
 
@@ -19,24 +18,24 @@ export function ReminderRow({ type, next, on, disabled, onChange }) {
   const name = reminderText.types[type];
   const when = next ? reminderText.when(next) : reminderText.none;
   return (
-    <Box style={styles.row}>
-      <Box style={styles.words}>
+    <View style={styles.row}>
+      <View style={styles.words}>
         <Text aria-hidden variant="label">
           {name}
         </Text>
         <Text variant="small" tone={next?.isMoved ? 'gold' : 'onSurfaceVariant'}>
           {next?.isMoved ? reminderText.moved : reminderText.hints[type]}
         </Text>
-        <Box accessible role="group" aria-label={`${reminderText.next}, ${name}: ${when}`}>
+        <View accessible role="group" aria-label={`${reminderText.next}, ${name}: ${when}`}>
           <Text
             variant="smallLabel"
             tone={next ? 'primary' : 'onSurfaceVariant'}
           >{`${reminderText.next}: ${when}`}</Text>
-        </Box>
-      </Box>
-      <Box style={disabled && DISABLED_LOOK}>
+        </View>
+      </View>
+      <View style={disabled && DISABLED_LOOK}>
         <SwitchTrack on={on} />
-      </Box>
+      </View>
       <TapCover
         role="switch"
         aria-label={name}
@@ -44,7 +43,7 @@ export function ReminderRow({ type, next, on, disabled, onChange }) {
         disabled={disabled}
         onPress={() => onChange(!on)}
       />
-    </Box>
+    </View>
   );
 }
 

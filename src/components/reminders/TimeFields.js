@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
 import { Field } from '../forms/Field.js';
 import { TextBox } from '../forms/TextBox.js';
 import { TEXT_SCALE } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 
@@ -29,7 +28,7 @@ export function TimeFields({ label, hint, names, boxOf, onType, onDone }) {
     >
       <Row style={styles.pair}>
         {names.map((name) => (
-          <Box key={name} style={styles.time}>
+          <View key={name} style={styles.time}>
             <Text aria-hidden variant="small" tone="onSurfaceVariant">
               {reminderText.shortTimes[name]}
             </Text>
@@ -41,7 +40,7 @@ export function TimeFields({ label, hint, names, boxOf, onType, onDone }) {
               onSubmitEditing={() => onDone(name)}
               onBlur={() => onDone(name)}
             />
-          </Box>
+          </View>
         ))}
       </Row>
     </Field>

@@ -1,11 +1,11 @@
 import { TIMES } from '@ibadet/core/domain/prayer/prayers.js';
 import { percentOf } from '@ibadet/core/domain/prayer/prayerStats.js';
+import { View } from 'react-native';
 import { MONTHS } from '../../strings/dates.js';
 import { formatPercent } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
 import { statsText } from '../../strings/stats.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -25,9 +25,9 @@ function bandOf(percent) {
 export function PrayerMatrix({ matrix, onOpenMonth }) {
   const styles = useStyles();
   return (
-    <Box style={styles.matrix}>
+    <View style={styles.matrix}>
       <Row aria-hidden style={styles.row}>
-        <Box style={styles.month} />
+        <View style={styles.month} />
         {TIMES.map((time) => (
           <Text key={time} variant="cellHijri" tone="onSurfaceVariant" style={styles.time}>
             {prayerNames[time]}
@@ -55,7 +55,7 @@ export function PrayerMatrix({ matrix, onOpenMonth }) {
           ))}
         </Row>
       ))}
-    </Box>
+    </View>
   );
 }
 

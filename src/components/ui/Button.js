@@ -21,7 +21,6 @@ const TONES = /** @type {const} */ ({
  * @param {keyof typeof TONES} [props.kind]
  * @param {import('./Icon.js').IconName} [props.icon]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
- * @param {import('react').ReactNode} [props.children] In place of an icon.
  */
 export function Button({
   label,
@@ -32,7 +31,6 @@ export function Button({
   disabled,
   expanded,
   style,
-  children,
 }) {
   const styles = useStyles();
   return (
@@ -43,7 +41,7 @@ export function Button({
       disabled={disabled}
       style={[styles.button, styles[kind], style]}
     >
-      {icon ? <Icon name={icon} size={20} tone={TONES[kind]} /> : children}
+      {icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
       <Text variant="label" tone={TONES[kind]} style={styles.label}>
         {label}
       </Text>

@@ -1,9 +1,9 @@
+import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from './elements';
 
-/** @param {import('./elements').BoxProps} props */
+/** @param {import('react-native').ViewProps} props */
 export function Card({ style, ...props }) {
-  return <Box style={[useStyles().card, style]} {...props} />;
+  return <View style={[useStyles().card, style]} {...props} />;
 }
 
 const useStyles = themedStyles((palette) => ({

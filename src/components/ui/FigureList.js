@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from './elements';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
@@ -7,7 +7,7 @@ import { Text } from './Text.js';
 export function FigureList({ figures }) {
   const styles = useStyles();
   return (
-    <Box style={styles.list}>
+    <View style={styles.list}>
       {figures.map(([name, figure]) => (
         <Row
           key={name}
@@ -25,7 +25,7 @@ export function FigureList({ figures }) {
           </Text>
         </Row>
       ))}
-    </Box>
+    </View>
   );
 }
 

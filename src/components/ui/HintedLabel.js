@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.js';
 
 /** The words of a row that is one control. @param {{ label: string, hint?: string }} props */
 export function HintedLabel({ label, hint }) {
   return (
-    <Box style={styles.words}>
+    <View style={styles.words}>
       {/* The space keeps the two apart for voice control, which reads them as one text. */}
       <Text variant="label">{label} </Text>
       {hint && (
@@ -13,7 +12,7 @@ export function HintedLabel({ label, hint }) {
           {hint}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
 

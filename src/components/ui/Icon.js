@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import glyphs from '../../../assets/icons.json';
 import { ICON_FONT, useToneStyles } from '../theme.js';
-import { BareText } from './elements';
 
 /** @typedef {keyof typeof glyphs} IconName To add one, see `scripts/assets.js`. */
 
@@ -9,13 +8,13 @@ import { BareText } from './elements';
  * @param {{ name: IconName, size?: number, tone?: import('./Text.js').Tone, style?: import('react-native').TextStyle }} props */
 export function Icon({ name, size = 22, tone = 'onSurfaceVariant', style }) {
   return (
-    <BareText
+    <NativeText
       aria-hidden
       allowFontScaling={false}
       style={[styles.glyph, useToneStyles()[tone], { fontSize: size }, style]}
     >
       {String.fromCodePoint(glyphs[name])}
-    </BareText>
+    </NativeText>
   );
 }
 

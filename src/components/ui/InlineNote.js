@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from './elements';
 import { Icon } from './Icon.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
@@ -22,16 +22,16 @@ export function InlineNote({ kind = 'hint', children }) {
     </Text>
   );
   return (
-    <Box style={[styles.note, kind === 'highlight' && styles.highlight]}>
+    <View style={[styles.note, kind === 'highlight' && styles.highlight]}>
       <Icon name={icon} size={17} tone={tone} />
       {kind === 'error' || kind === 'status' ? (
         <LiveRegion kind={kind === 'error' ? 'alert' : kind} message={children} style={styles.text}>
           {text}
         </LiveRegion>
       ) : (
-        <Box style={styles.text}>{text}</Box>
+        <View style={styles.text}>{text}</View>
       )}
-    </Box>
+    </View>
   );
 }
 

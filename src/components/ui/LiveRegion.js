@@ -1,11 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { Box } from './elements';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 /**
  * Has a screen reader speak `message` without moving its focus. Browsers do that for `aria-live`,
  * which iOS ignores, so phones are told outright.
- * @param {import('./elements').BoxProps & { message: string, kind: 'alert' | 'status' | 'change' }} props
+ * @param {import('react-native').ViewProps & { message: string, kind: 'alert' | 'status' | 'change' }} props
  *   An `alert` or `status` is spoken as it appears, and a `change` only once the message differs.
  */
 export function LiveRegion({ message, kind, ...props }) {
@@ -18,7 +17,7 @@ export function LiveRegion({ message, kind, ...props }) {
   }, [message]);
 
   return (
-    <Box
+    <View
       {...(kind !== 'change' && { role: kind, accessible: true })}
       {...(Platform.OS === 'web' && { 'aria-live': kind === 'alert' ? 'assertive' : 'polite' })}
       {...props}

@@ -1,29 +1,29 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS, themedStyles, usePalette } from '../theme.js';
-import { Box } from './elements';
 import { starPath } from './motifs.js';
 
 const STARS = [46, 34, 22, 10].map((radius) => starPath(60, 50, radius)).join('');
 
 const Ornament = memo(function Ornament() {
   return (
-    <Box aria-hidden style={useStyles().ornament}>
+    <View aria-hidden style={useStyles().ornament}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMaxYMid slice">
         <Path d={STARS} fill="none" stroke={usePalette().goldOnPanel} strokeOpacity={0.2} />
       </Svg>
-    </Box>
+    </View>
   );
 });
 
 /** The deep green panel that holds a screen's subject.
- * @param {import('./elements').BoxProps & { plain?: boolean }} props `plain` leaves the star out. */
+ * @param {import('react-native').ViewProps & { plain?: boolean }} props `plain` leaves the star out. */
 export function Panel({ plain, style, children, ...props }) {
   return (
-    <Box style={[useStyles().panel, style]} {...props}>
+    <View style={[useStyles().panel, style]} {...props}>
       {!plain && <Ornament />}
       {children}
-    </Box>
+    </View>
   );
 }
 

@@ -1,21 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from './elements';
 
 /** Drawn for the green panel. @param {{ label: string, percent: number }} props */
 export function ProgressBar({ label, percent }) {
   const styles = useStyles();
   return (
-    <Box
+    <View
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}
       style={styles.bar}
     >
-      <Box style={styles.track} />
-      <Box style={[styles.fill, { width: `${percent}%` }]} />
-    </Box>
+      <View style={styles.track} />
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
   );
 }
 

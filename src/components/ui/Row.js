@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View } from 'react-native';
 
 /** Lays its children side by side, and wraps them when they no longer fit.
- * @param {import('./elements').BoxProps & { spread?: boolean }} props */
+ * @param {import('react-native').ViewProps & { spread?: boolean }} props */
 export function Row({ spread, style, ...props }) {
-  return <Box style={[styles.row, spread && styles.spread, style]} {...props} />;
+  return <View style={[styles.row, spread && styles.spread, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
-import { PanArea } from './PanArea';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IsSwipingContext } from './Touchable.js';
 
 const START_DISTANCE = 14;
@@ -45,12 +45,31 @@ export function Swipeable({ onTurn, children }) {
     drag.release();
   }
 
+  const gesture = Gesture.Pan()
+    .withTestId('swipe')
+    // The callbacks would otherwise run as worklets, where React state is out of reach.
+    .runOnJS(true)
+    .activeOffsetX([-START_DISTANCE, START_DISTANCE])
+    .failOffsetY([-2 * START_DISTANCE, 2 * START_DISTANCE])
+    .onStart(({ translationX }) => drag.follow(translationX))
+    .onUpdate(({ translationX }) => drag.follow(translationX))
+    .onEnd(({ translationX }, finished) => end(finished ? translationX : 0));
+
   return (
-    <PanArea slack={START_DISTANCE} onMove={drag.follow} onEnd={end}>
-      <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
-        <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
-      </Animated.View>
-    </PanArea>
+    <GestureHandlerRootView style={styles.fill}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        {/* It takes the touch from the control that the swipe began on, which would stay pressed. */}
+        <View
+          collapsable={false}
+          onMoveShouldSetResponderCapture={drag.isSwiping}
+          style={styles.fill}
+        >
+          <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
+            <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { DISPLAY_FONT, fontSize, useToneStyles } from '../theme.js';
-import { BareText } from './elements';
 
 /** @typedef {keyof import('../theme.js').Palette} Tone */
 
@@ -19,7 +18,7 @@ function maxScaleOf(variant) {
 /** @param {import('react-native').TextProps & { variant?: keyof typeof variants, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = 'onSurface', style, ...props }) {
   return (
-    <BareText
+    <NativeText
       maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[variants[variant], useToneStyles()[tone], style]}
       {...props}

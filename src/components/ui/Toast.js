@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { common } from '../../strings/common.js';
 import { FLOATING_LOOK, RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from './Button.js';
-import { Box } from './elements';
 import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -20,7 +20,7 @@ export function Toast({ children, onDismiss, onUndo, followUp, isError }) {
   }, [children, onDismiss, onUndo, followUp]);
 
   return (
-    <Box style={styles.bar}>
+    <View style={styles.bar}>
       <Touchable
         role="none"
         accessible={false}
@@ -41,7 +41,7 @@ export function Toast({ children, onDismiss, onUndo, followUp, isError }) {
           onPress={onUndo}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, useId } from 'react';
+import { Platform, Pressable } from 'react-native';
 import { DISABLED_LOOK, PRESSED_LOOK } from '../theme.js';
 import { isAimedAt } from './doubleTaps.js';
-import { BareButton } from './elements';
 
 /**
  * @import { ComponentProps } from 'react'
@@ -13,7 +13,7 @@ export const IsSwipingContext = createContext(/** @type {() => boolean} */ (() =
 
 /**
  * The base of every control.
- * @param {Omit<ComponentProps<typeof BareButton>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, pressedLook?: ViewStyle, onPress: () => void }} props
+ * @param {Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, pressedLook?: ViewStyle, onPress: () => void }} props
  */
 export function Touchable({
   role = 'button',
@@ -26,11 +26,19 @@ export function Touchable({
   // A button that changes its name, as "İleri" does to "Başla", has become another control.
   const control = useId() + props['aria-label']?.split(',')[0];
 
+  /** react-native-web answers the space bar only on buttons. @param {KeyboardEvent} event */
+  function onKeyDown(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat && !props.disabled) onPress();
+  }
+
   return (
-    <BareButton
+    <Pressable
       role={role}
       onPress={(event) => !isSwiping() && isAimedAt(control, event) && onPress()}
       style={({ pressed }) => [style, pressed && pressedLook, props.disabled && DISABLED_LOOK]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...props}
     />
   );

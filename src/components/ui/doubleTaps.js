@@ -18,8 +18,8 @@ const isDoubleTap = (first, second) =>
 /** Whether a press was meant for the control that got it.
  * @param {string} control @param {import('react-native').GestureResponderEvent} event */
 export function isAimedAt(control, { nativeEvent, timeStamp: time }) {
-  // A keyboard or a screen reader presses from no place.
-  const { pageX: x, pageY: y } = nativeEvent;
+  // A press by the keyboard or a screen reader has no coordinates.
+  const { pageX: x, pageY: y } = nativeEvent ?? {};
   if (!x && !y) return true;
   const tap = { control, x, y, time };
   if (lastTap && lastTap.control !== control && isDoubleTap(lastTap, tap)) return false;

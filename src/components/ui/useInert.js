@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { Platform } from 'react-native';
 
-/** The props that keep a browser's keyboard out of what lies behind something else. They come just
- * after what covers it is drawn, since they restyle all of it, and go at once.
+/** The props that keep a browser's Tab key out of a view that lies behind another. Setting `inert`
+ * restyles the whole view, so that waits until the one in front is drawn.
  * @param {boolean} isBehind */
 export function useInert(isBehind) {
   const wasBehind = useDeferredValue(isBehind);

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { assetText, nameAsset, workingOf } from '../../strings/assets.js';
 import { Card } from '../ui/Card.js';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { TapCover } from '../ui/TapCover.js';
@@ -28,7 +27,7 @@ export function AssetRow({ line, day, onPress }) {
 
   return (
     <Card style={styles.card}>
-      <Box aria-hidden={Boolean(onPress)} style={styles.words}>
+      <View aria-hidden={Boolean(onPress)} style={styles.words}>
         <Row spread style={styles.line}>
           <Text variant="heading" style={styles.text}>
             {name}
@@ -43,15 +42,15 @@ export function AssetRow({ line, day, onPress }) {
           </Text>
         ) : null}
         {asset.note ? <Text variant="small">{asset.note}</Text> : null}
-        <Box style={styles.hawl}>
+        <View style={styles.hawl}>
           <Icon name={hawlDone ? 'check' : 'timer-sand'} size={15} tone={tone} />
           <Text variant="small" tone={tone} style={styles.text}>
             {[assetText.hawlShown[hawlDone ? 'done' : 'pending'], completes]
               .filter(Boolean)
               .join(' · ')}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       {onPress && <TapCover aria-label={spoken} onPress={onPress} />}
     </Card>
   );

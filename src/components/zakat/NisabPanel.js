@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { zakatText } from '../../strings/zakat.js';
 import { RADIUS, themedStyles } from '../theme.js';
-import { Box } from '../ui/elements';
 import { LabelledFigure } from '../ui/LabelledFigure.js';
 import { Panel } from '../ui/Panel.js';
 import { Row } from '../ui/Row.js';
@@ -21,23 +20,23 @@ export function NisabPanel({ sums }) {
   return (
     <Panel plain style={styles.panel}>
       <LabelledFigure name={zakatText.total} figure={total} />
-      <Box style={styles.bar}>
-        <Box style={styles.track} />
-        <Box style={[styles.fill, { width: `${share}%` }]} />
-        <Box style={styles.threshold} />
-      </Box>
+      <View style={styles.bar}>
+        <View style={styles.track} />
+        <View style={[styles.fill, { width: `${share}%` }]} />
+        <View style={styles.threshold} />
+      </View>
       <Row spread style={styles.foot}>
         <Text variant="smallLabel" tone="goldOnPanel">
           {sums && (sums.reachesNisab ? zakatText.aboveNisab : zakatText.verdicts.belowNisab)}
         </Text>
-        <Box
+        <View
           accessible
           role="group"
           aria-label={`${zakatText.nisab}: ${nisab}`}
           style={styles.nisab}
         >
           <Text variant="small" tone="onPanel">{`${zakatText.nisab}: ${nisab}`}</Text>
-        </Box>
+        </View>
       </Row>
     </Panel>
   );

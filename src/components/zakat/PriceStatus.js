@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { priceText, zakatText } from '../../strings/zakat.js';
 import { IS_NARROW, SMALL_LINE_HEIGHT } from '../theme.js';
-import { Box } from '../ui/elements';
 import { InlineNote } from '../ui/InlineNote.js';
 
 /**
@@ -22,9 +21,9 @@ export function PriceStatus({ rates, progress, missing, allTyped, utcOffset }) {
   else sentences = [failed ? priceText.none : priceText.asking];
   if (missing.length > 0) sentences.push(zakatText.missingPrices(missing));
   return (
-    <Box style={styles.status}>
+    <View style={styles.status}>
       <InlineNote>{sentences.filter(Boolean).join(' ')}</InlineNote>
-    </Box>
+    </View>
   );
 }
 

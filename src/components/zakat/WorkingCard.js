@@ -1,8 +1,8 @@
+import { View } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { zakatText } from '../../strings/zakat.js';
 import { zakatTitles } from '../../strings/zakatTitles.js';
 import { Card } from '../ui/Card.js';
-import { Box } from '../ui/elements';
 import { FigureList } from '../ui/FigureList.js';
 import { InlineNote } from '../ui/InlineNote.js';
 import { Text } from '../ui/Text.js';
@@ -22,14 +22,14 @@ export function WorkingCard({ calculation, paidLastYear, children }) {
         {zakatText.result}
       </Text>
       <FigureList figures={zakatText.working(calculation)} />
-      <Box accessible role="group" aria-label={`${zakatTitles.zakat}: ${formatMoney(sums.due)}`}>
+      <View accessible role="group" aria-label={`${zakatTitles.zakat}: ${formatMoney(sums.due)}`}>
         <Text variant="small" tone="onSurfaceVariant">
           {zakatTitles.zakat}
         </Text>
         <Text variant="sum" tone="primary">
           {formatMoney(sums.due)}
         </Text>
-      </Box>
+      </View>
       {verdict !== 'due' && (
         <Text variant="label" tone="gold">
           {zakatText.verdicts[verdict]}

@@ -1,9 +1,8 @@
 import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SyncSummary } from '../../components/account/SyncSummary.js';
 import { Button } from '../../components/ui/Button.js';
-import { Box } from '../../components/ui/elements';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { Row } from '../../components/ui/Row.js';
 import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
@@ -54,7 +53,7 @@ export function AccountControls({ restoreOnly }) {
   }
 
   return (
-    <Box>
+    <View>
       <SyncSummary
         email={account.email}
         status={status}
@@ -83,7 +82,7 @@ export function AccountControls({ restoreOnly }) {
           onClose={() => setDeletion(null)}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -7,7 +7,7 @@ import {
 import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
 import { fastingYear, outcomesTalliedIn } from '@ibadet/core/domain/fasting/fastStats.js';
 import { useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FastCountList } from '../../components/fasting/FastCountList.js';
 import { FastDayList } from '../../components/fasting/FastDayList.js';
 import { FastYearCard } from '../../components/fasting/FastYearCard.js';
@@ -17,7 +17,6 @@ import { Afterwards } from '../../components/frame/Afterwards.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { TEXT_SCALE } from '../../components/theme.js';
 import { Button } from '../../components/ui/Button.js';
-import { Box } from '../../components/ui/elements';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Panel } from '../../components/ui/Panel.js';
@@ -108,7 +107,7 @@ export function FastingScreen({ navigation }) {
             isDue={isRamazan}
             spoken={fastText.ring(shown, fasted, days.length)}
           />
-          <Box style={styles.counts}>
+          <View style={styles.counts}>
             <FastCountList
               counts={counts}
               outcomes={outcomesTalliedIn(shown.month)}
@@ -119,7 +118,7 @@ export function FastingScreen({ navigation }) {
                 {fastText.noneDue}
               </Text>
             )}
-          </Box>
+          </View>
         </Row>
       </Panel>
       {counts.unrecorded > 0 && <InlineNote>{fastText.unrecordedHint}</InlineNote>}

@@ -13,7 +13,8 @@ export const LeaveGuard = ({ isUnsaved, ...words }) =>
     </Afterwards>
   );
 
-/** Apart, and drawn after the typed text, since its hook redraws the navigator. @param {{ title: string, body: string }} words */
+/** `usePreventRemove` redraws the whole navigator. In a component of its own, that can wait until the
+ * key just typed is on screen. @param {{ title: string, body: string }} words */
 function ActiveGuard(words) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(

@@ -23,11 +23,11 @@ export function RemindersScreen({ navigation }) {
       <PermissionNote />
       {Platform.OS === 'web' && <InlineNote>{reminderText.inBrowser}</InlineNote>}
       <Card style={styles.types}>
-        {REMINDER_TYPES.map((type, place) => (
+        {REMINDER_TYPES.map((type) => (
           <ReminderRow
             key={type}
             type={type}
-            next={next[place]}
+            next={next.find((reminder) => reminder.type === type)}
             on={isAllowed && typesOn.includes(type)}
             disabled={!isAllowed}
             onChange={(on) => setReminderOn(type, on)}

@@ -1,4 +1,4 @@
-import { countPrayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { countDebts, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
 import { parsePastDay } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
 import { TrackingStartForm } from '../../components/settings/TrackingStartForm.js';
@@ -30,7 +30,7 @@ export function TrackingStartSetting() {
     <>
       <TrackingStartForm
         {...{ current, today, draft, owed }}
-        owedFrom={(trackingStart) => countPrayersOwed({ ...debtInput, trackingStart })}
+        owedFrom={(trackingStart) => prayersOwed(countDebts({ ...debtInput, trackingStart }))}
         onDraft={setDraft}
         onSave={save}
       />

@@ -41,7 +41,7 @@ export function ZakatScreen({ navigation }) {
   const paidLastYear = usePaidInYearUpTo(today);
   const [dialog, setDialog] = useState(/** @type {'price' | 'debts' | 'payment' | null} */ (null));
   const close = () => setDialog(null);
-  const { listRef, scrollToResult } = useScrollToResult();
+  const { list, scrollToResult } = useScrollToResult();
 
   function calculate() {
     if (calculation) actions.saveCalculation(calculation);
@@ -131,7 +131,7 @@ export function ZakatScreen({ navigation }) {
         renderItem={({ id, line }) => (
           <AssetRow line={line} day={today} onPress={() => navigation.navigate('Asset', { id })} />
         )}
-        {...{ head, foot, listRef }}
+        {...{ head, foot, list }}
       />
       {dialog === 'price' && (
         <TypedPriceDialog

@@ -1,22 +1,35 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
-const JUMP_DELAYS_MS = [0, 150, 400];
+/** @import { NativeScrollEvent } from 'react-native' */
 
-/** The result is the last thing in the list, and is drawn only after "Hesapla" has been tapped. */
+/**
+ * The result is the last thing in the list. The list's own `scrollToEnd` draws every row on the way, so
+ * this jumps instead. The end moves as the result and the last rows are drawn, and the list follows it
+ * until the user scrolls back or leaves.
+ */
 export function useScrollToResult() {
-  const listRef = useRef(
-    /** @type {import('@shopify/flash-list').FlashListRef<{ id: string, line: import('@ibadet/core/domain/zakat/assessment.js').Line }> | null} */ (
-      null
-    ),
-  );
-  const [requests, setRequests] = useState(0);
-  useEffect(() => {
-    if (requests === 0) return;
-    // The list's own scrollToEnd draws rows all the way down. A jump draws only the last ones, whose
-    // true heights then move the end, so it is made again.
-    const jump = () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    const timers = JUMP_DELAYS_MS.map((delay) => setTimeout(jump, delay));
-    return () => timers.forEach(clearTimeout);
-  }, [requests]);
-  return { listRef, scrollToResult: () => setRequests((count) => count + 1) };
+  const ref = useRef(/** @type {import('@shopify/flash-list').FlashListRef<any> | null} */ (null));
+  const isFollowing = useRef(false);
+  const lastScroll = useRef({ offset: 0, height: 0 });
+  useFocusEffect(useCallback(() => () => void (isFollowing.current = false), []));
+
+  function followEnd() {
+    if (isFollowing.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  /** @param {{ nativeEvent: NativeScrollEvent }} event */
+  function onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+    const { offset, height } = lastScroll.current;
+    if (contentOffset.y < offset && contentSize.height >= height) isFollowing.current = false;
+    lastScroll.current = { offset: contentOffset.y, height: contentSize.height };
+  }
+
+  return {
+    list: { ref, onScroll, onContentSizeChange: followEnd },
+    scrollToResult() {
+      isFollowing.current = true;
+      followEnd();
+    },
+  };
 }

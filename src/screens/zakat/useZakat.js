@@ -1,12 +1,12 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { paidInYearUpTo } from '@ibadet/core/domain/zakat/calculations.js';
 import { pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
 import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useLateActions, useSelect } from '../../store/hooks.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectRates, selectZakat, zakatActions } from '../../store/subjects/zakat.js';
 
-const actionsOf = cachePerInput(zakatActions);
+const actionsOf = weakMapMemoize(zakatActions);
 
 export const useZakatActions = () => useLateActions(actionsOf);
 

@@ -105,7 +105,7 @@ export function createPersistence(store, services) {
     let changed;
     for (const [key, edit] of edits) {
       const before = pageAt(changed ?? pages, key);
-      const after = applyEdit(key, before, edit, services.clock.now());
+      const after = applyEdit(before, edit, services.clock.now());
       if (after === before) continue;
       (changed ??= new Map(pages)).set(key, after);
       markUnsaved(key);

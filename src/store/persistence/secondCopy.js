@@ -1,9 +1,9 @@
 // A phone's store can lose keys, or everything, and report success. So the pages are also kept in
 // a file: a JSON object of key → stored text.
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { parseJson } from '@ibadet/core/journal/json.js';
 import { serialisePage } from '@ibadet/core/journal/pages.js';
 import pLimit from 'p-limit';
+import { weakMapMemoize } from 'reselect';
 
 /**
  * @import { StateApi } from '../createStore.js'
@@ -13,7 +13,7 @@ import pLimit from 'p-limit';
 /** Long enough for a run of ticks to be over. */
 const QUIET_MS = 1500;
 
-const textOf = cachePerInput(serialisePage);
+const textOf = weakMapMemoize(serialisePage);
 
 /** A file that was never finished is no copy. @param {string | null} text */
 const parseCopy = (text) =>

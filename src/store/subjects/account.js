@@ -1,7 +1,6 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { ACCOUNT_KEY } from '@ibadet/core/journal/keys.js';
 import { editAccount, readAccount } from '@ibadet/core/journal/kinds/account.js';
-import { selectPage } from '../journal.js';
+import { pageSelector } from '../journal.js';
 import { SyncError } from '../sync/syncStatus.js';
 
 /**
@@ -11,10 +10,8 @@ import { SyncError } from '../sync/syncStatus.js';
  * @import { SyncEngine } from '../sync/engine.js'
  */
 
-const accountOf = cachePerInput(readAccount);
-
-/** The journal's owner, signed in or not. @param {State} state */
-export const selectAccount = (state) => accountOf(selectPage(state, ACCOUNT_KEY));
+/** The journal's owner, signed in or not. */
+export const selectAccount = pageSelector(ACCOUNT_KEY, readAccount);
 
 /** @param {State} state */
 export const selectIsRestoring = (state) => selectAccount(state)?.isRestoring ?? false;

@@ -8,9 +8,9 @@ import {
 import { DEVICE_KEY } from '@ibadet/core/journal/keys.js';
 import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
 import { basisChoices, joinJournals } from '@ibadet/core/journal/meeting.js';
-import { readJournal } from '@ibadet/core/journal/monthEntries.js';
 import { mergeJournals } from '@ibadet/core/journal/pages.js';
 import { countZakatRecords } from '@ibadet/core/journal/zakatSummary.js';
+import { journalOf } from '../journal.js';
 import { withoutLocks } from '../persistence/storageState.js';
 import { selectDebtInput, selectDebts, selectPrayersOwed } from './debts.js';
 import { selectSettings } from './settings.js';
@@ -47,7 +47,7 @@ export function previewBackup(state, { pages }) {
   });
   const mendsLock = Object.keys(state.locked).some((key) => pages.has(key));
   return {
-    summary: summariseJournal(readJournal(pages)),
+    summary: summariseJournal(journalOf(pages)),
     zakat: countZakatRecords(pages),
     addsNothing: !mendsLock && mergeJournals(state.pages, pages) === state.pages,
     before: debtOf(state),

@@ -1,4 +1,3 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { countDebts, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
@@ -6,7 +5,8 @@ import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { cachePerJournal, selectJournal, selectPage } from '../journal.js';
+import { createSelector } from 'reselect';
+import { pageSelector, selectJournal, selectPage, selectToday } from '../journal.js';
 import { changeUndoably } from '../undo.js';
 import { selectCalendar } from './calendar.js';
 import { selectOpenOffers, selectSettings } from './settings.js';
@@ -16,22 +16,21 @@ import { selectOpenOffers, selectSettings } from './settings.js';
  * @import { State, Tools } from '../createStore.js'
  */
 
-const startingDebtsOf = cachePerInput(readStartingDebts);
+export const selectStartingDebts = pageSelector(STARTING_DEBT_KEY, readStartingDebts);
 
-/** @param {State} state */
-export const selectStartingDebts = (state) => startingDebtsOf(selectPage(state, STARTING_DEBT_KEY));
-
-export const selectDebtInput = cachePerJournal(
-  /** @returns {DebtInput} */ (state) => ({
-    journal: selectJournal(state),
-    startingDebts: selectStartingDebts(state),
-    trackingStart: selectSettings(state).trackingStart,
-    today: state.today,
-    calendar: selectCalendar(state),
+export const selectDebtInput = createSelector(
+  [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar],
+  /** @returns {DebtInput} */
+  (journal, startingDebts, { trackingStart }, today, calendar) => ({
+    journal,
+    startingDebts,
+    trackingStart,
+    today,
+    calendar,
   }),
 );
 
-export const selectDebts = cachePerJournal((state) => countDebts(selectDebtInput(state)));
+export const selectDebts = createSelector([selectDebtInput], (input) => countDebts(input));
 
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));

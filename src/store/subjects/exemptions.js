@@ -2,7 +2,7 @@ import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { NO_EXEMPT_RECORD, isCarriedOn } from '@ibadet/core/domain/exemption/exemptDays.js';
 import { dayPastLimit } from '@ibadet/core/domain/exemption/runs.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
-import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
+import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { restoreVoidedFast, voidFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { selectEntry } from '../journal.js';
 import { changeUndoably } from '../undo.js';
@@ -20,7 +20,7 @@ import { selectIsBeforeDawn } from './prayers.js';
 /** @typedef {{ began?: EdgeTime, ended?: EdgeTime, kind?: RunKind }} ExemptDetails */
 
 /** @param {Day} day @param {Partial<ExemptRecord>} changes @returns {KeyEdit} */
-const record = (day, changes) => [monthKey(day), editExemptions([day], changes)];
+const record = (day, changes) => [monthKey(day), editExemption(day, changes)];
 
 /** @param {Day} day @param {EdgeTime} time @returns {KeyEdit[]} */
 const endRun = (day, time) =>

@@ -1,18 +1,16 @@
-import { addDays, dayAt } from '@ibadet/core/domain/calendar/days.js';
+import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { findAbsence } from '@ibadet/core/domain/debt/absence.js';
-import { additionsIn, monthsOfFill } from '@ibadet/core/domain/entries/rangeFill.js';
+import { fillMonth, monthsOfFill } from '@ibadet/core/domain/entries/rangeFill.js';
 import { SETTINGS_KEY, monthKey } from '@ibadet/core/journal/keys.js';
-import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
-import { markFastsKept } from '@ibadet/core/journal/kinds/fasts.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
-import { addTicks } from '@ibadet/core/journal/kinds/ticks.js';
-import { cachePerJournal } from '../journal.js';
+import { writeEntries } from '@ibadet/core/journal/monthEntries.js';
+import { createSelector } from 'reselect';
 import { undoEditsOf } from '../undo.js';
 import { selectDebtInput } from './debts.js';
 import { selectSettings } from './settings.js';
 
 /**
- * @import { Addition, Fill, FillInput } from '@ibadet/core/domain/entries/rangeFill.js'
+ * @import { Fill, FillInput } from '@ibadet/core/domain/entries/rangeFill.js'
  * @import { Tools } from '../createStore.js'
  * @import { KeyEdit } from '../persistence/persistence.js'
  */
@@ -20,24 +18,14 @@ import { selectSettings } from './settings.js';
 /** Few enough that the screen is drawn and answers between one slice and the next. */
 const MONTHS_PER_SLICE = 6;
 
-export const selectFillInput = cachePerJournal(
-  /** @returns {FillInput} */ (state) => ({
-    ...selectDebtInput(state),
-    gender: selectSettings(state).gender,
-  }),
+export const selectFillInput = createSelector(
+  [selectDebtInput, selectSettings],
+  /** @returns {FillInput} */ (input, { gender }) => ({ ...input, gender }),
 );
 
-export const selectAbsence = cachePerJournal((state) =>
-  findAbsence(selectDebtInput(state), selectSettings(state).leftOwedUntil),
+export const selectAbsence = createSelector([selectDebtInput, selectSettings], (input, settings) =>
+  findAbsence(input, settings.leftOwedUntil),
 );
-
-/** @param {string} month @param {Fill['kind']} kind @param {Addition[]} additions */
-function editFor(month, kind, additions) {
-  const gains = additions.map(({ index, ticks }) => ({ day: dayAt(month, index), ticks }));
-  const days = gains.map(({ day }) => day);
-  if (kind === 'exempt') return editExemptions(days, { marked: true, from: null, until: null });
-  return kind === 'fast' ? markFastsKept(days) : addTicks(gains);
-}
 
 /** @param {Tools} tools */
 export function rangeActions({ getState, setState, persistence, change }) {
@@ -76,11 +64,9 @@ export function rangeActions({ getState, setState, persistence, change }) {
       let dayCount = 0;
       const undoEdits = await changeInSlices(monthsOfFill(fill), (months) =>
         months.flatMap((month) => {
-          const additions = additionsIn(month, fill, selectFillInput(getState()));
-          dayCount += additions.length;
-          return additions.length > 0
-            ? [[monthKey(month), editFor(month, fill.kind, additions)]]
-            : [];
+          const changes = fillMonth(month, fill, selectFillInput(getState()));
+          dayCount += changes.length;
+          return changes.length > 0 ? [[monthKey(month), writeEntries(changes)]] : [];
         }),
       );
       return { dayCount, undo: () => changeInSlices(undoEdits, (edits) => edits) };

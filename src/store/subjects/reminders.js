@@ -1,4 +1,3 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { RUN_LIMITS } from '@ibadet/core/domain/exemption/exemptDays.js';
 import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
@@ -11,7 +10,7 @@ import {
   editReminderTime,
   readReminderSettings,
 } from '@ibadet/core/journal/kinds/reminders.js';
-import { selectMarkedJournal, selectPage } from '../journal.js';
+import { pageSelector, selectMarkedJournal } from '../journal.js';
 import { selectCalendar } from './calendar.js';
 import { selectOpenOffers, selectProvince, selectSettings } from './settings.js';
 
@@ -21,11 +20,7 @@ import { selectOpenOffers, selectProvince, selectSettings } from './settings.js'
  * @import { State, Tools } from '../createStore.js'
  */
 
-const reminderSettingsOf = cachePerInput(readReminderSettings);
-
-/** @param {State} state */
-export const selectReminderSettings = (state) =>
-  reminderSettingsOf(selectPage(state, SETTINGS_KEY));
+export const selectReminderSettings = pageSelector(SETTINGS_KEY, readReminderSettings);
 
 /** @param {State} state */
 export const selectOffersReminders = (state) =>
@@ -57,10 +52,10 @@ export function reminderActions({ setState, change, services }) {
     /** @param {TimeSetting} name @param {number} minute */
     setReminderTime: (name, minute) => change(SETTINGS_KEY, editReminderTime(name, minute)),
 
-    /** The next of each type, or none. @param {State} state */
+    /** The next of each type that has one to come. @param {State} state */
     nextReminders(state) {
       const input = planInputOf(state, clock);
-      return REMINDER_TYPES.map((type) => comingReminders(type, 1, input).at(0));
+      return REMINDER_TYPES.flatMap((type) => comingReminders(type, 1, input));
     },
 
     async askForReminders() {

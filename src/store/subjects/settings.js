@@ -1,4 +1,3 @@
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
 import { provinceOf } from '@ibadet/core/domain/prayer/provinces.js';
 import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
@@ -10,7 +9,7 @@ import {
   readDevice,
 } from '@ibadet/core/journal/kinds/device.js';
 import { beginJournal, editSetting, readSettings } from '@ibadet/core/journal/kinds/settings.js';
-import { selectPage } from '../journal.js';
+import { pageSelector } from '../journal.js';
 import { selectCalendar } from './calendar.js';
 
 /**
@@ -19,14 +18,9 @@ import { selectCalendar } from './calendar.js';
  * @import { State, Tools } from '../createStore.js'
  */
 
-const settingsOf = cachePerInput(readSettings);
-const deviceOf = cachePerInput(readDevice);
+export const selectSettings = pageSelector(SETTINGS_KEY, readSettings);
 
-/** @param {State} state */
-export const selectSettings = (state) => settingsOf(selectPage(state, SETTINGS_KEY));
-
-/** @param {State} state */
-const selectDevice = (state) => deviceOf(selectPage(state, DEVICE_KEY));
+const selectDevice = pageSelector(DEVICE_KEY, readDevice);
 
 /** @param {State} state */
 export const selectProvince = (state) => provinceOf(selectSettings(state).city);

@@ -2,12 +2,13 @@ import { markedDaysAhead } from '@ibadet/core/domain/entries/wrongClock.js';
 import { NO_EXEMPT_RECORD } from '@ibadet/core/domain/exemption/exemptDays.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
-import { editExemptions } from '@ibadet/core/journal/kinds/exemptions.js';
+import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps, removeMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { cachePerJournal, selectEntry, selectJournal } from '../journal.js';
+import { createSelector } from 'reselect';
+import { selectEntry, selectJournal, selectToday } from '../journal.js';
 import { claimWriterId } from './makeUps.js';
 import { selectDeviceId, selectSettings } from './settings.js';
 
@@ -16,9 +17,7 @@ import { selectDeviceId, selectSettings } from './settings.js';
  * @import { State, Tools } from '../createStore.js'
  */
 
-export const selectDaysAhead = cachePerJournal((state) =>
-  markedDaysAhead(selectJournal(state), state.today),
-);
+export const selectDaysAhead = createSelector([selectJournal, selectToday], markedDaysAhead);
 
 /** @param {State} state @returns {Day | null} the tracking start, if it is still to come */
 export function selectStartAhead(state) {
@@ -38,7 +37,7 @@ export function wrongClockActions(tools) {
       const clear = inTurn([
         editTicks(day, () => 0),
         editFast(day, null),
-        editExemptions([day], NO_EXEMPT_RECORD),
+        editExemption(day, NO_EXEMPT_RECORD),
         ...DUE_PRAYERS.map((prayer) => removeMakeUps(day, prayer, deviceId, Infinity)),
       ]);
       if (!change(monthKey(day), clear)) return null;
@@ -53,7 +52,7 @@ export function wrongClockActions(tools) {
           inTurn([
             editTicks(day, () => ticks),
             editFast(day, fast),
-            editExemptions([day], exemptRecord ?? {}),
+            editExemption(day, exemptRecord ?? {}),
             ...madeUp,
           ]),
         );

@@ -1,5 +1,4 @@
 // The zakat screens load this module themselves, so that Today does not wait for it.
-import { cachePerInput } from '@ibadet/core/domain/cachePerInput.js';
 import { isSameCalculation } from '@ibadet/core/domain/zakat/calculations.js';
 import { areFresh } from '@ibadet/core/domain/zakat/prices.js';
 import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
@@ -17,60 +16,53 @@ import {
   readZakat,
 } from '@ibadet/core/journal/kinds/zakat.js';
 import { RATES_PATH } from '@ibadet/core/protocol.js';
+import { createSelector, weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { selectPage } from '../journal.js';
+import { pageSelector, selectPages } from '../journal.js';
 
 /**
  * @import { Method } from '@ibadet/core/domain/zakat/assessment.js'
  * @import { Asset, PriceKey } from '@ibadet/core/domain/zakat/assets.js'
  * @import { Calculation, Payment } from '@ibadet/core/domain/zakat/calculations.js'
- * @import { Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { State, Tools } from '../createStore.js'
  */
 
 /** @param {string} a @param {string} b */
 const laterFirst = (a, b) => Number(a < b) - Number(a > b);
 
-const zakatOf = cachePerInput(
-  /** @param {Page} page */ (page) => {
-    const zakat = readZakat(page);
-    zakat.assets.sort((a, b) => laterFirst(a.value.acquiredOn, b.value.acquiredOn));
-    zakat.payments.sort((a, b) => laterFirst(a.value.paidOn, b.value.paidOn));
-    return zakat;
-  },
-);
-const ratesOf = cachePerInput(readRates);
-const calculationIn = cachePerInput(readCalculation);
+/** Assets and payments come latest first. */
+export const selectZakat = pageSelector(ZAKAT_KEY, (page) => {
+  const zakat = readZakat(page);
+  zakat.assets.sort((a, b) => laterFirst(a.value.acquiredOn, b.value.acquiredOn));
+  zakat.payments.sort((a, b) => laterFirst(a.value.paidOn, b.value.paidOn));
+  return zakat;
+});
 
-const historyOf = cachePerInput(
-  /** @param {Pages} pages */ (pages) => {
-    const read = [...pages].flatMap(([key, page]) =>
-      key.startsWith(CALCULATION_PREFIX)
-        ? { id: key.slice(CALCULATION_PREFIX.length), ...calculationIn(page) }
-        : [],
-    );
-    const calculations = read.flatMap(({ id, records }) =>
-      records.map(({ value }) => ({ id, value })),
-    );
-    return {
-      calculations: calculations.sort((a, b) => b.value.savedAt - a.value.savedAt),
-      unsound: read.reduce((sum, { unsound }) => sum + unsound, 0),
-    };
-  },
-);
+export const selectRates = pageSelector(RATES_KEY, readRates);
 
-/** Assets and payments come latest first. @param {State} state */
-export const selectZakat = (state) => zakatOf(selectPage(state, ZAKAT_KEY));
+const readCalculationOnce = weakMapMemoize(readCalculation);
 
-/** @param {State} state */
-export const selectRates = (state) => ratesOf(selectPage(state, RATES_KEY));
+const selectHistory = createSelector([selectPages], (pages) => {
+  const read = [...pages].flatMap(([key, page]) =>
+    key.startsWith(CALCULATION_PREFIX)
+      ? { id: key.slice(CALCULATION_PREFIX.length), ...readCalculationOnce(page) }
+      : [],
+  );
+  const calculations = read.flatMap(({ id, records }) =>
+    records.map(({ value }) => ({ id, value })),
+  );
+  return {
+    calculations: calculations.sort((a, b) => b.value.savedAt - a.value.savedAt),
+    unsound: read.reduce((sum, { unsound }) => sum + unsound, 0),
+  };
+});
 
 /** Latest first. @param {State} state */
-export const selectCalculations = (state) => historyOf(state.pages).calculations;
+export const selectCalculations = (state) => selectHistory(state).calculations;
 
 /** @param {State} state */
 export const selectUnsoundZakatCount = (state) =>
-  selectZakat(state).unsound + historyOf(state.pages).unsound;
+  selectZakat(state).unsound + selectHistory(state).unsound;
 
 /** @param {Tools} tools */
 export function zakatActions({ getState, change, readClock, services }) {

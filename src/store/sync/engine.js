@@ -45,7 +45,10 @@ export function createSyncEngine(tools, subscribe) {
   /** The server's refusals: 413 holds until "Şimdi eşitle", and 429 until the timer. */
   let [isFull, mustWait] = [false, false];
 
-  const signedInAccount = () => [selectAccount(getState())].find(isSignedIn) ?? null;
+  function signedInAccount() {
+    const account = selectAccount(getState());
+    return isSignedIn(account) ? account : null;
+  }
 
   /** @param {Account} account */
   async function linkTo(account) {

@@ -28,7 +28,7 @@ const fullMonth = sampleJournal({ years: 1, makeUps: 2000, today: '2027-01-05' }
 test('any text is stored as typed, and a tombstone beats it in a key that is not known', () =>
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme', minLength: 1 }), (note) => {
-      const written = applyEdit('pft:later', EMPTY_PAGE, setValue('notes', 'a1', note), NOW);
+      const written = applyEdit(EMPTY_PAGE, setValue('notes', 'a1', note), NOW);
       const { page, fault } = readPage('pft:later', serialisePage(written));
       expect([fault, readValue(page, 'notes', 'a1')]).toEqual([undefined, note]);
       const cleared = setValue('notes', 'a1', null)(page, 0);
@@ -49,17 +49,14 @@ test('unknown fields merge by the same rule, whatever their name', () => {
 });
 
 test.each([
-  ['29 February 2026', FEBRUARY, { vitir: '29GT_o4W' }],
-  ['31 April', 'pft:month:2026-04', { vitir: '31GT_o4W' }],
-  ['day 00', FEBRUARY, { vitir: '00GT_o4W' }],
-  ['a stamp past 2129', FEBRUARY, { vitir: '01zzzzzz' }],
-  ['a tick with a value', FEBRUARY, { vitir: '01GT_o4W=1' }],
-  ['millions of make-ups', FEBRUARY, { vitirMakeUps: '01AbcXyz0zzzzz' }],
-  ['a start on 31 February', 'pft:settings', { trackingStart: 'GT_o4W=2026-02-31' }],
-  ['a province 82', 'pft:settings', { city: 'GT_o4W=82' }],
-  ['a starting debt of 100,000', 'pft:startingDebt', { sabah: 'GT_o4W=100000' }],
-])('%s is refused', (_, key, fields) => {
-  expect(read({ ...fields, later: 'GT_o4W' }, key)).toMatchObject({
+  ['a stamp past 2129', '01zzzzzz'],
+  ['a record with no stamp', '01'],
+  ['an id of 65 characters', `${'a'.repeat(65)}GT_o4W`],
+  ['a value with a broken escape', '01GT_o4W=%E'],
+  ['a value with an equals sign', '01GT_o4W=a=b'],
+  ['two spaces in a row', ' '],
+])('%s is refused', (_, vitir) => {
+  expect(read({ vitir, later: 'GT_o4W' })).toMatchObject({
     page: new Map([['later', 'GT_o4W']]),
     fault: 'damaged',
   });
@@ -75,12 +72,12 @@ test('an id that occurs twice counts once, in any order', () => {
 });
 
 test('an edit that could not be read back throws, and names its field', () => {
-  expect(() => applyEdit(FEBRUARY, EMPTY_PAGE, setValue('vitir', '30', '1'), NOW)).toThrow(/vitir/);
+  expect(() => applyEdit(EMPTY_PAGE, setValue('vitir', '3.', '1'), NOW)).toThrow(/vitir/);
 });
 
 test.each([-1e15, 0, 9e15])('edits under a clock at %d stay in order', (now) => {
-  const ticked = applyEdit(FEBRUARY, EMPTY_PAGE, setValue('vitir', '01', '1'), now);
-  const cleared = applyEdit(FEBRUARY, ticked, setValue('vitir', '01', null), now);
+  const ticked = applyEdit(EMPTY_PAGE, setValue('vitir', '01', '1'), now);
+  const cleared = applyEdit(ticked, setValue('vitir', '01', null), now);
   expect(readValue(mergePages(ticked, cleared), 'vitir', '01')).toBeNull();
 });
 

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useActions } from '../store/hooks.js';
+import { prepareScreen } from './loadScreen.js';
+import { openReminder } from './openReminder.js';
+import { STACK_ROUTES, TAB_ROUTES } from './routeTable.js';
+
+/** Room for a tap between one step and the next. */
+const PAUSE_MS = 40;
+
+const pause = () => new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+
+/** @param {{ file: string }} route */
+const stepToPrepare =
+  ({ file }) =>
+  () =>
+    prepareScreen(file);
+
+/** Does all that waits until the first screen is up, a step at a time and the most urgent first. It is
+ * for the tabs, which lie under every other screen. */
+export function useStartUp() {
+  const { onReminderTap, readClock, readPermission, keepAppOffline } = useActions();
+  const navigation = useNavigation();
+  const [mayDrawAhead, setMayDrawAhead] = useState(false);
+
+  useEffect(() => {
+    let isMounted = true;
+    let stopListening = () => {};
+    const steps = [
+      () =>
+        (stopListening = onReminderTap((about) => openReminder(navigation, about, readClock()))),
+      readPermission,
+      ...TAB_ROUTES.map(stepToPrepare),
+      () => setMayDrawAhead(true),
+      ...STACK_ROUTES.map(stepToPrepare),
+      // Last, so that it finds the screens' chunk in the browser's cache.
+      keepAppOffline,
+    ];
+    async function runSteps() {
+      for (const step of steps) {
+        await pause();
+        if (isMounted) await step();
+      }
+    }
+    runSteps();
+    return () => {
+      isMounted = false;
+      stopListening();
+    };
+  }, [navigation, onReminderTap, readClock, readPermission, keepAppOffline]);
+
+  return { mayDrawAhead };
+}

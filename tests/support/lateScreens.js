@@ -1,0 +1,2 @@
+// Stands in for src/routes/lateScreens.js, since Jest has no require.context.
+export const requireScreenFile = (file) => require(`../../src/screens/${file}.js`);
