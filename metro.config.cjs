@@ -1,4 +1,6 @@
+const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { globSync } = require('tinyglobby');
 
 // Live bindings make each use of an import a call to a getter, and only circular imports need them.
 process.env.EXPO_UNSTABLE_LIVE_BINDINGS ??= 'false';
@@ -12,9 +14,16 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// With inline requires a module runs when it is first used, so Today does not wait for the rest.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// With inline requires a module runs when it is first used, so a phone's Today does not wait for the
+// rest. But each use of an import then costs a call. That is too dear in core's loops, and in a browser,
+// where the later screens are another chunk anyway.
+const CORE_FILES = globSync('core/**/*.js', { cwd: __dirname, absolute: true });
+const blockList = Object.fromEntries(CORE_FILES.map((file) => [resolve(file), true]));
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform !== 'web' && { blockList },
+  },
 });
 
 // The app draws only plain shapes, which import none of these.

@@ -1,5 +1,5 @@
 // Fields of a month's page that have a record a day.
-import { dayId, dayIndex } from './keys.js';
+import { DAY_ID_LENGTH, dayId, dayIndex } from './keys.js';
 import { eachValue } from './tables.js';
 
 /**
@@ -15,7 +15,7 @@ import { eachValue } from './tables.js';
 export const eachDay = (field, page, entries, visit) =>
   eachValue(page.get(field.name), (id, value) => {
     const entry = entries[dayIndex(id)];
-    if (entry && field.isKnown(value)) visit(entry, value);
+    if (entry && id.length === DAY_ID_LENGTH && field.isKnown(value)) visit(entry, value);
   });
 
 /** Writes the field for the days on which it changes, so that the others keep their stamps.

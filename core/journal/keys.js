@@ -47,10 +47,10 @@ export const DAY_ID_LENGTH = 2;
 
 const ZERO = '0'.charCodeAt(0);
 
-/** The place in its month, from 0, of the day that an id names. It is -1 for any other id.
+/** The place in its month, from 0, of the day that an id begins with. It is -1 if it begins with none.
  * @param {string} id */
 export function dayIndex(id) {
   const tens = id.charCodeAt(0) - ZERO;
   const ones = id.charCodeAt(1) - ZERO;
-  return id.length === DAY_ID_LENGTH && ones >= 0 && ones <= 9 ? tens * 10 + ones - 1 : -1;
+  return ones >= 0 && ones <= 9 ? tens * 10 + ones - 1 : -1;
 }

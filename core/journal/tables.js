@@ -38,13 +38,16 @@ function scan(table, visit) {
  * @param {string | undefined} table @param {(id: string, value: string | null) => unknown} visit */
 export const eachValue = (table, visit) => scan(table ?? '', visit);
 
-/** Tombstones included. */
-export function decodeTable(table = '') {
+/** @param {string | undefined} table
+ * @param {(id: string, value: string | null, stamp: number) => unknown} visit */
+export const eachRecord = (table = '', visit) =>
+  scan(table, (id, value, stampAt) => visit(id, value, decodeStamp(table, stampAt)));
+
+/** Tombstones included. @param {string | undefined} table */
+export function decodeTable(table) {
   /** @type {StoredRecord[]} */
   const records = [];
-  scan(table, (id, value, stampAt) =>
-    records.push({ id, stamp: decodeStamp(table, stampAt), value }),
-  );
+  eachRecord(table, (id, value, stamp) => records.push({ id, stamp, value }));
   return records;
 }
 

@@ -10,7 +10,7 @@ import { defineField, isFlag } from '../fields.js';
 import { ID_LENGTH } from '../ids.js';
 import { DAY_ID_LENGTH, dayId, dayIndex } from '../keys.js';
 import { withRecord } from '../pages.js';
-import { DEFAULT_VALUE, findRecord } from '../tables.js';
+import { DEFAULT_VALUE, eachRecord, findRecord } from '../tables.js';
 
 /**
  * @import { Day } from '../../domain/calendar/days.js'
@@ -47,46 +47,46 @@ export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE 
 const raiseTally = (page, field, id, count) =>
   withRecord(page, field, tallyOf(id, (findRecord(page.get(field), id)?.stamp ?? 0) + count));
 
-/** @param {{ id: string, stamp: number }} record */
-const isTally = ({ id, stamp }) => id.length >= DAY_ID_LENGTH + ID_LENGTH && stamp <= MAX_TALLY;
+/** @param {Page} page @param {ReturnType<typeof defineField>} field
+ * @param {(id: string, count: number) => unknown} visit */
+const eachTally = (page, { name, isKnown }, visit) =>
+  eachRecord(page.get(name), (id, value, count) => {
+    if (isKnown(value) && id.length >= DAY_ID_LENGTH + ID_LENGTH && count <= MAX_TALLY)
+      visit(id, count);
+  });
 
-/** The tallies that still count, less what was taken back of each.
- * @param {Page} page @param {(typeof FIELDS)[number]} fields */
-function talliesLeft(page, { added, removed }) {
-  const takenBack = new Map(
-    removed
-      .list(page)
-      .filter(isTally)
-      .map(({ id, stamp }) => [id, stamp]),
-  );
-  const left = [];
-  for (const record of added.list(page)) {
-    const count = record.stamp - (takenBack.get(record.id) ?? 0);
-    if (count > 0 && isTally(record)) left.push({ id: record.id, count });
-  }
-  return left;
+/** Visits the tallies that still count, less what was taken back of each.
+ * @param {Page} page @param {(typeof FIELDS)[number]} fields @param {Parameters<typeof eachTally>[2]} visit */
+function eachTallyLeft(page, { added, removed }, visit) {
+  /** @type {Map<string, number>} */
+  const takenBack = new Map();
+  eachTally(page, removed, (id, count) => takenBack.set(id, count));
+  eachTally(page, added, (id, count) => {
+    const left = takenBack.size > 0 ? count - (takenBack.get(id) ?? 0) : count;
+    if (left > 0) visit(id, left);
+  });
 }
 
 /** @param {Page} page @param {Entry[]} entries */
 export const readMakeUps = (page, entries) =>
-  FIELDS.forEach((fields, place) => {
-    for (const { id, count } of talliesLeft(page, fields)) {
-      const entry = entries[dayIndex(id.slice(0, DAY_ID_LENGTH))];
+  FIELDS.forEach((fields, place) =>
+    eachTallyLeft(page, fields, (id, count) => {
+      const entry = entries[dayIndex(id)];
       if (entry) /** @type {number[]} */ (entry.makeUps ??= NO_MAKE_UPS.slice())[place] += count;
-    }
-  });
+    }),
+  );
 
 /** A day's tallies that still count, with those of the phone `deviceId` first.
  * @param {Page} page @param {Day} day @param {DuePrayer} prayer @param {string} deviceId */
-export const talliesOn = (page, day, prayer, deviceId) =>
-  talliesLeft(page, fieldsOf(prayer))
-    .filter(({ id }) => id.startsWith(dayId(day)))
-    .map(({ id, count }) => ({
-      id,
-      count,
-      own: id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK),
-    }))
-    .sort((a, b) => Number(b.own) - Number(a.own));
+export function talliesOn(page, day, prayer, deviceId) {
+  /** @type {{ id: string, count: number, own: boolean }[]} */
+  const tallies = [];
+  eachTallyLeft(page, fieldsOf(prayer), (id, count) => {
+    const own = id.startsWith(deviceId, DAY_ID_LENGTH) || id.endsWith(FORMAT_1_MARK);
+    if (id.startsWith(dayId(day))) tallies.push({ id, count, own });
+  });
+  return tallies.sort((a, b) => Number(b.own) - Number(a.own));
+}
 
 /** @param {Day} day @param {DuePrayer} prayer @param {string} writer @param {number} count
  * @returns {Edit} */
