@@ -5,7 +5,10 @@ import * as v from 'valibot';
 /** @param {string} path */
 const besideServer = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
-/** @param {RegExp} scheme @param {string} message */
+/**
+ * @param {RegExp} scheme
+ * @param {string} message
+ */
 const address = (scheme, message) =>
   v.pipe(
     v.string(),
@@ -13,6 +16,11 @@ const address = (scheme, message) =>
   );
 
 const webAddress = address(/^https?:\/\//, 'must be an http:// or https:// address');
+
+const masterKey = v.pipe(
+  v.string(),
+  v.minLength(32, 'must be at least 32 random characters, as from `openssl rand -base64 32`'),
+);
 
 const SettingsSchema = v.object({
   PORT: v.pipe(
@@ -35,6 +43,8 @@ const SettingsSchema = v.object({
     webAddress,
     'https://latest.currency-api.pages.dev/v1/currencies/try.min.json',
   ),
+  MASTER_KEY: v.optional(masterKey),
+  NEW_MASTER_KEY: v.optional(masterKey),
   TRUSTED_PROXIES: v.optional(v.string()),
   FIREBASE_PROJECT_ID: v.optional(
     v.pipe(v.string(), v.regex(/^[a-z][a-z\d-]+$/, 'must be the id of a Firebase project')),
@@ -72,6 +82,12 @@ export function readServerSettings(env) {
   if (given.NODE_ENV === 'production' && !result.output.DATABASE_URL) {
     throw new Error(
       'DATABASE_URL must be set in production: the embedded database does not flush to disk.',
+    );
+  }
+  const { DATABASE_URL, FIREBASE_PROJECT_ID, MASTER_KEY } = result.output;
+  if (DATABASE_URL && FIREBASE_PROJECT_ID && !emulator && !MASTER_KEY) {
+    throw new Error(
+      'MASTER_KEY must be set, as it encrypts the journals. Make one with `openssl rand -base64 32`, and keep a copy.',
     );
   }
   return result.output;

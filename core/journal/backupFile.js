@@ -2,7 +2,7 @@ import { isDay } from '../domain/calendar/days.js';
 import { checkPage } from './format.js';
 import { isObject, parseJson } from './json.js';
 import { isJournalKey } from './keys.js';
-import { VERSION, pageAt, pageToObject } from './pages.js';
+import { pageAt, pageToObject, VERSION } from './pages.js';
 
 /**
  * @import { Day } from '../domain/calendar/days.js'
@@ -10,7 +10,7 @@ import { VERSION, pageAt, pageToObject } from './pages.js';
  * @import { Page, Pages } from './pages.js'
  */
 
-/** @typedef {{ pages: Pages, savedOn: Day | null, damagedKeys: string[] }} Backup */
+/** @typedef {{ pages: Pages, savedOn: Day | null, damagedKeys: string[], isPartial: boolean }} Backup */
 /** @typedef {'tooLarge' | 'empty' | 'cutOff' | 'broken' | 'foreign' | 'newer'} BackupRefusal */
 
 export const MAX_BACKUP_BYTES = 20_000_000;
@@ -20,15 +20,24 @@ const APP = 'ibadet-defteri';
 /** @param {Day} today */
 export const backupName = (today) => `${APP}-yedek-${today}.json`;
 
-/** The text is plain ASCII, so that no editor's choice of encoding alters it.
- * @param {Pages} pages @param {Day} today */
-export function writeBackup(pages, today) {
+/**
+ * The text is plain ASCII, so that no editor's choice of encoding alters it.
+ * @param {Pages} pages
+ * @param {Day} today
+ * @param {boolean} [isPartial] The journal is known to lack records.
+ */
+export function writeBackup(pages, today, isPartial) {
   const keys = [...pages.keys()].filter(isJournalKey).sort();
   const journal = Object.fromEntries(keys.map((key) => [key, pageToObject(pageAt(pages, key))]));
-  return `${JSON.stringify({ app: APP, version: VERSION, savedOn: today, journal }, null, 2)}\n`;
+  const head = { app: APP, version: VERSION, savedOn: today, ...(isPartial && { partial: true }) };
+  return `${JSON.stringify({ ...head, journal }, null, 2)}\n`;
 }
 
-/** Why text that is not JSON cannot be loaded. @param {string} text @returns {BackupRefusal} */
+/**
+ * Why text that is not JSON cannot be loaded.
+ * @param {string} text
+ * @returns {BackupRefusal}
+ */
 function whyUnparsed(text) {
   if (text === '') return 'empty';
   const opening = `{"app":"${APP}"`;
@@ -38,7 +47,10 @@ function whyUnparsed(text) {
   return text.split('{').length > text.split('}').length ? 'cutOff' : 'broken';
 }
 
-/** @param {string} fileText @returns {Parsed<Backup, BackupRefusal>} */
+/**
+ * @param {string} fileText
+ * @returns {Parsed<Backup, BackupRefusal>}
+ */
 export function readBackup(fileText) {
   // Trimming also drops a byte-order mark.
   const text = fileText.trim();
@@ -57,5 +69,5 @@ export function readBackup(fileText) {
     if (!checked || checked.damaged) damagedKeys.push(key);
   }
   const savedOn = typeof file.savedOn === 'string' && isDay(file.savedOn) ? file.savedOn : null;
-  return { value: { pages, savedOn, damagedKeys } };
+  return { value: { pages, savedOn, damagedKeys, isPartial: file.partial === true } };
 }

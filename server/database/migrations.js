@@ -1,5 +1,5 @@
 /** In order. One that has been released is never changed. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `create table rates (
      only_row boolean primary key default true check (only_row),
      asked_at timestamptz not null,
@@ -22,6 +22,23 @@ const MIGRATIONS = [
    ) with (toast_tuple_target = 8160);
    alter table pages alter body set storage main;
    create index on pages (uid, seq)`,
+  // Renaming the column makes a server of 0.2.0 fail, rather than go on writing plain text.
+  // encryption/sealOldPages.js then empties it.
+  `create table if not exists database_key (
+     only_row boolean primary key default true check (only_row),
+     wrapped bytea not null
+   );
+   alter table pages rename body to plain;
+   alter table pages alter plain drop not null, add sealed bytea;
+   alter table pages alter sealed set storage external;
+   alter table accounts
+     add wrapped_key bytea,
+     add page_count integer not null default 0,
+     add has_plain_pages boolean not null default true,
+     add last_device text not null default '',
+     add last_seen_at bigint not null default 0,
+     add other_seen_at bigint not null default 0;
+   alter table accounts alter has_plain_pages set default false`,
 ];
 
 /** Any number that nothing else in the database locks. */

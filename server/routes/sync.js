@@ -1,95 +1,123 @@
 import {
+  DEVICE_HEADER,
   MY_DATA_PATH,
-  STANDING_HEADER,
+  REPLY_HEADERS,
   SYNC_PATH,
-  readPages,
-  writeStanding,
+  writeVersion,
 } from '@ibadet/core/protocol.js';
-import * as v from 'valibot';
 import { Refusal } from '../refusal.js';
+import { runJob } from '../sync/offThread.js';
+import { EraseQuery, PagesReply, PullQuery, PushBody, SyncHeaders } from '../sync/schemas.js';
+import { accountGate } from './accountGate.js';
+import { checkRequest, FAILURES, NO_BODY } from './declared.js';
 
 /**
  * @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
- * @import { Pulled } from '../sync/journals.js'
+ * @import { InferOutput } from 'valibot'
+ * @import { Answer } from '../sync/journals.js'
  */
 
 /** A hurried user makes about 30, and a first sync of a full account 100. */
 const MAX_REQUESTS_A_MINUTE = 600;
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0), v.maxValue(Date.UTC(2200, 0)));
-const countInQuery = v.pipe(v.string(), v.digits(), v.transform(Number), count);
+const PAGES_OR_NOTHING = { 200: PagesReply, 204: NO_BODY, ...FAILURES };
 
-const PullSchema = v.object({
-  since: v.optional(countInQuery, '0'),
-  epoch: v.optional(countInQuery, '0'),
-});
-const PushSchema = v.object({ since: count, epoch: count, pages: v.unknown() });
-const EraseSchema = v.object({ epoch: v.optional(countInQuery) });
-
-/** @template {v.GenericSchema} Schema @param {Schema} schema @param {unknown} input */
-function read(schema, input) {
-  const result = v.safeParse(schema, input);
-  if (!result.success) throw new Refusal(400, 'since and epoch must be whole numbers.');
-  return result.output;
-}
-
-/** @param {FastifyReply} reply @param {Pulled} pulled */
-function send(reply, { standing, pages, remaining }) {
-  reply.header(STANDING_HEADER, writeStanding(standing));
+/**
+ * @param {FastifyReply} reply
+ * @param {Answer} answer
+ */
+function send(reply, { version, pages, remaining, hasOthers, accountBytes }) {
+  reply.headers({
+    [REPLY_HEADERS.version]: writeVersion(version),
+    [REPLY_HEADERS.otherDevices]: Number(hasOthers),
+    [REPLY_HEADERS.accountBytes]: accountBytes,
+  });
   if (pages.length === 0) return reply.code(204).send();
-  // The pages are stored as JSON already.
-  const members = pages.map(({ key, body }) => `"${key}":${body}`);
-  return reply.type('application/json').send(`{"remaining":${remaining},"pages":{${members}}}`);
+  // The pages are JSON already. As bytes they are never parsed, and stay out of the heap.
+  const members = pages.flatMap(({ key, json }, place) => [
+    Buffer.from(`${place > 0 ? ',' : ''}"${key}":`),
+    json,
+  ]);
+  const opening = Buffer.from(`{"remaining":${remaining},"pages":{`);
+  return reply
+    .type('application/json')
+    .send(Buffer.concat([opening, ...members, Buffer.from('}}')]));
 }
 
 /**
  * @param {FastifyInstance} app
  * @param {object} services
  * @param {ReturnType<typeof import('../sync/journals.js').createJournals>} services.journals
- * @param {import('../auth/tokens.js').VerifyToken} [services.verifyToken]
+ * @param {import('../auth/tokens.js').VerifyToken} services.verifyToken
  * @param {number} [services.accountRate]
  */
 export async function syncRoutes(
   app,
   { journals, verifyToken, accountRate = MAX_REQUESTS_A_MINUTE },
 ) {
-  /** @type {WeakMap<FastifyRequest, string>} */
-  const uids = new WeakMap();
+  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
+  const { uidOf, rateKeyOf, inTurn } = accountGate(app, verifyToken);
+  const config = { rateLimit: { max: accountRate, keyGenerator: rateKeyOf } };
 
   /** @param {FastifyRequest} request */
-  function uidOf(request) {
-    const uid = uids.get(request);
-    if (!uid) throw new Refusal(401, 'The token is missing or not valid.');
-    return uid;
-  }
-
-  // The token is checked first, then the rate, and only then is a body read.
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    if (!verifyToken) throw new Refusal(503, 'Sign-in is not set up.');
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const uid = token && (await verifyToken(token));
-    if (uid) uids.set(request, uid);
+  const senderOf = (request) => ({
+    uid: uidOf(request),
+    device: String(request.headers[DEVICE_HEADER]),
   });
-  app.addHook('preParsing', async (request) => void uidOf(request));
 
-  const keyGenerator = (/** @type {FastifyRequest} */ request) =>
-    uids.has(request) ? `uid ${uids.get(request)}` : request.ip;
-  const limited = { config: { rateLimit: { max: accountRate, keyGenerator } } };
+  app.get(SYNC_PATH, {
+    config,
+    schema: { headers: SyncHeaders, querystring: PullQuery, response: PAGES_OR_NOTHING },
+    async handler(request, reply) {
+      const query = /** @type {InferOutput<typeof PullQuery>} */ (request.query);
+      return send(
+        reply,
+        await inTurn(request, () => journals.pull({ ...query, ...senderOf(request) })),
+      );
+    },
+  });
 
-  app.get(SYNC_PATH, limited, async (request, reply) =>
-    send(reply, await journals.pull({ ...read(PullSchema, request.query), uid: uidOf(request) })),
+  // A body can be a megabyte, so it is kept as text, and `readPush` checks it in the account's turn.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (_, body, done) =>
+    done(null, body),
   );
 
-  app.post(SYNC_PATH, limited, async (request, reply) => {
-    const { since, epoch, pages } = read(PushSchema, request.body);
-    const pushed = readPages(pages);
-    if (!pushed) throw new Refusal(400, 'pages must hold only sound records of a journal.');
-    return send(reply, await journals.push({ since, epoch, uid: uidOf(request) }, pushed));
+  app.post(SYNC_PATH, {
+    config,
+    schema: { headers: SyncHeaders, body: PushBody, response: PAGES_OR_NOTHING },
+    validatorCompiler: (part) => (part.httpPart === 'body' ? () => true : checkRequest(part)),
+    async handler(request, reply) {
+      const body = String(request.body);
+      const answer = await inTurn(request, async () => {
+        const read = await runJob('readPush', body, body.length);
+        if (read.fault !== undefined) throw new Refusal(400, read.fault);
+        const { since, epoch, pages } = read.push;
+        return journals.push({ since, epoch, ...senderOf(request) }, pages);
+      });
+      return send(reply, answer);
+    },
   });
 
-  app.delete(MY_DATA_PATH, limited, async (request, reply) => {
-    const standing = await journals.erase(uidOf(request), read(EraseSchema, request.query).epoch);
-    return send(reply, { standing, pages: [], remaining: 0 });
+  app.delete(MY_DATA_PATH, {
+    config,
+    schema: { querystring: EraseQuery, response: { 204: NO_BODY, ...FAILURES } },
+    async handler(request, reply) {
+      const { epoch } = /** @type {InferOutput<typeof EraseQuery>} */ (request.query);
+      const version = await inTurn(request, () => journals.erase(uidOf(request), epoch));
+      return reply.header(REPLY_HEADERS.version, writeVersion(version)).code(204).send();
+    },
   });
+}
+
+/**
+ * For a server with no Firebase project.
+ * @param {FastifyInstance} app
+ */
+export async function noSyncRoutes(app) {
+  for (const path of [SYNC_PATH, MY_DATA_PATH]) {
+    app.all(path, { schema: { response: FAILURES } }, async () => {
+      throw new Refusal(503, 'Sign-in is not set up.');
+    });
+  }
 }

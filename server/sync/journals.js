@@ -1,148 +1,192 @@
 // Pulls, pushes and deletions of one account's journal.
-import { createHash } from 'node:crypto';
 import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
-import { EMPTY_PAGE, mergePages } from '@ibadet/core/journal/pages.js';
 import {
   MAX_ACCOUNT_BYTES,
+  MAX_ACCOUNT_PAGES,
+  MAX_PAGE_BYTES,
   MAX_PAGES_A_REQUEST,
-  STANDING_HEADER,
+  REPLY_HEADERS,
   STATUS_DELETED,
   STATUS_DELETION_FORGOTTEN,
-  addToDigest,
-  pageText,
-  shortenHash,
-  writeStanding,
+  writeVersion,
 } from '@ibadet/core/protocol.js';
+import { newWrappedKey, unsealPage, unwrapKey } from '../encryption/accountKeys.js';
+import { SEALING_BYTES } from '../encryption/sealing.js';
 import { Refusal } from '../refusal.js';
 import { accountRows } from './accountRows.js';
+import { hasOtherDevices, isNewSighting } from './devices.js';
+import { runJob } from './offThread.js';
 
 /**
- * @import { Pages } from '@ibadet/core/journal/pages.js'
- * @import { Standing } from '@ibadet/core/protocol.js'
- * @import { AccountRow, PageRow } from './accountRows.js'
+ * @import { AccountVersion } from '@ibadet/core/protocol.js'
+ * @import { AccountRow, SealedPage } from './accountRows.js'
+ * @import { Push } from './jobs.js'
  */
-/** @typedef {{ uid: string, since: number, epoch: number }} Asker */
-/** `remaining` pages did not fit. @typedef {{ standing: Standing, pages: PageRow[], remaining: number }} Pulled */
+/** @typedef {{ uid: string, device: string, since: number, epoch: number }} Asker */
+/**
+ * @typedef {object} Answer
+ * @property {AccountVersion} version
+ * @property {{ key: string, json: Buffer }[]} pages
+ * @property {number} remaining The pages that did not fit.
+ * @property {number} accountBytes
+ * @property {boolean} hasOthers
+ */
 
 /** What a slow connection can fetch within the app's timeout. */
 const REPLY_BYTES = 400_000;
-/** What a row costs besides its text, so that empty pages cannot fill the disk. */
-const ROW_BYTES = 100;
+const LARGEST_SEALED = MAX_PAGE_BYTES + SEALING_BYTES;
 const MAX_ATTEMPTS = 30;
-/** A new phone needs these first, to know whether the two journals' debts can simply be joined. */
-const BASIS_KEYS = [SETTINGS_KEY, STARTING_DEBT_KEY];
+/** A new phone needs these first, to know what the account's debt is counted from. */
+const FIRST_KEYS = [SETTINGS_KEY, STARTING_DEBT_KEY];
 
-/** @param {PageRow} row */
-const hashOf = ({ key, body }) =>
-  shortenHash(
-    createHash('sha256')
-      .update(key + body)
-      .digest('hex'),
-  );
+const NO_PAGES = { pages: [], remaining: 0 };
 
-/** @param {PageRow} row */
-const sizeOf = ({ key, body }) => key.length + body.length + ROW_BYTES;
+/**
+ * @param {AccountRow} account
+ * @returns {AccountVersion}
+ */
+const versionOf = ({ seq, epoch, digest }) => ({ since: seq, epoch, digest });
 
-/** @param {AccountRow} account @returns {Standing} */
-const standingOf = ({ seq, epoch, digest }) => ({ since: seq, epoch, digest });
+const pageTooLarge = () => new Refusal(413, `A page holds ${MAX_PAGE_BYTES / 1e6} MB at most.`);
 
-/** @param {AccountRow} account @param {number} epoch */
-function checkEpoch(account, epoch) {
-  if (epoch === account.epoch) return;
-  const headers = { [STANDING_HEADER]: writeStanding(standingOf(account)) };
-  throw epoch < account.epoch
-    ? new Refusal(STATUS_DELETED, 'The cloud data has been deleted since.', headers)
-    : new Refusal(STATUS_DELETION_FORGOTTEN, 'That deletion is not known here.', headers);
+/**
+ * An account that 0.2.0 let past a limit is refused only what would take it further.
+ * @param {AccountRow} before
+ * @param {AccountRow} after
+ * @param {SealedPage[]} changed
+ */
+function checkLimits(before, after, changed) {
+  if (changed.some(({ sealed }) => sealed.length > LARGEST_SEALED)) throw pageTooLarge();
+  if (after.pageCount > Math.max(MAX_ACCOUNT_PAGES, before.pageCount))
+    throw new Refusal(413, `An account holds ${MAX_ACCOUNT_PAGES} pages at most.`);
+  if (after.bytes > MAX_ACCOUNT_BYTES)
+    throw new Refusal(413, `An account holds ${MAX_ACCOUNT_BYTES / 1e6} MB at most.`);
 }
 
-/** The pages that a push alters, and the account after it.
- * @param {AccountRow} account @param {PageRow[]} stored @param {Pages} pushed */
-function merge(account, stored, pushed) {
-  const storedByKey = new Map(stored.map((row) => [row.key, row]));
-  const after = { ...account };
-  /** @type {PageRow[]} */
-  const changed = [];
-  for (const [key, records] of pushed) {
-    const old = storedByKey.get(key);
-    const before = old ? new Map(Object.entries(JSON.parse(old.body))) : EMPTY_PAGE;
-    const page = mergePages(before, records);
-    if (page === before) continue;
-    const row = { key, body: pageText(page) };
-    changed.push(row);
-    after.seq++;
-    after.digest = addToDigest(after.digest, hashOf(row), old && hashOf(old));
-    after.bytes += sizeOf(row) - (old ? sizeOf(old) : 0);
+/**
+ * Repeats `attempt` while another server's write gets in first.
+ * @template Result
+ * @param {() => Promise<Result | false>} attempt
+ * @returns {Promise<Result>}
+ */
+async function untilWritten(attempt) {
+  for (let count = 0; count < MAX_ATTEMPTS; count++) {
+    const result = await attempt();
+    if (result) return result;
   }
-  return { after, changed };
+  throw new Error('Too many writes to one account at once.');
 }
 
-/** @param {import('../database/database.js').Database} database @param {() => number} now */
-export function createJournals(database, now) {
+/**
+ * @param {import('../database/database.js').Database} database
+ * @param {Uint8Array} databaseKey
+ * @param {() => number} now
+ */
+export function createJournals(database, databaseKey, now) {
   const rows = accountRows(database);
-  /** @type {Map<string, Promise<unknown>>} */
-  const lastWrites = new Map();
 
   /**
-   * Repeats `attempt` while another server's write gets in first. This server's own wait their turn.
-   * @template Result
-   * @param {string} uid @param {() => Promise<Result | false>} attempt @returns {Promise<Result>}
+   * @param {AccountRow} account
+   * @param {number} epoch
    */
-  function writeInTurn(uid, attempt) {
-    async function repeat() {
-      for (let count = 0; count < MAX_ATTEMPTS; count++) {
-        const result = await attempt();
-        if (result) return result;
-      }
-      throw new Error('Too many writes to one account at once.');
-    }
-    const write = (lastWrites.get(uid) ?? Promise.resolve()).then(repeat, repeat);
-    lastWrites.set(uid, write);
-    return write.finally(() => lastWrites.get(uid) === write && lastWrites.delete(uid));
+  function checkEpoch(account, epoch) {
+    if (epoch === account.epoch) return;
+    const headers = { [REPLY_HEADERS.version]: writeVersion(versionOf(account)) };
+    if (epoch > account.epoch)
+      throw new Refusal(STATUS_DELETION_FORGOTTEN, 'That deletion is not known here.', headers);
+    throw new Refusal(STATUS_DELETED, 'The cloud data has been deleted since.', {
+      ...headers,
+      [REPLY_HEADERS.deletedAgo]: String(Math.max(now() - account.epoch, 0)),
+    });
   }
 
-  /** @param {Asker} asker @returns {Promise<Pulled>} */
-  async function pull({ uid, since, epoch }) {
-    const limits = {
+  /**
+   * Notes the asker's device, and gives what every reply says.
+   * @param {AccountRow} account
+   * @param {Asker} asker
+   */
+  async function describe(account, { uid, device, epoch }) {
+    const { sightings, bytes } = account;
+    if (isNewSighting(sightings, device, now())) await rows.noteSighting(uid, epoch, device, now());
+    const hasOthers = hasOtherDevices(sightings, device, now());
+    return { version: versionOf(account), accountBytes: bytes, hasOthers };
+  }
+
+  /**
+   * @param {Asker} asker
+   * @returns {Promise<Answer>}
+   */
+  async function pull(asker) {
+    const { uid, since, epoch } = asker;
+    const { account, pages, lastSeq, remaining } = await rows.readSince(uid, since, {
       room: REPLY_BYTES,
-      count: MAX_PAGES_A_REQUEST - BASIS_KEYS.length,
-      alsoKeys: since === 0 ? BASIS_KEYS : [],
-    };
-    const { account, pages, lastSeq, remaining } = await rows.readSince(uid, since, limits);
+      count: MAX_PAGES_A_REQUEST - FIRST_KEYS.length,
+      alsoKeys: since === 0 ? FIRST_KEYS : [],
+    });
     checkEpoch(account, epoch);
-    const standing = standingOf(account);
+    const described = await describe(account, asker);
+    if (!account.wrappedKey) return { ...described, ...NO_PAGES };
+    const accountKey = unwrapKey(databaseKey, uid, account.wrappedKey);
     return {
-      standing: remaining > 0 && lastSeq ? { ...standing, since: lastSeq } : standing,
-      pages,
+      ...described,
+      ...(remaining > 0 && { version: { ...described.version, since: lastSeq } }),
+      pages: pages.map(({ key, sealed }) => ({ key, json: unsealPage(accountKey, key, sealed) })),
       remaining,
     };
+  }
+
+  /**
+   * @param {Asker} asker
+   * @param {Push['pages']} pushed
+   */
+  async function tryToStore({ uid, epoch }, pushed) {
+    const keys = pushed.map(({ key }) => key);
+    const { account, pages: stored, hasTooLarge } = await rows.read(uid, keys, LARGEST_SEALED);
+    checkEpoch(account, epoch);
+    if (hasTooLarge) throw pageTooLarge();
+
+    const { seq, digest, bytes, pageCount } = account;
+    const wrappedKey = account.wrappedKey ?? newWrappedKey(databaseKey, uid);
+    const accountKey = unwrapKey(databaseKey, uid, wrappedKey);
+    const bytesToRead = [
+      ...stored.map(({ sealed }) => sealed),
+      ...pushed.map(({ text }) => text),
+    ].reduce((sum, { length }) => sum + length, 0);
+    const { after: sums, changed } = await runJob(
+      'mergePush',
+      { accountKey, sums: { seq, digest, bytes, pageCount }, stored, pushed },
+      bytesToRead,
+    );
+    const after = { ...account, ...sums, wrappedKey };
+    checkLimits(account, after, changed);
+    const isStored = changed.length === 0 || (await rows.write(uid, account, after, changed));
+    return isStored && { before: account, after };
   }
 
   return {
     pull,
 
-    /** @param {Asker} asker @param {Pages} pushed @returns {Promise<Pulled>} */
+    /**
+     * @param {Asker} asker
+     * @param {Push['pages']} pushed
+     * @returns {Promise<Answer>}
+     */
     async push(asker, pushed) {
-      const { uid, since, epoch } = asker;
-      const { before, after } = await writeInTurn(uid, async () => {
-        const { account, pages } = await rows.read(uid, [...pushed.keys()]);
-        checkEpoch(account, epoch);
-        const { after, changed } = merge(account, pages, pushed);
-        if (after.bytes > MAX_ACCOUNT_BYTES) throw new Refusal(413, 'The account is full.');
-        const isStored = changed.length === 0 || (await rows.write(uid, account, after, changed));
-        return isStored && { before: account, after };
-      });
+      const { before, after } = await untilWritten(() => tryToStore(asker, pushed));
       // A phone that was up to date needs none of its own records back.
-      return since === before.seq
-        ? { standing: standingOf(after), pages: [], remaining: 0 }
-        : pull(asker);
+      if (asker.since !== before.seq) return pull(asker);
+      return { ...(await describe(after, asker)), ...NO_PAGES };
     },
 
-    /** @param {string} uid @param {number} [forgotten] The epoch of a deletion to repeat, unless it is known.
-     * @returns {Promise<Standing>} */
+    /**
+     * @param {string} uid
+     * @param {number} [forgotten] The epoch of a deletion to repeat, unless it is known.
+     * @returns {Promise<AccountVersion>}
+     */
     erase: (uid, forgotten) =>
-      writeInTurn(uid, async () => {
-        const { account } = await rows.read(uid, []);
-        if (forgotten !== undefined && forgotten <= account.epoch) return standingOf(account);
+      untilWritten(async () => {
+        const { account } = await rows.read(uid, [], 0);
+        if (forgotten !== undefined && forgotten <= account.epoch) return versionOf(account);
         const epoch = forgotten ?? Math.max(now(), account.epoch + 1);
         return (await rows.erase(uid, account, epoch)) && { since: 0, epoch, digest: 0 };
       }),

@@ -2,9 +2,10 @@
 import { requesterFor } from './http.js';
 import { createPhoneAuth } from './phone/auth.js';
 import { createPhoneClock } from './phone/clock.js';
-import { copyFile } from './phone/copyFile.js';
+import { copyFileNamed } from './phone/copyFile.js';
 import { phoneFiles } from './phone/files.js';
 import { confirmByTouch } from './phone/haptics.js';
+import { onOnline } from './phone/network.js';
 import { phoneNotifier } from './phone/notifier.js';
 import { sharedServices } from './shared.js';
 
@@ -19,6 +20,8 @@ export const deviceServices = {
   notifier: phoneNotifier,
   request: requesterFor(SERVER),
   auth: SERVER && GOOGLE_CLIENT ? createPhoneAuth(GOOGLE_CLIENT) : undefined,
-  copyFile,
+  onOnline,
+  copyFile: copyFileNamed('journal-copy'),
+  shelfFile: (name) => copyFileNamed(`shelf-${name}`),
   confirmByTouch,
 };

@@ -1,4 +1,5 @@
 import { parseJson } from '@ibadet/core/journal/json.js';
+import { DEVICE_HEADER } from '@ibadet/core/protocol.js';
 
 const TIMEOUT_MS = 10_000;
 
@@ -6,7 +7,7 @@ const TIMEOUT_MS = 10_000;
  * @returns {import('../store/services.js').Services['request']} */
 export const requesterFor =
   (server) =>
-  async (path, { method, token, body } = {}) => {
+  async (path, { method, token, device, body } = {}) => {
     if (server === undefined) throw new Error('This build has no server address.');
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
@@ -15,6 +16,7 @@ export const requesterFor =
         method,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
+          ...(device && { [DEVICE_HEADER]: device }),
           ...(body && { 'content-type': 'application/json' }),
         },
         body: body && JSON.stringify(body),

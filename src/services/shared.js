@@ -10,12 +10,26 @@ export const sharedServices = {
 
   /** @param {string} text */
   sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-  /** To the device's own log. Nothing is sent anywhere. @param {unknown} error */
+  /**
+   * To the device's own log. Nothing is sent anywhere.
+   * @param {unknown} error
+   */
   logError: (error) => console.error(error),
 
-  /** @param {() => void} listener */
+  /**
+   * @param {() => void} listener
+   * @param {number} ms
+   */
+  setTimer(listener, ms) {
+    const timer = setTimeout(listener, ms);
+    return () => clearTimeout(timer);
+  },
+
+  /** @param {(isInFront: boolean) => void} listener */
   onAppStateChange(listener) {
-    const subscription = AppState.addEventListener('change', listener);
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
     return () => subscription.remove();
   },
 };

@@ -3,17 +3,18 @@ import { createStore as createVanillaStore } from 'zustand/vanilla';
 import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
 import { createReminderScheduler } from './reminderScheduler.js';
-import { accountActions } from './subjects/account.js';
 import { backupActions } from './subjects/backup.js';
 import { calendarActions } from './subjects/calendarChanges.js';
 import { debtActions } from './subjects/debts.js';
 import { exemptionActions } from './subjects/exemptions.js';
 import { fastActions } from './subjects/fasts.js';
 import { makeUpActions } from './subjects/makeUps.js';
+import { partialActions } from './subjects/partial.js';
 import { prayerActions } from './subjects/prayers.js';
 import { rangeActions } from './subjects/ranges.js';
 import { reminderActions } from './subjects/reminders.js';
 import { settingsActions } from './subjects/settings.js';
+import { signInActions } from './subjects/signIn.js';
 import { wrongClockActions } from './subjects/wrongClock.js';
 import { createSyncEngine } from './sync/engine.js';
 import { createSyncStatus } from './sync/syncStatus.js';
@@ -37,6 +38,7 @@ import { toastActions } from './toast.js';
  * @property {number | null} progress The share done of a long change.
  * @property {import('./services.js').Permission | null} permission For notifications; null until it is read.
  * @property {boolean} remindersFailed
+ * @property {boolean} hidesPartialAlert
  */
 /** @typedef {StorageState & LocalTime & PassingState} State */
 /** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
@@ -66,6 +68,7 @@ export function createStore(services) {
     progress: null,
     permission: null,
     remindersFailed: false,
+    hidesPartialAlert: false,
   }));
   const { getState } = state;
   const { readClock, followClock } = createTimekeeper(state, services.clock);
@@ -94,15 +97,15 @@ export function createStore(services) {
     const stops = [
       followClock(),
       reminders.follow(),
-      syncEngine.follow(),
+      syncEngine.stop,
       services.onOnline?.(syncEngine.sync),
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
-      services.onAppStateChange(() => {
+      services.onAppStateChange((isInFront) => {
         readClock();
         state.setState({ toast: null });
         persistence.actions.flush();
         reminders.schedule();
-        syncEngine.sync();
+        syncEngine.noteAppState(isInFront);
       }),
     ];
     return () => stops.forEach((stop) => stop?.());
@@ -113,6 +116,7 @@ export function createStore(services) {
     start,
     /** For the actions of a subject that is loaded later. */
     tools,
+    syncEngine,
     actions: {
       readClock,
       ...persistence.actions,
@@ -122,13 +126,14 @@ export function createStore(services) {
       ...rangeActions(tools),
       ...calendarActions(tools),
       ...wrongClockActions(tools),
-      ...toastActions(state),
+      ...toastActions(state, persistence.actions.save),
       ...debtActions(tools),
       ...makeUpActions(tools),
       ...settingsActions(tools),
       ...backupActions(tools),
       ...reminderActions(tools),
-      ...accountActions(tools, syncEngine),
+      ...partialActions(tools),
+      ...signInActions(tools, syncEngine),
       sync: syncEngine.sync,
       scheduleReminders: reminders.schedule,
       readPermission: reminders.readPermission,

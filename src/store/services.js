@@ -7,7 +7,7 @@
  * @property {(keys: string[]) => Promise<readonly (readonly [string, string | null])[]>} multiGet
  * @property {(key: string) => Promise<string | null>} getItem
  * @property {(key: string, text: string) => Promise<void>} setItem
- * @property {(keys: string[]) => Promise<void>} multiRemove Only for starting another person's journal.
+ * @property {(keys: string[]) => Promise<void>} multiRemove
  */
 
 /**
@@ -24,7 +24,8 @@
 
 /**
  * @typedef {object} Files
- * @property {(name: string, text: string) => Promise<void>} save Hands a JSON file to the user.
+ * @property {(name: string, text: string) => Promise<void>} save Offers a JSON file to the user. Whether
+ *   they kept it cannot be known.
  * @property {() => Promise<{ size: number, text: () => Promise<string> } | null>} pick Null if cancelled.
  */
 
@@ -46,7 +47,7 @@
  * @property {() => void} [openSystemSettings]
  */
 
-/** @typedef {{ method?: 'GET' | 'POST' | 'DELETE', token?: string, body?: object }} RequestOptions */
+/** @typedef {{ method?: 'GET' | 'POST' | 'DELETE', token?: string, device?: string, body?: object }} RequestOptions */
 /** @typedef {{ status: number, header: (name: string) => string | null, json: unknown }} Reply */
 
 /** @typedef {{ uid: string, email: string, getToken: (refresh: boolean) => Promise<string> }} User */
@@ -68,11 +69,13 @@
  *   rejects if there is no answer within 10 s.
  * @property {(text: string) => Promise<string>} sha256 In hex.
  * @property {Auth} [auth] If the build has Firebase's settings.
- * @property {(listener: () => void) => Unsubscribe} [onOnline] In browsers.
+ * @property {(listener: () => void) => Unsubscribe} [onOnline]
+ * @property {(listener: () => void, ms: number) => Unsubscribe} setTimer For sync, which tests run through days.
  * @property {() => string} makeId
  * @property {(error: unknown) => void} logError
- * @property {(listener: () => void) => Unsubscribe} onAppStateChange
+ * @property {(listener: (isInFront: boolean) => void) => Unsubscribe} onAppStateChange
  * @property {CopyFile} [copyFile] On phones.
+ * @property {(name: string) => CopyFile} [shelfFile] On phones: the second copy of a journal that is set aside.
  * @property {() => void} [confirmByTouch] On phones.
  * @property {(listener: (key: string, text: string | null) => void) => Unsubscribe} [onOtherTabWrite]
  * @property {() => void} [keepAppOffline] In browsers, which must store the app's own files.

@@ -3,7 +3,8 @@ import { formatDay, formatTime } from './dates.js';
 
 /**
  * @import { SignInFailure } from '../store/services.js'
- * @import { SyncProblem, SyncStatus } from '../store/sync/syncStatus.js'
+ * @import { SyncProblem } from '../store/sync/problems.js'
+ * @import { SyncStatus } from '../store/sync/syncStatus.js'
  */
 
 export const accountText = {
@@ -12,9 +13,10 @@ export const accountText = {
   restoreHint: 'Daha önce giriş yaptıysanız kayıtlarınız buluttan gelir.',
   signIn: 'Google ile giriş yap',
   signingIn: 'Giriş yapılıyor…',
-  /** @type {Record<SignInFailure | 'notSetUp', string>} */
+  /** @type {Record<SignInFailure | 'notSetUp' | 'noRoom', string>} */
   failures: {
     notSetUp: 'Bu sürümde Google ile giriş kurulmamış. Yedek dosyasını kullanabilirsiniz.',
+    noRoom: 'Buradaki defteri saklayacak yer yok. Hiçbir şey değişmedi; başka bir cihazdan girin.',
     cancelled: 'Giriş iptal edildi. Kayıtlarınız bu cihazda duruyor.',
     refused: 'Google girişi kabul etmedi. Yeniden ya da başka bir hesapla deneyin.',
     offline: 'Bağlantı kurulamadı. İnternetinizi kontrol edip yeniden deneyin.',
@@ -30,7 +32,7 @@ export const accountText = {
   waiting: 'Gönderilmeyi bekleyen değişiklikler var.',
   upToDate: 'Bütün kayıtlarınız bulutta.',
   nothingFound: 'Bu hesapta kayıt yok. Geri dönüp yeni bir defter başlatabilirsiniz.',
-  /** @type {Record<SyncProblem | 'restoreLeft', string>} */
+  /** @type {Record<SyncProblem, string>} */
   problems: {
     offline: 'Bağlantı yok. Hiçbir kayıt kaybolmaz; bağlantı gelince eşitleme sürer.',
     server: 'Sunucu yanıt veremiyor. Hiçbir kayıt kaybolmaz; yeniden denenecek.',
@@ -39,11 +41,15 @@ export const accountText = {
     recordTooLarge: 'Bir zekât hesabı gönderilemeyecek kadar büyük. Diğer kayıtlar bulutta.',
     signInAgain: 'Oturumunuz sona erdi. Eşitlemek için yeniden giriş yapın.',
     appOutdated: 'Daha yeni bir sürümle yazılmış kayıt var. Uygulamayı güncelleyin.',
-    restoreLeft: 'Kayıtlarınızın hepsi inmedi; sayılar eksik. Kalanı için yeniden giriş yapın.',
+    noRoom: 'Hesabınızdaki kayıtlar bu cihaza sığmıyor; yer yetmediği için indirilmedi.',
     storage: 'Cihazdaki bir hata yüzünden eşitlenemedi. Yeniden denenecek.',
   },
   syncNow: 'Şimdi eşitle',
   signOut: 'Çıkış yap',
+  unsentQuestion: {
+    title: 'Yine de çıkış yapılsın mı?',
+    body: 'Bazı kayıtlarınız henüz buluta gönderilmedi. Bu cihazda kalırlar, ancak siz yeniden giriş yapana kadar diğer cihazlarınıza ulaşmazlar.',
+  },
   signedOut: 'Çıkış yaptınız. Kayıtlarınız bu cihazda duruyor.',
 
   deleteCloud: 'Buluttaki verileri sil',
@@ -54,25 +60,33 @@ export const accountText = {
   deleted: 'Buluttaki veriler silindi. Kayıtlarınız bu cihazda duruyor.',
   notDeleted:
     'Sunucudan yanıt alınamadı; veriler silinmemiş olabilir. Bağlantınızı kontrol edip yeniden deneyin.',
+  notCopied:
+    'Buluttaki kayıtlar bu cihaza kaydedilemediği için silinmedi. Yer açıp yeniden deneyin.',
   deletedElsewhere:
     'Buluttaki verileriniz silindiği için eşitleme durdu. Kayıtlarınız bu cihazda duruyor.',
 
-  meetTitle: 'Kayıtlar birleştirilsin mi?',
-  merges: 'Buluttaki kayıtlar bu cihazdakilerle birleştirilir; hiçbiri silinmez.',
+  uploadQuestion: {
+    title: 'Kayıtlar buluta yüklensin mi?',
+    body: 'Bu hesabın buluttaki verileri daha önce silinmiş. Onaylarsanız bu cihazdaki kayıtlar yüklenir.',
+  },
+  joinTitle: 'Kayıtlar birleştirilsin mi?',
   inCloud: 'Buluttaki',
   inAccount: 'Hesabınızda',
 
   newcomerTitle: 'Bu cihazdaki kayıtlar kimin?',
-  /** @param {string} owner @param {string} newcomer */
+  /**
+   * @param {string} owner
+   * @param {string} newcomer
+   */
   newcomerBody: (owner, newcomer) =>
     `Buradaki defter ${owner} hesabıyla kullanılmış. Siz ${newcomer} ile giriş yaptınız.`,
   answers: {
-    afresh: { label: 'Başkasının', hint: 'Bu cihazdan silinsin, benim defterim açılsın.' },
+    afresh: {
+      label: 'Başkasının',
+      hint: 'Sahibi yeniden girene kadar saklansın, benim defterim açılsın.',
+    },
     upload: { label: 'Benim', hint: 'Bu hesaba yüklensin.' },
   },
   chooseAnswer: 'Devam etmek için birini seçin.',
-  notInCloud: 'Bu kayıtların hepsi bulutta değil. Silmeden önce bir yedek kaydedin.',
-  isInCloud: 'Kayıtlar sahibinin hesabında duruyor.',
-  isSaved: 'Yedek dosyasını sakladığınızdan eminseniz onaylayın.',
-  notRemoved: 'Kayıtlar cihazdan silinemedi. Yeniden deneyin.',
+  nothingErased: 'Hangisini seçerseniz seçin, hiçbir kayıt silinmez.',
 };

@@ -1,18 +1,45 @@
+import { DEBT_KINDS } from '@ibadet/core/domain/debt/debts.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { MAX_BACKUP_BYTES } from '@ibadet/core/journal/backupFile.js';
 import { formatDay } from './dates.js';
+import { nameOfDebt } from './debt.js';
 import { formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { BackupPreview, LoadRefusal } from '../store/subjects/backup.js'
+ * @import { Topic } from '@ibadet/core/journal/joining.js'
+ * @import { Replaced } from '@ibadet/core/journal/kinds/replaced.js'
+ * @import { LoadRefusal } from '../store/subjects/backup.js'
+ * @import { JoinPreview } from '../store/subjects/joinPreview.js'
  */
 
 const NOTHING_CHANGED = 'Kayıtlarınız değişmedi.';
 
-/** @param {number} prayers @param {number} fasts */
+/**
+ * @param {number} prayers
+ * @param {number} fasts
+ */
 const prayersAndFasts = (prayers, fasts) =>
   `${formatCount(prayers)} namaz, ${formatCount(fasts)} oruç`;
+
+/**
+ * Six equal prayer debts, as an estimate gives, are named once.
+ * @param {Replaced} figures
+ */
+function debtsLine(figures) {
+  const isEven = DUE_PRAYERS.every(
+    (prayer) => prayer in figures && figures[prayer] === figures.sabah,
+  );
+  const named = DEBT_KINDS.filter((kind) => kind in figures && (!isEven || kind === 'fast')).map(
+    (kind) => `${nameOfDebt(kind)} ${formatCount(figures[kind] ?? 0)}`,
+  );
+  const all = isEven ? [`Her vakit ${formatCount(figures.sabah ?? 0)}`, ...named] : named;
+  return all.length > 0 ? `Başlangıç borcu: ${all.join(', ')}` : '';
+}
+
+/** @param {Replaced} figures */
+const startLine = ({ trackingStart }) =>
+  trackingStart ? `Takip başlangıcı: ${formatDay(trackingStart)}` : '';
 
 export const backupText = {
   heading: 'Yedek',
@@ -28,12 +55,17 @@ export const backupText = {
     'Kayıtlarınız bu cihazda ve hesabınızda saklanır. İsterseniz dosya olarak da bir yedek kaydedin.',
   /** @param {string} name */
   downloading: (name) => `Yedek hazır. İndirilenler arasında “${name}” adıyla bulabilirsiniz.`,
+  savedPartial:
+    'Bu yedek eksik, çünkü defterinizin bir bölümü bu cihazda yok. Eski yedeğinizi silmeyin.',
   saveFailed: 'Yedek dosyası oluşturulamadı. Cihazda yer olduğundan emin olup yeniden deneyin.',
 
   loadTitle: 'Yedek yüklensin mi?',
   /** @param {Day | null} savedOn */
   inFile: (savedOn) => (savedOn ? `${formatDay(savedOn)} tarihli yedekte` : 'Bu yedekte'),
-  /** @param {string} place @param {BackupPreview['summary']} summary */
+  /**
+   * @param {string} place
+   * @param {JoinPreview['summary']} summary
+   */
   contents(place, { span, dayCount, prayers, makeUps, fasts }) {
     if (!span) return `${place} işaretlenmiş bir gün yok.`;
     const dates = [...new Set([span.first, span.last])].map(formatDay).join(' – ');
@@ -47,7 +79,7 @@ export const backupText = {
     const days = `${place} ${formatCount(dayCount)} günün kaydı var (${dates})`;
     return counts.length > 0 ? `${days}: ${counts.join(', ')}.` : `${days}.`;
   },
-  /** @param {BackupPreview['zakat']} zakat */
+  /** @param {JoinPreview['zakat']} zakat */
   zakatContents: ({ assets, calculations, payments }) =>
     assets + calculations + payments > 0
       ? ` Zekât: ${formatCount(assets)} varlık, ${formatCount(calculations)} hesap, ${formatCount(payments)} ödeme.`
@@ -56,19 +88,48 @@ export const backupText = {
   damaged: (names) => `Yedekte bozulmuş kayıt var: ${names}. Yalnızca sağlam kayıtlar yüklenir.`,
   merges: 'Yedek buradaki kayıtlarla birleştirilir. Daha yeni kayıtlarınız silinmez.',
   addsNothing: 'Bu yedekteki her şey defterinizde zaten var.',
-  whichBasis: 'Başlangıç borcu ya da takip başlangıcı iki tarafta farklı. Hangisi geçerli olsun?',
-  chooseBasis: 'Devam etmek için birini seçin.',
+  partialFile: 'Bu yedek eksik bir defterden alınmış; borç sayıları yanlış olabilir.',
+  bringBack: 'Silinenleri geri getir',
+  /** @param {number} count */
+  deletedSince: (count) => `Bu yedekte, sonradan silinmiş ${formatCount(count)} kayıt var.`,
+
+  /** @type {Record<Topic, string>} */
+  topics: {
+    debts: 'Başlangıç borcu iki tarafta farklı. Hangisi geçerli olsun?',
+    start: 'Takip başlangıcı iki tarafta farklı. Hangisi geçerli olsun?',
+  },
+  chooseOne: 'Devam etmek için birini seçin.',
   onDevice: 'Bu cihazdaki',
   inBackup: 'Yedekteki',
-  /** @param {BackupPreview['outcomes'][number]} outcome */
-  basis({ trackingStart, startingDebts, debt }) {
-    const prayers = DUE_PRAYERS.reduce((sum, prayer) => sum + startingDebts[prayer], 0);
-    return [
-      `Takip başlangıcı: ${trackingStart ? formatDay(trackingStart) : 'yok'}`,
-      `Başlangıç borcu: ${prayersAndFasts(prayers, startingDebts.fast)}`,
-      `Kalan borç: ${prayersAndFasts(debt.prayers, debt.fasts)}`,
-    ].join('\n');
+  /**
+   * @param {Topic} topic
+   * @param {Replaced} figures
+   * @param {JoinPreview['before']} debt
+   */
+  option: (topic, figures, debt) =>
+    `${(topic === 'debts' ? debtsLine : startLine)(figures)}\nKalan borç: ${prayersAndFasts(debt.prayers, debt.fasts)}`,
+  loserReplaced:
+    'Seçtiğiniz, bütün cihazlarınızda ötekinin yerine geçer. Öteki saklanır; Kaza borcu ekranından geri getirebilirsiniz. Diğer kayıtlar birleştirilir.',
+  /** @param {Replaced} figures */
+  figures: (figures) => [debtsLine(figures), startLine(figures)].filter(Boolean).join('\n'),
+  replaced: {
+    row: 'Önceki değerleri geri getir',
+    title: 'Önceki değerler geri getirilsin mi?',
+    /** @param {string} figures */
+    body: (figures) =>
+      `${figures}\n\nBunlar bütün cihazlarınızda şimdikilerin yerine geçer. Şimdikiler de saklanır.`,
+    done: 'Önceki değerler geri getirildi.',
   },
+
+  restoreLeft: 'Kayıtlarınızın hepsi inmedi; sayılar eksik. Kalanı için yeniden giriş yapın.',
+  partialJournal: 'Geri yükleme tamamlanmadı; sayılar eksik. Ayarlar’dan tam bir yedek yükleyin.',
+  acceptPartial: 'Eksik kayıtlarla devam et',
+  acceptQuestion: {
+    title: 'Eksik kayıtlarla devam edilsin mi?',
+    body: 'Uyarı kalkar. Kaydı gelmeyen günler, siz işaretleyene kadar borç sayılır. Tam bir yedeği sonradan da yükleyebilirsiniz.',
+  },
+
+  noRoom: `Bu yedek cihaza sığmıyor, çünkü uygulamaya ayrılan yer yetmiyor. ${NOTHING_CHANGED}`,
   loaded: 'Yedek yüklendi.',
   loadedUnsaved: 'Yedek açıldı ama cihaza kaydedilemedi. Dosyayı silmeyin.',
 

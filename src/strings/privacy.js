@@ -11,7 +11,11 @@ export const privacyText = {
     ],
     [
       'Giriş yaparsanız',
-      'Namaz, kaza, oruç, özel hâl ve zekât kayıtlarınız ile cinsiyet, şehir ve hatırlatma ayarlarınız uygulamanın sunucusunda, bir hesap numarası altında saklanır. Diğer kullanıcılar bunları göremez. Kayıtlar uçtan uca şifreli değildir; sunucuyu işleten teknik olarak erişebilir.',
+      'Namaz, kaza, oruç, özel hâl ve zekât kayıtlarınız ile cinsiyet, şehir ve hatırlatma ayarlarınız uygulamanın sunucusunda, bir hesap numarası altında, şifrelenerek saklanır. Diğer kullanıcılar bunları göremez. Anahtar sunucuda olduğundan kayıtlar uçtan uca şifreli değildir; sunucuyu işleten teknik olarak erişebilir. Birden çok cihazınız olup olmadığını bilmek için son cihazınızın rastgele numarası ve son eşitleme zamanları da tutulur.',
+    ],
+    [
+      'Ortak cihaz',
+      'Cihazınızda başkası giriş yaparsa defteriniz silinmez; siz yeniden girene kadar cihazda, görünmeden saklanır.',
     ],
     [
       'Google',

@@ -2,14 +2,16 @@ import {
   ACCOUNT_KEY,
   CALCULATION_PREFIX,
   DEVICE_KEY,
+  isPageKey,
+  monthOfKey,
   RATES_KEY,
   SETTINGS_KEY,
   STARTING_DEBT_KEY,
   ZAKAT_KEY,
-  isPageKey,
-  monthOfKey,
 } from '@ibadet/core/journal/keys.js';
+import { MAX_CALCULATIONS } from '@ibadet/core/protocol.js';
 import { formatMonth } from './dates.js';
+import { formatCount } from './numbers.js';
 
 /** @import { Failure } from '../store/persistence/failures.js' */
 
@@ -30,7 +32,10 @@ function nameKey(key) {
   return month ? formatMonth(month) : (KEY_NAMES[key] ?? 'Diğer kayıtlar');
 }
 
-/** Names the parts of the journal that these storage keys hold. @param {readonly string[]} keys */
+/**
+ * Names the parts of the journal that these storage keys hold.
+ * @param {readonly string[]} keys
+ */
 export function nameKeys(keys) {
   const names = [...new Set([...keys].sort().map(nameKey))];
   const rest = names.length > 3 ? ` ve ${names.length - 3} bölüm daha` : '';
@@ -68,7 +73,11 @@ export const problemText = {
   /** @param {string} names */
   newer: (names) =>
     `Daha yeni bir sürümle yazılmış kayıt var: ${names}. Görmek ve borca katmak için uygulamayı güncelleyin.`,
-  editRefused: 'Bu değişiklik yapılamadı, çünkü ait olduğu kayıt okunamıyor.',
+  editRefused: {
+    locked: 'Bu değişiklik yapılamadı, çünkü ait olduğu kayıt okunamıyor.',
+    zakatFull: 'Varlıklara ayrılan yer doldu. Uzun notları kısaltıp yeniden deneyin.',
+    historyFull: `Bu hesap kaydedilemedi, çünkü geçmişe en çok ${formatCount(MAX_CALCULATIONS)} hesap yazılabilir.`,
+  },
   setAside: 'Yeniden gir',
   setAsideTitle: 'Kayıtlar yeniden girilsin mi?',
   /** @param {string} names */

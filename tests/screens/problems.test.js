@@ -25,6 +25,21 @@ test('with storage still full, a retry says so, and Settings claims nothing', as
   );
 });
 
+test.each(['1 günlük kaza kıldım', 'Sabah kazası kıldım'])(
+  'with storage full, "%s" tells only of the failure',
+  async (name) => {
+    const { storage } = await openApp({
+      path: 'kaza',
+      prepare: (journal) => journal.saveEstimate(10, null),
+    });
+    storage.room = 0;
+    await press('button', name);
+    if (queryControl('button', 'Kaydet')) await press('button', 'Kaydet');
+    expect(screen.getByRole('alert')).toHaveTextContent(/kaydedilemedi/);
+    expect(screen.queryByText(/kaydedildi/i)).toBeNull();
+  },
+);
+
 test('a write that fails for another reason does not blame the storage’s size', async () => {
   const { storage } = await openApp();
   jest.spyOn(storage, 'setItem').mockRejectedValue(new TypeError('x is undefined'));

@@ -12,6 +12,11 @@ for (const [env, message] of [
   [{ DATABASE_URL: 'mysql://user:secret@db' }, /^DATABASE_URL must be a postgres:\/\/ address\.$/],
   [{ RATES_PRIMARY_URL: 'prices', RATES_FALLBACK_URL: 'file:///x' }, /PRIMARY.*\n.*FALLBACK/],
   [{ NODE_ENV: 'production' }, /^DATABASE_URL must be set in production/],
+  [
+    { NODE_ENV: 'production', DATABASE_URL: 'postgres://db', FIREBASE_PROJECT_ID: 'ours' },
+    /^MASTER_KEY must be set/,
+  ],
+  [{ MASTER_KEY: 'short' }, /^MASTER_KEY must be at least 32/],
   ...[
     { NODE_ENV: 'production', DATABASE_URL: 'postgres://db' },
     { HOST: '0.0.0.0' },

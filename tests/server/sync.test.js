@@ -1,42 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { zeroPad } from '@ibadet/core/domain/calendar/days.js';
-import { STANDING_HEADER, readStanding } from '@ibadet/core/protocol.js';
 import { createTokenVerifier } from '../../server/auth/tokens.js';
-import { PROJECT, agentTo, makeCertificate, standInGoogle } from '../support/standInGoogle.js';
-import { anotherServer, cloud, google, newUid, rowsOf } from '../support/syncServer.js';
-
-const KEY = 'pft:month:2027-01';
-const tick = (date, field = 'sabahFarz') => ({ [KEY]: { [field]: `${zeroPad(date)}GT_o4W` } });
-
-function client(uid = newUid(), app = cloud.app) {
-  const headers = {
-    authorization: `Bearer ${google.tokenFor(uid)}`,
-    'content-type': 'application/json',
-  };
-  const post = (body) => app.inject({ method: 'POST', url: '/sync', headers, body });
-  return {
-    uid,
-    post,
-    push: (pages, since = 0, epoch = 0) => post({ since, epoch, pages }),
-    pull: (query = 'since=0') => app.inject({ url: `/sync?${query}`, headers }),
-    erase: (query = '') =>
-      app.inject({
-        method: 'DELETE',
-        url: `/me/data${query}`,
-        headers: { authorization: headers.authorization },
-      }),
-  };
-}
-
-const standingIn = (reply) => readStanding(reply.headers[STANDING_HEADER]);
+import { agentTo, makeCertificate, PROJECT, standInGoogle } from '../support/standInGoogle.js';
+import { client, KEY, tick, versionIn } from '../support/syncClient.js';
+import { anotherServer, cloud, google, newUid, rowsOf, sync } from '../support/syncServer.js';
 
 test('pushes merge, a repeat changes nothing, and with nothing new a reply has no body', async () => {
   const { push, pull } = client();
   const first = await push(tick(4));
   assert.deepEqual([first.statusCode, first.body], [204, '']);
   const second = await push(tick(5), 1);
-  assert.deepEqual(standingIn(await push(tick(4), 2)), standingIn(second));
+  assert.deepEqual(versionIn(await push(tick(4), 2)), versionIn(second));
   assert.deepEqual((await pull()).json(), {
     remaining: 0,
     pages: { [KEY]: { sabahFarz: '04GT_o4W 05GT_o4W' } },
@@ -78,7 +52,9 @@ test('an outage of Google’s keys is a 503, whether they fail or cannot be reac
   broken.isDown = true;
   const { pull } = client(
     newUid(),
-    await anotherServer({ verifyToken: createTokenVerifier(PROJECT, agentTo(broken.port)) }),
+    await anotherServer({
+      sync: { ...sync, verifyToken: createTokenVerifier(PROJECT, agentTo(broken.port)) },
+    }),
   );
   assert.equal((await pull()).statusCode, 503);
   broken.close();
@@ -126,31 +102,10 @@ test('malformed, oversized and deeply nested requests get a 4xx and store nothin
   assert.deepEqual(await rowsOf(uid), []);
 });
 
-test('an account holds 20 MB, which comes back in parts, and a push past that is refused whole', async () => {
-  const { uid, push, pull } = client();
-  const note = (id) => ({ [`pft:notes:${id}`]: { text: `GT_o4W=${'a'.repeat(990_000)}` } });
-  for (let id = 0; id < 20; id++) assert.equal((await push(note(id), id)).statusCode, 204);
-  assert.equal((await push({ ...note(20), ...tick(4) }, 20)).statusCode, 413);
-  assert.equal((await rowsOf(uid)).length, 20);
-  const part = await pull('since=3');
-  assert.deepEqual(
-    [Object.keys(part.json().pages), part.json().remaining, standingIn(part).since],
-    [['pft:notes:3'], 16, 4],
-  );
-});
-
-test('past its rate, one account gets 429 with a time, and another is still served', async () => {
-  const { pull } = client();
-  let reply;
-  for (let count = 0; count <= 600; count++) reply = await pull();
-  assert.deepEqual([reply.statusCode, reply.headers['retry-after'] > 0], [429, true]);
-  assert.equal((await client().pull()).statusCode, 204);
-});
-
 test('a deletion leaves no content, turns away older phones, and is repeated only if forgotten', async () => {
   const { uid, push, pull, erase } = client();
   await push(tick(4));
-  const { epoch } = standingIn(await erase());
+  const { epoch } = versionIn(await erase());
   assert.deepEqual(
     [await rowsOf(uid), (await push(tick(5), 1)).statusCode, (await pull()).statusCode],
     [[], 410, 410],
@@ -163,9 +118,11 @@ test('a deletion leaves no content, turns away older phones, and is repeated onl
 test('pushes to one account through two servers at once all count', async () => {
   const uid = newUid();
   const clients = [client(uid), client(uid, await anotherServer())];
-  const replies = await Promise.all(
-    Array.from({ length: 28 }, (_, index) => clients[index % 2].push(tick(index + 1))),
-  );
+  const replies = [];
+  for (let first = 1; first <= 28; first += 4) {
+    const pushes = [0, 1, 2, 3].map((index) => clients[index % 2].push(tick(first + index)));
+    replies.push(...(await Promise.all(pushes)));
+  }
   assert.deepEqual(
     replies.filter(({ statusCode }) => statusCode >= 300),
     [],

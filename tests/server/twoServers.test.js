@@ -3,7 +3,7 @@ import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { STANDING_HEADER, readStanding } from '@ibadet/core/protocol.js';
+import { readVersion, REPLY_HEADERS } from '@ibadet/core/protocol.js';
 import { requesterFor } from '../../src/services/http.js';
 import { standInGoogle } from '../support/standInGoogle.js';
 
@@ -47,7 +47,7 @@ test(
       async function pull(server) {
         const reply = await send(server, `/sync?since=${since}`);
         if (!(reply?.status < 300)) return;
-        ({ since } = readStanding(reply.header(STANDING_HEADER)));
+        ({ since } = readVersion(reply.header(REPLY_HEADERS.version)));
         for (const { text } of Object.values(reply.json?.pages ?? {}))
           text.split(' ').forEach((record) => pulled.add(record));
       }

@@ -2,18 +2,23 @@ import { readBackup } from '@ibadet/core/journal/backupFile.js';
 import { splitTable } from '@ibadet/core/journal/tables.js';
 import * as fc from 'fast-check';
 import { selectJournal } from '../../src/store/journal.js';
-import { previewBackup } from '../../src/store/subjects/backup.js';
 import { selectDebts, selectPrayersOwed } from '../../src/store/subjects/debts.js';
+import { previewJoin } from '../../src/store/subjects/joinPreview.js';
+import { selectIsPartial } from '../../src/store/subjects/partial.js';
 import {
   selectNeedsGuide,
   selectSettings,
   selectTheme,
 } from '../../src/store/subjects/settings.js';
-import { PART, backupOf, begin, each, launch, loadText } from '../support/journal.js';
-import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
+import { selectZakat } from '../../src/store/subjects/zakat.js';
+import { backupOf, begin, each, launch, loadText, PART } from '../support/journal.js';
+import { sampleJournal } from '../support/sampleJournal.js';
+import { memoryStorage } from '../support/standIns.js';
+import { FIRST_DAY, perform, SEEDED, steps } from '../support/steps.js';
+import { assetOf } from '../support/zakat.js';
 
 const TODAY = '2027-01-05';
-const preview = (journal, text) => previewBackup(journal.state(), readBackup(text).value);
+const preview = (journal, text) => previewJoin(journal.state(), readBackup(text).value.pages);
 
 /** 1,000 sabah owed when it began three days ago, 300 made up since, and nothing missed. */
 async function oldPhone() {
@@ -32,7 +37,7 @@ test('any journal, saved and loaded on a new phone, has the same marks and count
       const journal = await begin(FIRST_DAY);
       run.forEach((action) => perform(journal, action));
       const fresh = await launch({ today: journal.state().today });
-      const [{ debt }] = preview(fresh, backupOf(journal)).outcomes;
+      const debt = preview(fresh, backupOf(journal)).debtAfter({});
       await loadText(fresh, backupOf(journal));
       const reopened = await fresh.restart();
       const shown = [selectJournal, selectSettings, selectDebts, selectNeedsGuide];
@@ -67,45 +72,106 @@ test('an older backup removes nothing newer, and asks nothing', async () => {
   const stored = journal.storage.dump();
   expect(preview(journal, text)).toMatchObject({
     addsNothing: true,
-    outcomes: [{ side: undefined }],
+    topics: [],
   });
   await loadText(journal, text);
   expect(journal.storage.dump()).toEqual(stored);
 });
 
-describe('when two journals first meet', () => {
+test('records that were deleted since are counted, and come back if that is asked for', async () => {
+  const journal = await oldPhone();
+  journal.zakat.setAsset('asset1', assetOf('gold', '24k', '100'));
+  const shown = () => [selectJournal, selectZakat].map(journal.select);
+  const [text, before] = [backupOf(journal), shown()];
+  journal.zakat.setAsset('asset1', null);
+  journal.setPart('2027-01-02', PART.vitir, false);
+  for (const _ of [1, 2]) journal.undoMakeUp('sabah');
+  expect(preview(journal, text).deletedCount).toBe(4);
+  await loadText(journal, text, undefined, { bringsBack: true });
+  expect([shown(), preview(journal, text).deletedCount]).toEqual([before, 0]);
+});
+
+describe('a backup that needs much room', () => {
+  let text;
+  beforeAll(async () => {
+    text = backupOf(
+      await launch({ storage: memoryStorage(sampleJournal({ years: 2, today: TODAY })) }),
+    );
+  });
+
+  test('is refused beforehand if it does not fit', async () => {
+    const journal = await begin(TODAY);
+    const stored = journal.storage.dump();
+    journal.storage.room = text.length / 2;
+    expect([await loadText(journal, text), journal.storage.dump()]).toEqual(['noRoom', stored]);
+  });
+
+  test('leaves the journal marked as partial if it stops half-way, until it is loaded again', async () => {
+    const journal = await begin(TODAY);
+    const { setItem } = journal.storage;
+    const failing = jest
+      .spyOn(journal.storage, 'setItem')
+      .mockImplementation((key, value) =>
+        key.includes('2026') ? Promise.reject(new Error('disk is full')) : setItem(key, value),
+      );
+    expect(await loadText(journal, text)).toBe('unsaved');
+    const again = await journal.restart();
+    expect(again.select(selectIsPartial)).toBe(true);
+    failing.mockRestore();
+    await loadText(again, text);
+    expect((await again.restart()).select(selectIsPartial)).toBe(false);
+  });
+});
+
+describe('when two journals are first joined', () => {
   test.each([
     ['own', 400],
     ['other', 700],
   ])(
-    'with 700 typed on the new phone, keeping the %s basis gives %i on both',
+    'with 700 typed on the new phone, keeping the %s starting debt gives %i on both',
     async (side, owed) => {
       const [old, fresh] = [await oldPhone(), await begin(TODAY)];
       const text = backupOf(old);
       fresh.setStartingDebt('sabah', 700);
-      expect(preview(fresh, text).outcomes.map(({ debt }) => debt.prayers)).toEqual([400, 700]);
+      expect(
+        ['own', 'other'].map((debts) => preview(fresh, text).debtAfter({ debts }).prayers),
+      ).toEqual([400, 700]);
       await loadText(fresh, text, side);
       const stored = fresh.storage.dump();
       await loadText(fresh, text);
       expect(fresh.storage.dump()).toEqual(stored);
-      expect(preview(old, backupOf(fresh)).outcomes).toHaveLength(1);
+      expect(preview(old, backupOf(fresh)).topics).toEqual([]);
       await loadText(old, backupOf(fresh));
       expect([fresh.owed().sabah, old.owed().sabah]).toEqual([owed, owed]);
     },
   );
 
-  test('a starting debt that only one has set is a choice too, and can be dropped', async () => {
-    const [old, fresh] = [await oldPhone(), await begin('2027-01-02')];
-    fresh.goTo(TODAY);
+  test('a starting debt that only one has holds, and so does the earlier beginning', async () => {
+    const [old, fresh] = [await oldPhone(), await begin(TODAY)];
     fresh.setPart(TODAY, PART.sabahFarz, true);
-    expect(preview(fresh, backupOf(old)).outcomes.map(({ debt }) => debt.prayers)).toEqual([
-      0, 700,
+    expect(preview(fresh, backupOf(old)).topics).toEqual([]);
+    await loadText(fresh, backupOf(old));
+    expect([fresh.owed(), fresh.select(selectSettings).trackingStart]).toEqual([
+      old.owed(),
+      '2027-01-02',
     ]);
-    await loadText(fresh, backupOf(old), 'own');
-    expect(fresh.owed()).toEqual(each(0));
   });
 
-  test('a phone that holds nothing takes the file’s basis, even over a debt typed and cleared', async () => {
+  test.each([
+    ['2027-01-01', [], '2027-01-01'],
+    ['2027-01-04', ['start'], '2027-01-02'],
+  ])(
+    'a chosen start of %s is asked about only if it passes the other’s records',
+    async (chosen, topics, start) => {
+      const [old, fresh] = [await oldPhone(), await begin(TODAY)];
+      await fresh.setTrackingStart(chosen);
+      expect(preview(fresh, backupOf(old)).topics).toEqual(topics);
+      await loadText(fresh, backupOf(old), 'other');
+      expect(fresh.select(selectSettings).trackingStart).toBe(start);
+    },
+  );
+
+  test('a phone that holds nothing takes the file’s figures, even over a debt typed and cleared', async () => {
     const [old, fresh] = [await oldPhone(), await begin(TODAY)];
     fresh.setStartingDebt('sabah', 5);
     fresh.setStartingDebt('sabah', 0);

@@ -1,7 +1,7 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { BIT } from '@ibadet/core/domain/prayer/prayers.js';
 import { selectNeedsGuide } from '../../src/store/subjects/settings.js';
-import { PART, backupOf, begin, each, launch, loadText } from '../support/journal.js';
+import { backupOf, begin, each, launch, loadText, PART } from '../support/journal.js';
 
 const TODAY = '2027-01-05';
 const [DECEMBER, JANUARY] = ['pft:month:2026-12', 'pft:month:2027-01'];
@@ -31,7 +31,7 @@ describe('a locked key', () => {
     journal.tickAllDue('2026-12-25');
     journal.tickAllDue('2027-01-01');
     const reopened = await journal.restart();
-    expect(journal.state()).toMatchObject({ locked: { [DECEMBER]: fault }, editRefused: true });
+    expect(journal.state()).toMatchObject({ locked: { [DECEMBER]: fault }, editRefused: 'locked' });
     expect(journal.storage.dump()[DECEMBER]).toBe(text);
     expect(reopened.owed()).toEqual(each(3));
   });

@@ -11,6 +11,10 @@ async function failingWith(status, retryAfter) {
   const times = [];
   const journal = await begin(TODAY, 'male', {
     clock: { now: () => Date.now(), offsetAt: () => 180 },
+    setTimer(fire, ms) {
+      const timer = setTimeout(fire, ms);
+      return () => clearTimeout(timer);
+    },
     auth: { signIn: async () => ({ value: user }), currentUser: async () => user },
     async request() {
       times.push(Date.now());

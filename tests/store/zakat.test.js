@@ -9,7 +9,7 @@ import {
   selectZakat,
 } from '../../src/store/subjects/zakat.js';
 import { backupOf, begin, launch, loadText } from '../support/journal.js';
-import { NOTE, OLD, assetOf, ratesAt } from '../support/zakat.js';
+import { assetOf, NOTE, OLD, ratesAt } from '../support/zakat.js';
 
 const TODAY = '2027-01-05';
 
@@ -117,4 +117,12 @@ test('prices that arrive leave an undo on show', async () => {
   journal.goTo(TODAY, 14);
   await journal.zakat.refreshRates();
   expect(journal.state().toast).toEqual({ text: 'silindi' });
+});
+
+test('assets stop at 1.5 MB, well inside the server’s page, and can still be shortened', async () => {
+  const journal = await begin('2027-01-05');
+  const long = assetOf('gold', '24k', '1', OLD, { note: 'ğ'.repeat(100_000) });
+  const added = ['a', 'b', 'c'].map((id) => journal.zakat.setAsset(id, long));
+  expect([added, journal.state().editRefused]).toEqual([[true, true, false], 'zakatFull']);
+  expect(journal.zakat.setAsset('a', { ...long, note: '' })).toBe(true);
 });

@@ -1,15 +1,20 @@
 import { createHash } from 'node:crypto';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { entryOf } from '@ibadet/core/domain/entries/entries.js';
-import { OGLE_INSTEAD_OF_CUMA, TIMES, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
+import { OGLE_INSTEAD_OF_CUMA, partsOf, TIMES } from '@ibadet/core/domain/prayer/prayers.js';
 import { readBackup, writeBackup } from '@ibadet/core/journal/backupFile.js';
 import { createStore } from '../../src/store/createStore.js';
 import { selectJournal } from '../../src/store/journal.js';
-import { previewBackup } from '../../src/store/subjects/backup.js';
 import { selectCalendar } from '../../src/store/subjects/calendar.js';
 import { selectDebts } from '../../src/store/subjects/debts.js';
 import { zakatActions } from '../../src/store/subjects/zakat.js';
-import { manualClock, memoryStorage, seededIds, unaskedNotifier } from './standIns.js';
+import {
+  manualClock,
+  manualTimers,
+  memoryStorage,
+  seededIds,
+  unaskedNotifier,
+} from './standIns.js';
 
 /** Every toggle, by id; `ogleInstead` is the quieter one on a man's Friday. */
 export const PART = {
@@ -31,6 +36,7 @@ export async function launch({
   ...services
 } = {}) {
   const errors = [];
+  const timers = manualTimers(clock);
   const store = createStore({
     storage,
     clock,
@@ -39,6 +45,7 @@ export async function launch({
     sha256: async (text) => createHash('sha256').update(text).digest('hex'),
     logError: (error) => errors.push(error),
     onAppStateChange: () => () => {},
+    setTimer: timers.setTimer,
     ...services,
   });
   await store.actions.load();
@@ -63,6 +70,21 @@ export async function launch({
       clock.set(day, newHour);
       store.actions.readClock();
     },
+    /** Leaves the app running for `ms`, in steps of `stepMs`, with no tap. */
+    async wait(ms, stepMs = Math.min(ms, 30_000)) {
+      for (let waited = 0; waited < ms; waited += stepMs) {
+        clock.advance(stepMs);
+        await this.catchUp();
+      }
+    },
+    /** Does all that has fallen due by the clock. */
+    async catchUp() {
+      store.actions.readClock();
+      do await store.syncEngine.idle();
+      while (timers.fireDue());
+    },
+    leave: () => store.syncEngine.noteAppState(false),
+    comeBack: () => (store.actions.readClock(), store.syncEngine.noteAppState(true)),
     async restart() {
       await store.actions.settled();
       return launch({ storage, clock, ...services });
@@ -81,12 +103,9 @@ export async function begin(today, gender = 'male', services = {}) {
 /** The text of the backup file that a journal would save now. */
 export const backupOf = (journal) => writeBackup(journal.state().pages, journal.state().today);
 
-/** Loads a backup file, keeping the basis of `side` if there is a choice. */
-export function loadText(journal, text, side) {
-  const backup = readBackup(text).value;
-  const { outcomes } = previewBackup(journal.state(), backup);
-  return journal.loadBackup(backup, outcomes.length > 1 ? side : outcomes[0].side);
-}
+/** Loads a backup file. Where the journals dispute a figure, that of `side` holds. */
+export const loadText = (journal, text, side, more) =>
+  journal.loadBackup(readBackup(text).value, { debts: side, start: side, ...more });
 
 export const each = (count, fast = 0) => ({
   sabah: count,

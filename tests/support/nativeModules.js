@@ -13,6 +13,7 @@ export function resetNative() {
     timeZone: 'UTC',
     haptics: [],
     datePicker: null,
+    networkListeners: new Set(),
     /** File operations left until the process is killed. */
     stepsLeft: Infinity,
   });
@@ -108,6 +109,13 @@ export const datePicker = {
   __esModule: true,
   default: showPicker,
   DateTimePickerAndroid: { open: showPicker },
+};
+
+export const network = {
+  addNetworkStateListener(listener) {
+    native.networkListeners.add(listener);
+    return { remove: () => native.networkListeners.delete(listener) };
+  },
 };
 
 export const localization = { getCalendars: () => [{ timeZone: native.timeZone }] };

@@ -23,6 +23,7 @@ jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPi
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);
 jest.mock('expo-localization', () => require('./nativeModules.js').localization);
+jest.mock('expo-network', () => require('./nativeModules.js').network);
 jest.mock('expo-notifications', () => require('./notificationsDouble.js').notifications);
 jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
 

@@ -13,6 +13,7 @@ export function androidStore(disk, { openFails = false } = {}) {
     multiGet: async (keys) => keys.map((key) => [key, disk.database.get(key) ?? null]),
     getItem: async (key) => disk.database.get(key) ?? null,
     setItem: async (key, text) => void disk.database.set(key, text),
+    multiRemove: async (keys) => keys.forEach((key) => disk.database.delete(key)),
   };
 }
 
@@ -52,6 +53,14 @@ export function iosStore(disk) {
       }
       manifest[key] = isInline ? text : null;
       if (failures.manifestWrites) throw new Error('Failed to write manifest file.');
+      disk.manifest = JSON.stringify(manifest);
+    },
+    async multiRemove(keys) {
+      for (const key of keys) {
+        delete manifest[key];
+        disk.files.delete(key);
+        cache.delete(key);
+      }
       disk.manifest = JSON.stringify(manifest);
     },
   };

@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createInterface } from 'node:readline';
 
+export const TEST_MASTER_KEY = 'a master key that only the tests use';
+
 const quote = (Buying) => ({ Type: 'Gold', Change: 0, Buying, Selling: Buying * 1.01 });
 
 /** In the shape of Truncgil's v4 reply. `time` is Istanbul's. */
@@ -51,6 +53,7 @@ export async function startServer(source, settings, main = 'server/main.js') {
     DATABASE_URL: '',
     HOST: '',
     FIREBASE_PROJECT_ID: '',
+    MASTER_KEY: '',
     PORT: '0',
     RATES_PRIMARY_URL: source.url,
     RATES_FALLBACK_URL: source.url,

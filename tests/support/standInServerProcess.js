@@ -4,14 +4,20 @@ import { tmpdir } from 'node:os';
 import { buildApp } from '../../server/app.js';
 import { createTokenVerifier } from '../../server/auth/tokens.js';
 import { openDatabase } from '../../server/database/database.js';
-import { PROJECT, agentTo } from './standInGoogle.js';
+import { openDatabaseKey } from '../../server/encryption/masterKey.js';
+import { agentTo, PROJECT } from './standInGoogle.js';
+import { TEST_MASTER_KEY } from './standInServer.js';
 
+const database = await openDatabase({ DATABASE_URL: 'postgres://' }, assert.ifError);
 const app = await buildApp({
-  database: await openDatabase({ DATABASE_URL: 'postgres://' }, assert.ifError),
+  database,
   sources: [],
   accountRate: 1e9,
   webDir: tmpdir(),
-  verifyToken: createTokenVerifier(PROJECT, agentTo(Number(process.argv[2]))),
+  sync: {
+    verifyToken: createTokenVerifier(PROJECT, agentTo(Number(process.argv[2]))),
+    databaseKey: await openDatabaseKey(database, TEST_MASTER_KEY),
+  },
 });
 process.on('message', () => (globalThis.gc?.(), process.send(process.memoryUsage())));
 process.send(await app.listen({ host: '127.0.0.1', port: 0 }));

@@ -6,10 +6,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import { parseJson } from '@ibadet/core/journal/json.js';
+import { DEVICE_HEADER } from '@ibadet/core/protocol.js';
 import { buildApp } from '../../server/app.js';
 import { createTokenVerifier } from '../../server/auth/tokens.js';
 import { openDatabase } from '../../server/database/database.js';
-import { PROJECT, agentTo, standInGoogle } from './standInGoogle.js';
+import { openDatabaseKey } from '../../server/encryption/masterKey.js';
+import { agentTo, PROJECT, standInGoogle } from './standInGoogle.js';
+import { TEST_MASTER_KEY } from './standInServer.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'sync-'));
 export const [database, google] = await Promise.all([
@@ -19,10 +22,13 @@ export const [database, google] = await Promise.all([
   ),
   standInGoogle(),
 ]);
-const verifyToken = createTokenVerifier(PROJECT, agentTo(google.port));
+export const sync = {
+  verifyToken: createTokenVerifier(PROJECT, agentTo(google.port)),
+  databaseKey: await openDatabaseKey(database, TEST_MASTER_KEY),
+};
 
 export const anotherServer = (services) =>
-  buildApp({ database, sources: [], webDir: folder, verifyToken, ...services });
+  buildApp({ database, sources: [], webDir: folder, sync, ...services });
 
 export const cloud = { app: await anotherServer() };
 
@@ -35,9 +41,12 @@ after(async () => {
 export const newUid = () => randomUUID();
 
 export const rowsOf = async (uid) =>
-  (await database.query('select key, body from pages where uid = $1 order by key', [uid])).rows;
+  (await database.query('select key, sealed from pages where uid = $1 order by key', [uid])).rows;
 
-/** Takes a backup of one account. @returns what restores it */
+/**
+ * Takes a backup of one account.
+ * @returns what restores it
+ */
 export async function backUp(uid) {
   const dumps = [];
   for (const table of ['accounts', 'pages']) {
@@ -59,11 +68,11 @@ export async function backUp(uid) {
 }
 
 /**
- * The services of a phone that talks to `cloud.app`. Signing in takes the uid as its address.
+ * The services of a phone that talks to `server.app`. Signing in takes the uid as its address.
  * `faults` says what befalls its next requests: `lost`, `replyLost`, `expired`, `ok` or a status.
  */
-export function connection() {
-  const line = { requests: [], faults: [], user: null, refreshes: 0 };
+export function connection(server = cloud) {
+  const line = { requests: [], faults: [], isOffline: false, user: null, refreshes: 0 };
 
   function userOf(uid) {
     let token = google.tokenFor(uid);
@@ -81,16 +90,16 @@ export function connection() {
       currentUser: async () => line.user,
       signOut: async () => (line.user = null),
     },
-    async request(url, { method = 'GET', token, body }) {
-      const fault = line.faults.shift();
+    async request(url, { method = 'GET', token, device, body }) {
+      const fault = line.isOffline ? 'lost' : line.faults.shift();
       line.requests.push({ method, url, body });
       if (fault === 'lost') throw new TypeError('Failed to fetch.');
       if (typeof fault === 'number') return { status: fault, header: () => null };
-      const reply = await cloud.app.inject({
+      const reply = await server.app.inject({
         method,
         url,
         body,
-        headers: { authorization: `Bearer ${token}` },
+        headers: { authorization: `Bearer ${token}`, [DEVICE_HEADER]: device },
       });
       if (fault === 'replyLost') throw new TypeError('Failed to fetch.');
       return {

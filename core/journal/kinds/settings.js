@@ -20,7 +20,7 @@ import { defineField, oneOf } from '../fields.js';
  */
 
 /** @param {string} value */
-const isLikelyDay = (value) => /^(19|2[01])/.test(value) && isDay(value);
+export const isLikelyDay = (value) => /^(19|2[01])/.test(value) && isDay(value);
 
 const FIELDS = {
   gender: defineField('gender', oneOf(GENDERS)),
@@ -33,10 +33,16 @@ const FIELDS = {
 /** The day on which a journal was begun, under that journal's id. Merged journals have several. */
 const BEGUN = defineField('begun', isLikelyDay);
 
-/** @param {Page} page @returns {Day | null} the start that the user set, if any */
+/**
+ * @param {Page} page
+ * @returns {Day | null} the start that the user set, if any
+ */
 export const readChosenStart = (page) => FIELDS.trackingStart.read(page);
 
-/** @param {Page} page @returns {Settings} */
+/**
+ * @param {Page} page
+ * @returns {Settings}
+ */
 export function readSettings(page) {
   const [firstBegun = null] = BEGUN.list(page)
     .map(({ value }) => value)
@@ -50,11 +56,20 @@ export function readSettings(page) {
   };
 }
 
-/** The ids of the journals that have been merged into this one, and its own. @param {Page} page */
+/**
+ * The ids of the journals that have been merged into this one, and its own.
+ * @param {Page} page
+ */
 export const readJournalIds = (page) => BEGUN.list(page).map(({ id }) => id);
 
-/** @param {keyof Settings} name @param {string | null} value */
+/**
+ * @param {keyof Settings} name
+ * @param {string | null} value
+ */
 export const editSetting = (name, value) => FIELDS[name].set(value);
 
-/** @param {string} journalId @param {Day} day */
+/**
+ * @param {string} journalId
+ * @param {Day} day
+ */
 export const beginJournal = (journalId, day) => BEGUN.set(day, journalId);

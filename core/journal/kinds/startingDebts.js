@@ -6,7 +6,10 @@ import { defineFields } from '../fields.js';
  * @import { Page } from '../pages.js'
  */
 
-const FIELDS = defineFields(DEBT_KINDS, (count) => /^\d{1,5}$/.test(count));
+/** @param {string} count */
+export const isStartingDebt = (count) => /^\d{1,5}$/.test(count);
+
+const FIELDS = defineFields(DEBT_KINDS, isStartingDebt);
 
 /** @param {Page} page */
 export const readStartingDebts = (page) =>
@@ -14,5 +17,8 @@ export const readStartingDebts = (page) =>
     Object.fromEntries(DEBT_KINDS.map((kind) => [kind, Number(FIELDS[kind].read(page))]))
   );
 
-/** @param {DebtKind} kind @param {number} count */
+/**
+ * @param {DebtKind} kind
+ * @param {number} count
+ */
 export const editStartingDebt = (kind, count) => FIELDS[kind].set(count ? String(count) : null);

@@ -1,9 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { accountText } from '../../strings/account.js';
-import { backupText } from '../../strings/backup.js';
 import { Field } from '../forms/Field.js';
 import { OptionList } from '../forms/OptionList.js';
-import { Button } from '../ui/Button.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 
@@ -19,27 +17,29 @@ const OPTIONS = /** @type {Answer[]} */ (['afresh', 'upload']).map((value) => ({
  * @param {object} props
  * @param {string} props.owner
  * @param {string} props.newcomer
- * @param {'inCloud' | 'saved' | null} props.safety Where else the journal is. Without that, it cannot be removed.
- * @param {() => void} props.onSaveBackup
  * @param {(answer: Answer) => Promise<boolean>} props.onAnswer
  * @param {() => void} props.onClose
  */
-export function NewcomerDialog({ owner, newcomer, safety, onSaveBackup, onAnswer, onClose }) {
+export function NewcomerDialog({ owner, newcomer, onAnswer, onClose }) {
   const [answer, setAnswer] = useState(/** @type {Answer | null} */ (null));
   const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
+  const isAnswering = useRef(false);
 
   async function confirm() {
     if (!answer) return setError(accountText.chooseAnswer);
-    if (answer === 'afresh' && !safety) return setError(accountText.notInCloud);
-    if (!(await onAnswer(answer))) setError(accountText.notRemoved);
+    if (isAnswering.current) return;
+    isAnswering.current = true;
+    if (!(await onAnswer(answer))) setError(accountText.failures.noRoom);
+    isAnswering.current = false;
   }
 
-  const hints = { inCloud: accountText.isInCloud, saved: accountText.isSaved };
+  const close = () => isAnswering.current || onClose();
+
   return (
-    <Dialog title={accountText.newcomerTitle} onClose={onClose}>
+    <Dialog title={accountText.newcomerTitle} onClose={close}>
       <Field
         label={accountText.newcomerBody(owner, newcomer)}
-        hint={safety ? hints[safety] : accountText.notInCloud}
+        hint={accountText.nothingErased}
         hintLines={2}
         error={error}
       >
@@ -53,16 +53,7 @@ export function NewcomerDialog({ owner, newcomer, safety, onSaveBackup, onAnswer
           }}
         />
       </Field>
-      <Button
-        kind="tonal"
-        icon="tray-arrow-down"
-        label={backupText.save}
-        onPress={() => {
-          setError(undefined);
-          onSaveBackup();
-        }}
-      />
-      <DialogActions onConfirm={confirm} onCancel={onClose} />
+      <DialogActions onConfirm={confirm} onCancel={close} />
     </Dialog>
   );
 }

@@ -3,29 +3,33 @@ import { backupText } from '../../strings/backup.js';
 import { debtText } from '../../strings/debt.js';
 import { Field } from '../forms/Field.js';
 import { OptionList } from '../forms/OptionList.js';
+import { SwitchRow } from '../forms/SwitchRow.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 import { FigureList } from '../ui/FigureList.js';
 import { InlineNote } from '../ui/InlineNote.js';
 import { Text } from '../ui/Text.js';
 
-/** @import { Side } from '@ibadet/core/journal/meeting.js' */
+/** @import { JoinAnswer, JoinPreview } from '../../store/subjects/joinPreview.js' */
+
+const SIDES = /** @type {const} */ (['own', 'other']);
 
 /**
  * Shows what another journal holds and what it does to the debt, and asks before joining it.
  * @param {object} props
- * @param {import('../../store/subjects/backup.js').BackupPreview} props.preview
- * @param {{ title: string, contents: string, merges: string, other: string }} props.words
- * @param {string | null} [props.damagedParts] The names of the parts that have unsound records.
- * @param {(side: Side | undefined) => void} props.onConfirm
+ * @param {JoinPreview} props.preview
+ * @param {{ title: string, contents: string, other: string }} props.words
+ * @param {string[]} [props.warnings]
+ * @param {boolean} [props.mayBringBack] Whether to offer what has been deleted since.
+ * @param {(answer: JoinAnswer) => void} props.onConfirm
  * @param {() => void} props.onClose
  */
-export function JoinDialog({ preview, words, damagedParts, onConfirm, onClose }) {
-  const { zakat, before, outcomes, addsNothing } = preview;
-  const [side, setSide] = useState(/** @type {Side | undefined} */ (undefined));
+export function JoinDialog({ preview, words, warnings = [], mayBringBack, onConfirm, onClose }) {
+  const { zakat, before, topics, disputes, debtAfter, addsNothing, deletedCount } = preview;
+  const [answer, setAnswer] = useState(/** @type {JoinAnswer} */ ({}));
   const [triedToConfirm, setTriedToConfirm] = useState(false);
-  const mustChoose = outcomes.length > 1;
-  const outcome = mustChoose ? outcomes.find((candidate) => candidate.side === side) : outcomes[0];
+  const isAnswered = topics.every((topic) => answer[topic]);
+  const offersDeleted = mayBringBack && deletedCount > 0;
 
   return (
     <Dialog title={words.title} onClose={onClose}>
@@ -33,37 +37,57 @@ export function JoinDialog({ preview, words, damagedParts, onConfirm, onClose })
         {words.contents}
         {backupText.zakatContents(zakat)}
       </Text>
-      {damagedParts && <InlineNote kind="error">{backupText.damaged(damagedParts)}</InlineNote>}
-      {mustChoose ? (
-        <Field
-          label={backupText.whichBasis}
-          hint={words.merges}
-          error={triedToConfirm && !outcome ? backupText.chooseBasis : undefined}
-        >
+      {warnings.map((warning) => (
+        <InlineNote key={warning} kind="error">
+          {warning}
+        </InlineNote>
+      ))}
+      {topics.map((topic) => (
+        <Field key={topic} label={backupText.topics[topic]}>
           <OptionList
-            label={backupText.whichBasis}
-            options={outcomes.map((option) => ({
-              value: option.side,
-              label: option.side === 'other' ? words.other : backupText.onDevice,
-              hint: backupText.basis(option),
+            label={backupText.topics[topic]}
+            options={SIDES.map((side) => ({
+              value: side,
+              label: side === 'other' ? words.other : backupText.onDevice,
+              hint: backupText.option(
+                topic,
+                disputes[side],
+                debtAfter({ ...answer, [topic]: side }),
+              ),
             }))}
-            value={side}
-            onChoose={setSide}
+            value={answer[topic]}
+            onChoose={(side) => setAnswer({ ...answer, [topic]: side })}
           />
         </Field>
+      ))}
+      {offersDeleted && (
+        <SwitchRow
+          label={backupText.bringBack}
+          hint={backupText.deletedSince(deletedCount)}
+          on={Boolean(answer.bringsBack)}
+          onChange={(bringsBack) => setAnswer({ ...answer, bringsBack })}
+        />
+      )}
+      {topics.length > 0 ? (
+        <InlineNote>{backupText.loserReplaced}</InlineNote>
       ) : (
         <>
           <FigureList
             figures={[
-              [debtText.prayerDebt, debtText.change(before.prayers, outcomes[0].debt.prayers)],
-              [debtText.fastDebt, debtText.change(before.fasts, outcomes[0].debt.fasts)],
+              [debtText.prayerDebt, debtText.change(before.prayers, debtAfter(answer).prayers)],
+              [debtText.fastDebt, debtText.change(before.fasts, debtAfter(answer).fasts)],
             ]}
           />
-          <InlineNote>{addsNothing ? backupText.addsNothing : words.merges}</InlineNote>
+          <InlineNote>
+            {addsNothing && !offersDeleted ? backupText.addsNothing : backupText.merges}
+          </InlineNote>
         </>
       )}
+      {triedToConfirm && !isAnswered && (
+        <InlineNote kind="error">{backupText.chooseOne}</InlineNote>
+      )}
       <DialogActions
-        onConfirm={() => (outcome ? onConfirm(outcome.side) : setTriedToConfirm(true))}
+        onConfirm={() => (isAnswered ? onConfirm(answer) : setTriedToConfirm(true))}
         onCancel={onClose}
       />
     </Dialog>

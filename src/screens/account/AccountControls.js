@@ -10,55 +10,58 @@ import { selectAccount } from '../../store/subjects/account.js';
 import { selectNeedsGuide } from '../../store/subjects/settings.js';
 import { accountText } from '../../strings/account.js';
 import { common } from '../../strings/common.js';
-import { useOneAtATime } from '../useOneAtATime.js';
 import { SignIn } from './SignIn.js';
+import { SignOut } from './SignOut.js';
 
 /** Signing in, the state of sync, and the ways out. The guide has only the first two.
  * @param {{ restoreOnly?: boolean }} props */
 export function AccountControls({ restoreOnly }) {
-  const actions = useActions();
   const account = useSelect(selectAccount);
-  const needsGuide = useSelect(selectNeedsGuide);
-  const status = useSyncStatus((current) => current);
-  const [deletion, setDeletion] = useState(/** @type {'asked' | 'failed' | null} */ (null));
-
-  const signOut = useOneAtATime(async () => {
-    setDeletion(null);
-    await actions.signOut();
-    actions.showToast({ text: accountText.signedOut });
-  });
-
-  async function deleteCloudData() {
-    if (await actions.deleteCloudData()) setDeletion('failed');
-    else actions.showToast({ text: accountText.deleted });
-  }
-
-  function syncNow() {
-    setDeletion(null);
-    actions.syncNow();
-  }
+  const hasLapsed = useSyncStatus(({ problem }) => problem === 'signInAgain');
 
   if (!account || !isSignedIn(account))
     return <SignIn hint={restoreOnly ? accountText.restoreHint : accountText.hint} />;
-  const signOutButton = (
-    <Button kind="tonal" label={accountText.signOut} onPress={signOut} style={styles.button} />
-  );
-  if (status.problem === 'signInAgain') {
+  if (hasLapsed) {
     return (
       <>
         <SignIn hint={accountText.hint} error={accountText.problems.signInAgain} />
-        <Row>{signOutButton}</Row>
+        <Row>
+          <SignOut style={styles.button} />
+        </Row>
       </>
     );
+  }
+  // The records that have not come yet exist only in the cloud.
+  return <SignedIn email={account.email} mayDelete={!restoreOnly && !account.isRestoring} />;
+}
+
+/** @param {{ email: string, mayDelete: boolean }} props */
+function SignedIn({ email, mayDelete }) {
+  const actions = useActions();
+  const needsGuide = useSelect(selectNeedsGuide);
+  const status = useSyncStatus((current) => current);
+  const [isAsking, setAsking] = useState(false);
+  const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
+
+  async function deleteCloudData() {
+    const problem = await actions.deleteCloudData();
+    if (!problem) actions.showToast({ text: accountText.deleted });
+    else
+      setError(
+        ['noRoom', 'storage'].includes(problem) ? accountText.notCopied : accountText.notDeleted,
+      );
+  }
+
+  function syncNow() {
+    setError(undefined);
+    actions.syncNow();
   }
 
   return (
     <View>
       <SyncSummary
-        email={account.email}
-        status={status}
+        {...{ email, status, error }}
         doneText={needsGuide ? accountText.nothingFound : accountText.upToDate}
-        error={deletion === 'failed' ? accountText.notDeleted : undefined}
       >
         <Row>
           <Button
@@ -68,18 +71,17 @@ export function AccountControls({ restoreOnly }) {
             onPress={syncNow}
             style={styles.button}
           />
-          {signOutButton}
+          <SignOut style={styles.button} />
         </Row>
       </SyncSummary>
-      {/* The records that have not come yet exist only in the cloud. */}
-      {!restoreOnly && !account.isRestoring && (
-        <Button kind="plain" label={accountText.deleteCloud} onPress={() => setDeletion('asked')} />
+      {mayDelete && (
+        <Button kind="plain" label={accountText.deleteCloud} onPress={() => setAsking(true)} />
       )}
-      {deletion === 'asked' && (
+      {isAsking && (
         <QuestionDialog
           {...accountText.deleteQuestion}
           answers={[{ label: common.confirm, onPress: deleteCloudData }]}
-          onClose={() => setDeletion(null)}
+          onClose={() => setAsking(false)}
         />
       )}
     </View>

@@ -7,14 +7,15 @@ import { Button } from '../../components/ui/Button.js';
 import { Row } from '../../components/ui/Row.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectAccount } from '../../store/subjects/account.js';
-import { previewBackup } from '../../store/subjects/backup.js';
+import { previewJoin } from '../../store/subjects/joinPreview.js';
 import { backupText } from '../../strings/backup.js';
 import { nameKeys } from '../../strings/problems.js';
 import { useOneAtATime } from '../useOneAtATime.js';
+import { AcceptPartial } from './AcceptPartial.js';
 
 /**
  * @import { Backup } from '@ibadet/core/journal/backupFile.js'
- * @import { Side } from '@ibadet/core/journal/meeting.js'
+ * @import { JoinAnswer } from '../../store/subjects/joinPreview.js'
  */
 
 /** @typedef {{ status?: string, error?: string }} Result */
@@ -23,6 +24,12 @@ import { useOneAtATime } from '../useOneAtATime.js';
 const DOWNLOAD_PAUSE_MS = 700;
 
 const WHERE_KEPT = Platform.OS === 'web' ? backupText.keptInBrowser : backupText.keptOnPhone;
+
+const LOAD_RESULTS = {
+  loaded: { status: backupText.loaded },
+  unsaved: { error: backupText.loadedUnsaved },
+  noRoom: { error: backupText.noRoom },
+};
 
 /** Saving and loading the backup file, in Settings and in the guide.
  * @param {{ loadOnly?: boolean }} props */
@@ -34,10 +41,11 @@ export function BackupControls({ loadOnly }) {
 
   const save = useOneAtATime(async () => {
     setResult(null);
-    const name = await actions.saveBackup();
-    if (!name) setResult({ error: backupText.saveFailed });
+    const file = await actions.offerBackup();
+    if (!file) setResult({ error: backupText.saveFailed });
+    else if (file.isPartial) setResult({ error: backupText.savedPartial });
     // A share sheet does not tell whether the user went on to save the file.
-    else if (Platform.OS === 'web') setResult({ status: backupText.downloading(name) });
+    else if (Platform.OS === 'web') setResult({ status: backupText.downloading(file.name) });
   }, DOWNLOAD_PAUSE_MS);
 
   const pick = useOneAtATime(async () => {
@@ -47,11 +55,13 @@ export function BackupControls({ loadOnly }) {
     else if (file) setPicked(file.value);
   });
 
-  /** @param {Backup} backup @param {Side | undefined} side */
-  async function load(backup, side) {
+  /**
+   * @param {Backup} backup
+   * @param {JoinAnswer} answer
+   */
+  async function load(backup, answer) {
     setPicked(null);
-    const isStored = await actions.loadBackup(backup, side);
-    setResult(isStored ? { status: backupText.loaded } : { error: backupText.loadedUnsaved });
+    setResult(LOAD_RESULTS[await actions.loadBackup(backup, answer)]);
   }
 
   return (
@@ -81,10 +91,11 @@ export function BackupControls({ loadOnly }) {
           />
         </Row>
       </Field>
+      {!loadOnly && <AcceptPartial />}
       {picked && (
         <LivePreview
           backup={picked}
-          onConfirm={(side) => load(picked, side)}
+          onConfirm={(answer) => load(picked, answer)}
           onClose={() => setPicked(null)}
         />
       )}
@@ -93,18 +104,20 @@ export function BackupControls({ loadOnly }) {
 }
 
 /** Follows the journal, which midnight or another tab may change while the question is open.
- * @param {{ backup: Backup, onConfirm: (side: Side | undefined) => void, onClose: () => void }} props */
+ * @param {{ backup: Backup, onConfirm: (answer: JoinAnswer) => void, onClose: () => void }} props */
 function LivePreview({ backup, ...handlers }) {
   const state = useSelect((current) => current);
-  const preview = useMemo(() => previewBackup(state, backup), [state, backup]);
-  const damagedParts = backup.damagedKeys.length > 0 ? nameKeys(backup.damagedKeys) : null;
+  const preview = useMemo(() => previewJoin(state, backup.pages), [state, backup]);
+  const warnings = [
+    ...(backup.isPartial ? [backupText.partialFile] : []),
+    ...(backup.damagedKeys.length > 0 ? [backupText.damaged(nameKeys(backup.damagedKeys))] : []),
+  ];
   const words = {
     title: backupText.loadTitle,
     contents: backupText.contents(backupText.inFile(backup.savedOn), preview.summary),
-    merges: backupText.merges,
     other: backupText.inBackup,
   };
-  return <JoinDialog preview={preview} words={words} damagedParts={damagedParts} {...handlers} />;
+  return <JoinDialog {...{ preview, words, warnings }} mayBringBack {...handlers} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 10 } });

@@ -9,14 +9,14 @@ import { dayText } from '../../strings/day.js';
 /** Says that a day has not come. If a wrong clock left records on it, it offers to clear them.
  * @param {{ day: import('@ibadet/core/domain/calendar/days.js').Day }} props */
 export function DayAheadNote({ day }) {
-  const { clearDay, showToast } = useActions();
+  const { clearDay, confirmChange } = useActions();
   const entry = useSelect((state) => selectEntry(state, day));
   const isCounted = day < firstUncountedDay(useToday());
   if (!isMarked(entry)) return <InlineNote kind="highlight">{dayText.future}</InlineNote>;
 
   function clear() {
     const undo = clearDay(day);
-    if (undo) showToast({ text: dayText.cleared(day), undo });
+    if (undo) confirmChange({ text: dayText.cleared(day), undo });
   }
 
   const makeUps = countMakeUps(entry);

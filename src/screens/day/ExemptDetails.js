@@ -29,14 +29,14 @@ export function ExemptDetailsRow({ day, onPress }) {
 
 /** @param {{ day: Day, onClose: () => void }} props */
 export function LiveExemptDetails({ day, onClose }) {
-  const { setExemptDetails, showToast } = useActions();
+  const { setExemptDetails, confirmChange } = useActions();
   return (
     <ExemptDetailsDialog
       entry={useSelect((state) => selectEntry(state, day))}
       edges={useEdges(day)}
       onSave={(details) => {
         const undo = setExemptDetails(day, details);
-        if (undo) showToast({ text: exemptText.saved, undo });
+        if (undo) confirmChange({ text: exemptText.saved, undo });
       }}
       onClose={onClose}
     />

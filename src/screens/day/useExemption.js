@@ -13,15 +13,21 @@ import { exemptText } from '../../strings/exemption.js';
  * @import { Question } from '../../components/ui/QuestionDialog.js'
  */
 
-/** @param {() => void} onYes @param {() => void} onNo */
+/**
+ * @param {() => void} onYes
+ * @param {() => void} onNo
+ */
 const yesOrNo = (onYes, onNo) => [
   { label: common.yes, onPress: onYes },
   { label: common.no, onPress: onNo },
 ];
 
-/** What the "Özel hâl" switch does on a day, and the questions that come with it. @param {Day} day */
+/**
+ * What the "Özel hâl" switch does on a day, and the questions that come with it.
+ * @param {Day} day
+ */
 export function useExemption(day) {
-  const { setExempt, setExemptDetails, setFast, showToast } = useActions();
+  const { setExempt, setExemptDetails, setFast, confirmChange } = useActions();
   const getState = useGetState();
   const [question, ask] = useState(/** @type {Question | null} */ (null));
   const [detailsDay, showDetailsOf] = useState(/** @type {Day | null} */ (null));
@@ -31,13 +37,16 @@ export function useExemption(day) {
     const entry = () => selectEntry(getState(), day);
     const carriedAfter = () => countCarriedAfter(selectJournal(getState()), day);
 
-    /** @param {boolean} on @param {boolean} [voidsFast] */
+    /**
+     * @param {boolean} on
+     * @param {boolean} [voidsFast]
+     */
     function turn(on, voidsFast) {
       const wasCarried = isCarriedOn(day, entry());
       const undo = setExempt(day, on, { voidsFast });
       const { run } = entry();
       if (!undo || !(on ? run && day === getState().today : wasCarried)) return;
-      showToast({
+      confirmChange({
         text: on ? exemptText.turnedOn : exemptText.turnedOff(Boolean(run)),
         undo,
         followUp: run
@@ -92,7 +101,7 @@ export function useExemption(day) {
         ask({ ...exemptText.hasEnded(day, carriedAfter()), answers });
       },
     };
-  }, [day, getState, setExempt, setExemptDetails, setFast, showToast]);
+  }, [day, getState, setExempt, setExemptDetails, setFast, confirmChange]);
 
   return { ...handlers, question, closeQuestion: () => ask(null), detailsDay, showDetailsOf };
 }

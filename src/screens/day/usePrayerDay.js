@@ -1,4 +1,4 @@
-import { SUNNAH_PARTS, offersCuma } from '@ibadet/core/domain/prayer/prayers.js';
+import { offersCuma, SUNNAH_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
 import { prayerTimes } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { useCallback, useMemo } from 'react';
 import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
@@ -11,10 +11,13 @@ import { prayerText } from '../../strings/prayers.js';
  * @import { PrayerDay } from '../../components/day/DayEditor.js'
  */
 
-/** @param {Day} day @param {(day: Day) => void} onDuePrayed After a farz or vitir is ticked.
- * @returns {PrayerDay} */
+/**
+ * @param {Day} day
+ * @param {(day: Day) => void} onDuePrayed After a farz or vitir is ticked.
+ * @returns {PrayerDay}
+ */
 export function usePrayerDay(day, onDuePrayed) {
-  const { setPart, tickAllDue, showToast } = useActions();
+  const { setPart, tickAllDue, confirmChange } = useActions();
   const entry = useSelect((state) => selectEntry(state, day));
   const isAhead = day > useToday();
   const { gender } = useSelect(selectSettings);
@@ -23,7 +26,7 @@ export function usePrayerDay(day, onDuePrayed) {
   const getState = useGetState();
 
   function tickSunnahs() {
-    showToast({
+    confirmChange({
       text: prayerText.tickedSunnahs(day),
       undo: tickAllDue(day, { withSunnahs: true }),
     });
@@ -49,7 +52,7 @@ export function usePrayerDay(day, onDuePrayed) {
         : undefined;
       // A second tap leaves the first one's undo standing.
       if (undo || (followUp && !getState().toast))
-        showToast({ text: prayerText.tickedAll(day), undo, followUp });
+        confirmChange({ text: prayerText.tickedAll(day), undo, followUp });
       if (undo) onDuePrayed(day);
     },
   };

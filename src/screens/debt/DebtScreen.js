@@ -21,6 +21,7 @@ import { selectSettings } from '../../store/subjects/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { estimateText } from '../../strings/estimate.js';
 import { Estimator } from './Estimator.js';
+import { ReplacedFigures } from './ReplacedFigures.js';
 import { useAddMakeUp } from './useAddMakeUp.js';
 
 /** @import { DebtKind } from '@ibadet/core/domain/debt/debts.js' */
@@ -46,7 +47,7 @@ export function DebtScreen({ navigation, route }) {
     if (made === 'nothingOwed')
       actions.showToast({ text: isInDoubt ? debtText.noPrayerShown : debtText.noPrayerOwed });
     else if (made !== 'refused')
-      actions.showToast({ text: debtText.addedDays(days, made.count), undo: made.undo });
+      actions.confirmChange({ text: debtText.addedDays(days, made.count), undo: made.undo });
   }
 
   return (
@@ -92,6 +93,7 @@ export function DebtScreen({ navigation, route }) {
         label={estimateText.title}
         onPress={() => setOpened('estimate')}
       />
+      <ReplacedFigures />
       <View onLayout={route.params?.borc === 'oruc' ? showFasts : undefined}>
         <InlineNote>{debtText.hint}</InlineNote>
       </View>

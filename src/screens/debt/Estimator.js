@@ -4,9 +4,12 @@ import { selectStartingDebts } from '../../store/subjects/debts.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { estimateText } from '../../strings/estimate.js';
 
-/** "Borcumu hesapla", for Debt and Today. @param {{ onClose: () => void }} props */
+/**
+ * "Borcumu hesapla", for Debt and Today.
+ * @param {{ onClose: () => void }} props
+ */
 export function Estimator({ onClose }) {
-  const { saveEstimate, answerOffer, showToast } = useActions();
+  const { saveEstimate, answerOffer, confirmChange } = useActions();
   const { gender } = useSelect(selectSettings);
   const startingDebts = useSelect(selectStartingDebts);
   return (
@@ -15,7 +18,7 @@ export function Estimator({ onClose }) {
       replaces={Object.values(startingDebts).some((count) => count > 0)}
       onSave={(prayers, fasts) => {
         answerOffer('estimate');
-        showToast({ text: estimateText.saved, undo: saveEstimate(prayers, fasts) });
+        confirmChange({ text: estimateText.saved, undo: saveEstimate(prayers, fasts) });
       }}
       onClose={onClose}
     />

@@ -5,13 +5,14 @@ import { useActions, useSelect } from '../../store/hooks.js';
 import { common } from '../../strings/common.js';
 import { problemText } from '../../strings/problems.js';
 import { SyncMessages } from '../account/SyncMessages.js';
+import { PartialAlert } from './PartialAlert.js';
 import { StorageAlerts } from './StorageAlerts.js';
 
 /** What lies over the foot of every screen. */
 export function Messages() {
   const { dismissToast, dismissRefusal } = useActions();
   // What a tap recorded is drawn first, and its toast just after.
-  const toast = useDeferredValue(useSelect((state) => state.toast));
+  const toast = useDeferredValue(useSelect(({ toast }) => (toast?.awaitedSave ? null : toast)));
   const progress = useSelect((state) => state.progress);
   const editRefused = useSelect((state) => state.editRefused);
   return (
@@ -29,9 +30,10 @@ export function Messages() {
       )}
       {editRefused && (
         <Toast isError onDismiss={dismissRefusal}>
-          {problemText.editRefused}
+          {problemText.editRefused[editRefused]}
         </Toast>
       )}
+      <PartialAlert />
       <SyncMessages />
       <StorageAlerts />
     </>

@@ -3,10 +3,10 @@ import { rangeText } from '../../strings/range.js';
 
 /** Fills a range, and then says so, with its undo. */
 export function useFillRange() {
-  const { fillRange, showToast } = useActions();
+  const { fillRange, confirmChange } = useActions();
   /** @param {import('@ibadet/core/domain/entries/rangeFill.js').Fill} fill */
   return async (fill) => {
     const { dayCount, undo } = await fillRange(fill);
-    if (dayCount > 0) showToast({ text: rangeText.filled(fill.kind, dayCount), undo });
+    if (dayCount > 0) confirmChange({ text: rangeText.filled(fill.kind, dayCount), undo });
   };
 }

@@ -1,13 +1,15 @@
 import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
+import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { RunEndDialog } from '../../components/day/RunEndDialog.js';
 import { Prompt } from '../../components/frame/Prompt.js';
-import { useActions, useSelect } from '../../store/hooks.js';
+import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
 import { selectLapsedRun } from '../../store/journal.js';
-import { selectIsRestoring } from '../../store/subjects/account.js';
+import { selectAccount } from '../../store/subjects/account.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectOffersEstimate } from '../../store/subjects/debts.js';
+import { selectIsPartial } from '../../store/subjects/partial.js';
 import { selectAbsence } from '../../store/subjects/ranges.js';
 import { selectOffersReminders } from '../../store/subjects/reminders.js';
 import { common } from '../../strings/common.js';
@@ -27,9 +29,13 @@ export function TodayPrompts() {
   const offersReminders = useSelect(selectOffersReminders);
   const isBusy = useSelect((state) => state.progress !== null);
   const isClockWrong = useSelect((state) => !isPlausibleToday(state.today, selectCalendar(state)));
-  // Days that are still on their way from the cloud would pass for an absence.
-  const isRestoring = useSelect(selectIsRestoring);
-  if (isBusy || isClockWrong || isRestoring) return null;
+  // Days that a restore or another phone has yet to bring would pass for an absence.
+  const isPartial = useSelect(selectIsPartial);
+  const pulledOn = useSyncStatus((status) => status.pulledOn);
+  const awaitsPull = useSelect(
+    (state) => isSignedIn(selectAccount(state)) && pulledOn !== state.today,
+  );
+  if (isBusy || isClockWrong || isPartial || (awaitsPull && (lapsedRun || absence))) return null;
   if (lapsedRun) return <LapsedRunPrompt run={lapsedRun} />;
   if (absence) return <AbsencePrompt {...absence} />;
   if (offersEstimate) return <EstimatePrompt />;
@@ -38,12 +44,12 @@ export function TodayPrompts() {
 
 /** @param {{ run: import('@ibadet/core/domain/exemption/exemptDays.js').Run }} props */
 function LapsedRunPrompt({ run }) {
-  const { endLapsedRun, setExemptDetails, showToast } = useActions();
+  const { endLapsedRun, setExemptDetails, confirmChange } = useActions();
   const [isAsking, setAsking] = useState(false);
   const answers = [{ label: exemptText.pickDay, onPress: () => setAsking(true) }];
   if (run.kind === 'period') {
     const extend = () =>
-      showToast({
+      confirmChange({
         text: exemptText.saved,
         undo: setExemptDetails(run.first, { kind: 'postnatal' }),
       });
@@ -55,7 +61,9 @@ function LapsedRunPrompt({ run }) {
       {isAsking && (
         <RunEndDialog
           run={run}
-          onSave={(day) => showToast({ text: exemptText.endedOn(day), undo: endLapsedRun(day) })}
+          onSave={(day) =>
+            confirmChange({ text: exemptText.endedOn(day), undo: endLapsedRun(day) })
+          }
           onClose={() => setAsking(false)}
         />
       )}

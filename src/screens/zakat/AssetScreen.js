@@ -10,7 +10,7 @@ import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectZakat } from '../../store/subjects/zakat.js';
 import { assetText } from '../../strings/assets.js';
 import { common } from '../../strings/common.js';
-import { MONTHS, formatTypedDay } from '../../strings/dates.js';
+import { formatTypedDay, MONTHS } from '../../strings/dates.js';
 import { zakatTitles } from '../../strings/zakatTitles.js';
 import { LeaveGuard } from '../problems/LeaveGuard.js';
 import { MissingRecord } from './MissingRecord.js';
@@ -25,7 +25,11 @@ import { usePrices, useZakatActions } from './useZakat.js';
 /** In the address, in place of an id. */
 export const NEW_ASSET = 'yeni';
 
-/** @param {Asset | undefined} asset @param {Day} today @returns {AssetDraft} */
+/**
+ * @param {Asset | undefined} asset
+ * @param {Day} today
+ * @returns {AssetDraft}
+ */
 const draftOf = (asset, today) => ({
   type: asset?.type ?? 'gold',
   subtype: asset?.subtype ?? '24k',
@@ -39,7 +43,7 @@ const draftOf = (asset, today) => ({
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Asset'>} props */
 export function AssetScreen({ navigation, route }) {
   const { setAsset, newId } = useZakatActions();
-  const { showToast } = useActions();
+  const { confirmChange } = useActions();
   const today = useToday();
   const { assets } = useSelect(selectZakat);
   const { prices } = usePrices();
@@ -77,7 +81,7 @@ export function AssetScreen({ navigation, route }) {
   /** @param {Asset} asset */
   function remove(asset) {
     if (!setAsset(id, null)) return;
-    showToast({
+    confirmChange({
       text: assetText.deleted(asset),
       undo: () => setAsset(id, asset),
       forNextScreen: true,

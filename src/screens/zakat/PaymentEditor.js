@@ -10,7 +10,7 @@ import { paymentsTowards, useZakatActions } from './useZakat.js';
  * @param {{ id?: string, calculationId: string | null, onClose: () => void }} props */
 export function PaymentEditor({ id, calculationId, onClose }) {
   const { setPayment, newId } = useZakatActions();
-  const { showToast } = useActions();
+  const { confirmChange } = useActions();
   const today = useToday();
   const { payments } = useSelect(selectZakat);
   const calculation = useSelect(selectCalculations).find(
@@ -38,7 +38,7 @@ export function PaymentEditor({ id, calculationId, onClose }) {
         original &&
         (() => {
           if (!setPayment(paymentId, null)) return;
-          showToast({
+          confirmChange({
             text: paymentText.deleted(original.amount),
             undo: () => setPayment(paymentId, original),
           });

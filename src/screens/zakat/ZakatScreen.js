@@ -33,6 +33,7 @@ export function ZakatScreen({ navigation }) {
   const { showToast } = useActions();
   const today = useToday();
   const utcOffset = useSelect((state) => state.utcOffset);
+  const isStored = useSelect((state) => !state.saveFailure);
   const unsound = useSelect(selectUnsoundZakatCount);
   const { debts, method, typedPrices } = useSelect(selectZakat);
   const { rates, prices } = usePrices();
@@ -109,7 +110,9 @@ export function ZakatScreen({ navigation }) {
       {/* Once on show it follows the figures, so that choosing a method does not pull the page away. */}
       {calculation && hasCalculatedToday && (
         <WorkingCard calculation={calculation} paidLastYear={paidLastYear}>
-          <InlineNote kind="status">{saved ? zakatText.saved : zakatText.notSaved}</InlineNote>
+          {isStored && (
+            <InlineNote kind="status">{saved ? zakatText.saved : zakatText.notSaved}</InlineNote>
+          )}
           <Button
             kind="tonal"
             label={paymentText.add}

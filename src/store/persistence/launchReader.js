@@ -1,12 +1,14 @@
-import { SETTINGS_KEY, isPageKey } from '@ibadet/core/journal/keys.js';
+import { isPageKey, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { readPage } from '@ibadet/core/journal/readPage.js';
 import { KeysForgottenError } from './failures.js';
+import { removeFiller } from './room.js';
 
 /** @import { Services } from '../services.js' */
 
 /**
  * Makes the function that reads storage and the second copy at launch.
- * @param {Services} services @param {() => Promise<ReadonlyMap<string, string>>} readCopy
+ * @param {Services} services
+ * @param {() => Promise<ReadonlyMap<string, string>>} readCopy
  */
 export function createLaunchReader({ storage, logError }, readCopy) {
   /** The keys that storage has listed in any attempt. @type {Set<string>} */
@@ -15,7 +17,8 @@ export function createLaunchReader({ storage, logError }, readCopy) {
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} today
    * @param {boolean} acceptLoss Go on even if keys have gone since an earlier attempt. */
   return async function readAtLaunch(today, acceptLoss) {
-    const keys = (await storage.getAllKeys()).filter(isPageKey);
+    const allKeys = await storage.getAllKeys();
+    const keys = allKeys.filter(isPageKey);
     for (const key of keys) listed.add(key);
     const stored = new Map(await storage.multiGet(keys));
 
@@ -38,6 +41,7 @@ export function createLaunchReader({ storage, logError }, readCopy) {
       if (!stored.has(key)) stored.set(key, null);
     }
     listed.clear();
+    await removeFiller(storage, allKeys).catch(logError);
     return { stored, fromCopy };
   };
 }

@@ -1,14 +1,18 @@
 import { applyEdit } from '@ibadet/core/journal/format.js';
-import { FRESH_START_KEY, holdsRecords, isPageKey } from '@ibadet/core/journal/keys.js';
+import { ACCOUNT_KEY, FRESH_START_KEY, isPageKey } from '@ibadet/core/journal/keys.js';
+import { editAccount, ownerOf, readAccount } from '@ibadet/core/journal/kinds/account.js';
 import { mergeJournals, pageAt } from '@ibadet/core/journal/pages.js';
 import pLimit from 'p-limit';
 import { describeFailure } from './failures.js';
+import { createHandOver } from './handOver.js';
 import { createLaunchReader } from './launchReader.js';
+import { hasRoom } from './room.js';
 import { createSecondCopy } from './secondCopy.js';
 import { withoutLocks } from './storageState.js';
 import { createStoredKeys } from './storedKeys.js';
 
 /**
+ * @import { Account } from '@ibadet/core/journal/kinds/account.js'
  * @import { Edit, Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { StateApi } from '../createStore.js'
  * @import { Services } from '../services.js'
@@ -16,17 +20,23 @@ import { createStoredKeys } from './storedKeys.js';
 
 /** @typedef {readonly [key: string, edit: Edit]} KeyEdit */
 
-/** Shows each change at once, and does all reading and writing in one queue behind it.
- * @param {StateApi} store @param {Services} services */
+/**
+ * Shows each change at once, and does all reading and writing in one queue behind it.
+ * @param {StateApi} store
+ * @param {Services} services
+ */
 export function createPersistence(store, services) {
   const { getState, setState } = store;
-  const { takeIn, markUnsaved, writeUnsaved, forgetJournal } = createStoredKeys(store, services);
+  const storedKeys = createStoredKeys(store, services);
+  const { takeIn, markUnsaved, writeUnsaved } = storedKeys;
   const secondCopy = createSecondCopy(store, services);
   const readAtLaunch = createLaunchReader(services, secondCopy.read);
+  const handOver = createHandOver(store, services, storedKeys, secondCopy);
+  const { checkFreshStart, followFreshStart } = handOver;
   const enqueue = pLimit(1);
   let hasAskedToKeep = false;
-  /** The mark of the fresh start that memory's journal belongs to. @type {string | null | undefined} */
-  let freshStart;
+  /** @type {(() => void)[]} */
+  const waitingForSave = [];
 
   /** @param {unknown} error */
   function noteFailure(error) {
@@ -35,17 +45,16 @@ export function createPersistence(store, services) {
     return failure;
   }
 
-  /** If another tab has started afresh, what this one holds is someone else's. @param {string | null} mark */
-  function followFreshStart(mark) {
-    if (freshStart !== undefined && mark !== freshStart) forgetJournal();
-    freshStart = mark;
+  /** If it cannot all be stored, it is in memory, and the next save says so. */
+  async function bringBackOwners() {
+    const owner = ownerOf(readAccount(pageAt(getState().pages, ACCOUNT_KEY)));
+    if (owner) await handOver.bringBack(owner.uid).catch(noteFailure);
   }
 
-  /** A frozen tab hears nothing, so it also looks before it reads or writes. */
-  const checkFreshStart = async () =>
-    services.onOtherTabWrite && followFreshStart(await services.storage.getItem(FRESH_START_KEY));
-
-  /** @param {number} [retries] @returns {Promise<boolean>} whether everything is stored */
+  /**
+   * @param {number} [retries]
+   * @returns {Promise<boolean>} whether everything is stored
+   */
   const save = (retries = 0) =>
     enqueue(async () => {
       if (getState().status !== 'ready') return false;
@@ -57,10 +66,14 @@ export function createPersistence(store, services) {
       } else if (earlier) {
         setState({ saveFailure: null });
       }
+      if (errors.length === 0) waitingForSave.splice(0).forEach((resolve) => resolve());
       return errors.length === 0;
     });
 
-  /** Loading again only adds to what is in memory. @param {boolean} acceptLoss */
+  /**
+   * Loading again only adds to what is in memory.
+   * @param {boolean} acceptLoss
+   */
   function load(acceptLoss) {
     if (getState().status === 'failed') setState({ status: 'loading' });
     const loaded = enqueue(async () => {
@@ -74,14 +87,19 @@ export function createPersistence(store, services) {
       } catch (error) {
         const readFailure = noteFailure(error);
         if (getState().status !== 'ready') setState({ status: 'failed', readFailure });
+        return;
       }
+      await bringBackOwners();
     });
     save();
     return loaded;
   }
 
-  /** Puts `pages` in place of memory's, all of which they must hold, and opens the keys that they mend.
-   * @param {Pages} pages @param {readonly string[]} mendedKeys */
+  /**
+   * Puts `pages` in place of memory's, all of which they must hold, and opens the keys that they mend.
+   * @param {Pages} pages
+   * @param {readonly string[]} mendedKeys
+   */
   function adopt(pages, mendedKeys) {
     const { pages: before, locked, damaged } = getState();
     pages.forEach((page, key) => page === before.get(key) || markUnsaved(key));
@@ -93,12 +111,15 @@ export function createPersistence(store, services) {
     });
   }
 
-  /** Makes all of the edits in memory, or none if a key is locked. The next `save` stores them.
-   * @param {readonly KeyEdit[]} edits @returns {boolean} */
+  /**
+   * Makes all of the edits in memory, or none if a key is locked. The next `save` stores them.
+   * @param {readonly KeyEdit[]} edits
+   * @returns {boolean}
+   */
   function apply(edits) {
     const { status, pages, locked } = getState();
     if (status !== 'ready' || edits.some(([key]) => locked[key])) {
-      setState({ editRefused: true });
+      setState({ editRefused: 'locked' });
       return false;
     }
     /** @type {Map<string, Page> | undefined} */
@@ -121,7 +142,10 @@ export function createPersistence(store, services) {
     adopt,
     apply,
 
-    /** @param {readonly KeyEdit[]} edits @returns {boolean} false if a key is locked */
+    /**
+     * @param {readonly KeyEdit[]} edits
+     * @returns {boolean} false if a key is locked
+     */
     changeAll(edits) {
       const { pages } = getState();
       const isMade = apply(edits);
@@ -129,31 +153,52 @@ export function createPersistence(store, services) {
       return isMade;
     },
 
-    /** If two tabs wrote one key at once, each finds the other's text short, and writes both.
-     * @param {string} key @param {string | null} text */
+    /**
+     * If two tabs wrote one key at once, each finds the other's text short, and writes both.
+     * @param {string} key
+     * @param {string | null} text
+     */
     takeFromOtherTab(key, text) {
       if (key === FRESH_START_KEY) followFreshStart(text);
       if (isPageKey(key) && takeIn([[key, text]])) save();
     },
 
-    /** Removes the journal from memory, storage, the second copy and other tabs.
-     * @returns {Promise<boolean>} false if some of it may be left */
-    startAfresh: () =>
-      enqueue(async () => {
-        const { storage, makeId, logError } = services;
+    /** @param {number} characters */
+    hasRoom: (characters) => enqueue(() => hasRoom(services.storage, characters)),
+
+    /**
+     * Resolves when a later save has stored everything.
+     * @returns {Promise<void>}
+     */
+    whenStored: () => new Promise((resolve) => waitingForSave.push(resolve)),
+
+    /** @param {string} uid */
+    findShelved: (uid) => enqueue(() => handOver.findShelved(uid)),
+
+    /**
+     * Sets the owner's journal aside, and opens the next person's: the one that waits for them, or none.
+     * @param {Account} owner
+     * @param {Account} next
+     * @returns {Promise<boolean>} false if nothing has changed
+     */
+    async handOver(owner, next) {
+      const isDone = await enqueue(async () => {
         try {
-          const mark = makeId();
-          await storage.setItem(FRESH_START_KEY, mark);
-          freshStart = mark;
-          forgetJournal();
-          await secondCopy.empty();
-          await storage.multiRemove((await storage.getAllKeys()).filter(holdsRecords));
+          await handOver.setAside(owner.uid);
+          apply([[ACCOUNT_KEY, editAccount(next)]]);
+          await handOver.storeAll();
           return true;
         } catch (error) {
-          logError(error);
+          noteFailure(error);
+          apply([[ACCOUNT_KEY, editAccount(owner)]]);
           return false;
+        } finally {
+          await bringBackOwners();
         }
-      }),
+      });
+      await save();
+      return isDone;
+    },
 
     actions: {
       load: () => load(false),
@@ -176,7 +221,7 @@ export function createPersistence(store, services) {
       },
 
       dismissRestored: () => setState({ restored: false }),
-      dismissRefusal: () => setState({ editRefused: false }),
+      dismissRefusal: () => setState({ editRefused: null }),
 
       /** Resolves once everything queued so far has been tried. */
       settled: () => enqueue(() => {}),

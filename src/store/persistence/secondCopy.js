@@ -15,11 +15,17 @@ const QUIET_MS = 1500;
 
 const textOf = weakMapMemoize(serialisePage);
 
-/** A file that was never finished is no copy. @param {string | null} text */
-const parseCopy = (text) =>
+/**
+ * A file that was never finished is no copy.
+ * @param {string | null} text
+ */
+export const parseCopy = (text) =>
   new Map(Object.entries(/** @type {Record<string, string>} */ (parseJson(text) ?? {})));
 
-/** @param {StateApi} store @param {Services} services */
+/**
+ * @param {StateApi} store
+ * @param {Services} services
+ */
 export function createSecondCopy({ getState, subscribe }, { copyFile, logError }) {
   /** What the file holds. Until it has been read, it must not be replaced.
    * @type {ReadonlyMap<string, string> | null} */

@@ -11,7 +11,7 @@
  * @property {boolean} restored Storage had lost records, and the second copy brought them back.
  * @property {Failure | null} readFailure
  * @property {(Failure & { retries: number }) | null} saveFailure
- * @property {boolean} editRefused The user tried to change a locked key.
+ * @property {'locked' | 'zakatFull' | 'historyFull' | null} editRefused Why the last change was not made.
  */
 
 /** @type {StorageState} */
@@ -23,9 +23,13 @@ export const BEFORE_LOADING = {
   restored: false,
   readFailure: null,
   saveFailure: null,
-  editRefused: false,
+  editRefused: null,
 };
 
-/** @param {Locks} locked @param {readonly string[]} keys @returns {Locks} */
+/**
+ * @param {Locks} locked
+ * @param {readonly string[]} keys
+ * @returns {Locks}
+ */
 export const withoutLocks = (locked, keys) =>
   Object.fromEntries(Object.entries(locked).filter(([key]) => !keys.includes(key)));

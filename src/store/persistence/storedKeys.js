@@ -1,6 +1,6 @@
 // Memory holds every record that this launch has seen. Storage is merged into it, and it is
 // written back wherever storage lacks something. So no order of reads and writes loses a record.
-import { DEVICE_KEY, isJournalKey, setAsideKey } from '@ibadet/core/journal/keys.js';
+import { belongsToJournal, DEVICE_KEY, setAsideKey } from '@ibadet/core/journal/keys.js';
 import { holdsAllOf, mergePages, pageAt, serialisePage } from '@ibadet/core/journal/pages.js';
 import { readPage } from '@ibadet/core/journal/readPage.js';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -11,7 +11,10 @@ import { withoutLocks } from './storageState.js';
  * @import { Services } from '../services.js'
  */
 
-/** @param {StateApi} store @param {Services} services */
+/**
+ * @param {StateApi} store
+ * @param {Services} services
+ */
 export function createStoredKeys({ getState, setState }, { storage, makeId }) {
   /** The keys for which storage is behind memory. @type {Set<string>} */
   const unsaved = new Set();
@@ -20,8 +23,11 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
   /** Bytes to set aside before their key is overwritten. @type {Map<string, string>} */
   const damagedTexts = new Map();
 
-  /** Merges stored texts into memory. @param {Iterable<readonly [string, string | null]>} items
-   * @returns {boolean} whether any of them lacked records that memory has */
+  /**
+   * Merges stored texts into memory.
+   * @param {Iterable<readonly [string, string | null]>} items
+   * @returns {boolean} whether any of them lacked records that memory has
+   */
   function takeIn(items) {
     const before = getState();
     const [locked, damaged] = [{ ...before.locked }, [...before.damaged]];
@@ -93,13 +99,13 @@ export function createStoredKeys({ getState, setState }, { storage, makeId }) {
     /** Drops the journal from memory, and keeps what belongs to the device. */
     forgetJournal() {
       const { pages, locked, damaged } = getState();
-      const keys = [...pages.keys(), ...lastSeen.keys()].filter(isJournalKey);
+      const keys = [...pages.keys(), ...lastSeen.keys()].filter(belongsToJournal);
       for (const key of keys)
         for (const known of [unsaved, lastSeen, damagedTexts]) known.delete(key);
       setState({
-        pages: new Map([...pages].filter(([key]) => !isJournalKey(key))),
+        pages: new Map([...pages].filter(([key]) => !belongsToJournal(key))),
         locked: withoutLocks(locked, keys),
-        damaged: damaged.filter((key) => !isJournalKey(key)),
+        damaged: damaged.filter((key) => !belongsToJournal(key)),
       });
     },
 

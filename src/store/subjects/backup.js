@@ -1,63 +1,30 @@
-import { summariseJournal } from '@ibadet/core/domain/entries/journalSummary.js';
 import {
-  MAX_BACKUP_BYTES,
   backupName,
+  MAX_BACKUP_BYTES,
   readBackup,
   writeBackup,
 } from '@ibadet/core/journal/backupFile.js';
-import { DEVICE_KEY } from '@ibadet/core/journal/keys.js';
-import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
-import { basisChoices, joinJournals } from '@ibadet/core/journal/meeting.js';
-import { mergeJournals } from '@ibadet/core/journal/pages.js';
-import { countZakatRecords } from '@ibadet/core/journal/zakatSummary.js';
-import { journalOf } from '../journal.js';
-import { withoutLocks } from '../persistence/storageState.js';
-import { selectDebtInput, selectDebts, selectPrayersOwed } from './debts.js';
-import { selectSettings } from './settings.js';
+import { findDeletions, undoDeletions } from '@ibadet/core/journal/deletions.js';
+import { haveMet, planJoin } from '@ibadet/core/journal/joining.js';
+import { isJournalKey } from '@ibadet/core/journal/keys.js';
+import { mergeJournals, storedSize } from '@ibadet/core/journal/pages.js';
+import { claimWriterId } from './makeUps.js';
+import { selectIsMarkedPartial, selectIsPartial, setPartial } from './partial.js';
+import { skipAnsweredGuide } from './settings.js';
 
 /**
  * @import { Parsed } from '@ibadet/core/domain/input/typedInput.js'
  * @import { Backup, BackupRefusal } from '@ibadet/core/journal/backupFile.js'
- * @import { Side } from '@ibadet/core/journal/meeting.js'
- * @import { State, Tools } from '../createStore.js'
+ * @import { Pages } from '@ibadet/core/journal/pages.js'
+ * @import { JoinAnswer } from './joinPreview.js'
  */
 
 /** @typedef {BackupRefusal | 'unreadable' | 'appOutdated'} LoadRefusal */
-/** @typedef {ReturnType<typeof previewBackup>} BackupPreview */
 
-/** @param {State} state */
-const debtOf = (state) => ({
-  prayers: selectPrayersOwed(state),
-  fasts: selectDebts(state).fast.owed,
-});
-
-/** What a backup holds, and the debt after loading it: one outcome, or two to choose from.
- * @param {State} state @param {Pick<Backup, 'pages'>} backup */
-export function previewBackup(state, { pages }) {
-  const sides = basisChoices(state.pages, pages);
-  const outcomes = (sides.length > 0 ? sides : [undefined]).map((side) => {
-    const joined = joinJournals(state.pages, pages, side, 0);
-    const after = {
-      ...state,
-      pages: joined,
-      locked: withoutLocks(state.locked, [...pages.keys()]),
-    };
-    const { trackingStart, startingDebts } = selectDebtInput(after);
-    return { side, debt: debtOf(after), trackingStart, startingDebts };
-  });
-  const mendsLock = Object.keys(state.locked).some((key) => pages.has(key));
-  return {
-    summary: summariseJournal(journalOf(pages)),
-    zakat: countZakatRecords(pages),
-    addsNothing: !mendsLock && mergeJournals(state.pages, pages) === state.pages,
-    before: debtOf(state),
-    outcomes,
-  };
-}
-
-/** @param {Tools} tools */
-export function backupActions({ getState, change, readClock, persistence, services }) {
-  const { files, clock, logError } = services;
+/** @param {import('../createStore.js').Tools} tools */
+export function backupActions(tools) {
+  const { getState, setState, readClock, persistence, services } = tools;
+  const { files, clock, makeId, logError } = services;
 
   /** @returns {Promise<Parsed<Backup, LoadRefusal> | null>} */
   async function readPickedFile() {
@@ -68,13 +35,59 @@ export function backupActions({ getState, change, readClock, persistence, servic
     return readBackup(await file.text());
   }
 
+  /**
+   * @param {Pages} pages
+   * @param {JoinAnswer} answer
+   */
+  function takeIn(pages, answer) {
+    const writer = answer.bringsBack && claimWriterId(tools);
+    const joined = planJoin(getState().pages, pages).join(answer, clock.now(), makeId());
+    const all = writer
+      ? undoDeletions(joined, findDeletions(joined, pages), writer, clock.now())
+      : joined;
+    persistence.adopt(all, [...pages.keys()]);
+    skipAnsweredGuide(tools);
+  }
+
+  /**
+   * The journal is marked as partial before the first new record is stored, and until the last is.
+   * @param {Backup} backup
+   * @param {JoinAnswer} answer
+   */
+  async function load({ pages, isPartial }, answer) {
+    const own = getState().pages;
+    const wasMarked = selectIsMarkedPartial(getState());
+    const merged = mergeJournals(own, pages);
+    if (merged !== own) {
+      if (!(await persistence.hasRoom(storedSize(merged) - storedSize(own)))) return 'noRoom';
+      setPartial(tools, true);
+      if (!(await persistence.actions.save())) {
+        setPartial(tools, wasMarked);
+        return 'noRoom';
+      }
+    }
+    takeIn(pages, answer);
+    // Part of a journal that is here already takes nothing from it.
+    const settleMark = () => setPartial(tools, isPartial && (wasMarked || !haveMet(own, pages)));
+    if (!(await persistence.actions.save())) {
+      persistence.whenStored().then(settleMark);
+      return 'unsaved';
+    }
+    settleMark();
+    await persistence.actions.settled();
+    return 'loaded';
+  }
+
   return {
-    /** @returns {Promise<string | null>} the file's name, or null if it could not be made */
-    async saveBackup() {
+    /** Neither a download nor a share sheet tells whether the file was kept, so nothing may rely on it.
+     * @returns {Promise<{ name: string, isPartial: boolean } | null>} null if it could not be made */
+    async offerBackup() {
       const today = readClock();
+      const state = getState();
+      const isPartial = selectIsPartial(state) || Object.keys(state.locked).some(isJournalKey);
       try {
-        await files.save(backupName(today), writeBackup(getState().pages, today));
-        return backupName(today);
+        await files.save(backupName(today), writeBackup(state.pages, today, isPartial));
+        return { name: backupName(today), isPartial };
       } catch (error) {
         logError(error);
         return null;
@@ -88,15 +101,14 @@ export function backupActions({ getState, change, readClock, persistence, servic
         return { cause: 'unreadable' };
       }),
 
-    /** @param {Backup} backup @param {Side | undefined} side Whose basis to keep.
-     * @returns {Promise<boolean>} whether all of it is stored */
-    loadBackup({ pages }, side) {
-      const joined = joinJournals(getState().pages, pages, side, clock.now());
-      persistence.adopt(joined, [...pages.keys()]);
-      // The guide has nothing left to ask.
-      const { gender, trackingStart } = selectSettings(getState());
-      if (gender && trackingStart) change(DEVICE_KEY, markGuideDone);
-      return persistence.actions.save();
+    /**
+     * @param {Backup} backup
+     * @param {JoinAnswer} answer
+     * @returns {Promise<'loaded' | 'unsaved' | 'noRoom'>} With `noRoom`, nothing has changed.
+     */
+    loadBackup(backup, answer) {
+      setState({ progress: 0, hidesPartialAlert: false });
+      return load(backup, answer).finally(() => setState({ progress: null }));
     },
   };
 }

@@ -1,7 +1,8 @@
-import { countDebts, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { countDebts, DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
+import { editReplaced, readReplaced } from '@ibadet/core/journal/kinds/replaced.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
@@ -13,10 +14,14 @@ import { selectOpenOffers, selectSettings } from './settings.js';
 
 /**
  * @import { DebtInput, DebtKind } from '@ibadet/core/domain/debt/debts.js'
+ * @import { Replaced } from '@ibadet/core/journal/kinds/replaced.js'
  * @import { State, Tools } from '../createStore.js'
  */
 
 export const selectStartingDebts = pageSelector(STARTING_DEBT_KEY, readStartingDebts);
+
+/** The starting debts and tracking starts that lost when journals were joined. */
+export const selectReplaced = pageSelector(SETTINGS_KEY, readReplaced);
 
 export const selectDebtInput = createSelector(
   [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar],
@@ -35,7 +40,10 @@ export const selectDebts = createSelector([selectDebtInput], (input) => countDeb
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));
 
-/** On the day that tracking begins, unless a starting debt has been entered. @param {State} state */
+/**
+ * On the day that tracking begins, unless a starting debt has been entered.
+ * @param {State} state
+ */
 export const selectOffersEstimate = (state) =>
   selectOpenOffers(state).includes('estimate') &&
   selectSettings(state).trackingStart === state.today &&
@@ -43,14 +51,36 @@ export const selectOffersEstimate = (state) =>
 
 /** @param {Tools} tools */
 export const debtActions = (tools) => ({
-  /** @param {DebtKind} kind @param {number} count */
+  /**
+   * @param {DebtKind} kind
+   * @param {number} count
+   */
   setStartingDebt: (kind, count) => tools.change(STARTING_DEBT_KEY, editStartingDebt(kind, count)),
 
-  /** @param {number} prayers Of each. @param {number | null} fasts With null, that debt stays. */
+  /**
+   * @param {number} prayers Of each.
+   * @param {number | null} fasts With null, that debt stays.
+   */
   saveEstimate(prayers, fasts) {
     const edits = DUE_PRAYERS.map((prayer) => editStartingDebt(prayer, prayers));
     if (fasts !== null) edits.push(editStartingDebt('fast', fasts));
     return changeUndoably(tools, [[STARTING_DEBT_KEY, inTurn(edits)]]);
+  },
+
+  /** They change places with the present ones, which can be brought back in turn.
+   * @param {{ id: string, value: Replaced }} replaced */
+  bringBackReplaced({ id, value }) {
+    const { startingDebts, trackingStart } = selectDebtInput(tools.getState());
+    const kinds = DEBT_KINDS.filter((kind) => kind in value);
+    /** @type {Replaced} */
+    const present = Object.fromEntries(kinds.map((kind) => [kind, startingDebts[kind]]));
+    if (value.trackingStart && trackingStart) present.trackingStart = trackingStart;
+    const settingsEdits = [editReplaced(id, present)];
+    if (value.trackingStart) settingsEdits.push(editSetting('trackingStart', value.trackingStart));
+    return changeUndoably(tools, [
+      [SETTINGS_KEY, inTurn(settingsEdits)],
+      [STARTING_DEBT_KEY, inTurn(kinds.map((kind) => editStartingDebt(kind, value[kind] ?? 0)))],
+    ]);
   },
 
   /** @param {number} pace */

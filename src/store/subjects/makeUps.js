@@ -2,18 +2,17 @@ import { debtsDuring } from '@ibadet/core/domain/debt/debts.js';
 import { kazaForDays } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import {
-  DEVICE_KEY,
-  SETTINGS_KEY,
-  STARTING_DEBT_KEY,
   monthKey,
   monthOfKey,
+  SETTINGS_KEY,
+  STARTING_DEBT_KEY,
 } from '@ibadet/core/journal/keys.js';
-import { DEVICE_ID_LENGTH, editDeviceId } from '@ibadet/core/journal/kinds/device.js';
+import { DEVICE_ID_LENGTH } from '@ibadet/core/journal/kinds/device.js';
 import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
 import { selectPage } from '../journal.js';
 import { selectDebtInput, selectDebts } from './debts.js';
-import { selectDeviceId } from './settings.js';
+import { claimDeviceId, selectDeviceId } from './settings.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -23,7 +22,10 @@ import { selectDeviceId } from './settings.js';
 /** `countUnknown`: recorded although the count shows 0, because some records cannot be read.
  * @typedef {'recorded' | 'countUnknown' | 'nothingOwed' | 'refused'} MakeUpOutcome */
 
-/** Whether records that the counts rest on cannot be read. @param {State} state */
+/**
+ * Whether records that the counts rest on cannot be read.
+ * @param {State} state
+ */
 export const selectCountsInDoubt = ({ locked, damaged }) =>
   [...Object.keys(locked), ...damaged].some(
     (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
@@ -38,27 +40,33 @@ export function selectUndoableMakeUps(state) {
   );
 }
 
-/** The phone's id, which is stored when first needed, and then the rest of this launch's.
- * @param {Tools} tools */
-export function claimWriterId({ getState, change }) {
-  const { launchId, locked } = getState();
-  const deviceId = selectDeviceId(getState());
-  if (!locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
-  return deviceId + launchId.slice(DEVICE_ID_LENGTH);
-}
+/**
+ * The phone's id, and then the rest of this launch's.
+ * @param {Tools} tools
+ */
+export const claimWriterId = (tools) =>
+  claimDeviceId(tools) + tools.getState().launchId.slice(DEVICE_ID_LENGTH);
 
 /** @param {Tools} tools */
 export function makeUpActions(tools) {
   const { getState, changeDay, readClock, services } = tools;
 
-  /** Any phone's, this one's first. @param {DuePrayer} prayer @param {Day} day */
+  /**
+   * Any phone's, this one's first.
+   * @param {DuePrayer} prayer
+   * @param {Day} day
+   */
   const removeMakeUp = (prayer, day) =>
     changeDay(day, removeMakeUps(day, prayer, selectDeviceId(getState()), 1));
 
   return {
     removeMakeUp,
 
-    /** @param {DuePrayer} prayer @param {Day} [pastDay] Otherwise today. @returns {MakeUpOutcome} */
+    /**
+     * @param {DuePrayer} prayer
+     * @param {Day} [pastDay] Otherwise today.
+     * @returns {MakeUpOutcome}
+     */
     addMakeUp(prayer, pastDay) {
       const today = readClock();
       const [day, state] = [pastDay ?? today, getState()];
@@ -85,7 +93,10 @@ export function makeUpActions(tools) {
         ({ count }) => count > 0,
       );
       if (made.length === 0) return 'nothingOwed';
-      /** @param {typeof addMakeUps} edit @param {string} id */
+      /**
+       * @param {typeof addMakeUps} edit
+       * @param {string} id
+       */
       const changeEach = (edit, id) =>
         changeDay(today, inTurn(made.map(({ prayer, count }) => edit(today, prayer, id, count))));
       const writer = claimWriterId(tools);

@@ -3,6 +3,7 @@ import { provinceOf } from '@ibadet/core/domain/prayer/provinces.js';
 import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import {
   DEVICE_ID_LENGTH,
+  editDeviceId,
   editTheme,
   markAnswered,
   markGuideDone,
@@ -43,6 +44,25 @@ export function selectNeedsGuide(state) {
   return !selectDevice(state).guideDone || !selectSettings(state).trackingStart;
 }
 
+/**
+ * The device's id, which is stored when it is first needed.
+ * @param {Tools} tools
+ */
+export function claimDeviceId({ getState, change }) {
+  const deviceId = selectDeviceId(getState());
+  if (!getState().locked[DEVICE_KEY]) change(DEVICE_KEY, editDeviceId(deviceId));
+  return deviceId;
+}
+
+/**
+ * A journal that was restored leaves the guide nothing to ask.
+ * @param {Tools} tools
+ */
+export function skipAnsweredGuide({ getState, change }) {
+  const { gender, trackingStart } = selectSettings(getState());
+  if (gender && trackingStart && selectNeedsGuide(getState())) change(DEVICE_KEY, markGuideDone);
+}
+
 /** @param {Tools} tools */
 export function settingsActions({ getState, change, readClock, persistence, services }) {
   /** @param {Gender} gender */
@@ -55,7 +75,10 @@ export function settingsActions({ getState, change, readClock, persistence, serv
     setGender,
     setCity,
 
-    /** @param {Day} day @returns {Promise<boolean>} whether it is stored */
+    /**
+     * @param {Day} day
+     * @returns {Promise<boolean>} whether it is stored
+     */
     setTrackingStart: async (day) =>
       change(SETTINGS_KEY, editSetting('trackingStart', day)) && persistence.actions.save(),
 
@@ -65,8 +88,11 @@ export function settingsActions({ getState, change, readClock, persistence, serv
     /** @param {Theme} theme */
     setTheme: (theme) => change(DEVICE_KEY, editTheme(theme)),
 
-    /** @param {Gender} gender @param {string | null} city
-     * @returns {boolean} false, with nothing stored, if the device's date cannot be right */
+    /**
+     * @param {Gender} gender
+     * @param {string | null} city
+     * @returns {boolean} false, with nothing stored, if the device's date cannot be right
+     */
     finishGuide(gender, city) {
       const today = readClock();
       const isNew = !selectSettings(getState()).trackingStart;

@@ -15,10 +15,10 @@ import {
   readRates,
   readZakat,
 } from '@ibadet/core/journal/kinds/zakat.js';
-import { RATES_PATH } from '@ibadet/core/protocol.js';
+import { MAX_CALCULATIONS, MAX_ZAKAT_BYTES, pageText, RATES_PATH } from '@ibadet/core/protocol.js';
 import { createSelector, weakMapMemoize } from 'reselect';
 import * as v from 'valibot';
-import { pageSelector, selectPages } from '../journal.js';
+import { pageSelector, selectPage, selectPages } from '../journal.js';
 
 /**
  * @import { Method } from '@ibadet/core/domain/zakat/assessment.js'
@@ -27,7 +27,10 @@ import { pageSelector, selectPages } from '../journal.js';
  * @import { State, Tools } from '../createStore.js'
  */
 
-/** @param {string} a @param {string} b */
+/**
+ * @param {string} a
+ * @param {string} b
+ */
 const laterFirst = (a, b) => Number(a < b) - Number(a > b);
 
 /** Assets and payments come latest first. */
@@ -57,7 +60,10 @@ const selectHistory = createSelector([selectPages], (pages) => {
   };
 });
 
-/** Latest first. @param {State} state */
+/**
+ * Latest first.
+ * @param {State} state
+ */
 export const selectCalculations = (state) => selectHistory(state).calculations;
 
 /** @param {State} state */
@@ -65,7 +71,7 @@ export const selectUnsoundZakatCount = (state) =>
   selectZakat(state).unsound + selectHistory(state).unsound;
 
 /** @param {Tools} tools */
-export function zakatActions({ getState, change, readClock, services }) {
+export function zakatActions({ getState, setState, change, readClock, services }) {
   /** @type {Promise<boolean> | null} */
   let refreshing = null;
 
@@ -76,16 +82,40 @@ export function zakatActions({ getState, change, readClock, services }) {
     return rates.success && change(RATES_KEY, editRates(rates.output));
   }
 
+  /** @param {State['editRefused']} cause */
+  function refuse(cause) {
+    setState({ editRefused: cause });
+    return false;
+  }
+
+  /** @param {import('@ibadet/core/journal/pages.js').Edit} edit */
+  function overfills(edit) {
+    const page = selectPage(getState(), ZAKAT_KEY);
+    return pageText(edit(page, 0)).length > Math.max(MAX_ZAKAT_BYTES, pageText(page).length);
+  }
+
   return {
     newId: services.makeId,
 
-    /** @param {string} id @param {Asset | null} asset Null deletes it. */
-    setAsset: (id, asset) => change(ZAKAT_KEY, editAsset(id, asset)),
+    /**
+     * @param {string} id
+     * @param {Asset | null} asset Null deletes it.
+     */
+    setAsset(id, asset) {
+      const edit = editAsset(id, asset);
+      return overfills(edit) ? refuse('zakatFull') : change(ZAKAT_KEY, edit);
+    },
 
-    /** @param {string} id @param {Payment | null} payment Null deletes it. */
+    /**
+     * @param {string} id
+     * @param {Payment | null} payment Null deletes it.
+     */
     setPayment: (id, payment) => change(ZAKAT_KEY, editPayment(id, payment)),
 
-    /** @param {PriceKey} key @param {string | null} value Null goes back to the live price. */
+    /**
+     * @param {PriceKey} key
+     * @param {string | null} value Null goes back to the live price.
+     */
     setTypedPrice: (key, value) =>
       change(ZAKAT_KEY, editTypedPrice(key, value ? { value, typedOn: readClock() } : null)),
 
@@ -95,18 +125,29 @@ export function zakatActions({ getState, change, readClock, services }) {
     /** @param {Method} method */
     setMethod: (method) => change(ZAKAT_KEY, editMethod(method)),
 
-    /** Saves it, unless the same one has been saved today. @param {Omit<Calculation, 'savedAt'>} calculation */
+    /**
+     * Saves it, unless the same one has been saved today.
+     * @param {Omit<Calculation, 'savedAt'>} calculation
+     */
     saveCalculation(calculation) {
       const saved = selectCalculations(getState());
       if (saved.some(({ value }) => isSameCalculation(value, calculation))) return;
+      const keys = [...getState().pages.keys()].filter((key) => key.startsWith(CALCULATION_PREFIX));
+      if (keys.length >= MAX_CALCULATIONS) return void refuse('historyFull');
       const savedAt = Math.max(services.clock.now(), 0);
       change(CALCULATION_PREFIX + services.makeId(), editCalculation({ ...calculation, savedAt }));
     },
 
-    /** Its payments stay. @param {string} id */
+    /**
+     * Its payments stay.
+     * @param {string} id
+     */
     deleteCalculation: (id) => change(CALCULATION_PREFIX + id, editCalculation(null)),
 
-    /** Asks the server, if the prices are over 15 minutes old. @returns {Promise<boolean>} false if that failed */
+    /**
+     * Asks the server, if the prices are over 15 minutes old.
+     * @returns {Promise<boolean>} false if that failed
+     */
     async refreshRates() {
       if (areFresh(selectRates(getState()), services.clock.now())) return true;
       return (refreshing ??= fetchRates().finally(() => (refreshing = null)));

@@ -1,207 +1,146 @@
-// When to sync, and what to do when it fails.
-import { ACCOUNT_KEY, DEVICE_KEY } from '@ibadet/core/journal/keys.js';
-import { editAccount, isSignedIn } from '@ibadet/core/journal/kinds/account.js';
-import { markGuideDone } from '@ibadet/core/journal/kinds/device.js';
+// Tells the machine what happens, and does what it says.
+import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import pLimit from 'p-limit';
 import { journalChanged } from '../journal.js';
-import { selectAccount, selectIsRestoring } from '../subjects/account.js';
-import { selectSettings } from '../subjects/settings.js';
-import { OtherEpochError } from './cloud.js';
-import { ledgerName, openLedger } from './ledger.js';
-import { LinkClosedError, createLink } from './link.js';
-import { NOT_SYNCING, SyncError } from './syncStatus.js';
+import { selectAccount } from '../subjects/account.js';
+import { createLink } from './link.js';
+import { SIGNED_OUT, step } from './machine.js';
+import { NeedsAnswerError, SyncError } from './problems.js';
+import { NOT_SYNCING } from './syncStatus.js';
 
 /**
- * @import { Account } from '@ibadet/core/journal/kinds/account.js'
- * @import { Pages } from '@ibadet/core/journal/pages.js'
- * @import { StateApi, Tools } from '../createStore.js'
- * @import { SyncProblem } from './syncStatus.js'
+ * @import { State, StateApi, Tools } from '../createStore.js'
+ * @import { Link } from './link.js'
+ * @import { Effect, SyncEvent, Timer } from './machine.js'
  */
 /** @typedef {ReturnType<typeof createSyncEngine>} SyncEngine */
 
-/** A run of ticks goes as one request, and the first screen is not held up. */
-const BATCH_MS = 1500;
-const [FIRST_RETRY_MS, LAST_RETRY_MS] = [2000, 300_000];
+/** @param {State} state */
+function signedInUid(state) {
+  const account = selectAccount(state);
+  return account && isSignedIn(account) && state.status === 'ready' ? account.uid : null;
+}
 
-/** Trying again cannot mend these. @type {(SyncProblem | null)[]} */
-const LASTING = ['recordTooLarge', 'appOutdated'];
-
-/** Up to half as long again, so that phones do not all come back at once. @param {number} failures */
-const retryDelay = (failures) =>
-  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS / 1.5) * (1 + Math.random() / 2);
-
-/** @param {Tools} tools @param {StateApi['subscribe']} subscribe */
+/**
+ * @param {Tools} tools
+ * @param {StateApi['subscribe']} subscribe
+ */
 export function createSyncEngine(tools, subscribe) {
-  const { getState, change, readClock, services, syncStatus } = tools;
-  /** @type {ReturnType<typeof createLink> | null} */
+  const { getState, services, syncStatus } = tools;
+  let machine = SIGNED_OUT;
+  /** One for each session. @type {Link | null} */
   let link = null;
-  /** The journal at launch, which the stored ledger describes. @type {Pages | null} */
-  let firstPages = null;
+  /** What cancels each. @type {Map<Timer, () => void>} */
+  const timers = new Map();
   const enqueue = pLimit(1);
-  /** @type {ReturnType<typeof setTimeout> | null} */
-  let timer = null;
-  let failures = 0;
-  let [wantsPull, isFollowing] = [true, false];
-  /** The server's refusals: 413 holds until "Şimdi eşitle", and 429 until the timer. */
-  let [isFull, mustWait] = [false, false];
 
-  function signedInAccount() {
-    const account = selectAccount(getState());
-    return isSignedIn(account) ? account : null;
+  /** @param {SyncEvent} event */
+  function dispatch(event) {
+    const { state, effects } = step(machine, event);
+    if (state === machine && effects.length === 0) return;
+    machine = state;
+    const { phase, hasUnsent, problem, pulledOn, question } = state;
+    syncStatus.setState({
+      ...{ isRunning: phase === 'running', isWaiting: hasUnsent, problem, pulledOn, question },
+      ...(!problem && { seenProblem: null }),
+      ...(phase !== 'running' && !selectAccount(getState())?.isRestoring && { progress: null }),
+    });
+    effects.forEach(perform);
   }
 
-  /** @param {Account} account */
-  async function linkTo(account) {
-    if (link?.ledger.name === ledgerName(account)) return link;
-    const ledger = await openLedger(services, account, firstPages ?? getState().pages);
-    firstPages = null;
-    const isOpen = () => {
-      const now = signedInAccount();
-      return link?.ledger === ledger && now !== null && ledgerName(now) === ledger.name;
-    };
-    syncStatus.setState({ syncedAt: ledger.position.syncedAt });
-    return (link = createLink(tools, account, ledger, { isOpen, updateAccount }));
+  /** @param {Effect} effect */
+  function perform(effect) {
+    if (effect.type === 'exchange') return void (link && exchange(link, effect));
+    const { timer, ms } = effect;
+    timers.get(timer)?.();
+    timers.delete(timer);
+    if (ms !== null)
+      timers.set(
+        timer,
+        services.setTimer(() => dispatch({ type: 'timerFired', timer }), ms),
+      );
   }
 
-  /** @param {Partial<Account>} changes */
-  function updateAccount(changes) {
-    const account = selectAccount(getState());
-    if (account) change(ACCOUNT_KEY, editAccount({ ...account, ...changes }));
-  }
-
-  async function exchange() {
-    const account = signedInAccount();
-    const { toMeet } = syncStatus.getState();
-    if (!account || toMeet) return;
-    if (Object.values(getState().locked).includes('newer')) throw new SyncError('appOutdated');
-    const { exchange: exchangeOnce, hasUnsent, ledger, cloud } = await linkTo(account);
-    const { hasOthers, syncedAt } = ledger.position;
-    // Another phone may have settled what this one would show as a new day's debt.
-    wantsPull ||= hasOthers && syncedAt?.day !== readClock();
-    // A full account can still be read.
-    const pushes = !isFull;
-    if (!wantsPull && !(pushes && hasUnsent())) return;
-
-    const pulls = wantsPull;
-    wantsPull = false;
-    syncStatus.setState({ isRunning: true });
-    try {
-      await exchangeOnce({ pulls, pushes });
-    } catch (error) {
-      if (!(error instanceof OtherEpochError) || signedInAccount()?.uid !== account.uid)
-        throw error;
-      if (error.epoch < account.epoch) await cloud.erase(account.epoch);
-      else if (signedInAccount()?.session === 'anew') updateAccount({ epoch: error.epoch });
-      else return stopAfterDeletion(error.epoch);
-      ledger.startOver();
-      wantsPull = true;
-      return exchange();
-    }
-    syncStatus.setState(isFull ? { problem: 'full' } : { problem: null, seenProblem: null });
-    const { gender, trackingStart } = selectSettings(getState());
-    if (gender && trackingStart) change(DEVICE_KEY, markGuideDone);
-  }
-
-  /** @param {number} epoch */
-  async function stopAfterDeletion(epoch) {
-    updateAccount({ epoch, session: 'deletedElsewhere', isRestoring: false });
-    await services.auth?.signOut().catch(services.logError);
-  }
-
-  /** @param {unknown} error */
-  function noteFailure(error) {
-    if (error instanceof LinkClosedError || !signedInAccount()) return;
-    if (!(error instanceof SyncError)) services.logError(error);
-    const { problem, waitMs } = error instanceof SyncError ? error : new SyncError('storage');
-    syncStatus.setState({ problem });
-    isFull ||= problem === 'full';
-    mustWait = waitMs > 0;
-    if (LASTING.includes(problem)) return;
-    // What was cut short may have been a pull.
-    wantsPull = true;
-    syncAfter(Math.max(retryDelay(++failures), waitMs));
-  }
-
-  const sync = () =>
+  /**
+   * @param {Link} own
+   * @param {{ pulls: boolean, pushes: boolean }} wanted
+   */
+  const exchange = (own, wanted) =>
     enqueue(async () => {
-      if (getState().status !== 'ready' || mustWait) return;
-      clearTimer();
-      await exchange().then(() => (failures = 0), noteFailure);
-      if (signedInAccount())
-        syncStatus.setState({
-          isRunning: false,
-          ...(!selectIsRestoring(getState()) && { progress: null }),
-          isWaiting: link?.hasUnsent() ?? false,
+      try {
+        const { hasOthers } = await own.exchange(wanted);
+        if (own === link) dispatch({ type: 'finished', hasUnsent: own.hasUnsent(), hasOthers });
+      } catch (error) {
+        if (own !== link) return;
+        if (error instanceof NeedsAnswerError)
+          return dispatch({ type: 'questioned', question: error.question });
+        if (!(error instanceof SyncError)) services.logError(error);
+        const { problem, waitMs } = error instanceof SyncError ? error : new SyncError('storage');
+        dispatch({
+          type: 'failed',
+          hasUnsent: own.hasUnsent(),
+          problem,
+          waitMs,
+          chance: Math.random(),
         });
+      }
     });
 
-  function clearTimer() {
-    if (timer) clearTimeout(timer);
-    timer = null;
+  /** Resolves once no exchange is running or called for. */
+  async function idle() {
+    do await enqueue(() => {});
+    while (machine.phase === 'running');
   }
 
-  /** @param {number} ms */
-  function syncAfter(ms) {
-    clearTimer();
-    if (!isFollowing) return;
-    timer = setTimeout(() => {
-      [timer, mustWait] = [null, false];
-      sync();
-    }, ms);
-  }
-
-  /** A server in trouble is left to the backoff, but the network may be back at any moment. */
-  function syncSoon() {
-    if (timer && !(failures > 0 && syncStatus.getState().problem === 'offline')) return;
-    failures = 0;
-    syncAfter(BATCH_MS);
+  /** @param {SyncEvent} event */
+  function settle(event) {
+    dispatch(event);
+    return idle();
   }
 
   subscribe((state, before) => {
-    if (state.status !== before.status && state.status === 'ready') firstPages = state.pages;
-    const [account, earlier] = [selectAccount(state), selectAccount(before)];
-    if (isSignedIn(account) !== isSignedIn(earlier) || account?.uid !== earlier?.uid) {
-      if (before.status === 'ready') firstPages = null;
-      [link, wantsPull, isFull, mustWait, failures] = [null, true, false, false, 0];
-      clearTimer();
-      syncStatus.setState({ ...NOT_SYNCING, newcomer: syncStatus.getState().newcomer });
+    const uid = signedInUid(state);
+    if (uid !== signedInUid(before)) {
+      link?.close();
+      link = uid ? createLink(tools, uid) : null;
+      syncStatus.setState(NOT_SYNCING);
+      return dispatch(uid ? { type: 'signedIn', today: state.today } : { type: 'signedOut' });
     }
-    if (!isSignedIn(account)) return;
-    const isChanged = before.status === 'ready' && journalChanged(state.pages, before.pages);
-    if (isChanged && !syncStatus.getState().isWaiting) syncStatus.setState({ isWaiting: true });
-    if (
-      isChanged ||
-      account !== earlier ||
-      state.today !== before.today ||
-      state.status !== before.status
-    )
-      syncSoon();
+    if (!uid) return;
+    if (state.today !== before.today)
+      dispatch({ type: 'dayTurned', today: state.today, chance: Math.random() });
+    if (journalChanged(state.pages, before.pages)) dispatch({ type: 'changed' });
   });
 
   return {
-    updateAccount,
+    idle,
 
-    /** It sends nothing if nothing has changed. */
-    sync,
+    /** It sends nothing if nothing has changed or failed. */
+    sync: () => settle({ type: 'nudged' }),
 
     /** Pulls too, and tries again what had been given up. */
-    syncNow() {
-      wantsPull = true;
-      isFull = false;
-      return sync();
+    syncNow: () => settle({ type: 'asked' }),
+
+    /** @param {boolean} isInFront */
+    noteAppState: (isInFront) =>
+      settle({ type: isInFront ? 'returned' : 'left', now: services.clock.now() }),
+
+    /**
+     * Goes on after a question.
+     * @param {import('@ibadet/core/journal/joining.js').Choice} choice
+     */
+    answer(choice) {
+      link?.answer(choice);
+      return settle({ type: 'answered' });
     },
 
-    /** Runs between exchanges. @template Result
-     * @param {Account} account @param {(open: NonNullable<typeof link>) => Promise<Result>} job */
-    withLink: (account, job) => enqueue(async () => job(await linkTo(account))),
+    /**
+     * Runs between exchanges.
+     * @returns {Promise<number>} the new epoch
+     */
+    eraseCloud: () =>
+      enqueue(() => link?.eraseCloud() ?? Promise.reject(new SyncError('signInAgain'))),
 
-    follow() {
-      isFollowing = true;
-      if (signedInAccount()) syncAfter(BATCH_MS);
-      return () => {
-        isFollowing = false;
-        clearTimer();
-      };
-    },
+    stop: () => timers.forEach((cancel) => cancel()),
   };
 }

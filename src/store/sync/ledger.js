@@ -2,7 +2,7 @@
 // to be kept in step with it. A ledger that is stale or lost costs only traffic: the digest shows it.
 import { recordsNotIn } from '@ibadet/core/journal/changes.js';
 import { parseJson } from '@ibadet/core/journal/json.js';
-import { LEDGER_KEY, isJournalKey } from '@ibadet/core/journal/keys.js';
+import { isJournalKey, LEDGER_KEY } from '@ibadet/core/journal/keys.js';
 import { holdsAllOf, mergePages, pageAt } from '@ibadet/core/journal/pages.js';
 import {
   addToDigest,
@@ -17,52 +17,51 @@ import {
  * @import { Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { SyncStatus } from './syncStatus.js'
  */
-/**
- * @typedef {object} Position
- * @property {number} since
- * @property {boolean} hasOthers Another phone's changes have been received.
- * @property {SyncStatus['syncedAt']} syncedAt
- */
-/** @typedef {Position & { of: string, hashes: Record<string, number>, bases: unknown }} StoredLedger */
+/** How far the account has been read, and when. @typedef {{ since: number, syncedAt: SyncStatus['syncedAt'] }} Bookmark */
+/** @typedef {Bookmark & { of: string, hashes: Record<string, number>, serverPages: unknown }} StoredLedger */
 /** @typedef {Awaited<ReturnType<typeof openLedger>>} Ledger */
 
 /** The server's version of this many changed pages is stored too, so that after a restart only their
  * changed records are sent. Any others are then sent whole. */
-const BASES_STORED = 4;
+const SERVER_PAGES_STORED = 4;
 
 /** @param {Account} account */
-export const ledgerName = ({ uid, epoch }) => `${epoch} ${uid}`;
+const ledgerName = ({ uid, epoch }) => `${epoch} ${uid}`;
 
-/** @param {import('../services.js').Services} services @param {Account} account
- * @param {Pages} pages The journal before this launch's changes. */
+/**
+ * @param {import('../services.js').Services} services
+ * @param {Account} account
+ * @param {Pages} pages The journal before this launch's changes.
+ */
 export async function openLedger({ storage, sha256 }, account, pages) {
-  const name = ledgerName(account);
   const parsed = /** @type {StoredLedger | undefined} */ (
     parseJson(await storage.getItem(LEDGER_KEY))
   );
-  const stored = parsed?.of === name ? parsed : null;
-  /** @type {Position} */
-  const position = {
-    since: stored?.since ?? 0,
-    hasOthers: stored?.hasOthers ?? false,
-    syncedAt: stored?.syncedAt ?? null,
-  };
+  const stored = parsed?.of === ledgerName(account) ? parsed : null;
+  /** @type {Bookmark} */
+  const bookmark = { since: stored?.since ?? 0, syncedAt: stored?.syncedAt ?? null };
   /** Of each page on the server. One that the journal has lost is left out, and so fetched again. */
   const hashes = new Map(Object.entries(stored?.hashes ?? {}).filter(([key]) => pages.has(key)));
   /** The server's pages, where their content is known. @type {Map<string, Page>} */
   const held = new Map();
 
-  /** @param {string} key @param {Page} page */
+  /**
+   * @param {string} key
+   * @param {Page} page
+   */
   const hashOf = async (key, page) => shortenHash(await sha256(key + pageText(page)));
 
-  const bases = readPages(stored?.bases);
+  const storedServerPages = readPages(stored?.serverPages);
   for (const [key, hash] of hashes) {
-    const [page, base] = [pageAt(pages, key), bases?.get(key)];
+    const [page, onServer] = [pageAt(pages, key), storedServerPages?.get(key)];
     if (hash === (await hashOf(key, page))) held.set(key, page);
-    else if (base && holdsAllOf(page, base)) held.set(key, base);
+    else if (onServer && holdsAllOf(page, onServer)) held.set(key, onServer);
   }
 
-  /** @param {Pages} journal @returns {Pages} */
+  /**
+   * @param {Pages} journal
+   * @returns {Pages}
+   */
   function unsentOf(journal) {
     const unsent = new Map();
     journal.forEach((page, key) => {
@@ -82,8 +81,7 @@ export async function openLedger({ storage, sha256 }, account, pages) {
   }
 
   return {
-    name,
-    position,
+    bookmark,
     unsentOf,
     noteHeld,
 
@@ -96,22 +94,25 @@ export async function openLedger({ storage, sha256 }, account, pages) {
     digest: () => [...hashes.values()].reduce((digest, hash) => addToDigest(digest, hash), 0),
 
     startOver() {
-      position.since = 0;
+      bookmark.since = 0;
       hashes.clear();
       held.clear();
     },
 
-    /** @param {Pages} journal */
-    save(journal) {
+    /**
+     * @param {Pages} journal
+     * @param {Account} current Its epoch may be a new one.
+     */
+    save(journal, current) {
       const changed = [...unsentOf(journal).keys()]
         .filter((key) => held.has(key))
-        .slice(0, BASES_STORED);
+        .slice(0, SERVER_PAGES_STORED);
       /** @type {StoredLedger} */
       const ledger = {
-        of: name,
-        ...position,
+        of: ledgerName(current),
+        ...bookmark,
         hashes: Object.fromEntries(hashes),
-        bases: writePages(new Map(changed.map((key) => [key, pageAt(held, key)]))),
+        serverPages: writePages(new Map(changed.map((key) => [key, pageAt(held, key)]))),
       };
       return storage.setItem(LEDGER_KEY, JSON.stringify(ledger));
     },

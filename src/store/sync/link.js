@@ -1,146 +1,95 @@
-// One signed-in journal's exchanges with the server.
-import { firstRecords } from '@ibadet/core/journal/changes.js';
-import { basisChoices, joinJournals, mayNeedChoice } from '@ibadet/core/journal/meeting.js';
-import { MAX_REQUEST_BYTES } from '@ibadet/core/protocol.js';
+// One session's tie to its account, from signing in until signing out or a deletion.
+import { selectAccount, updateAccount } from '../subjects/account.js';
+import { setPartial } from '../subjects/partial.js';
+import { claimDeviceId } from '../subjects/settings.js';
 import { cloudOf } from './cloud.js';
-import { SyncError } from './syncStatus.js';
+import { openLedger } from './ledger.js';
+import { LinkClosedError, OtherEpochError, SyncError } from './problems.js';
+import { createTransfers } from './transfers.js';
+
+/** @typedef {ReturnType<typeof createLink>} Link */
 
 /**
- * @import { Account } from '@ibadet/core/journal/kinds/account.js'
- * @import { Side } from '@ibadet/core/journal/meeting.js'
- * @import { Tools } from '../createStore.js'
- * @import { Received } from './cloud.js'
- * @import { Ledger } from './ledger.js'
+ * @param {import('../createStore.js').Tools} tools
+ * @param {string} uid
  */
+export function createLink(tools, uid) {
+  const { getState, persistence, services, syncStatus } = tools;
+  /** The journal before this session's changes, which is what the stored ledger describes. */
+  const pagesAtStart = getState().pages;
+  let isClosed = false;
+  /** @type {{ cloud: import('./cloud.js').Cloud, transfers: ReturnType<typeof createTransfers> } | null} */
+  let opened = null;
 
-/** What a slow connection can send within the timeout. */
-const BATCH_BYTES = 200_000;
-const LONGEST_RECORD = MAX_REQUEST_BYTES - 1000;
-
-/** The user signed out, or the journal was replaced, while a request was under way. */
-export class LinkClosedError extends Error {}
-
-/** @param {Tools} tools @param {Account} account @param {Ledger} ledger
- * @param {{ isOpen: () => boolean, updateAccount: (changes: Partial<Account>) => void }} session */
-export function createLink(
-  { getState, persistence, services, syncStatus },
-  { uid, epoch },
-  ledger,
-  { isOpen, updateAccount },
-) {
-  const cloud = cloudOf(services, uid);
-  const { position } = ledger;
-  /** The account's journal so far, while it cannot be merged without asking. @type {Received | null} */
-  let fetched = null;
-  let serverDigest = 0;
-
-  const onAnswer = () => updateAccount({ session: 'in' });
-
-  /** @template Result @param {Promise<Result>} pending */
-  async function whileOpen(pending) {
-    const result = await pending;
-    if (!isOpen()) throw new LinkClosedError();
-    return result;
+  function account() {
+    const current = selectAccount(getState());
+    if (isClosed || !current) throw new LinkClosedError();
+    return current;
   }
 
-  /** The journal goes first: a ledger is right only about records that are stored. */
-  async function save() {
-    await whileOpen(persistence.actions.save());
-    await ledger.save(getState().pages).catch(services.logError);
-    syncStatus.setState({ syncedAt: position.syncedAt });
+  async function open() {
+    const ledger = await openLedger(services, account(), pagesAtStart);
+    account();
+    syncStatus.setState({ syncedAt: ledger.bookmark.syncedAt });
+    const cloud = cloudOf(services, uid, claimDeviceId(tools));
+    return { cloud, transfers: createTransfers(tools, cloud, ledger, account) };
   }
 
-  /** @param {Received} received @param {Side} [side] Whose basis to keep, if the journals are meeting. */
-  async function takeIn({ standing, pages, remaining }, side) {
-    await whileOpen(ledger.noteHeld(pages));
-    const own = getState().pages;
-    const joined = joinJournals(own, pages, side, services.clock.now());
-    if (pages.size > 0) persistence.adopt(joined, [...pages.keys()]);
-    position.hasOthers ||= joined !== own;
-    if (remaining === 0 || joined !== own) updateAccount({ isRestoring: remaining > 0 });
-    position.since = standing.since;
-    serverDigest = standing.digest;
-    await save();
+  /**
+   * Each clock measures only how long ago, so it does not matter if they differ.
+   * @param {number} deletedAgo
+   */
+  function hasSignedInSince(deletedAgo) {
+    const { session, signedInAt = Infinity } = account();
+    return session === 'anew' && services.clock.now() - signedInAt <= deletedAgo;
   }
 
-  /** @returns {Promise<boolean>} false if the user must first choose whose basis to keep */
-  async function pullAll() {
-    let count = 0;
-    for (let remaining = 1; remaining > 0;) {
-      const reply = await whileOpen(cloud.pull(fetched?.standing.since ?? position.since, epoch));
-      onAnswer();
-      ({ remaining } = reply);
-      count += reply.pages.size;
-      if (remaining > 0) syncStatus.setState({ progress: count / (count + remaining) });
-      if (position.since > 0) {
-        await takeIn(reply);
-        continue;
-      }
-      fetched = { ...reply, pages: new Map([...(fetched?.pages ?? []), ...reply.pages]) };
-      if (remaining > 0 && mayNeedChoice(getState().pages, fetched.pages)) continue;
-      const sides = basisChoices(getState().pages, fetched.pages);
-      if (sides.length > 1) {
-        syncStatus.setState({ toMeet: fetched.pages });
-        return false;
-      }
-      await meet(sides[0]);
-    }
-    return true;
+  /**
+   * @param {number} epoch
+   * @returns {Promise<never>}
+   */
+  async function stopAfterDeletion(epoch) {
+    if (account().isRestoring) setPartial(tools, true);
+    updateAccount(tools, { epoch, session: 'deletedElsewhere', isRestoring: false });
+    await services.auth?.signOut().catch(services.logError);
+    throw new LinkClosedError();
   }
 
-  /** @param {Side | undefined} side */
-  async function meet(side) {
-    const whole = fetched;
-    fetched = null;
-    if (whole) await takeIn(whole, side);
-  }
-
-  const unsent = () => ledger.unsentOf(getState().pages);
-
-  /** @returns {Promise<boolean>} whether anything was sent */
-  async function pushAll() {
-    let total = 0;
-    for (let hasSent = false; ; hasSent = true) {
-      const left = unsent();
-      total ||= left.size;
-      const batch = firstRecords(left, BATCH_BYTES, LONGEST_RECORD);
-      if (batch.size === 0) return hasSent;
-      if (left.size > batch.size)
-        syncStatus.setState({ progress: Math.max(1 - left.size / total, 0) });
-      if (!hasSent) await save();
-      const reply = await whileOpen(cloud.push(position.since, epoch, batch));
-      onAnswer();
-      await ledger.noteSent(batch);
-      await takeIn(reply);
-      if (reply.remaining > 0) await pullAll();
+  /**
+   * @param {{ pulls: boolean, pushes: boolean }} wanted
+   * @returns {Promise<{ hasOthers: boolean }>}
+   */
+  async function exchange(wanted) {
+    if (Object.values(getState().locked).includes('newer')) throw new SyncError('appOutdated');
+    const { cloud, transfers } = (opened ??= await open());
+    try {
+      return await transfers.exchange(wanted);
+    } catch (error) {
+      if (!(error instanceof OtherEpochError)) throw error;
+      const { epoch } = account();
+      // A restored server has forgotten the deletion that this device knows of.
+      if (error.epoch < epoch) await cloud.erase(epoch);
+      else if (hasSignedInSince(error.deletedAgo)) updateAccount(tools, { epoch: error.epoch });
+      else await stopAfterDeletion(error.epoch);
+      transfers.startOver();
+      return exchange({ ...wanted, pulls: true });
     }
   }
 
   return {
-    ledger,
-    cloud,
-    meet,
-    hasUnsent: () => unsent().size > 0,
+    exchange,
+    hasUnsent: () => opened?.transfers.hasUnsent() ?? true,
+    close: () => void (isClosed = true),
 
-    /** @param {{ pulls: boolean, pushes: boolean }} wanted A push brings what is new too. */
-    async exchange({ pulls, pushes }) {
-      for (let hasStartedOver = false; ; hasStartedOver = true) {
-        // Nothing is sent into an account before it has been seen.
-        const pullsFirst = position.since === 0 || (pulls && !(pushes && unsent().size > 0));
-        if (pullsFirst && !(await pullAll())) return;
-        const hasSent = pushes && (await pushAll());
-        if (!pullsFirst && !hasSent && !(await pullAll())) return;
-        if (!pushes || ledger.digest() === serverDigest) break;
-        // The server was restored to an earlier state, or this phone has lost records.
-        if (hasStartedOver) throw new SyncError('server');
-        ledger.startOver();
-      }
-      const { today, minute } = getState();
-      position.syncedAt = { day: today, minute };
-      await save();
-      const left = unsent();
-      if (left.size > 0 && firstRecords(left, 1, LONGEST_RECORD).size === 0)
-        throw new SyncError('recordTooLarge');
+    /** @param {import('@ibadet/core/journal/joining.js').Choice} choice */
+    answer: (choice) => opened?.transfers.answer(choice),
+
+    /** The cloud may hold the last copy of something, so all of it is stored here first.
+     * @returns {Promise<number>} the new epoch */
+    async eraseCloud() {
+      await exchange({ pulls: true, pushes: false });
+      if (!opened || !(await persistence.actions.save())) throw new SyncError('storage');
+      return (await opened.cloud.erase()).version.epoch;
     },
   };
 }
