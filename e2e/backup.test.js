@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { backupOf, launch } from '../tests/support/journal.js';
 import { sampleJournal } from '../tests/support/sampleJournal.js';
+import { memoryStorage } from '../tests/support/standIns.js';
 import {
   control,
   journalOf,
@@ -106,4 +108,34 @@ test('two journals with different starting debts ask which to keep, once', async
   await seesText(page, 'Yedek yüklendi');
   assert.deepEqual(await stored(page), once);
   assert.equal((await countsOn(page))[0], 'Sabah borcu: 700');
+});
+
+test('a backup that the browser has no room for is refused, and nothing changes', async () => {
+  const big = await launch({
+    storage: memoryStorage(sampleJournal({ years: 10, today: '2027-01-05' })),
+  });
+  const page = await open('/ayarlar');
+  await page.evaluate(() => localStorage.setItem('other', 'x'.repeat(5_000_000)));
+  const before = Object.keys(await stored(page)).sort();
+  await pickFile(page, backupOf(big));
+  await tap(page, 'button', 'Onayla');
+  await seesAlert(page, 'cihaza sığmıyor');
+  assert.deepEqual(Object.keys(await stored(page)).sort(), before);
+});
+
+test('what was deleted since a backup is offered back', async () => {
+  const page = await open('/ayarlar', {
+    journal: await journalOf({ act: ({ tickAllDue }) => tickAllDue('2027-01-05') }),
+  });
+  const { text } = await download(page);
+  await tap(page, 'button', 'Geri');
+  await tap(page, 'checkbox', 'Sabah farz');
+  await page.goto('/ayarlar');
+  await pickFile(page, text);
+  await seesText(page, 'sonradan silinmiş 1 kayıt');
+  await tap(page, 'switch', 'Silinenleri geri getir');
+  await tap(page, 'button', 'Onayla');
+  await seesText(page, 'Yedek yüklendi');
+  await page.goto('/');
+  await sees(page, 'checkbox', 'Sabah farz', { checked: true });
 });

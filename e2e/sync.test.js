@@ -37,6 +37,7 @@ after(async () => {
 });
 
 const newEmail = () => `${randomUUID().slice(0, 6)}@a.test`;
+const owing = (count) => journalOf({ act: ({ saveEstimate }) => saveEstimate(count, null) });
 const isSynced = (page) => seesText(page, 'Bütün kayıtlarınız bulutta');
 const isTicked = (page, name) => sees(page, 'checkbox', name, { checked: true });
 
@@ -160,7 +161,7 @@ test('offline edits of one day on both phones both survive', async () => {
   }
 });
 
-test('signing out keeps the records, and the next person starts afresh, in every tab', async () => {
+test('signing out keeps the records, the next person starts afresh, and the owner gets them back, in every tab', async () => {
   const [owner, newcomer] = [newEmail(), newEmail()];
   const page = await firstPhone(owner);
   const otherTab = await page.context().newPage();
@@ -168,15 +169,18 @@ test('signing out keeps the records, and the next person starts afresh, in every
   await page.bringToFront();
   await tap(page, 'button', 'Çıkış yap');
   await signIn(page, newcomer);
-  await seesText(page, 'Kayıtlar sahibinin hesabında duruyor');
+  await seesText(page, 'hiçbir kayıt silinmez');
   await isTicked(otherTab, 'Sabah farz');
   await tap(page, 'radio', 'Başkasının');
   await tap(page, 'button', 'Onayla');
   for (const tab of [page, otherTab]) await sees(tab, 'button', 'Kayıtlarım var');
   await tap(page, 'button', 'Kayıtlarım var');
   await seesText(page, 'Bu hesapta kayıt yok');
-  assert.doesNotMatch(Object.keys(await stored(otherTab)).join(), /pft:month/);
-  await secondPhone(owner);
+  assert.doesNotMatch(Object.keys(await stored(otherTab)).join(), /(^|,)pft:month/);
+  await tap(page, 'button', 'Çıkış yap');
+  await page.route('**/sync*', (route) => route.abort());
+  await signIn(page, owner);
+  await isTicked(otherTab, 'Sabah farz');
 });
 
 test('a deletion reaches a phone that was offline, which says so and uploads nothing', async () => {
@@ -196,6 +200,8 @@ test('a deletion reaches a phone that was offline, which says so and uploads not
   await signIn(third, email);
   await seesText(third, 'Bu hesapta kayıt yok');
   await signIn(first, email);
+  await seesText(first, 'daha önce silinmiş');
+  await tap(first, 'button', 'Onayla');
   await isSynced(first);
   await tap(third, 'button', 'Şimdi eşitle');
   await isTicked(third, 'Sabah farz');
@@ -228,26 +234,39 @@ test('after signing out during a restore, the counts are called incomplete until
   await sees(page, 'button', 'Buluttaki verileri sil');
 });
 
-test('with another starting debt on the new phone, the user picks one, and sees what each gives', async () => {
+test('with another starting debt on the new phone, the user picks one, and can get the other back', async () => {
   const email = newEmail();
-  await firstPhone(email);
-  const page = await open('/ayarlar', {
-    origin,
-    journal: await journalOf({ act: ({ setStartingDebt }) => setStartingDebt('sabah', 700) }),
-  });
+  const first = await open('/ayarlar', { origin, journal: await owing(200) });
+  await signIn(first, email);
+  await isSynced(first);
+  const page = await open('/ayarlar', { origin, journal: await owing(100) });
   await signIn(page, email);
-  await seesText(page, 'Kalan borç: 700 namaz');
+  await seesText(page, 'Kalan borç: 600 namaz');
+  await seesText(page, 'bütün cihazlarınızda ötekinin yerine geçer');
   await tap(page, 'radio', 'Buluttaki');
   await tap(page, 'button', 'Onayla');
   await isSynced(page);
   await tap(page, 'button', 'Geri');
-  await sees(page, 'button', 'Kaza borcu: 0');
+  await tap(page, 'button', 'Kaza borcu: 1.200');
+  await tap(page, 'button', 'Önceki değerleri geri getir');
+  await tap(page, 'button', 'Onayla');
+  await sees(page, 'group', 'Sabah borcu: 100');
+});
+
+test('a phone that is left open hears of another’s tick within a quarter of an hour', async () => {
+  const email = newEmail();
+  const [first, second] = [await firstPhone(email), await secondPhone(email)];
+  await tap(first, 'button', 'Geri');
+  await Promise.all([first.waitForResponse('**/sync'), tap(first, 'checkbox', 'Öğle farz')]);
+  await second.clock.fastForward('15:00');
+  await isTicked(second, 'Öğle farz');
 });
 
 test('signed in and asked about another person’s journal, nothing clips and axe finds nothing serious', async () => {
   for (const colorScheme of ['light', 'dark']) {
     const page = await open('/ayarlar', {
       origin,
+      journal: await owing(5),
       colorScheme,
       init: axe.source,
       textScale: 2,

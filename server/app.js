@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MAX_REQUEST_BYTES, REPLY_HEADERS } from '@ibadet/core/protocol.js';
 import Fastify, { LogController } from 'fastify';
@@ -12,7 +11,6 @@ import { ratesRoute } from './routes/rates.js';
 import { noSyncRoutes, syncRoutes } from './routes/sync.js';
 import { trialSignInRoutes } from './routes/trialSignIn.js';
 import { webRoutes } from './routes/web.js';
-import { securityHeaders } from './securityHeaders.js';
 import { createJournals } from './sync/journals.js';
 
 /** From one address, which on a mobile network many people share. */
@@ -57,7 +55,6 @@ export async function buildApp({
     trustProxy: trustedProxies ?? false,
   });
   app.setValidatorCompiler(checkRequest).setSerializerCompiler(writeReply);
-  await app.register(helmet, securityHeaders(authDomain));
   await app.register(rateLimit, {
     max: MAX_REQUESTS_A_MINUTE,
     timeWindow: 60_000,
@@ -101,6 +98,6 @@ export async function buildApp({
     await app.register(syncRoutes, { journals, verifyToken: sync.verifyToken, accountRate });
   } else await app.register(noSyncRoutes);
   if (emulatorHost) await app.register(trialSignInRoutes, { emulatorHost });
-  await app.register(webRoutes, { webDir });
+  await app.register(webRoutes, { webDir, authDomain });
   return app;
 }

@@ -9,7 +9,7 @@ const POLICY = {
 };
 
 /** @param {string} [authDomain] With one, the page may also reach what Google's sign-in needs.
- * @returns {import('@fastify/helmet').FastifyHelmetOptions} */
+ * @returns {import('helmet').HelmetOptions} */
 export function securityHeaders(authDomain) {
   const signIn = authDomain && {
     scriptSrc: ["'self'", 'https://apis.google.com'],

@@ -1,4 +1,5 @@
 // Each account's pages are sealed with a key of its own, which its row holds wrapped.
+import { LRUCache } from 'lru-cache';
 import { newKey, seal, unseal } from './sealing.js';
 
 /** @typedef {{ uid: string, key: Uint8Array }} AccountKey */
@@ -33,3 +34,22 @@ export const sealPage = ({ uid, key }, pageKey, text) => seal(key, text, [uid, p
  * @param {Uint8Array} sealed
  */
 export const unsealPage = ({ uid, key }, pageKey, sealed) => unseal(key, sealed, [uid, pageKey]);
+
+/**
+ * `unwrapKey`, but it remembers each key for the minute that a run of ticks lasts.
+ * @param {Uint8Array} databaseKey
+ */
+export function createKeyOpener(databaseKey) {
+  /** @type {LRUCache<string, AccountKey>} */
+  const opened = new LRUCache({ max: 10_000, ttl: 60_000 });
+  /**
+   * @param {string} uid
+   * @param {Uint8Array} wrappedKey
+   */
+  return (uid, wrappedKey) => {
+    const name = `${Buffer.from(wrappedKey).toString('base64')} ${uid}`;
+    let accountKey = opened.get(name);
+    if (!accountKey) opened.set(name, (accountKey = unwrapKey(databaseKey, uid, wrappedKey)));
+    return accountKey;
+  };
+}

@@ -1,12 +1,12 @@
 // Says whose request this is, and keeps one account from taking more than its share of the server.
-import { finished } from 'node:stream';
-import pLimit from 'p-limit';
 import { Refusal } from '../refusal.js';
 
 /** @import { FastifyInstance, FastifyRequest } from 'fastify' */
 
 /** Each of a person's devices makes one at a time. */
 const MAX_AT_ONCE = 4;
+
+const givenUp = () => new Refusal(408, 'The request was given up.');
 
 /**
  * @param {FastifyInstance} app
@@ -16,7 +16,7 @@ export function accountGate(app, verifyToken) {
   /** @type {WeakMap<FastifyRequest, string>} */
   const uids = new WeakMap();
   /** The accounts with a request or work under way.
-   * @type {Map<string, { requests: Set<FastifyRequest>, enqueue: import('p-limit').LimitFunction }>} */
+   * @type {Map<string, { requests: Set<FastifyRequest>, lastWork: Promise<unknown> }>} */
   const busy = new Map();
 
   /** @param {FastifyRequest} request */
@@ -35,7 +35,8 @@ export function accountGate(app, verifyToken) {
 
   app.addHook('preParsing', async (request, reply) => {
     const uid = uidOf(request);
-    const account = busy.get(uid) ?? { requests: new Set(), enqueue: pLimit(1) };
+    if (reply.raw.closed) throw givenUp();
+    const account = busy.get(uid) ?? { requests: new Set(), lastWork: Promise.resolve() };
     if (account.requests.size >= MAX_AT_ONCE) {
       throw new Refusal(429, `An account makes ${MAX_AT_ONCE} requests at once at most.`, {
         'retry-after': '1',
@@ -43,12 +44,11 @@ export function accountGate(app, verifyToken) {
     }
     busy.set(uid, account);
     account.requests.add(request);
-    finished(reply.raw, () => {
+    reply.raw.once('close', async () => {
       account.requests.delete(request);
       // The work of a request that was given up may still be running.
-      account.enqueue(
-        () => account.requests.size === 0 && busy.get(uid) === account && busy.delete(uid),
-      );
+      await account.lastWork;
+      if (account.requests.size === 0 && busy.get(uid) === account) busy.delete(uid);
     });
   });
 
@@ -69,11 +69,12 @@ export function accountGate(app, verifyToken) {
      */
     async inTurn(request, work) {
       const account = busy.get(uidOf(request));
-      const workIfWanted = () =>
-        account?.requests.has(request)
-          ? work()
-          : Promise.reject(new Refusal(408, 'The request was given up.'));
-      return account ? account.enqueue(workIfWanted) : workIfWanted();
+      if (!account) throw givenUp();
+      const result = account.lastWork.then(() =>
+        account.requests.has(request) ? work() : Promise.reject(givenUp()),
+      );
+      account.lastWork = result.catch(() => {});
+      return result;
     },
   };
 }

@@ -13,30 +13,34 @@
  */
 /** @typedef {{ key: string, sealed: Uint8Array }} SealedPage */
 
-const ACCOUNT = `a.seq, a.epoch, a.digest, a.bytes, a.page_count, a.wrapped_key,
-  a.last_device, a.last_seen_at, a.other_seen_at`;
+/** In one column, since the driver's cost grows with their number. */
+const ACCOUNT = `json_build_array(a.seq, a.epoch, a.digest, a.bytes, a.page_count,
+  a.last_device, a.last_seen_at, a.other_seen_at) as account, a.wrapped_key`;
+const NO_ACCOUNT = [0, 0, 0, 0, 0, '', 0, 0];
 
 /** Pages still to come are counted only for a progress bar, and no further than this. */
 const MOST_COUNTED = 1000;
 
 /**
- * One driver gives a bigint as a string.
  * @param {Record<string, unknown>} [row]
  * @returns {AccountRow}
  */
-const accountOf = (row) => ({
-  seq: Number(row?.seq ?? 0),
-  epoch: Number(row?.epoch ?? 0),
-  digest: Number(row?.digest ?? 0),
-  bytes: Number(row?.bytes ?? 0),
-  pageCount: Number(row?.page_count ?? 0),
-  wrappedKey: /** @type {Uint8Array | null} */ (row?.wrapped_key ?? null),
-  sightings: {
-    lastDevice: String(row?.last_device ?? ''),
-    lastSeenAt: Number(row?.last_seen_at ?? 0),
-    otherSeenAt: Number(row?.other_seen_at ?? 0),
-  },
-});
+function accountOf(row) {
+  const [seq, epoch, digest, bytes, pageCount, lastDevice, lastSeenAt, otherSeenAt] =
+    /** @type {[number, number, number, number, number, string, number, number]} */ (
+      row?.account ?? NO_ACCOUNT
+    );
+  const wrappedKey = /** @type {Uint8Array | null} */ (row?.wrapped_key ?? null);
+  return {
+    seq,
+    epoch,
+    digest,
+    bytes,
+    pageCount,
+    wrappedKey,
+    sightings: { lastDevice, lastSeenAt, otherSeenAt },
+  };
+}
 
 /**
  * @param {Record<string, unknown>[]} rows

@@ -10,7 +10,7 @@ import {
   STATUS_DELETION_FORGOTTEN,
   writeVersion,
 } from '@ibadet/core/protocol.js';
-import { newWrappedKey, unsealPage, unwrapKey } from '../encryption/accountKeys.js';
+import { createKeyOpener, newWrappedKey, unsealPage } from '../encryption/accountKeys.js';
 import { SEALING_BYTES } from '../encryption/sealing.js';
 import { Refusal } from '../refusal.js';
 import { accountRows } from './accountRows.js';
@@ -84,6 +84,7 @@ async function untilWritten(attempt) {
  */
 export function createJournals(database, databaseKey, now) {
   const rows = accountRows(database);
+  const openKey = createKeyOpener(databaseKey);
 
   /**
    * @param {AccountRow} account
@@ -126,7 +127,7 @@ export function createJournals(database, databaseKey, now) {
     checkEpoch(account, epoch);
     const described = await describe(account, asker);
     if (!account.wrappedKey) return { ...described, ...NO_PAGES };
-    const accountKey = unwrapKey(databaseKey, uid, account.wrappedKey);
+    const accountKey = openKey(uid, account.wrappedKey);
     return {
       ...described,
       ...(remaining > 0 && { version: { ...described.version, since: lastSeq } }),
@@ -147,7 +148,7 @@ export function createJournals(database, databaseKey, now) {
 
     const { seq, digest, bytes, pageCount } = account;
     const wrappedKey = account.wrappedKey ?? newWrappedKey(databaseKey, uid);
-    const accountKey = unwrapKey(databaseKey, uid, wrappedKey);
+    const accountKey = openKey(uid, wrappedKey);
     const bytesToRead = [
       ...stored.map(({ sealed }) => sealed),
       ...pushed.map(({ text }) => text),

@@ -25,7 +25,7 @@ test('with storage still full, a retry says so, and Settings claims nothing', as
   );
 });
 
-test.each(['1 günlük kaza kıldım', 'Sabah kazası kıldım'])(
+test.each(['1 günlük kaza kıldım', 'Sabah: +1 kaza kılındı'])(
   'with storage full, "%s" tells only of the failure',
   async (name) => {
     const { storage } = await openApp({

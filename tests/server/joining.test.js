@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { selectAccount } from '../../src/store/subjects/account.js';
 import { selectReplaced } from '../../src/store/subjects/debts.js';
-import { backupOf, begin, each, PART } from '../support/journal.js';
+import { backupOf, each, PART } from '../support/journal.js';
 import { phone, signIn, TODAY } from '../support/syncedPhones.js';
 import { newUid, rowsOf } from '../support/syncServer.js';
 

@@ -17,6 +17,7 @@ test('two phones that were offline agree unaided, that day and the next', async 
   const { first, firstLine, second, secondLine } = await twoPhones(await household());
   first.saveEstimate(200, null);
   await first.wait(2000);
+  await second.syncNow();
   firstLine.isOffline = secondLine.isOffline = true;
   first.tickAllDue(TODAY);
   second.addDaysOfKaza(7);

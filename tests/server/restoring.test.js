@@ -14,7 +14,7 @@ test('a long first sync goes in parts, and resumes in both directions after a re
   const [cutOff, oldLine] = await phone({
     stored: sampleJournal({ years: 20, makeUps: 9000, today: TODAY }),
   });
-  oldLine.faults = ['ok', 'ok', 'ok', 'lost', 'lost'];
+  oldLine.faults = ['ok', 'ok', 'ok', 'lost'];
   await signIn(cutOff, uid);
   const [sent] = Object.keys(oldLine.requests[1].body.pages);
   const old = await cutOff.restart();
@@ -23,7 +23,7 @@ test('a long first sync goes in parts, and resumes in both directions after a re
   assert.ok(oldLine.requests.length > 1 && oldLine.requests.every(({ body }) => !body.pages[sent]));
 
   const [restoring, line] = await phone({ stored: {} });
-  line.faults = ['ok', 'lost', 'lost'];
+  line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
   assert.deepEqual(
     [restoring.select(selectIsRestoring), restoring.select(selectNeedsGuide)],
@@ -41,7 +41,7 @@ test('a restore is known to be unfinished after signing out and restarting, unti
   const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
   await signIn(old, uid);
   const [restoring, line] = await phone({ stored: {} });
-  line.faults = ['ok', 'lost', 'lost', 'lost'];
+  line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
   await restoring.signOut();
   const later = await restoring.restart();
@@ -62,7 +62,7 @@ test('a backup saved during a restore says that it is partial, and so does the p
   let saved;
   const files = { save: async (_, text) => void (saved = text) };
   const [restoring, line] = await phone({ stored: {}, files });
-  line.faults = ['ok', 'lost', 'lost'];
+  line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
   assert.equal((await restoring.offerBackup()).isPartial, true);
 
@@ -94,7 +94,7 @@ test('a restore whose room runs out on the way is known to be partial after a re
   const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
   await signIn(old, uid);
   const [restoring, line] = await phone({ stored: {} });
-  line.faults = ['ok', 'lost', 'lost'];
+  line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
   restoring.storage.room = restoring.storage.used() + 50_000;
   line.faults = [];

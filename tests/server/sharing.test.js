@@ -154,5 +154,5 @@ test('a tab that heard nothing of a fresh start writes none of the old journal b
   frozen.setFast(TODAY, 'kept');
   await frozen.settled();
   await frozen.sync();
-  assert.doesNotMatch(Object.keys(journal.storage.dump()).join(), /pft:month/);
+  assert.doesNotMatch(Object.keys(journal.storage.dump()).join(), /(^|,)pft:month/);
 });

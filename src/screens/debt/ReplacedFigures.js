@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LinkRow } from '../../components/ui/LinkRow.js';
+import { Button } from '../../components/ui/Button.js';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectReplaced } from '../../store/subjects/debts.js';
@@ -15,12 +15,12 @@ export function ReplacedFigures() {
 
   return (
     <>
-      {all.map(({ id, value }) => (
-        <LinkRow
+      {all.map(({ id }) => (
+        <Button
           key={id}
+          kind="plain"
           icon="history"
           label={backupText.replaced.row}
-          hint={backupText.figures(value)}
           onPress={() => setAskedId(id)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { copyFile } from '../../../src/services/phone/copyFile.js';
+import { copyFileNamed } from '../../../src/services/phone/copyFile.js';
 import { backupOf, begin } from '../../support/journal.js';
 import { native } from '../../support/nativeModules.js';
 import { control, openApp, press, queryControl, settle } from '../../support/phone.js';
@@ -87,6 +87,7 @@ test('a wiped store is filled again from the file, and the user is told', async 
 test.each([0, 1, 2, 3])(
   'a kill at step %i of replacing the copy leaves the old text or the new',
   async (steps) => {
+    const copyFile = copyFileNamed('copy');
     await copyFile.replace('old text');
     native.stepsLeft = steps;
     await expect(copyFile.replace('new text')).rejects.toThrow('killed');
