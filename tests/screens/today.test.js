@@ -193,6 +193,7 @@ test('the second half of a double tap does not reach the screen that the first o
   tapAt('Farzları ve vitri kıldım', 1200);
   expect(ticked()).toEqual([]);
   tapAt('Farzları ve vitri kıldım', 1500);
+  await settle();
   expect(ticked()).toHaveLength(6);
 });
 

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { openDatabase } from '../../server/database/database.js';
 import { changeMasterKey, openDatabaseKey } from '../../server/encryption/masterKey.js';
 import { sealOldPages } from '../../server/encryption/sealOldPages.js';
+import { backupOf } from '../support/journal.js';
 import { OLD_ROWS, oldDatabase } from '../support/oldDatabase.js';
 import { standInSource, startServer, TEST_MASTER_KEY } from '../support/standInServer.js';
 import { client, KEY, tick, versionIn } from '../support/syncClient.js';
+import { TODAY, twoPhones } from '../support/syncedPhones.js';
 import { anotherServer, database, sync } from '../support/syncServer.js';
 
 const NEW_KEY = 'another master key that only the tests use';
@@ -103,4 +106,25 @@ test('the server encrypts at its start, refuses a wrong key, and starts with one
   const upgraded = await openDatabase(place, assert.ifError);
   t.after(upgraded.close);
   assert.doesNotMatch(await dumpOf(upgraded), /sabahFarz/);
+});
+
+test('after the docs’ steps for a lost key, a signed-in phone fills the account again', async (t) => {
+  const own = await openDatabase(await oldDatabase(), assert.ifError);
+  t.after(own.close);
+  const serverWith = async (key) =>
+    anotherServer({
+      database: own,
+      sync: { ...sync, databaseKey: await openDatabaseKey(own, key) },
+    });
+  const server = { app: await serverWith(TEST_MASTER_KEY) };
+  const { first, second } = await twoPhones({ server });
+  first.tickAllDue(TODAY);
+  await first.sync();
+
+  const [, steps] = /```sql\n([^`]+);/.exec(readFileSync('docs/going-live.md', 'utf8'));
+  for (const statement of steps.split(';')) await own.query(statement);
+  server.app = await serverWith(NEW_KEY);
+  await first.syncNow();
+  await second.syncNow();
+  assert.deepEqual([backupOf(second), second.syncStatus().problem], [backupOf(first), null]);
 });
