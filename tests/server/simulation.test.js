@@ -113,8 +113,9 @@ async function asUser({ journal, person }, act) {
 }
 
 async function checkUnaidedAgreement(phones) {
-  for (const ms of [96 * QUARTER_HOUR_MS, ...Array(4).fill(QUARTER_HOUR_MS)])
-    for (const { journal } of phones) await journal.wait(ms, ms);
+  // A restored server has forgotten the other devices, so the first to ask hears of them a day later.
+  const day = [96 * QUARTER_HOUR_MS, ...Array(3).fill(QUARTER_HOUR_MS)];
+  for (const ms of [...day, ...day]) for (const { journal } of phones) await journal.wait(ms, ms);
   const running = phones.filter(
     ({ journal }) => isSignedIn(journal.select(selectAccount)) && !journal.syncStatus().question,
   );

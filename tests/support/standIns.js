@@ -39,16 +39,23 @@ export function memoryFiles() {
 /** Timers on a manual clock, which fire only when they are asked to. */
 export function manualTimers(clock) {
   const pending = new Set();
+  let [lastRead, total] = [clock.now(), 0];
+  /** Real timers do not notice a clock that is set back. */
+  function elapsed() {
+    total += Math.max(clock.now() - lastRead, 0);
+    lastRead = clock.now();
+    return total;
+  }
   return {
     setTimer(fire, ms) {
-      const timer = { fire, at: clock.now() + ms };
+      const timer = { fire, at: elapsed() + ms };
       pending.add(timer);
       return () => void pending.delete(timer);
     },
 
     /** @returns whether any was due */
     fireDue() {
-      const due = [...pending].filter(({ at }) => at <= clock.now());
+      const due = [...pending].filter(({ at }) => at <= elapsed());
       for (const timer of due) if (pending.delete(timer)) timer.fire();
       return due.length > 0;
     },

@@ -1,6 +1,6 @@
 import { isEmptyJournal } from '@ibadet/core/journal/joining.js';
 import { ACCOUNT_KEY } from '@ibadet/core/journal/keys.js';
-import { editAccount, ownerOf } from '@ibadet/core/journal/kinds/account.js';
+import { editAccount, isSignedIn, ownerOf } from '@ibadet/core/journal/kinds/account.js';
 import { LinkClosedError, SyncError } from '../sync/problems.js';
 import { selectAccount } from './account.js';
 import { skipAnsweredGuide } from './settings.js';
@@ -33,11 +33,11 @@ export function signInActions(tools, engine) {
   /** @param {User} user */
   function startSession({ uid, email }) {
     const owner = currentOwner();
-    const known = owner?.uid === uid ? owner : null;
+    const account = selectAccount(getState());
     // A session that only lapsed must still hear of a deletion made meanwhile.
-    if (known?.session === 'in') setAccount({ ...known, email });
+    if (account?.uid === uid && isSignedIn(account)) setAccount({ ...account, email });
     else {
-      const past = known ?? { epoch: 0, previous: owner };
+      const past = owner?.uid === uid ? owner : { epoch: 0, previous: owner };
       setAccount({ ...past, uid, email, session: 'anew', signedInAt: clock.now() });
     }
     engine.syncNow();
