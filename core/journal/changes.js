@@ -4,7 +4,11 @@ import { mergeTables, splitTable, tableOf } from './tables.js';
 
 /** @import { Page, Pages } from './pages.js' */
 
-/** @param {Page} page @param {Page} other @returns {Page} the records of `page` that would add to `other` */
+/**
+ * @param {Page} page
+ * @param {Page} other
+ * @returns {Page} the records of `page` that would add to `other`
+ */
 export function recordsNotIn(page, other) {
   if (other.size === 0) return page;
   const lacking = new Map();
@@ -25,7 +29,9 @@ const PUNCTUATION = 6;
 
 /**
  * The first records of `pages` that fit in `room` characters, and always at least one.
- * @param {Pages} pages @param {number} room @param {number} longestRecord A longer one is passed over.
+ * @param {Pages} pages
+ * @param {number} room
+ * @param {number} longestRecord A longer one is passed over.
  * @returns {Pages}
  */
 export function firstRecords(pages, room, longestRecord) {

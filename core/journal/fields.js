@@ -5,18 +5,30 @@ import { DEFAULT_VALUE } from './tables.js';
 
 /** @import { Edit, Page } from './pages.js' */
 
-/** @param {readonly (string | number)[]} values @returns {(value: string) => boolean} */
+/**
+ * @param {readonly (string | number)[]} values
+ * @returns {(value: string) => boolean}
+ */
 export const oneOf = (values) => (value) => values.some((known) => String(known) === value);
 
-/** For a record that is either there or not. @param {string} value */
+/**
+ * For a record that is either there or not.
+ * @param {string} value
+ */
 export const isFlag = (value) => value === DEFAULT_VALUE;
 
 /** @param {boolean} isSet */
 export const flagOf = (isSet) => (isSet ? DEFAULT_VALUE : null);
 
-/** @param {string} name @param {(value: string) => boolean} [understands] Without it, any value. */
+/**
+ * @param {string} name
+ * @param {(value: string) => boolean} [understands] Without it, any value.
+ */
 export function defineField(name, understands) {
-  /** @param {string | null} value @returns {value is string} */
+  /**
+   * @param {string | null} value
+   * @returns {value is string}
+   */
   const isKnown = (value) => value !== null && (!understands || understands(value));
 
   /** @param {Page} page */
@@ -31,8 +43,11 @@ export function defineField(name, understands) {
       readRecords(page, name).filter(({ value }) => isKnown(value))
     );
 
-  /** Null clears a record, unless it already reads as absent.
-   * @param {(readonly [id: string, value: string | null])[]} values @returns {Edit} */
+  /**
+   * Null clears a record, unless it already reads as absent.
+   * @param {(readonly [id: string, value: string | null])[]} values
+   * @returns {Edit}
+   */
   const setEach = (values) => (page, now) => {
     const changes = values.filter(([id, value]) => value !== null || read(page, id) !== null);
     return setValues(name, changes)(page, now);
@@ -44,8 +59,11 @@ export function defineField(name, understands) {
   return { name, isKnown, read, list, set, setEach };
 }
 
-/** @template {string} Name
- * @param {readonly Name[]} names @param {(value: string) => boolean} [understands] */
+/**
+ * @template {string} Name
+ * @param {readonly Name[]} names
+ * @param {(value: string) => boolean} [understands]
+ */
 export const defineFields = (names, understands) =>
   /** @type {Record<Name, ReturnType<typeof defineField>>} */ (
     Object.fromEntries(names.map((name) => [name, defineField(name, understands)]))

@@ -20,8 +20,12 @@ export function checkPage(tables) {
   return { page, damaged };
 }
 
-/** Throws rather than make a record that could not be read back.
- * @param {Page} before @param {Edit} edit @param {number} now */
+/**
+ * Throws rather than make a record that could not be read back.
+ * @param {Page} before
+ * @param {Edit} edit
+ * @param {number} now
+ */
 export function applyEdit(before, edit, now) {
   const after = edit(before, now);
   const changed = [...after].filter(([field, table]) => table !== before.get(field));

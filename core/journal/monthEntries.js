@@ -14,15 +14,22 @@ import { inTurn } from './pages.js';
  * @import { Page, Pages } from './pages.js'
  */
 
-/** @param {Page} page @param {Month} month @returns {MonthEntries} */
+/**
+ * @param {Page} page
+ * @param {Month} month
+ * @returns {MonthEntries}
+ */
 export function readMonth(page, month) {
   const entries = Array(monthLength(month)).fill(null).map(blankEntry);
   for (const read of [readTicks, readMakeUps, readFasts, readExemptions]) read(page, entries);
   return entries;
 }
 
-/** The months among `pages`, as the rules take them.
- * @param {Pages} pages @param {typeof readMonth} [read] The store gives one that remembers. */
+/**
+ * The months among `pages`, as the rules take them.
+ * @param {Pages} pages
+ * @param {typeof readMonth} [read] The store gives one that remembers.
+ */
 export function readJournal(pages, read = readMonth) {
   /** @type {Map<Month, MonthEntries>} */
   const journal = new Map();
@@ -33,6 +40,9 @@ export function readJournal(pages, read = readMonth) {
   return journal;
 }
 
-/** Stores the days' new ticks, fasts and "Özel hâl". @param {DayChange[]} changes Of one month. */
+/**
+ * Stores the days' new ticks, fasts and "Özel hâl".
+ * @param {DayChange[]} changes Of one month.
+ */
 export const writeEntries = (changes) =>
   inTurn([writeTicks, writeFasts, writeExemptions].map((write) => write(changes)));

@@ -17,7 +17,8 @@ import { EMPTY_PAGE, VERSION } from './pages.js';
 /**
  * Finds the tables in text that is no longer JSON, by the names that open them. Tables hold no
  * quotes, so one bad character costs only the record that it falls in.
- * @param {string} text @returns {Opened}
+ * @param {string} text
+ * @returns {Opened}
  */
 function salvage(text) {
   const [head, ...rest] = text.split(/"?,"(\w+)":"/);
@@ -35,7 +36,10 @@ function salvage(text) {
   };
 }
 
-/** @param {string} text @returns {Opened} */
+/**
+ * @param {string} text
+ * @returns {Opened}
+ */
 function open(text) {
   try {
     return { stored: Object(JSON.parse(text)) };
@@ -46,7 +50,8 @@ function open(text) {
 
 /**
  * Reads what a storage key holds, in any released format.
- * @param {string} key @param {string | null} text
+ * @param {string} key
+ * @param {string | null} text
  * @param {import('../domain/calendar/days.js').Day} today The migration asks which Ramazans are over.
  * @returns {{ page: Page, fault?: Fault, outdated?: boolean }} `page` has every sound record.
  */

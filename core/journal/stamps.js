@@ -32,7 +32,10 @@ export function encodeStamp(stamp) {
   return text;
 }
 
-/** @param {string} text @param {number} [start] Where in the text the stamp starts. */
+/**
+ * @param {string} text
+ * @param {number} [start] Where in the text the stamp starts.
+ */
 export function decodeStamp(text, start = 0) {
   let stamp = 0;
   for (let at = start; at < start + STAMP_LENGTH; at++)
@@ -42,7 +45,10 @@ export function decodeStamp(text, start = 0) {
 
 const LAST_STAMP = decodeStamp('j~~~~~');
 
-/** The stamp of an edit that replaces `previous`, even if the clock has been set back since.
- * @param {number} previous @param {number} now */
+/**
+ * The stamp of an edit that replaces `previous`, even if the clock has been set back since.
+ * @param {number} previous
+ * @param {number} now
+ */
 export const stampAfter = (previous, now) =>
   Math.min(Math.max(stampAt(now), previous + 1), LAST_STAMP);

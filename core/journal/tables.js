@@ -34,8 +34,11 @@ function scan(table, visit) {
   }
 }
 
-/** For readers that need no stamps, which take longer to decode than all the rest.
- * @param {string | undefined} table @param {(id: string, value: string | null) => unknown} visit */
+/**
+ * For readers that need no stamps, which take longer to decode than all the rest.
+ * @param {string | undefined} table
+ * @param {(id: string, value: string | null) => unknown} visit
+ */
 export const eachValue = (table, visit) => scan(table ?? '', visit);
 
 /** @param {string | undefined} table
@@ -43,7 +46,10 @@ export const eachValue = (table, visit) => scan(table ?? '', visit);
 export const eachRecord = (table = '', visit) =>
   scan(table, (id, value, stampAt) => visit(id, value, decodeStamp(table, stampAt)));
 
-/** Tombstones included. @param {string | undefined} table */
+/**
+ * Tombstones included.
+ * @param {string | undefined} table
+ */
 export function decodeTable(table) {
   /** @type {StoredRecord[]} */
   const records = [];
@@ -60,11 +66,17 @@ function idOf(record) {
   return record.slice(0, (equalsAt < 0 ? record.length : equalsAt) - STAMP_LENGTH);
 }
 
-/** @param {string | undefined} table @param {string} id */
+/**
+ * @param {string | undefined} table
+ * @param {string} id
+ */
 export const findRecord = (table, id) =>
   decodeTable(splitTable(table).find((record) => idOf(record) === id)).at(0);
 
-/** The one merge rule: of the records with one id, the greatest stays. @param {string[]} records */
+/**
+ * The one merge rule: of the records with one id, the greatest stays.
+ * @param {string[]} records
+ */
 export function tableOf(records) {
   /** @type {Map<string, string>} */
   const latest = new Map();
@@ -75,14 +87,20 @@ export function tableOf(records) {
   return [...latest.values()].sort().join(' ');
 }
 
-/** @param {string} a @param {string} b */
+/**
+ * @param {string} a
+ * @param {string} b
+ */
 export const mergeTables = (a, b) => (a === b ? a : tableOf([...splitTable(a), ...splitTable(b)]));
 
 const ID_CHARACTER = '[\\w~-]';
 const AFTER_ID = `${STAMP_PATTERN}(?:=[\\w.!~*'()%-]*)?`;
 const RECORD = new RegExp(`^${ID_CHARACTER}{0,64}${AFTER_ID}$`);
 
-/** Decoding throws on a broken escape, such as "%E". @param {string} text */
+/**
+ * Decoding throws on a broken escape, such as "%E".
+ * @param {string} text
+ */
 function isDecodable(text) {
   try {
     return !text.includes('%') || decodeURIComponent(text) !== '';

@@ -1,9 +1,15 @@
 import { CALCULATION_PREFIX, ZAKAT_KEY } from './keys.js';
 import { pageAt, readRecords } from './pages.js';
 
-/** How many zakat records a journal holds, without reading them. @param {import('./pages.js').Pages} pages */
+/**
+ * How many zakat records a journal holds, without reading them.
+ * @param {import('./pages.js').Pages} pages
+ */
 export function countZakatRecords(pages) {
-  /** @param {string} key @param {string} field */
+  /**
+   * @param {string} key
+   * @param {string} field
+   */
   const count = (key, field) =>
     readRecords(pageAt(pages, key), field).filter(({ value }) => value).length;
   const calculationKeys = [...pages.keys()].filter((key) => key.startsWith(CALCULATION_PREFIX));

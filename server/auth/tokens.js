@@ -12,8 +12,11 @@ const TOKENS_REMEMBERED = 50_000;
 /** firebase-admin gives these the code of a bad token. */
 const OUTAGE = /^Error (fetching public keys|while making request)/;
 
-/** @param {string} projectId @param {import('node:http').Agent} [httpAgent] The way to Google's keys.
- * @returns {VerifyToken} */
+/**
+ * @param {string} projectId
+ * @param {import('node:http').Agent} [httpAgent] The way to Google's keys.
+ * @returns {VerifyToken}
+ */
 export function createTokenVerifier(projectId, httpAgent) {
   // Checking tokens needs no credentials, so the library is not to search the network for any.
   process.env.METADATA_SERVER_DETECTION = 'none';

@@ -15,8 +15,11 @@ const CLOCK_SLACK_MS = 60 * 60_000;
 /** @param {Rates} rates */
 const isComplete = ({ silverGram, usd, eur, gbp }) => Boolean(silverGram && usd && eur && gbp);
 
-/** A complete set of prices beats a partial one, and then the later wins.
- * @param {Rates} rates @param {Rates | null} held */
+/**
+ * A complete set of prices beats a partial one, and then the later wins.
+ * @param {Rates} rates
+ * @param {Rates | null} held
+ */
 const isBetter = (rates, held) =>
   !held ||
   (isComplete(rates) === isComplete(held) ? rates.fetchedAt >= held.fetchedAt : isComplete(rates));

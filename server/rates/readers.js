@@ -10,8 +10,12 @@ const DECIMALS = 4;
 
 const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
 
-/** @param {string} source @param {number} fetchedAt @param {(Big | undefined)[]} prices In the order of `PRICE_KEYS`.
- * @returns {Rates} Throws without a gold price or a time. */
+/**
+ * @param {string} source
+ * @param {number} fetchedAt
+ * @param {(Big | undefined)[]} prices In the order of `PRICE_KEYS`.
+ * @returns {Rates} Throws without a gold price or a time.
+ */
 function ratesOf(source, fetchedAt, prices) {
   const [gold24Gram, silverGram, usd, eur, gbp, platinum, palladium] = prices.map((price) =>
     price?.round(DECIMALS).toFixed(),
@@ -49,7 +53,10 @@ const CurrencyApiSchema = v.object({
   try: v.record(v.string(), v.unknown()),
 });
 
-/** It gives units per lira, with metals in troy ounces, once a day. @param {unknown} json */
+/**
+ * It gives units per lira, with metals in troy ounces, once a day.
+ * @param {unknown} json
+ */
 export function readCurrencyApi(json) {
   const reply = v.parse(CurrencyApiSchema, json);
   const prices = ['xau', 'xag', 'usd', 'eur', 'gbp', 'xpt', 'xpd'].map((code) => {

@@ -7,7 +7,12 @@ import { readCurrencyApi, readTruncgil } from './readers.js';
 /** Both in turn must end within the 10 s that the app waits. */
 const TIMEOUT_MS = 4000;
 
-/** @param {string} url @param {(json: unknown) => Rates} read @param {number} timeoutMs @returns {Source} */
+/**
+ * @param {string} url
+ * @param {(json: unknown) => Rates} read
+ * @param {number} timeoutMs
+ * @returns {Source}
+ */
 const sourceAt = (url, read, timeoutMs) => async () => {
   // Truncgil is reported to refuse Node's own User-Agent.
   const headers = { 'user-agent': 'ibadet-defteri', accept: 'application/json' };

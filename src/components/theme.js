@@ -103,7 +103,10 @@ export const TEXT_SCALE =
 /** The height of a line of small text. */
 export const SMALL_LINE_HEIGHT = 17 * TEXT_SCALE;
 
-/** Phones enlarge text by themselves; browsers leave pixel sizes alone. @param {number} size */
+/**
+ * Phones enlarge text by themselves; browsers leave pixel sizes alone.
+ * @param {number} size
+ */
 export const fontSize = (size, maxScale = Infinity) =>
   Platform.OS === 'web' ? size * Math.min(TEXT_SCALE, maxScale) : size;
 
@@ -112,7 +115,8 @@ export const usePalette = () => (useTheme().dark ? dark : light);
 /**
  * Makes a hook that gives the styles for the current theme.
  * @template {StyleSheet.NamedStyles<Styles>} Styles
- * @param {(palette: Palette) => Styles} define @returns {() => Styles}
+ * @param {(palette: Palette) => Styles} define
+ * @returns {() => Styles}
  */
 export function themedStyles(define) {
   const stylesFor = weakMapMemoize((/** @type {Palette} */ palette) =>

@@ -14,7 +14,12 @@ let fetched = null;
 
 const fetchChunk = () => import('./lateScreens.js').then((chunk) => (fetched = chunk));
 
-/** A screen is exported under its file's name. @param {Chunk} chunk @param {string} file @returns {Screen} */
+/**
+ * A screen is exported under its file's name.
+ * @param {Chunk} chunk
+ * @param {string} file
+ * @returns {Screen}
+ */
 const screenIn = (chunk, file) => chunk.requireScreenFile(file)[file.split('/')[1]];
 
 /** @param {{ file: string }} props */

@@ -30,14 +30,20 @@ const FAILURES = {
   PLAY_SERVICES_NOT_AVAILABLE: 'noPlayServices',
 };
 
-/** @param {FirebaseUser} user @returns {User} */
+/**
+ * @param {FirebaseUser} user
+ * @returns {User}
+ */
 const toUser = (user) => ({
   uid: user.uid,
   email: user.email ?? '',
   getToken: (refresh) => user.getIdToken(refresh),
 });
 
-/** @param {() => Promise<FirebaseClient>} load Not called for someone who never signs in. @returns {Auth} */
+/**
+ * @param {() => Promise<FirebaseClient>} load Not called for someone who never signs in.
+ * @returns {Auth}
+ */
 export function authOn(load) {
   /** @type {Promise<FirebaseClient> | null} */
   let loading = null;

@@ -10,7 +10,10 @@ const useJournalStore = () => /** @type {Store} */ (useContext(StoreContext));
 
 export const ShownStateContext = createContext(/** @type {StateApi | null} */ (null));
 
-/** The value of `ShownStateContext` for one screen. @param {boolean} isInFront */
+/**
+ * The value of `ShownStateContext` for one screen.
+ * @param {boolean} isInFront
+ */
 export function useShownState(isInFront) {
   const { state } = useJournalStore();
   const [{ shown, follow }] = useState(() => createShownState(state));
@@ -18,7 +21,11 @@ export function useShownState(isInFront) {
   return shown;
 }
 
-/** @template Value @param {(state: State) => Value} selector @returns {Value} */
+/**
+ * @template Value
+ * @param {(state: State) => Value} selector
+ * @returns {Value}
+ */
 export function useSelect(selector) {
   const { state } = useJournalStore();
   return useStore(useContext(ShownStateContext) ?? state, selector);
@@ -28,13 +35,20 @@ export function useSelect(selector) {
  * @returns {() => State} */
 export const useGetState = () => useJournalStore().state.getState;
 
-/** @template Value @param {(status: import('./sync/syncStatus.js').SyncStatus) => Value} selector @returns {Value} */
+/**
+ * @template Value
+ * @param {(status: import('./sync/syncStatus.js').SyncStatus) => Value} selector
+ * @returns {Value}
+ */
 export const useSyncStatus = (selector) => useStore(useJournalStore().tools.syncStatus, selector);
 
 export const useActions = () => useJournalStore().actions;
 
-/** The actions of a subject that is not part of the first load.
- * @template Actions @param {(tools: Tools) => Actions} actionsOf It must give the same result each time. */
+/**
+ * The actions of a subject that is not part of the first load.
+ * @template Actions
+ * @param {(tools: Tools) => Actions} actionsOf It must give the same result each time.
+ */
 export const useLateActions = (actionsOf) => actionsOf(useJournalStore().tools);
 
 export const useToday = () => useSelect((state) => state.today);

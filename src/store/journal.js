@@ -19,12 +19,19 @@ export const selectPages = (state) => state.pages;
 /** @param {State} state */
 export const selectToday = (state) => state.today;
 
-/** @param {State} state @param {string} key */
+/**
+ * @param {State} state
+ * @param {string} key
+ */
 export const selectPage = (state, key) => pageAt(state.pages, key);
 
-/** A selector that reads one page, and reads it again only when it has changed.
- * @template Result @param {string} key @param {(page: Page) => Result} read
- * @returns {(state: State) => Result} */
+/**
+ * A selector that reads one page, and reads it again only when it has changed.
+ * @template Result
+ * @param {string} key
+ * @param {(page: Page) => Result} read
+ * @returns {(state: State) => Result}
+ */
 export const pageSelector = (key, read) =>
   createSelector([(/** @type {State} */ state) => selectPage(state, key)], read);
 
@@ -57,14 +64,23 @@ const selectCarried = createSelector([selectMarkedJournal, selectToday], carryRu
 /** @param {State} state */
 export const selectJournal = (state) => selectCarried(state).journal;
 
-/** The "Özel hâl" that reached its limit without being ended. @param {State} state */
+/**
+ * The "Özel hâl" that reached its limit without being ended.
+ * @param {State} state
+ */
 export const selectLapsedRun = (state) => selectCarried(state).lapsedRun;
 
-/** @param {State} state @param {Day} day */
+/**
+ * @param {State} state
+ * @param {Day} day
+ */
 export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 
-/** What belongs to the device, such as prices, does not count.
- * @param {Pages} pages @param {Pages} before */
+/**
+ * What belongs to the device, such as prices, does not count.
+ * @param {Pages} pages
+ * @param {Pages} before
+ */
 export const journalChanged = (pages, before) =>
   pages !== before &&
   [...pages.keys()].some((key) => pages.get(key) !== before.get(key) && isJournalKey(key));

@@ -24,7 +24,10 @@ const planBasis = ({ status, pages, locked, today, utcOffset, permission }) => [
   permission,
 ];
 
-/** @param {StateApi} store @param {Services} services */
+/**
+ * @param {StateApi} store
+ * @param {Services} services
+ */
 export function createReminderScheduler(
   { getState, setState, subscribe },
   { notifier, clock, logError },
@@ -53,7 +56,10 @@ export function createReminderScheduler(
         : [];
 
     let isWhole = true;
-    /** One failure does not hold back the rest. @param {unknown} error */
+    /**
+     * One failure does not hold back the rest.
+     * @param {unknown} error
+     */
     function noteFailure(error) {
       logError(error);
       isWhole = false;

@@ -11,7 +11,10 @@ export function createShownState(state) {
   const shown = createStore(() => state.getState());
   const catchUp = () => shown.setState(state.getState(), true);
 
-  /** Keeps `shown` in step until the result is called. @param {boolean} isInFront */
+  /**
+   * Keeps `shown` in step until the result is called.
+   * @param {boolean} isInFront
+   */
   function follow(isInFront) {
     /** @type {ReturnType<typeof setTimeout> | undefined} */
     let timer;

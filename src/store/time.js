@@ -6,7 +6,10 @@ import { shallow } from 'zustand/vanilla/shallow';
  * @import { Clock } from './services.js'
  */
 
-/** @param {Clock} clock @returns {LocalTime} */
+/**
+ * @param {Clock} clock
+ * @returns {LocalTime}
+ */
 export function readTime(clock) {
   const now = clock.now();
   const utcOffset = clock.offsetAt(now);
@@ -14,7 +17,10 @@ export function readTime(clock) {
   return { today: day, minute, utcOffset };
 }
 
-/** @param {import('./createStore.js').StateApi} state @param {Clock} clock */
+/**
+ * @param {import('./createStore.js').StateApi} state
+ * @param {Clock} clock
+ */
 export function createTimekeeper({ getState, setState }, clock) {
   function readClock() {
     const time = readTime(clock);

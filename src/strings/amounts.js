@@ -15,7 +15,10 @@ export const formatDecimal = (decimal) => decimal.replace('.', ',').replace(/^\d
 export const formatMoney = (amount) =>
   amount ? `${formatDecimal(toKurus(amount))} TL` : NO_FIGURE;
 
-/** With all its decimals, so that the working can be checked. @param {string} price */
+/**
+ * With all its decimals, so that the working can be checked.
+ * @param {string} price
+ */
 export const formatPrice = (price) =>
   /\.\d{3}/.test(price) ? `${formatDecimal(price)} TL` : formatMoney(price);
 
@@ -30,7 +33,10 @@ export const unitNames = {
   GBP: 'GBP',
 };
 
-/** @param {string} quantity @param {Unit} unit */
+/**
+ * @param {string} quantity
+ * @param {Unit} unit
+ */
 export const formatQuantity = (quantity, unit) =>
   unit === 'TRY' ? formatPrice(quantity) : `${formatDecimal(quantity)} ${unitNames[unit]}`;
 
@@ -48,7 +54,11 @@ const REFUSALS = {
   tooLarge: 'Sayı çok büyük; 1 trilyondan küçük olmalı.',
 };
 
-/** @param {ParsedAmount} parsed @param {Unit} unit @returns {string | undefined} why it was refused */
+/**
+ * @param {ParsedAmount} parsed
+ * @param {Unit} unit
+ * @returns {string | undefined} why it was refused
+ */
 export function amountRefusal(parsed, unit) {
   if (!parsed.cause) return undefined;
   if (parsed.cause === 'otherUnit')
@@ -58,5 +68,9 @@ export function amountRefusal(parsed, unit) {
   return `İki türlü okunabilir: ${whole} ya da ${formatDecimal(fraction)}. İlki için ${whole}, ikincisi için ${toTypedAmount(fraction)} yazın.`;
 }
 
-/** How a field read its text. @param {string} value @param {Unit} unit */
+/**
+ * How a field read its text.
+ * @param {string} value
+ * @param {Unit} unit
+ */
 export const amountReading = (value, unit) => `Okunan: ${formatQuantity(value, unit)}`;

@@ -44,7 +44,11 @@ const SUBTYPE_NAMES = {
   other: 'Diğer',
 };
 
-/** With a coin's weight. @param {AssetType} type @param {string} subtype */
+/**
+ * With a coin's weight.
+ * @param {AssetType} type
+ * @param {string} subtype
+ */
 export function nameSubtype(type, subtype) {
   const { grams } = kindOf({ type, subtype });
   const name = SUBTYPE_NAMES[subtype] ?? typeNames[type];
@@ -59,7 +63,10 @@ export function nameAsset({ type, subtype, own }) {
   return type === 'gold' ? `${name} altın` : name;
 }
 
-/** "50 adet × 1,754 g × 0,916 × 3.000,00 TL", and nothing for lira. @param {Pick<Line, 'asset' | 'price'>} line */
+/**
+ * "50 adet × 1,754 g × 0,916 × 3.000,00 TL", and nothing for lira.
+ * @param {Pick<Line, 'asset' | 'price'>} line
+ */
 export function workingOf({ asset, price }) {
   const { unit, grams, purity } = kindOf(asset);
   if (unit === 'TRY') return '';
@@ -105,7 +112,10 @@ export const assetText = {
   hawlPending: 'havl bekliyor',
   /** @param {Day} day */
   hawlOn: (day) => `${formatDay(day)} günü dolar`,
-  /** @param {Day} pricedOn @param {Day} today */
+  /**
+   * @param {Day} pricedOn
+   * @param {Day} today
+   */
   priceAge(pricedOn, today) {
     const days = toDayNumber(today) - toDayNumber(pricedOn);
     return days > 0 ? `Fiyatı ${formatCount(days)} gün önce girildi` : 'Fiyatı güncel';

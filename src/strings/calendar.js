@@ -22,7 +22,10 @@ export const calendarText = {
   namedDay: 'Dinî gün',
   jump: 'Ay ve yıl seç',
   year: 'Yıl',
-  /** @param {Day} first @param {Day} last */
+  /**
+   * @param {Day} first
+   * @param {Day} last
+   */
   run: (first, last) =>
     first === last ? formatDayOfYear(first) : `${dateOf(first)}–${formatDayOfYear(last)}`,
   dots: {

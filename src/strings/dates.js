@@ -66,7 +66,10 @@ export const formatHijri = (hijri) => `${hijri.date} ${formatHijriMonth(hijri)}`
 /** @param {number} minute Since midnight. */
 export const formatTime = (minute) => `${zeroPad(Math.floor(minute / 60))}:${zeroPad(minute % 60)}`;
 
-/** "Recep – Şaban 1448", naming each year once. @param {HijriMonth[]} months */
+/**
+ * "Recep – Şaban 1448", naming each year once.
+ * @param {HijriMonth[]} months
+ */
 export const formatHijriSpan = (months) =>
   months
     .map((hijri, index) =>

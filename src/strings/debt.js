@@ -10,11 +10,17 @@ export const debtText = {
   title: 'Kaza borcu',
   /** @param {number} count */
   badge: (count) => `Kaza borcu: ${formatCount(count)}`,
-  /** @param {string} name @param {number} count */
+  /**
+   * @param {string} name
+   * @param {number} count
+   */
   owed: (name, count) => `${name} borcu: ${formatCount(count)}`,
   prayerDebt: 'Namaz borcu',
   fastDebt: 'Oruç borcu',
-  /** @param {number} before @param {number} after */
+  /**
+   * @param {number} before
+   * @param {number} after
+   */
   change: (before, after) =>
     before === after
       ? `${formatCount(after)}, değişmez`
@@ -23,7 +29,10 @@ export const debtText = {
   /** @param {number} count */
   owedShort: (count) => `Borç: ${formatCount(count)} gün`,
   progress: 'Kılınan kazaların oranı',
-  /** @param {number | null} percent @param {number} today */
+  /**
+   * @param {number | null} percent
+   * @param {number} today
+   */
   standing(percent, today) {
     if (percent === null) return 'Kaza namazınız yok';
     const share = `${formatPercent(percent)} tamamlandı`;
@@ -33,7 +42,10 @@ export const debtText = {
   dayCount: 'Gün sayısı',
   /** @param {number | undefined} days */
   addDays: (days) => (days ? `${days} günlük kaza kıldım` : 'Günlük kaza kıldım'),
-  /** @param {number} days @param {number} count */
+  /**
+   * @param {number} days
+   * @param {number} count
+   */
   addedDays: (days, count) => `${days} günlük kaza kaydedildi: ${formatCount(count)} namaz.`,
   daysOutOfRange: `Gün sayısı 1 ile ${MAX_KAZA_DAYS} arasında olmalı.`,
   noPrayerOwed: 'Kaza namazı borcunuz yok.',

@@ -22,7 +22,10 @@ export const estimateText = {
   /** @param {boolean} replaces */
   resultHint: (replaces) =>
     `Bu bir tahmindir; sayıları değiştirebilirsiniz. ${replaces ? 'Şimdiki başlangıç borcunuzun yerine geçer.' : 'Başlangıç borcu olarak kaydedilir.'}`,
-  /** @param {EstimateField} field @param {NonNullable<Answer['cause']>} cause */
+  /**
+   * @param {EstimateField} field
+   * @param {NonNullable<Answer['cause']>} cause
+   */
   refusal: (field, cause) =>
     `${FIELDS[field].label}: ${cause === 'beforePuberty' ? 'Bulûğ yaşından küçük olamaz.' : countRefusal(cause, ESTIMATE_LIMITS[field])}`,
   saved: 'Tahmin, başlangıç borcu olarak kaydedildi.',

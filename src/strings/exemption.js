@@ -18,7 +18,10 @@ export const exemptText = {
   details: 'Ayrıntılar',
   detailsRow: 'Özel hâl ayrıntıları',
   nameTime: 'Bittiği vakti seç',
-  /** @param {Day} day @param {Entry} entry */
+  /**
+   * @param {Day} day
+   * @param {Entry} entry
+   */
   standing(day, { run, exempt }) {
     if (!run) return 'Başladığı ya da bittiği vakit';
     if (!exempt) return 'Bittiği gün';
@@ -45,12 +48,18 @@ export const exemptText = {
   whichDay: 'Hangi gün bitti?',
   endDay: 'Bittiği gün',
   endDayHint: 'Namazlar o günden itibaren borç sayılır.',
-  /** @param {Day} day @param {number} count */
+  /**
+   * @param {Day} day
+   * @param {number} count
+   */
   endedAfter: (day, count) => `${formatDayOfYear(day)} (${count} gün sonra)`,
   /** @param {Day} day */
   endedOn: (day) => `Özel hâl ${formatDayOfYear(day)} günü bitti.`,
 
-  /** @param {Day} day @param {number} laterDays */
+  /**
+   * @param {Day} day
+   * @param {number} laterDays
+   */
   hasEnded: (day, laterDays) => ({
     title: laterDays > 0 ? `Özel hâl ${formatDayOfYear(day)} günü mü bitti?` : 'Özel hâl bitti mi?',
     body: `Bittiyse ${laterDays > 0 ? `o günün ve sonraki ${laterDays} günün` : 'günün'} kılınmayan namazları borç sayılır.`,

@@ -31,12 +31,18 @@ export const fastText = {
   countsAsKept: 'Bu tarih Ramazan’a denk geldiği için kaza orucunuz “Tuttum” sayılır.',
   countsForNothing:
     'Bu tarih bayrama denk geldiği için oruç sayılmaz. İşareti kaldırmak için üzerine dokunun.',
-  /** @param {number} imsak @param {number} iftar */
+  /**
+   * @param {number} imsak
+   * @param {number} iftar
+   */
   hours: (imsak, iftar) => `İmsak\u00a0${formatTime(imsak)}   İftar\u00a0${formatTime(iftar)}`,
   unrecordedHint:
     'İşaretsiz günler borç sayılmaz. Tutmadığınız bir gün varsa o günü açıp işaretleyin.',
   keptAll: 'Hepsini tuttum',
-  /** @param {HijriMonth} month @param {number} count */
+  /**
+   * @param {HijriMonth} month
+   * @param {number} count
+   */
   unrecordedDays: (month, count) => `${formatHijriMonth(month)}: ${count} gün işaretsiz`,
   noneDue: 'Bu ayda farz oruç yok.',
   daysFasted: 'gün oruç',
@@ -45,7 +51,11 @@ export const fastText = {
   monthPicker: 'Hicri ay',
   yearPicker: 'Hicri yıl',
   ramazan: 'Ramazan',
-  /** @param {HijriMonth} month @param {number} fasted @param {number} length */
+  /**
+   * @param {HijriMonth} month
+   * @param {number} fasted
+   * @param {number} length
+   */
   ring: (month, fasted, length) => `${formatHijriMonth(month)}: ${fasted}/${length} gün`,
   /** @param {number} length */
   ofDays: (length) => `/ ${length} gün`,
@@ -53,6 +63,9 @@ export const fastText = {
   /** @param {number} year */
   year: (year) => `${year} yılı`,
   noRecord: 'Kayıt yok',
-  /** @param {string} month @param {string[]} counts */
+  /**
+   * @param {string} month
+   * @param {string[]} counts
+   */
   monthSummary: (month, counts) => `${month} ayı: ${counts.join(', ') || 'kayıt yok'}`,
 };

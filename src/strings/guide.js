@@ -6,7 +6,10 @@ export const guideText = {
   previous: 'Önceki',
   skip: 'Atla',
   start: 'Başla',
-  /** @param {number} step @param {number} count */
+  /**
+   * @param {number} step
+   * @param {number} count
+   */
   progress: (step, count) => `Adım ${step}/${count}`,
   pages: {
     prayer: {

@@ -25,5 +25,8 @@ function announce(name) {
   return isKandil(name) ? `Bu gece ${dayNames[name]}` : dayNames[name];
 }
 
-/** What a day's own panel says of it. @param {NamedDay[]} names */
+/**
+ * What a day's own panel says of it.
+ * @param {NamedDay[]} names
+ */
 export const announceNames = (names) => names.map(announce).join(' · ');

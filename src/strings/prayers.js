@@ -40,7 +40,10 @@ export const prayerText = {
   tickedSunnahs: (day) => `${formatDayOfYear(day)}: sünnetler işaretlendi.`,
   lastNight: 'Dün gecenin yatsısı',
   moments: { ...prayerNames, imsak: 'İmsak', gunes: 'Güneş' },
-  /** @param {string} name @param {number} minute */
+  /**
+   * @param {string} name
+   * @param {number} minute
+   */
   spokenTime: (name, minute) => `${name} vakti: ${formatTime(minute)}`,
   now: 'şimdiki vakit',
 };

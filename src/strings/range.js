@@ -28,10 +28,17 @@ export const rangeText = {
   reversed: 'Son gün, ilk günden önce olamaz.',
   nothingToFill: 'Bu aralıkta işaretlenecek bir gün yok.',
   dayCount: 'İşaretlenecek gün',
-  /** @param {Fill['kind']} kind @param {number} dayCount */
+  /**
+   * @param {Fill['kind']} kind
+   * @param {number} dayCount
+   */
   filled: (kind, dayCount) => `${formatCount(dayCount)} gün için ${FILLED[kind]} işaretlendi.`,
 
-  /** @param {Day} first @param {Day} last @param {number} dayCount */
+  /**
+   * @param {Day} first
+   * @param {Day} last
+   * @param {number} dayCount
+   */
   absence(first, last, dayCount) {
     const format = dayCount > 300 ? formatDay : formatDayOfYear;
     return `${formatCount(dayCount)} gün boş kaldı (${format(first)} – ${format(last)}); ${formatCount(dayCount * DUE_PRAYERS.length)} namaz borca yazıldı.`;

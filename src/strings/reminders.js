@@ -81,7 +81,10 @@ const WORDS = {
   asure: ['Bugün Aşure günü', 'Aşure gününüz mübarek olsun.'],
 };
 
-/** It shows on a lock screen, so it tells nothing of "Özel hâl", debts or money. @param {Reminder} reminder */
+/**
+ * It shows on a lock screen, so it tells nothing of "Özel hâl", debts or money.
+ * @param {Reminder} reminder
+ */
 export function wordReminder({ type, topic }) {
   if (type === 'month')
     return {

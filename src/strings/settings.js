@@ -25,7 +25,10 @@ export const settingsText = {
   hijriTable: 'Hicri takvim',
   tables: { diyanet: 'Diyanet', ummAlQura: 'Ümmülkura' },
   calendarQuestion: 'Takvim değişsin mi?',
-  /** @param {number} before @param {number} after */
+  /**
+   * @param {number} before
+   * @param {number} after
+   */
   calendarEffect: (before, after) =>
     `İşaretlediğiniz bazı günlerin hicri tarihi kayar; oruç borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur.`,
   hijriOffset: 'Hicri tarih düzeltmesi',
@@ -35,7 +38,11 @@ export const settingsText = {
   trackingStart: 'Kaza takibi başlangıcı',
   trackingHint:
     'İşaretlenmeyen farzlar ve vitir bu tarihten itibaren borç sayılır. Örnek: 04.01.2027',
-  /** @param {Day} day @param {number} before @param {number} after */
+  /**
+   * @param {Day} day
+   * @param {number} before
+   * @param {number} after
+   */
   trackingPreview: (day, before, after) =>
     before === after
       ? `Takip ${formatDay(day)} günü başlarsa kaza borcunuz değişmez: ${formatCount(after)}.`

@@ -9,7 +9,11 @@ export const statsText = {
   longestStreak: 'En uzun seri',
   /** @param {number} count */
   days: (count) => `${formatCount(count)} gün`,
-  /** @param {string} month @param {string} time @param {number | null} percent */
+  /**
+   * @param {string} month
+   * @param {string} time
+   * @param {number | null} percent
+   */
   cell: (month, time, percent) =>
     `${month}, ${time}: ${percent === null ? 'kayıt yok' : formatPercent(percent)}`,
   /** @param {number} year */

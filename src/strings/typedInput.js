@@ -14,7 +14,10 @@ export const dayRefusals = {
   tooEarly: `Tarih ${EARLIEST_TYPED_YEAR} yılından önce olamaz.`,
 };
 
-/** @param {import('@ibadet/core/domain/input/typedInput.js').CountCause} cause @param {number} most */
+/**
+ * @param {import('@ibadet/core/domain/input/typedInput.js').CountCause} cause
+ * @param {number} most
+ */
 export const countRefusal = (cause, most) =>
   ({
     empty: 'Alan boş. Bir sayı yazın.',

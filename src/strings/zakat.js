@@ -52,7 +52,10 @@ export const zakatText = {
   result: 'Sonuç',
   saved: 'Bu hesap geçmişe kaydedildi.',
   notSaved: 'Kaydetmek için “Hesapla”ya dokunun.',
-  /** @param {Omit<Calculation, 'savedAt'>} calculation @returns {[string, string][]} */
+  /**
+   * @param {Omit<Calculation, 'savedAt'>} calculation
+   * @returns {[string, string][]}
+   */
   working: ({ sums, prices, method }) => [
     ['Varlıkların değeri', formatMoney(sums.gross)],
     ['Düşülen borç', formatMoney(sums.debts)],
@@ -72,7 +75,10 @@ export const zakatText = {
 
 export const priceText = {
   heading: 'Fiyatlar',
-  /** @param {NonNullable<Calculation['live']>} live @param {number} utcOffset */
+  /**
+   * @param {NonNullable<Calculation['live']>} live
+   * @param {number} utcOffset
+   */
   asOf({ fetchedAt, source }, utcOffset) {
     const { day, minute } = localTime(fetchedAt, utcOffset);
     return `Fiyatlar: ${formatDay(day)} ${formatTime(minute)}, ${SOURCES[source] ?? source}`;
@@ -81,7 +87,11 @@ export const priceText = {
   none: 'Canlı fiyat alınamadı.',
   notRefreshed: 'Güncellenemedi; son alınan fiyatlar kullanılıyor.',
   allTyped: 'Elle girdiğiniz fiyatlar kullanılıyor.',
-  /** @param {PriceKey} key @param {Price | undefined} price @returns {[string, string]} */
+  /**
+   * @param {PriceKey} key
+   * @param {Price | undefined} price
+   * @returns {[string, string]}
+   */
   line: (key, price) => [
     price?.typedOn ? `${priceNames[key]} (elle, ${formatDay(price.typedOn)})` : priceNames[key],
     price ? formatPrice(price.value) : NO_FIGURE,

@@ -3,8 +3,11 @@ import { FIRST_DAY, PRAYERS } from './steps.js';
 
 const TIMES = PRAYERS.slice(0, 5);
 
-/** The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app.
- * It is always noon. @param hijriOf The app's calendar, which has tests of its own. */
+/**
+ * The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app.
+ * It is always noon.
+ * @param hijriOf The app's calendar, which has tests of its own.
+ */
 export function naiveModel(hijriOf) {
   let [today, start, gender] = [FIRST_DAY, FIRST_DAY, 'male'];
   const starting = {};

@@ -14,7 +14,11 @@ import { TABLE_CALENDARS } from './tables.js';
 /** A Ramazan marked in release 0.1.0, which stays where it was: at `offset` from Umm al-Qura's.
  * @typedef {{ year: number, offset: number }} KeptRamazan */
 
-/** @param {number} value @param {number} least @param {number} most */
+/**
+ * @param {number} value
+ * @param {number} least
+ * @param {number} most
+ */
 const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 
 /**
@@ -26,33 +30,48 @@ const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
  *   moved           29             30          30     31
  *   mended          30             30          30     30
  *
- * @param {number[]} starts @param {number} index
+ * @param {number[]} starts
+ * @param {number} index
  */
 function mendBefore(starts, index) {
   for (let at = index - 1; at >= 0; at--)
     starts[at] = clamp(starts[at], starts[at + 1] - 30, starts[at + 1] - 29);
 }
 
-/** @param {number[]} starts @param {number} index */
+/**
+ * @param {number[]} starts
+ * @param {number} index
+ */
 function mendAfter(starts, index) {
   for (let at = index + 1; at < starts.length; at++)
     starts[at] = clamp(starts[at], starts[at - 1] + 29, starts[at - 1] + 30);
 }
 
-/** @param {number[]} starts @param {number} index @param {number} days */
+/**
+ * @param {number[]} starts
+ * @param {number} index
+ * @param {number} days
+ */
 function startEarlierFrom(starts, index, days) {
   for (let at = index; at < starts.length; at++) starts[at] -= days;
   mendBefore(starts, index);
 }
 
-/** @param {number[]} starts @param {number} index @param {number} offset */
+/**
+ * @param {number[]} starts
+ * @param {number} index
+ * @param {number} offset
+ */
 function keepRamazan(starts, index, offset) {
   for (const at of [index, index + 1]) starts[at] = TABLE_CALENDARS.ummAlQura[at] - offset;
   mendBefore(starts, index);
   mendAfter(starts, index + 1);
 }
 
-/** A newer choice replaces those from its month on. @param {OffsetChoice[]} choices Oldest first. */
+/**
+ * A newer choice replaces those from its month on.
+ * @param {OffsetChoice[]} choices Oldest first.
+ */
 const standing = (choices) =>
   choices.filter(({ from }, place) =>
     choices.slice(place + 1).every((newer) => monthIndex(newer.from) > monthIndex(from)),

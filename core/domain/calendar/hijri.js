@@ -20,14 +20,24 @@ const MEAN_MONTH_DAYS = 29.53;
 
 export const HIJRI_YEARS = LONG_MONTHS.map((_, index) => FIRST_YEAR + index);
 
-/** A month's place in a `HijriCalendar`. @param {HijriMonth} hijri */
+/**
+ * A month's place in a `HijriCalendar`.
+ * @param {HijriMonth} hijri
+ */
 export const monthIndex = ({ year, month }) => (year - FIRST_YEAR) * 12 + month - 1;
 
-/** @param {Day} day @param {HijriCalendar} starts */
+/**
+ * @param {Day} day
+ * @param {HijriCalendar} starts
+ */
 export const toHijri = (day, starts) => dayNumberToHijri(toDayNumber(day), starts);
 
-/** The one source of a day's Hijri date.
- * @param {number} dayNumber @param {HijriCalendar} starts @returns {HijriDate | null} null outside the table */
+/**
+ * The one source of a day's Hijri date.
+ * @param {number} dayNumber
+ * @param {HijriCalendar} starts
+ * @returns {HijriDate | null} null outside the table
+ */
 export function dayNumberToHijri(dayNumber, starts) {
   if (dayNumber < starts[0] || dayNumber >= starts[starts.length - 1]) return null;
   let index = Math.min(Math.floor((dayNumber - starts[0]) / MEAN_MONTH_DAYS), starts.length - 1);
@@ -40,29 +50,46 @@ export function dayNumberToHijri(dayNumber, starts) {
   };
 }
 
-/** @param {HijriDate} hijri @param {HijriCalendar} starts @returns {Day} */
+/**
+ * @param {HijriDate} hijri
+ * @param {HijriCalendar} starts
+ * @returns {Day}
+ */
 export const fromHijri = (hijri, starts) =>
   fromDayNumber(starts[monthIndex(hijri)] + hijri.date - 1);
 
-/** @param {HijriMonth} hijri @param {HijriCalendar} starts */
+/**
+ * @param {HijriMonth} hijri
+ * @param {HijriCalendar} starts
+ */
 export const hijriMonthLength = (hijri, starts) =>
   starts[monthIndex(hijri) + 1] - starts[monthIndex(hijri)];
 
-/** The Hijri months that a Gregorian one overlaps; none if it lies outside the table.
- * @param {Month} month @param {HijriCalendar} starts @returns {HijriMonth[]} */
+/**
+ * The Hijri months that a Gregorian one overlaps; none if it lies outside the table.
+ * @param {Month} month
+ * @param {HijriCalendar} starts
+ * @returns {HijriMonth[]}
+ */
 export function hijriMonthsIn(month, starts) {
   const dates = daysIn(month).flatMap((day) => toHijri(day, starts) ?? []);
   return dates.filter(({ date }, index) => index === 0 || date === 1);
 }
 
-/** The first and last Gregorian month that have a Hijri date. @param {HijriCalendar} starts */
+/**
+ * The first and last Gregorian month that have a Hijri date.
+ * @param {HijriCalendar} starts
+ */
 export const monthsCovered = (starts) => ({
   first: monthOf(fromDayNumber(starts[0])),
   last: monthOf(fromDayNumber(starts[starts.length - 1] - 1)),
 });
 
-/** The latest Ramazan that has begun or, during Recep and Şaban, the coming one.
- * @param {HijriMonth} now @returns {HijriMonth} */
+/**
+ * The latest Ramazan that has begun or, during Recep and Şaban, the coming one.
+ * @param {HijriMonth} now
+ * @returns {HijriMonth}
+ */
 export const nearestRamazan = ({ year, month }) => ({
   year: month >= RECEP || year === FIRST_YEAR ? year : year - 1,
   month: RAMAZAN,

@@ -37,10 +37,17 @@ const FIXED_NAMES = /** @type {(keyof typeof FIXED)[]} */ (Object.keys(FIXED));
 /** @type {NamedDay[]} */
 const KANDILS = ['regaib', 'mirac', 'berat', 'kadir', 'mevlid'];
 
-/** Whether it is one of the five blessed nights. @param {NamedDay} name */
+/**
+ * Whether it is one of the five blessed nights.
+ * @param {NamedDay} name
+ */
 export const isKandil = (name) => KANDILS.includes(name);
 
-/** @param {Day} day @param {HijriCalendar} calendar @returns {NamedDay[]} */
+/**
+ * @param {Day} day
+ * @param {HijriCalendar} calendar
+ * @returns {NamedDay[]}
+ */
 export function namesOf(day, calendar) {
   const hijri = toHijri(day, calendar);
   if (!hijri) return [];
@@ -57,8 +64,11 @@ export function namesOf(day, calendar) {
   return names;
 }
 
-/** A month's named days in order, with a feast as one run.
- * @param {Month} month @param {HijriCalendar} calendar */
+/**
+ * A month's named days in order, with a feast as one run.
+ * @param {Month} month
+ * @param {HijriCalendar} calendar
+ */
 export function namedDaysIn(month, calendar) {
   /** @type {{ name: NamedDay, first: Day, last: Day }[]} */
   const runs = [];

@@ -5,7 +5,8 @@ import { MS_PER_DAY, MS_PER_MINUTE, toDayNumber } from './days.js';
 /**
  * When the local clock shows a time. One that a clock change repeats is its first, and one that it
  * skips comes as much later.
- * @param {import('./days.js').Day} day @param {number} minute It may lie outside the day.
+ * @param {import('./days.js').Day} day
+ * @param {number} minute It may lie outside the day.
  * @param {OffsetAt} offsetAt
  */
 export function instantOf(day, minute, offsetAt) {

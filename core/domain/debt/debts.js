@@ -38,15 +38,23 @@ import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from '../prayer/pray
 
 export const DEBT_KINDS = /** @type {const} */ ([...DUE_PRAYERS, 'fast']);
 
-/** A day's make-ups come before its misses, and cancel only what is already owed.
- * @param {Debt} debt @param {number} madeUp @param {number} missed */
+/**
+ * A day's make-ups come before its misses, and cancel only what is already owed.
+ * @param {Debt} debt
+ * @param {number} madeUp
+ * @param {number} missed
+ */
 function addDay(debt, madeUp, missed) {
   debt.owed = (debt.owed > madeUp ? debt.owed - madeUp : 0) + missed;
   debt.madeUp += madeUp;
   debt.missed += missed;
 }
 
-/** @param {Debt[]} debts In the order of `DUE_PRAYERS`. @param {MonthEntries} entries @param {Span} span */
+/**
+ * @param {Debt[]} debts In the order of `DUE_PRAYERS`.
+ * @param {MonthEntries} entries
+ * @param {Span} span
+ */
 function addPrayers(debts, entries, { from, to, end }) {
   if (entries === BLANK_MONTH) {
     for (const debt of debts) addDay(debt, 0, Math.max(to - from, 0));
@@ -63,7 +71,12 @@ function addPrayers(debts, entries, { from, to, end }) {
   }
 }
 
-/** @param {Debt} debt @param {Month} month @param {Span} span @param {DebtInput} input */
+/**
+ * @param {Debt} debt
+ * @param {Month} month
+ * @param {Span} span
+ * @param {DebtInput} input
+ */
 function addFasts(debt, month, { end }, { journal, calendar }) {
   const first = toDayNumber(dayAt(month, 0));
   journal.get(month)?.forEach((entry, index) => {
@@ -75,8 +88,11 @@ function addFasts(debt, month, { end }, { journal, calendar }) {
   });
 }
 
-/** @param {DebtInput} input @param {Day} [uncounted] Records count up to the day before it.
- * @returns {Debts} */
+/**
+ * @param {DebtInput} input
+ * @param {Day} [uncounted] Records count up to the day before it.
+ * @returns {Debts}
+ */
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
   const debts = /** @type {Debts} */ ({});
   for (const kind of DEBT_KINDS) {
@@ -98,6 +114,9 @@ export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
 export const prayersOwed = (debts) =>
   DUE_PRAYERS.reduce((sum, prayer) => sum + debts[prayer].owed, 0);
 
-/** What was still owed after a day's make-ups, and before its own misses.
- * @param {DebtInput} input @param {Day} day */
+/**
+ * What was still owed after a day's make-ups, and before its own misses.
+ * @param {DebtInput} input
+ * @param {Day} day
+ */
 export const debtsDuring = (input, day) => countDebts({ ...input, today: day }, addDays(day, 1));

@@ -21,7 +21,11 @@ export const ESTIMATE_LIMITS = {
  * @returns {{ answers: Record<EstimateField, Answer>, result: { prayers: number, fasts: number | null } | null }}
  *   `fasts` is null if nothing was said of them */
 export function readEstimateForm(texts) {
-  /** @param {EstimateField} field @param {number} [ifBlank] @returns {Answer} */
+  /**
+   * @param {EstimateField} field
+   * @param {number} [ifBlank]
+   * @returns {Answer}
+   */
   const read = (field, ifBlank) =>
     ifBlank !== undefined && !texts[field]?.trim()
       ? { value: ifBlank }

@@ -17,22 +17,30 @@ export const PACES = [1, 2, 3, 4, 5, 7, 10, 15, 20, 30];
 const DAYS_PER_YEAR = 365.25;
 const FASTS_PER_RAMAZAN = 30;
 
-/** Of each of the six prayers.
- * @param {number} years From bulûğ until regular prayer. @param {number} periodDays A month.
- * @param {number} postnatalDays In all. */
+/**
+ * Of each of the six prayers.
+ * @param {number} years From bulûğ until regular prayer.
+ * @param {number} periodDays A month.
+ * @param {number} postnatalDays In all.
+ */
 export const estimatePrayers = (years, periodDays, postnatalDays) =>
   Math.max(Math.ceil(years * (DAYS_PER_YEAR - periodDays * 12) - postnatalDays), 0);
 
 /** @param {number} ramazans */
 export const estimateFasts = (ramazans) => ramazans * FASTS_PER_RAMAZAN;
 
-/** One each of the six prayers for each day, but never more than is owed.
- * @param {Debts} debts @param {number} days */
+/**
+ * One each of the six prayers for each day, but never more than is owed.
+ * @param {Debts} debts
+ * @param {number} days
+ */
 export const kazaForDays = (debts, days) =>
   DUE_PRAYERS.map((prayer) => Math.min(debts[prayer].owed, days));
 
 /**
- * @param {Debts} debts @param {number} pace @param {Day} today
+ * @param {Debts} debts
+ * @param {number} pace
+ * @param {Day} today
  * @param {readonly number[] | null} madeUpToday They count towards today's share.
  * @returns {Day | null} null if no prayer is owed
  */
@@ -45,7 +53,10 @@ export function finishDay(debts, pace, today, madeUpToday) {
   return longest > 0 ? addDays(today, longest - 1) : null;
 }
 
-/** The share of all that was ever owed which has been made up, rounded down. @param {Debts} debts */
+/**
+ * The share of all that was ever owed which has been made up, rounded down.
+ * @param {Debts} debts
+ */
 export function percentMadeUp(debts) {
   const settled = DUE_PRAYERS.reduce(
     (sum, prayer) => sum + debts[prayer].madeUp - debts[prayer].surplus,

@@ -51,8 +51,14 @@ export const countMakeUps = ({ makeUps }) => makeUps?.reduce((sum, count) => sum
 export const isMarked = ({ ticks, fast, exempt, exemptRecord, makeUps }) =>
   Boolean(ticks || fast || exempt || exemptRecord?.ends || makeUps);
 
-/** @param {Journal} journal @param {Month} month */
+/**
+ * @param {Journal} journal
+ * @param {Month} month
+ */
 export const entriesOf = (journal, month) => journal.get(month) ?? BLANK_MONTH;
 
-/** @param {Journal} journal @param {Day} day */
+/**
+ * @param {Journal} journal
+ * @param {Day} day
+ */
 export const entryOf = (journal, day) => entriesOf(journal, monthOf(day))[dateOf(day) - 1];

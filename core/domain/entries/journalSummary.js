@@ -5,7 +5,10 @@ import { countMakeUps, entriesOf, isMarked } from './entries.js';
 
 /** @import { Day } from '../calendar/days.js' */
 
-/** What a journal holds, in a few figures. @param {import('./entries.js').Journal} journal */
+/**
+ * What a journal holds, in a few figures.
+ * @param {import('./entries.js').Journal} journal
+ */
 export function summariseJournal(journal) {
   /** @type {Day[]} */
   const days = [];

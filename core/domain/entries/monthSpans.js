@@ -12,14 +12,22 @@ import { daysBefore, monthOf, monthsBetween } from '../calendar/days.js';
  * @typedef {{ from: number, to: number, end: number }} Span
  */
 
-/** @param {Month} month @param {TrackedJournal} input @param {Day} uncounted @returns {Span} */
+/**
+ * @param {Month} month
+ * @param {TrackedJournal} input
+ * @param {Day} uncounted
+ * @returns {Span}
+ */
 export const spanOf = (month, { trackingStart, today }, uncounted) => ({
   from: daysBefore(trackingStart ?? today, month),
   to: daysBefore(today, month),
   end: daysBefore(uncounted, month),
 });
 
-/** Every month that is tracked or has records, in order. @param {TrackedJournal} input */
+/**
+ * Every month that is tracked or has records, in order.
+ * @param {TrackedJournal} input
+ */
 export function monthsToCount({ journal, trackingStart, today }) {
   const [first, last] = [monthOf(trackingStart ?? today), monthOf(today)];
   const tracked = monthsBetween(first, last);

@@ -26,9 +26,13 @@ import { entriesOf } from './entries.js';
 /** @typedef {DebtInput & { gender: Gender | null }} FillInput */
 export const FILL_KINDS = /** @type {const} */ (['due', 'withSunnahs', 'exempt', 'fast']);
 
-/** What a kind of fill makes of a day in this month. It gives null where there is nothing to add.
- * @param {Month} month @param {Fill['kind']} kind @param {FillInput} input
- * @returns {(entry: Entry, index: number) => Entry | null} */
+/**
+ * What a kind of fill makes of a day in this month. It gives null where there is nothing to add.
+ * @param {Month} month
+ * @param {Fill['kind']} kind
+ * @param {FillInput} input
+ * @returns {(entry: Entry, index: number) => Entry | null}
+ */
 function fillerFor(month, kind, { calendar, gender }) {
   if (kind === 'exempt') {
     return (entry) =>
@@ -53,8 +57,11 @@ function fillerFor(month, kind, { calendar, gender }) {
   };
 }
 
-/** A month's days up to yesterday or, if it has none, those of the last month that has.
- * @param {Month} month @param {Day} today */
+/**
+ * A month's days up to yesterday or, if it has none, those of the last month that has.
+ * @param {Month} month
+ * @param {Day} today
+ */
 export function pastDaysOf(month, today) {
   const [last] = [dayAt(month, monthLength(month) - 1), addDays(today, -1)].sort();
   return { first: dayAt(monthOf(last), 0), last };
@@ -63,8 +70,13 @@ export function pastDaysOf(month, today) {
 /** @param {Fill} fill */
 export const monthsOfFill = ({ first, last }) => monthsBetween(monthOf(first), monthOf(last));
 
-/** The days of one month that a fill changes. The preview counts these, and the store writes them.
- * @param {Month} month @param {Fill} fill @param {FillInput} input @returns {DayChange[]} */
+/**
+ * The days of one month that a fill changes. The preview counts these, and the store writes them.
+ * @param {Month} month
+ * @param {Fill} fill
+ * @param {FillInput} input
+ * @returns {DayChange[]}
+ */
 export function fillMonth(month, { first, last, kind }, input) {
   const entries = entriesOf(input.journal, month);
   const fillDay = fillerFor(month, kind, input);
@@ -78,7 +90,11 @@ export function fillMonth(month, { first, last, kind }, input) {
   return changes;
 }
 
-/** How many days a fill would change, and the debts after it. @param {Fill} fill @param {FillInput} input */
+/**
+ * How many days a fill would change, and the debts after it.
+ * @param {Fill} fill
+ * @param {FillInput} input
+ */
 export function previewFill(fill, input) {
   const journal = new Map(input.journal);
   let dayCount = 0;

@@ -11,8 +11,11 @@ import { entryOf, isMarked } from './entries.js';
 
 const FIRST_PLAUSIBLE_YEAR = 2020;
 
-/** Whether tracking may start on this day: a reset clock would owe decades.
- * @param {Day} today @param {HijriCalendar} calendar */
+/**
+ * Whether tracking may start on this day: a reset clock would owe decades.
+ * @param {Day} today
+ * @param {HijriCalendar} calendar
+ */
 export const isPlausibleToday = (today, calendar) =>
   yearOf(today) >= FIRST_PLAUSIBLE_YEAR && toHijri(today, calendar) !== null;
 
@@ -20,7 +23,11 @@ export const isPlausibleToday = (today, calendar) =>
  * @param {Day} today */
 export const firstUncountedDay = (today) => addDays(today, 2);
 
-/** The uncounted days that have records, in order. @param {Journal} journal @param {Day} today */
+/**
+ * The uncounted days that have records, in order.
+ * @param {Journal} journal
+ * @param {Day} today
+ */
 export function markedDaysAhead(journal, today) {
   const first = firstUncountedDay(today);
   const firstMonth = monthOf(first);

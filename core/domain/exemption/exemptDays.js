@@ -35,8 +35,11 @@ const PARTS_BEFORE = [...TIMES, null].map((_, place) =>
   TIMES.slice(0, place).reduce((parts, time) => parts | ticksAt(ALL_PARTS, time), 0),
 );
 
-/** @param {ExemptRecord} record @param {boolean} isCarried An earlier day's run reaches this one.
- * @returns {Pick<Entry, 'exempt' | 'exemptParts' | 'exemptFromFast'>} */
+/**
+ * @param {ExemptRecord} record
+ * @param {boolean} isCarried An earlier day's run reaches this one.
+ * @returns {Pick<Entry, 'exempt' | 'exemptParts' | 'exemptFromFast'>}
+ */
 export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
   const isInRun = isCarried || begins !== null;
   if (!marked && !isInRun) return { exempt: false, exemptParts: 0, exemptFromFast: false };
@@ -53,12 +56,20 @@ export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
   };
 }
 
-/** The entry with these changes to its own record, before any run is carried over it.
- * @param {Entry} entry @param {Partial<ExemptRecord>} changes @returns {Entry} */
+/**
+ * The entry with these changes to its own record, before any run is carried over it.
+ * @param {Entry} entry
+ * @param {Partial<ExemptRecord>} changes
+ * @returns {Entry}
+ */
 export function withExemptRecord(entry, changes) {
   const exemptRecord = { ...(entry.exemptRecord ?? NO_EXEMPT_RECORD), ...changes };
   return { ...entry, exemptRecord, ...exemptionOf(exemptRecord, false) };
 }
 
-/** Whether a run begun on an earlier day is still on. @param {Day} day @param {Entry} entry */
+/**
+ * Whether a run begun on an earlier day is still on.
+ * @param {Day} day
+ * @param {Entry} entry
+ */
 export const isCarriedOn = (day, { run, exempt }) => exempt && run !== null && run.first < day;

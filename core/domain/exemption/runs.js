@@ -20,12 +20,19 @@ import { NO_EXEMPT_RECORD, RUN_LIMITS, exemptionOf, isCarriedOn } from './exempt
 /** `run` is the one that no end has closed, even if it is past its limit.
  * @typedef {{ entries: MonthEntries, run: Run | null }} CarriedMonth */
 
-/** The first day on which a run can no longer be on. @param {Run} run */
+/**
+ * The first day on which a run can no longer be on.
+ * @param {Run} run
+ */
 export const dayPastLimit = ({ first, kind }) => addDays(first, RUN_LIMITS[kind]);
 
-/** @param {Month} month @param {MonthEntries} marked @param {Run | null} open
+/**
+ * @param {Month} month
+ * @param {MonthEntries} marked
+ * @param {Run | null} open
  * @param {Day | null} today For its own month; earlier ones are carried to their end.
- * @returns {CarriedMonth} */
+ * @returns {CarriedMonth}
+ */
 function carryThrough(month, marked, open, today) {
   const dayCount = today ? dateOf(today) : monthLength(month);
   let run = open;
@@ -55,7 +62,8 @@ function carryThrough(month, marked, open, today) {
 }
 
 /**
- * @param {Journal} marked @param {Day} today
+ * @param {Journal} marked
+ * @param {Day} today
  * @returns {{ journal: Journal, lapsedRun: Run | null }} the journal with each run carried up to
  *   today, and the run that reached its limit with no end
  */
@@ -74,8 +82,11 @@ export function carryRuns(marked, today) {
   return { journal, lapsedRun: run && dayPastLimit(run) <= today ? run : null };
 }
 
-/** The days after `day` that would be due again if its run ended on it.
- * @param {Journal} journal @param {Day} day */
+/**
+ * The days after `day` that would be due again if its run ended on it.
+ * @param {Journal} journal
+ * @param {Day} day
+ */
 export function countCarriedAfter(journal, day) {
   /** @param {Day} later */
   const isCarried = (later) => isCarriedOn(later, entryOf(journal, later));
@@ -84,8 +95,12 @@ export function countCarriedAfter(journal, day) {
   return count;
 }
 
-/** Whether "Özel hâl" began or ended on this day, so that a vakit can be named for that.
- * @param {Journal} journal @param {Day} day @param {Day} today */
+/**
+ * Whether "Özel hâl" began or ended on this day, so that a vakit can be named for that.
+ * @param {Journal} journal
+ * @param {Day} day
+ * @param {Day} today
+ */
 export function edgesOn(journal, day, today) {
   const { exempt, run, exemptRecord } = entryOf(journal, day);
   const { from, until, ends } = exemptRecord ?? NO_EXEMPT_RECORD;

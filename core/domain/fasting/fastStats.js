@@ -22,11 +22,18 @@ const IN_RAMAZAN = /** @type {const} */ (['kept', 'missed', 'excused', 'unrecord
 const IN_OTHER_MONTHS = /** @type {const} */ (['voluntary', 'madeUp']);
 export const TALLIED_OUTCOMES = /** @type {const} */ ([...IN_RAMAZAN, ...IN_OTHER_MONTHS]);
 
-/** Outside Ramazan no fast is due, so a day without one is not counted against anyone.
- * @param {number} month @returns {readonly TalliedOutcome[]} */
+/**
+ * Outside Ramazan no fast is due, so a day without one is not counted against anyone.
+ * @param {number} month
+ * @returns {readonly TalliedOutcome[]}
+ */
 export const outcomesTalliedIn = (month) => (month === RAMAZAN ? IN_RAMAZAN : IN_OTHER_MONTHS);
 
-/** @param {HijriMonth} month @param {FastInput} input @returns {FastDay[]} */
+/**
+ * @param {HijriMonth} month
+ * @param {FastInput} input
+ * @returns {FastDay[]}
+ */
 function fastDaysOf(month, { journal, calendar, today }) {
   const uncounted = firstUncountedDay(today);
   return Array.from({ length: hijriMonthLength(month, calendar) }, (_, index) => {
@@ -42,7 +49,10 @@ function fastDaysOf(month, { journal, calendar, today }) {
 /** @returns {FastCounts} */
 const noCounts = () => ({ kept: 0, missed: 0, excused: 0, unrecorded: 0, voluntary: 0, madeUp: 0 });
 
-/** @param {number} year @param {FastInput} input */
+/**
+ * @param {number} year
+ * @param {FastInput} input
+ */
 export function fastingYear(year, input) {
   const total = noCounts();
   const months = Array.from({ length: 12 }, (_, index) => {
@@ -57,8 +67,11 @@ export function fastingYear(year, input) {
   return { months, counts: total };
 }
 
-/** The unrecorded days of `shown` if that is a Ramazan which has begun, and otherwise of the last one.
- * @param {HijriMonth} shown @param {FastInput} input */
+/**
+ * The unrecorded days of `shown` if that is a Ramazan which has begun, and otherwise of the last one.
+ * @param {HijriMonth} shown
+ * @param {FastInput} input
+ */
 export function unrecordedRamazan(shown, input) {
   const now = toHijri(input.today, input.calendar);
   if (!now) return null;

@@ -20,7 +20,10 @@ export const FAST_STATUSES = /** @type {const} */ (['kept', 'missed', 'excused',
 export const isFasted = (status) =>
   status === 'kept' || status === 'madeUp' || status === 'voluntary';
 
-/** @param {HijriDate} hijri @returns {FastRestriction | null} */
+/**
+ * @param {HijriDate} hijri
+ * @returns {FastRestriction | null}
+ */
 export function restrictionOn({ month, date }) {
   if (month === RAMAZAN) return 'ramazan';
   if (month === SEVVAL && date === 1) return 'ramazanFeast';
@@ -28,15 +31,22 @@ export function restrictionOn({ month, date }) {
   return null;
 }
 
-/** @param {FastStatus} status @param {HijriDate} hijri */
+/**
+ * @param {FastStatus} status
+ * @param {HijriDate} hijri
+ */
 export function isFastAllowed(status, hijri) {
   const restriction = restrictionOn(hijri);
   if (restriction === 'ramazan') return status !== 'madeUp';
   return restriction === null || !isFasted(status);
 }
 
-/** A change of calendar can move a mark into Ramazan or onto a feast day.
- * @param {Marks} entry @param {HijriDate} hijri @returns {CountedFast | null} */
+/**
+ * A change of calendar can move a mark into Ramazan or onto a feast day.
+ * @param {Marks} entry
+ * @param {HijriDate} hijri
+ * @returns {CountedFast | null}
+ */
 export function countedFast({ fast, exemptFromFast }, hijri) {
   const restriction = restrictionOn(hijri);
   if (restriction === 'ramazan')
@@ -45,10 +55,16 @@ export function countedFast({ fast, exemptFromFast }, hijri) {
   return fast === 'kept' ? 'voluntary' : fast;
 }
 
-/** Bleeding that starts before iftar voids a fast, so such a day needs to know if it was completed.
- * @param {FastStatus | null | undefined} status @param {boolean} exempt */
+/**
+ * Bleeding that starts before iftar voids a fast, so such a day needs to know if it was completed.
+ * @param {FastStatus | null | undefined} status
+ * @param {boolean} exempt
+ */
 export const mayBeVoided = (status, exempt) => exempt && isFasted(status);
 
-/** @param {CountedFast | null} fast @param {HijriDate} hijri */
+/**
+ * @param {CountedFast | null} fast
+ * @param {HijriDate} hijri
+ */
 export const owesFast = (fast, hijri) =>
   hijri.month === RAMAZAN && (fast === 'missed' || fast === 'excused');

@@ -26,7 +26,10 @@ const UNIT_WORDS = {
   GBP: /^(£|gbp|sterl[iı]n)$/,
 };
 
-/** @param {string} digits @returns {string | null} with a dot before the decimals; null if it is malformed */
+/**
+ * @param {string} digits
+ * @returns {string | null} with a dot before the decimals; null if it is malformed
+ */
 function withoutGrouping(digits) {
   if (/^(\d+([.,]\d*)?|[.,]\d+)$/.test(digits)) return `0${digits.replace(',', '.')}`;
   const [, whole, groupMark, decimalMark, decimals] =
@@ -37,7 +40,9 @@ function withoutGrouping(digits) {
 /**
  * One mark before three digits can be either. Turks write thousands of lira with a dot and parts of a
  * gram with a comma, so those two are plain, and the other two are asked about.
- * @param {string} digits @param {Unit} unit @returns {ParsedAmount}
+ * @param {string} digits
+ * @param {Unit} unit
+ * @returns {ParsedAmount}
  */
 function readDigits(digits, unit) {
   const [, head, mark, tail] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(digits) ?? [];
@@ -51,8 +56,12 @@ function readDigits(digits, unit) {
   return { cause: 'ambiguous', readings: [thousands, Big(fraction).toFixed()] };
 }
 
-/** @param {string} typed @param {Unit} unit
- * @param {{ mayBeZero?: boolean, wholeKurus?: boolean }} [rules] @returns {ParsedAmount} */
+/**
+ * @param {string} typed
+ * @param {Unit} unit
+ * @param {{ mayBeZero?: boolean, wholeKurus?: boolean }} [rules]
+ * @returns {ParsedAmount}
+ */
 export function parseAmount(typed, unit, { mayBeZero = false, wholeKurus = false } = {}) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed).replace(/İ/g, 'i').toLowerCase();
@@ -82,6 +91,9 @@ export function parseAmount(typed, unit, { mayBeZero = false, wholeKurus = false
   return isFinerThan(MAX_DECIMALS) ? { cause: 'decimals' } : { value: amount.toFixed() };
 }
 
-/** Text for a field that reads back as `value` in any unit. @param {string} value */
+/**
+ * Text for a field that reads back as `value` in any unit.
+ * @param {string} value
+ */
 export const toTypedAmount = (value) =>
   value.replace(/\.\d{3}$/, (decimals) => `${decimals}0`).replace('.', ',');

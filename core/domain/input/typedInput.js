@@ -26,8 +26,12 @@ export const tidy = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** A whole number from 0 to `most`. @param {string} typed @param {number} most
- * @returns {Parsed<number, CountCause>} */
+/**
+ * A whole number from 0 to `most`.
+ * @param {string} typed
+ * @param {number} most
+ * @returns {Parsed<number, CountCause>}
+ */
 export function parseCount(typed, most) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed);
@@ -50,7 +54,11 @@ const fold = (word) =>
     .toLowerCase()
     .replace(/ı/g, 'i');
 
-/** @param {string} text @param {readonly string[]} monthNames @returns {string[]} day, month, year */
+/**
+ * @param {string} text
+ * @param {readonly string[]} monthNames
+ * @returns {string[]} day, month, year
+ */
 function splitDate(text, monthNames) {
   const digitsAlone = /^(\d\d)(\d\d)(\d\d|\d{4})$/.exec(text);
   if (digitsAlone) return digitsAlone.slice(1);
@@ -61,8 +69,12 @@ function splitDate(text, monthNames) {
   return fields;
 }
 
-/** @param {string} typed @param {Day} today @param {readonly string[]} monthNames
- * @returns {Parsed<Day, DayCause>} */
+/**
+ * @param {string} typed
+ * @param {Day} today
+ * @param {readonly string[]} monthNames
+ * @returns {Parsed<Day, DayCause>}
+ */
 export function parsePastDay(typed, today, monthNames) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed);

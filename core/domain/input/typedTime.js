@@ -3,8 +3,11 @@ import { MAX_TYPED_LENGTH, tidy } from './typedInput.js';
 
 /** @typedef {'empty' | 'tooLong' | 'format' | 'noSuchTime'} TimeCause */
 
-/** Reads `21:00`, `21.00`, `2100`, `9:05` or `21`. @param {string} typed
- * @returns {import('./typedInput.js').Parsed<number, TimeCause>} minutes since midnight */
+/**
+ * Reads `21:00`, `21.00`, `2100`, `9:05` or `21`.
+ * @param {string} typed
+ * @returns {import('./typedInput.js').Parsed<number, TimeCause>} minutes since midnight
+ */
 export function parseTime(typed) {
   if (typed.length > MAX_TYPED_LENGTH) return { cause: 'tooLong' };
   const text = tidy(typed);

@@ -10,8 +10,13 @@ import { TIMES, isPrayed, isTrackedAndOver, settledParts, ticksAt } from './pray
  * @typedef {'prayed' | 'vitirMissed' | 'missed' | 'exempt' | 'open'} DotState
  */
 
-/** What a calendar cell tells of a day's prayers.
- * @param {Day} day @param {Marks} entry @param {Day | null} trackingStart @param {Day} today */
+/**
+ * What a calendar cell tells of a day's prayers.
+ * @param {Day} day
+ * @param {Marks} entry
+ * @param {Day | null} trackingStart
+ * @param {Day} today
+ */
 export function summariseDay(day, entry, trackingStart, today) {
   const isDue = isTrackedAndOver(day, trackingStart, today);
   /** @param {import('./prayers.js').DuePrayer} prayer */

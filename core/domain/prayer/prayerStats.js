@@ -16,11 +16,18 @@ import {
  */
 /** @typedef {{ prayed: number, missed: number }} Score */
 
-/** Rounded down, so that 100 means all. @param {Score} score @returns {number | null} null if nothing was due */
+/**
+ * Rounded down, so that 100 means all.
+ * @param {Score} score
+ * @returns {number | null} null if nothing was due
+ */
 export const percentOf = ({ prayed, missed }) =>
   prayed + missed > 0 ? Math.floor((100 * prayed) / (prayed + missed)) : null;
 
-/** @param {Score[]} scores @returns {Score} */
+/**
+ * @param {Score[]} scores
+ * @returns {Score}
+ */
 const sumOf = (scores) => ({
   prayed: scores.reduce((sum, { prayed }) => sum + prayed, 0),
   missed: scores.reduce((sum, { missed }) => sum + missed, 0),
@@ -28,7 +35,10 @@ const sumOf = (scores) => ({
 
 const SUNNAH_BITS = Object.values(BIT).filter((bit) => bit & SUNNAH_PARTS);
 
-/** @param {import('../calendar/days.js').Month} month @param {TrackedJournal} input */
+/**
+ * @param {import('../calendar/days.js').Month} month
+ * @param {TrackedJournal} input
+ */
 function sumUpMonth(month, input) {
   const entries = entriesOf(input.journal, month);
   const { from, to, end } = spanOf(month, input, addDays(input.today, 1));
@@ -48,7 +58,10 @@ function sumUpMonth(month, input) {
   return sums;
 }
 
-/** @param {number} year @param {TrackedJournal} input */
+/**
+ * @param {number} year
+ * @param {TrackedJournal} input
+ */
 export function prayerYear(year, input) {
   const months = monthsBetween(`${year}-01`, `${year}-12`).map((month) => ({
     month,
@@ -68,7 +81,10 @@ export function prayerYear(year, input) {
   };
 }
 
-/** From this year back to the first that is tracked or has a record. @param {TrackedJournal} input */
+/**
+ * From this year back to the first that is tracked or has a record.
+ * @param {TrackedJournal} input
+ */
 export function yearsWithStats(input) {
   const thisYear = yearOf(input.today);
   const firstYear = Math.min(yearOf(monthsToCount(input)[0] ?? input.today), thisYear);

@@ -16,8 +16,11 @@ const HORIZON = -0.833;
 /** Where the true one is not known. */
 const ASSUMED_IMSAK = 7 * 60;
 
-/** Diyanet's angles and safety margins, fitted to its published times. See docs/rules.md.
- * @param {Day} day @param {Province} province */
+/**
+ * Diyanet's angles and safety margins, fitted to its published times. See docs/rules.md.
+ * @param {Day} day
+ * @param {Province} province
+ */
 export function prayerTimes(day, { latitude, longitude }) {
   const { declination, equationOfTime } = sunOn(toDayNumber(day));
   const noon = 720 - 4 * longitude - equationOfTime + TURKEY_OFFSET;
@@ -33,18 +36,27 @@ export function prayerTimes(day, { latitude, longitude }) {
   };
 }
 
-/** Today's times, if they are those of the device's clock.
- * @param {Omit<LocalTime, 'minute'>} now @param {Province | null} province */
+/**
+ * Today's times, if they are those of the device's clock.
+ * @param {Omit<LocalTime, 'minute'>} now
+ * @param {Province | null} province
+ */
 export const timesHere = ({ today, utcOffset }, province) =>
   province && utcOffset === TURKEY_OFFSET ? prayerTimes(today, province) : null;
 
-/** From midnight until imsak, the yatsı that can be prayed is yesterday's.
- * @param {LocalTime} now @param {Province | null} province */
+/**
+ * From midnight until imsak, the yatsı that can be prayed is yesterday's.
+ * @param {LocalTime} now
+ * @param {Province | null} province
+ */
 export const isBeforeDawn = (now, province) =>
   now.minute < (timesHere(now, province)?.imsak ?? ASSUMED_IMSAK);
 
-/** @param {LocalTime} now @param {Province | null} province
- * @returns {Time | null} null from güneş until öğle, and where the times are not known */
+/**
+ * @param {LocalTime} now
+ * @param {Province | null} province
+ * @returns {Time | null} null from güneş until öğle, and where the times are not known
+ */
 export function currentTime(now, province) {
   const times = timesHere(now, province);
   if (!times) return null;

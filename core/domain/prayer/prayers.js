@@ -57,7 +57,12 @@ export const SETTLED_BY = [
   BIT.vitir,
 ];
 
-/** @param {PartId} id @param {Rank} rank @param {number} rakats @returns {Part} */
+/**
+ * @param {PartId} id
+ * @param {Rank} rank
+ * @param {number} rakats
+ * @returns {Part}
+ */
 const part = (id, rank, rakats, shownFor = BIT[id]) => ({ id, rank, rakats, shownFor });
 
 /** @type {Record<Time, Part[]>} */
@@ -85,24 +90,43 @@ const CUMA_PARTS_AFTER_OGLE = [CUMA_PARTS[0], CUMA_PARTS[1], PARTS.ogle[2]];
 /** The quieter toggle with which a man records öğle in place of Cuma. */
 export const OGLE_INSTEAD_OF_CUMA = part('ogleFarz', 'farz', 4);
 
-/** @param {Day} day @param {Gender | null} gender */
+/**
+ * @param {Day} day
+ * @param {Gender | null} gender
+ */
 export const offersCuma = (day, gender) => gender === 'male' && isFriday(day);
 
-/** A prayer time's parts, in the order prayed.
- * @param {Time} time @param {Ticks} ticks @param {boolean} withCuma */
+/**
+ * A prayer time's parts, in the order prayed.
+ * @param {Time} time
+ * @param {Ticks} ticks
+ * @param {boolean} withCuma
+ */
 export function partsOf(time, ticks, withCuma) {
   if (time !== 'ogle' || !withCuma) return PARTS[time];
   return ticks & BIT.ogleFarz ? CUMA_PARTS_AFTER_OGLE : CUMA_PARTS;
 }
 
-/** One prayer time's share of a day's ticks. @param {Ticks} ticks @param {Time} time */
+/**
+ * One prayer time's share of a day's ticks.
+ * @param {Ticks} ticks
+ * @param {Time} time
+ */
 export const ticksAt = (ticks, time) =>
   PARTS[time].reduce((share, { shownFor }) => share | (ticks & shownFor), 0);
 
-/** @param {Ticks} ticks @param {Part} target */
+/**
+ * @param {Ticks} ticks
+ * @param {Part} target
+ */
 export const isTicked = (ticks, target) => (ticks & target.shownFor) !== 0;
 
-/** @param {Ticks} ticks @param {Part} target @param {boolean} ticked @returns {Ticks} */
+/**
+ * @param {Ticks} ticks
+ * @param {Part} target
+ * @param {boolean} ticked
+ * @returns {Ticks}
+ */
 export function withPart(ticks, target, ticked) {
   if (!ticked) return ticks & ~target.shownFor;
   const bit = BIT[target.id];
@@ -110,8 +134,12 @@ export function withPart(ticks, target, ticked) {
   return (bit & NOON_FARZ ? ticks & ~NOON_FARZ : ticks) | bit;
 }
 
-/** Adds whichever of the five farz and vitir are still open.
- * @param {Ticks} ticks @param {boolean} withCuma @returns {Ticks} */
+/**
+ * Adds whichever of the five farz and vitir are still open.
+ * @param {Ticks} ticks
+ * @param {boolean} withCuma
+ * @returns {Ticks}
+ */
 export function withAllDue(ticks, withCuma) {
   const noon = withCuma ? BIT.cuma : BIT.ogleFarz;
   return SETTLED_BY.reduce(
@@ -122,22 +150,38 @@ export function withAllDue(ticks, withCuma) {
 
 export const SUNNAH_PARTS = ALL_PARTS & ~SETTLED_BY.reduce((all, bits) => all | bits);
 
-/** What a day still lacks of its farz and vitir, or of all its parts. It leaves out those in `skipped`.
- * @param {Ticks} ticks @param {{ withCuma: boolean, withSunnahs: boolean, skipped: Ticks }} options */
+/**
+ * What a day still lacks of its farz and vitir, or of all its parts. It leaves out those in `skipped`.
+ * @param {Ticks} ticks
+ * @param {{ withCuma: boolean, withSunnahs: boolean, skipped: Ticks }} options
+ */
 export const partsToAdd = (ticks, { withCuma, withSunnahs, skipped }) =>
   (withAllDue(ticks, withCuma) | (withSunnahs ? SUNNAH_PARTS : 0)) & ~ticks & ~skipped;
 
-/** @param {Ticks} ticks @param {DuePrayer} prayer */
+/**
+ * @param {Ticks} ticks
+ * @param {DuePrayer} prayer
+ */
 export const isPrayed = (ticks, prayer) => (ticks & SETTLED_BY[DUE_PRAYERS.indexOf(prayer)]) !== 0;
 
-/** @param {Ticks} ticks @returns {number} 0–5 */
+/**
+ * @param {Ticks} ticks
+ * @returns {number} 0–5
+ */
 export const countPrayedTimes = (ticks) => TIMES.filter((time) => isPrayed(ticks, time)).length;
 
-/** The parts that cannot be owed: those prayed or exempt, and all of a day that cannot be read.
- * @param {Marks} entry @returns {Ticks} */
+/**
+ * The parts that cannot be owed: those prayed or exempt, and all of a day that cannot be read.
+ * @param {Marks} entry
+ * @returns {Ticks}
+ */
 export const settledParts = ({ ticks, exemptParts, unreadable }) =>
   unreadable ? ALL_PARTS : ticks | exemptParts;
 
-/** @param {Day} day @param {Day | null} trackingStart @param {Day} today */
+/**
+ * @param {Day} day
+ * @param {Day | null} trackingStart
+ * @param {Day} today
+ */
 export const isTrackedAndOver = (day, trackingStart, today) =>
   trackingStart !== null && day >= trackingStart && day < today;

@@ -88,5 +88,8 @@ export const ABROAD = 'abroad';
 
 /** @typedef {(typeof PROVINCES)[number]} Province */
 
-/** @param {string | null} city @returns {Province | null} null abroad, or with no city chosen */
+/**
+ * @param {string | null} city
+ * @returns {Province | null} null abroad, or with no city chosen
+ */
 export const provinceOf = (city) => PROVINCES.find(({ plate }) => plate === city) ?? null;

@@ -10,7 +10,10 @@ const sin = (angle) => Math.sin(angle * RADIAN);
 /** @param {number} angle */
 const cos = (angle) => Math.cos(angle * RADIAN);
 
-/** The sun at 0h UT. `equationOfTime` is in minutes. @param {number} dayNumber */
+/**
+ * The sun at 0h UT. `equationOfTime` is in minutes.
+ * @param {number} dayNumber
+ */
 export function sunOn(dayNumber) {
   const days = dayNumber - EPOCH;
   const anomaly = 357.529 + 0.98560028 * days;
@@ -25,15 +28,22 @@ export function sunOn(dayNumber) {
   };
 }
 
-/** The minutes between noon and the sun standing at `altitude`.
- * @param {number} altitude @param {number} latitude @param {number} declination */
+/**
+ * The minutes between noon and the sun standing at `altitude`.
+ * @param {number} altitude
+ * @param {number} latitude
+ * @param {number} declination
+ */
 export function minutesFromNoon(altitude, latitude, declination) {
   const cosine =
     (sin(altitude) - sin(latitude) * sin(declination)) / (cos(latitude) * cos(declination));
   return (4 * Math.acos(cosine)) / RADIAN;
 }
 
-/** The sun's altitude when a shadow is longer than at noon by its object's height.
- * @param {number} latitude @param {number} declination */
+/**
+ * The sun's altitude when a shadow is longer than at noon by its object's height.
+ * @param {number} latitude
+ * @param {number} declination
+ */
 export const afternoonAltitude = (latitude, declination) =>
   Math.atan(1 / (1 + Math.tan((latitude - declination) * RADIAN))) / RADIAN;

@@ -29,11 +29,20 @@ const EVENING_LASTS_UNTIL = 6 * HOUR;
 /** No imsak in Turkey is earlier. */
 const NIGHT_LASTS_UNTIL = MINUTES_PER_DAY + 3 * HOUR;
 
-/** A day's prayer times, if they are those of the device's clock. @param {Day} day @param {PlanInput} input */
+/**
+ * A day's prayer times, if they are those of the device's clock.
+ * @param {Day} day
+ * @param {PlanInput} input
+ */
 const timesOn = (day, { province, offsetAt }) =>
   timesHere({ today: day, utcOffset: offsetAt(instantOf(day, 12 * HOUR, offsetAt)) }, province);
 
-/** The day's prayers that are still to be recorded at `minute`. @param {Day} day @param {number} minute @param {PlanInput} input */
+/**
+ * The day's prayers that are still to be recorded at `minute`.
+ * @param {Day} day
+ * @param {number} minute
+ * @param {PlanInput} input
+ */
 function openPrayers(day, minute, input) {
   if (!input.trackingStart || day < input.trackingStart) return [];
   const settled = settledParts(entryOf(input.journal, day));

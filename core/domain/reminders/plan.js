@@ -40,7 +40,12 @@ const RARE_TYPES = ['night', 'month'];
 const DAYS_AHEAD = 366;
 const STALE_AFTER_MINUTES = 180;
 
-/** The first `count` of a type, within a year. @param {ReminderType} type @param {number} count @param {PlanInput} input */
+/**
+ * The first `count` of a type, within a year.
+ * @param {ReminderType} type
+ * @param {number} count
+ * @param {PlanInput} input
+ */
 export function comingReminders(type, count, input) {
   const { now, offsetAt, settings } = input;
   const today = localTime(now, offsetAt(now)).day;
@@ -63,10 +68,16 @@ export function comingReminders(type, count, input) {
   return reminders;
 }
 
-/** @param {Reminder} a @param {Reminder} b */
+/**
+ * @param {Reminder} a
+ * @param {Reminder} b
+ */
 const byTime = (a, b) => a.at - b.at;
 
-/** @param {PlanInput} input @returns {Reminder[]} soonest first */
+/**
+ * @param {PlanInput} input
+ * @returns {Reminder[]} soonest first
+ */
 export function planReminders(input) {
   const coming = REMINDER_TYPES.flatMap((type) => comingReminders(type, MAX_PENDING, input));
   /** At one moment, the morning's and the evening's would both speak of missing records.
@@ -81,7 +92,11 @@ export function planReminders(input) {
   return [...rare, ...frequent].sort(byTime);
 }
 
-/** What a tapped reminder is about. @param {string} id @returns {{ type: string, day: Day } | null} */
+/**
+ * What a tapped reminder is about.
+ * @param {string} id
+ * @returns {{ type: string, day: Day } | null}
+ */
 export function subjectOf(id) {
   const [type, day = ''] = id.split('_');
   return isDay(day) ? { type, day } : null;

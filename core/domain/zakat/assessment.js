@@ -31,13 +31,19 @@ export const VERDICTS = /** @type {const} */ (['due', 'belowNisab', 'hawlPending
 export const NISAB_GRAMS = '80.18';
 const RATE = '0.025';
 
-/** To the kuruş, half up. @param {Big | string} amount */
+/**
+ * To the kuruş, half up.
+ * @param {Big | string} amount
+ */
 export const toKurus = (amount) => Big(amount).toFixed(2, Big.roundHalfUp);
 
 /** @param {readonly (string | null)[]} amounts */
 export const sumOf = (amounts) => amounts.reduce((sum, amount) => sum.plus(amount ?? 0), Big(0));
 
-/** @param {Asset} asset @param {Prices} prices */
+/**
+ * @param {Asset} asset
+ * @param {Prices} prices
+ */
 export function valueAsset(asset, prices) {
   const kind = kindOf(asset);
   const listed =
@@ -57,7 +63,11 @@ export function valueAsset(asset, prices) {
   };
 }
 
-/** @param {Line[]} lines @param {string} debts @param {string} goldPrice */
+/**
+ * @param {Line[]} lines
+ * @param {string} debts
+ * @param {string} goldPrice
+ */
 function sumUp(lines, debts, goldPrice) {
   /** @param {Big} sum */
   const lessDebts = (sum) => (sum.gt(debts) ? sum.minus(debts) : Big(0));

@@ -48,10 +48,16 @@ export const MAX_NAME_LENGTH = 60;
 
 const PURITY_22K = '0.916';
 
-/** @param {string} [purity] @returns {AssetKind} */
+/**
+ * @param {string} [purity]
+ * @returns {AssetKind}
+ */
 const byWeight = (purity) => ({ unit: 'grams', price: 'gold24Gram', purity });
 
-/** @param {string} grams @returns {AssetKind} */
+/**
+ * @param {string} grams
+ * @returns {AssetKind}
+ */
 const coin = (grams) => ({ unit: 'coins', price: 'gold24Gram', grams, purity: PURITY_22K });
 
 /** By type and subtype. The subtypes' names are stored.

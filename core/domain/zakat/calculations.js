@@ -57,23 +57,33 @@ const substanceOf = ({ method, sums, lines }) =>
     ...lines.map(({ asset, value, hawlDone }) => [asset.subtype, asset.quantity, value, hawlDone]),
   ].join();
 
-/** Prices that were fetched again and have not moved make no new calculation.
- * @param {Omit<Calculation, 'savedAt'>} a @param {Omit<Calculation, 'savedAt'>} b */
+/**
+ * Prices that were fetched again and have not moved make no new calculation.
+ * @param {Omit<Calculation, 'savedAt'>} a
+ * @param {Omit<Calculation, 'savedAt'>} b
+ */
 export const isSameCalculation = (a, b) =>
   a.day === b.day && a.sums.due === b.sums.due && substanceOf(a) === substanceOf(b);
 
 /** @param {readonly Payment[]} payments */
 const totalPaid = (payments) => toKurus(sumOf(payments.map(({ amount }) => amount)));
 
-/** @param {string} due @param {readonly Payment[]} payments Those of one calculation. */
+/**
+ * @param {string} due
+ * @param {readonly Payment[]} payments Those of one calculation.
+ */
 export function balanceOf(due, payments) {
   const paid = totalPaid(payments);
   const left = Big(due).minus(paid);
   return { paid, isOverpaid: left.lt(0), rest: toKurus(left.abs()) };
 }
 
-/** What was paid in the Hijri year that ends on `day`.
- * @param {readonly Payment[]} payments @param {Day} day @param {HijriCalendar} calendar */
+/**
+ * What was paid in the Hijri year that ends on `day`.
+ * @param {readonly Payment[]} payments
+ * @param {Day} day
+ * @param {HijriCalendar} calendar
+ */
 export function paidInYearUpTo(payments, day, calendar) {
   const yearAgo = addHijriYears(day, -1, calendar) ?? '';
   return totalPaid(payments.filter(({ paidOn }) => paidOn > yearAgo && paidOn <= day));

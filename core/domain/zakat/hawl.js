@@ -5,9 +5,13 @@ import { HIJRI_YEARS, fromHijri, hijriMonthLength, toHijri } from '../calendar/h
  * @import { HijriCalendar } from '../calendar/hijri.js'
  */
 
-/** The same Hijri day and month some years on, or that month's last day if it is shorter.
- * @param {Day} day @param {number} years @param {HijriCalendar} calendar
- * @returns {Day | null} null outside the table */
+/**
+ * The same Hijri day and month some years on, or that month's last day if it is shorter.
+ * @param {Day} day
+ * @param {number} years
+ * @param {HijriCalendar} calendar
+ * @returns {Day | null} null outside the table
+ */
 export function addHijriYears(day, years, calendar) {
   const hijri = toHijri(day, calendar);
   if (!hijri || !HIJRI_YEARS.includes(hijri.year + years)) return null;

@@ -12,16 +12,26 @@ import { PRICE_KEYS, kindOf } from './assets.js';
 
 const FRESH_MS = 15 * MS_PER_MINUTE;
 
-/** @param {Rates | null} rates @param {number} now */
+/**
+ * @param {Rates | null} rates
+ * @param {number} now
+ */
 export const areFresh = (rates, now) =>
   rates !== null && Math.abs(now - rates.fetchedAt) <= FRESH_MS;
 
-/** @param {Rates | null} rates @param {PriceKey} key */
+/**
+ * @param {Rates | null} rates
+ * @param {PriceKey} key
+ */
 const livePrice = (rates, key) =>
   key === 'platinum' || key === 'palladium' ? rates?.quotes[key] : rates?.[key];
 
-/** A typed price holds until the user goes back to the live one.
- * @param {Rates | null} rates @param {Prices} typed @returns {Prices} */
+/**
+ * A typed price holds until the user goes back to the live one.
+ * @param {Rates | null} rates
+ * @param {Prices} typed
+ * @returns {Prices}
+ */
 export const pricesInForce = (rates, typed) =>
   Object.fromEntries(
     PRICE_KEYS.flatMap((key) => {
@@ -31,7 +41,10 @@ export const pricesInForce = (rates, typed) =>
     }),
   );
 
-/** Gold's, for the nisab, and those of the assets held. @param {readonly Asset[]} assets */
+/**
+ * Gold's, for the nisab, and those of the assets held.
+ * @param {readonly Asset[]} assets
+ */
 export function pricesNeededBy(assets) {
   const used = new Set(assets.map((asset) => kindOf(asset).price));
   return PRICE_KEYS.filter((key) => key === 'gold24Gram' || used.has(key));

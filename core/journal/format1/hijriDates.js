@@ -14,9 +14,14 @@ import { DEFAULT_VALUE } from '../tables.js';
 
 const { ummAlQura } = TABLE_CALENDARS;
 
-/** The mark loses its Hijri date. If that lay in a Ramazan that is over, the Ramazan is kept in place.
- * @param {string} field @param {StoredRecord} record @param {Month} month @param {Day} today
- * @returns {Migrated[] | null} null if it is unsound */
+/**
+ * The mark loses its Hijri date. If that lay in a Ramazan that is over, the Ramazan is kept in place.
+ * @param {string} field
+ * @param {StoredRecord} record
+ * @param {Month} month
+ * @param {Day} today
+ * @returns {Migrated[] | null} null if it is unsound
+ */
 export function migrateDatedMark(field, record, month, today) {
   if (record.value === null) return [[field, record]];
   const match = /^([kmeq]?)(1[3-5]\d\d)(\d\d)(\d\d)$/.exec(record.value);
@@ -34,8 +39,12 @@ export function migrateDatedMark(field, record, month, today) {
     : [mark];
 }
 
-/** The offset holds from the month in which it was set. @param {StoredRecord} record @param {Day} today
- * @returns {Migrated[] | null} */
+/**
+ * The offset holds from the month in which it was set.
+ * @param {StoredRecord} record
+ * @param {Day} today
+ * @returns {Migrated[] | null}
+ */
 export function migrateOffset(record, today) {
   const { day: setOn } = localTime(timeOf(record.stamp), TURKEY_OFFSET);
   // A wrong clock may have stamped it in the future.

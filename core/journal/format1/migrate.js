@@ -28,8 +28,12 @@ const PARTS_BY_BIT = new Map([
   ['yatsi', ['yatsiFirstSunnah', 'yatsiFarz', 'yatsiLastSunnah', 'vitir']],
 ]);
 
-/** An id, nine base-36 digits of milliseconds, and a value.
- * @param {string} record @param {number} idLength @returns {StoredRecord | null} */
+/**
+ * An id, nine base-36 digits of milliseconds, and a value.
+ * @param {string} record
+ * @param {number} idLength
+ * @returns {StoredRecord | null}
+ */
 function readStamped(record, idLength) {
   const [, time, value] = /^([0-9a-z]{9})([\w-]+)$/.exec(record.slice(idLength)) ?? [];
   if (!time) return null;
@@ -37,8 +41,12 @@ function readStamped(record, idLength) {
   return { id: record.slice(0, idLength), stamp, value: value === CLEARED ? null : value };
 }
 
-/** Only the ticked parts become records, so an unticked one cannot undo another phone's tick.
- * @param {(PartId | null)[]} parts @param {string} text @returns {Migrated[] | null} */
+/**
+ * Only the ticked parts become records, so an unticked one cannot undo another phone's tick.
+ * @param {(PartId | null)[]} parts
+ * @param {string} text
+ * @returns {Migrated[] | null}
+ */
 function migrateTicks(parts, text) {
   const record = readStamped(text, DAY_ID_LENGTH);
   if (!record?.value || !/^[0-9a-f]$/.test(record.value)) return null;
@@ -48,8 +56,12 @@ function migrateTicks(parts, text) {
   );
 }
 
-/** Each keeps its id, so that two copies of one journal do not count it twice.
- * @param {string} field @param {string} text @returns {Migrated[] | null} */
+/**
+ * Each keeps its id, so that two copies of one journal do not count it twice.
+ * @param {string} field
+ * @param {string} text
+ * @returns {Migrated[] | null}
+ */
 function migrateMakeUp(field, text) {
   const [, id, state] = /^(\d\d[\w-]{6})([+-])$/.exec(text) ?? [];
   if (!id) return null;
@@ -58,8 +70,13 @@ function migrateMakeUp(field, text) {
   return fields.map((name) => [name, tally]);
 }
 
-/** @param {string} field @param {string} text @param {Month} month @param {Day} today
- * @returns {Migrated[] | null} null if it is unsound */
+/**
+ * @param {string} field
+ * @param {string} text
+ * @param {Month} month
+ * @param {Day} today
+ * @returns {Migrated[] | null} null if it is unsound
+ */
 function migrateMonthRecord(field, text, month, today) {
   if (!isDay(`${month}-${text.slice(0, DAY_ID_LENGTH)}`)) return null;
   const parts = PARTS_BY_BIT.get(field);
@@ -69,8 +86,13 @@ function migrateMonthRecord(field, text, month, today) {
   return record && migrateDatedMark(field, record, month, today);
 }
 
-/** @param {string} field @param {string} text @param {string} journalId @param {Day} today
- * @returns {Migrated[] | null} */
+/**
+ * @param {string} field
+ * @param {string} text
+ * @param {string} journalId
+ * @param {Day} today
+ * @returns {Migrated[] | null}
+ */
 function migrateSetting(field, text, journalId, today) {
   if (field === 'guideFinishedOn') return [['begun', { id: journalId, stamp: 0, value: text }]];
   const record = readStamped(text, 0);
@@ -78,7 +100,11 @@ function migrateSetting(field, text, journalId, today) {
   return record && [[field, record]];
 }
 
-/** @param {string} key @param {Record<string, unknown>} tables @param {Day} today */
+/**
+ * @param {string} key
+ * @param {Record<string, unknown>} tables
+ * @param {Day} today
+ */
 export function migrateFormat1(key, tables, today) {
   // Format 1 had no name for a journal. The moment at which its gender was chosen tells it apart.
   const journalId = /^[0-9a-z]{9}/.exec(String(tables.gender))?.[0] ?? '000000000';

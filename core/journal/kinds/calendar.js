@@ -29,11 +29,18 @@ const isHijriMonthId = (id) => isHijriYear(id.slice(0, 4)) && /^(0[1-9]|1[0-2])$
 /** @param {HijriMonth} hijri */
 export const hijriMonthId = ({ year, month }) => `${year}${zeroPad(month)}`;
 
-/** The same order on every phone. @param {StoredRecord} a @param {StoredRecord} b */
+/**
+ * The same order on every phone.
+ * @param {StoredRecord} a
+ * @param {StoredRecord} b
+ */
 const byAge = (a, b) =>
   a.stamp - b.stamp || Number(a.id) - Number(b.id) || Number(a.value) - Number(b.value);
 
-/** @param {Page} page @returns {(OffsetChoice & { stamp: number })[]} oldest first */
+/**
+ * @param {Page} page
+ * @returns {(OffsetChoice & { stamp: number })[]} oldest first
+ */
 const readChoices = (page) =>
   [UPGRADED_OFFSET, OFFSET]
     .flatMap((field) => field.list(page).map((record) => ({ ...record, field })))
@@ -56,8 +63,11 @@ export function readCalendarSettings(page) {
 /** @param {Page} page */
 export const keepsRamazan = (page) => page.has(KEPT_RAMAZAN.name);
 
-/** A Ramazan spans two months' pages, and the later mark decides. @param {Page[]} pages
- * @returns {KeptRamazan[]} */
+/**
+ * A Ramazan spans two months' pages, and the later mark decides.
+ * @param {Page[]} pages
+ * @returns {KeptRamazan[]}
+ */
 export function readKeptRamazans(pages) {
   const records = pages.flatMap(KEPT_RAMAZAN.list).filter(({ id }) => isHijriYear(id));
   const latest = new Map(records.sort(byAge).map(({ id, value }) => [id, value]));
@@ -69,7 +79,11 @@ export const editHijriTable = (table) => TABLE.set(table === 'diyanet' ? null : 
 
 const SECOND_THOUGHTS_MS = 24 * 60 * MS_PER_MINUTE;
 
-/** @param {HijriMonth} monthOnShow @param {number} offset @returns {Edit} */
+/**
+ * @param {HijriMonth} monthOnShow
+ * @param {number} offset
+ * @returns {Edit}
+ */
 export const chooseOffset = (monthOnShow, offset) => (page, now) => {
   const last = readChoices(page).at(-1);
   if (offset === (last?.offset ?? 0)) return page;

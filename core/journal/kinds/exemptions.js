@@ -26,7 +26,10 @@ const NAMES = /** @type {(keyof ExemptRecord)[]} */ (Object.keys(FIELDS));
 /** @param {string | boolean | null | undefined} value */
 const toStored = (value) => (typeof value === 'string' ? value : flagOf(value === true));
 
-/** @param {Page} page @param {Entry[]} entries */
+/**
+ * @param {Page} page
+ * @param {Entry[]} entries
+ */
 export function readExemptions(page, entries) {
   for (const name of NAMES) {
     eachDay(FIELDS[name], page, entries, (entry, value) =>
@@ -35,7 +38,10 @@ export function readExemptions(page, entries) {
   }
 }
 
-/** @param {Day} day @param {Partial<ExemptRecord>} changes */
+/**
+ * @param {Day} day
+ * @param {Partial<ExemptRecord>} changes
+ */
 export const editExemption = (day, changes) =>
   inTurn(
     NAMES.filter((name) => name in changes).map((name) =>

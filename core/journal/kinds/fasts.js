@@ -16,17 +16,27 @@ const STATUS_BY_CODE = new Map(FAST_STATUSES.map((status) => [CODES[status], sta
 // `ek` and `eq` are excused days that remember the fast which "Özel hâl" voided.
 const FAST = defineField('fast', oneOf([...Object.values(CODES), 'ek', 'eq']));
 
-/** @param {Page} page @param {Entry[]} entries */
+/**
+ * @param {Page} page
+ * @param {Entry[]} entries
+ */
 export const readFasts = (page, entries) =>
   eachDay(FAST, page, entries, (entry, code) => (entry.fast = STATUS_BY_CODE.get(code[0]) ?? null));
 
-/** @param {Day} day @param {FastStatus | null} status */
+/**
+ * @param {Day} day
+ * @param {FastStatus | null} status
+ */
 export const editFast = (day, status) => FAST.set(status && CODES[status], dayId(day));
 
 /** @param {DayChange[]} changes */
 export const writeFasts = (changes) => writeDays(FAST, changes, ({ fast }) => fast && CODES[fast]);
 
-/** @param {Day} day @param {(code: string) => string} change @returns {Edit} */
+/**
+ * @param {Day} day
+ * @param {(code: string) => string} change
+ * @returns {Edit}
+ */
 const editCode = (day, change) => (page, now) => {
   const code = FAST.read(page, dayId(day));
   return code ? FAST.set(change(code), dayId(day))(page, now) : page;

@@ -39,24 +39,39 @@ const NO_MAKE_UPS = DUE_PRAYERS.map(() => 0);
 /** A greater stamp is no count of one day's prayers. */
 const MAX_TALLY = 64 ** 3 - 1;
 
-/** A tally is stored with its count where other records have their stamp.
- * @param {string} id @param {number} count */
+/**
+ * A tally is stored with its count where other records have their stamp.
+ * @param {string} id
+ * @param {number} count
+ */
 export const tallyOf = (id, count) => ({ id, stamp: count, value: DEFAULT_VALUE });
 
-/** @param {Page} page @param {string} field @param {string} id @param {number} count */
+/**
+ * @param {Page} page
+ * @param {string} field
+ * @param {string} id
+ * @param {number} count
+ */
 const raiseTally = (page, field, id, count) =>
   withRecord(page, field, tallyOf(id, (findRecord(page.get(field), id)?.stamp ?? 0) + count));
 
-/** @param {Page} page @param {ReturnType<typeof defineField>} field
- * @param {(id: string, count: number) => unknown} visit */
+/**
+ * @param {Page} page
+ * @param {ReturnType<typeof defineField>} field
+ * @param {(id: string, count: number) => unknown} visit
+ */
 const eachTally = (page, { name, isKnown }, visit) =>
   eachRecord(page.get(name), (id, value, count) => {
     if (isKnown(value) && id.length >= DAY_ID_LENGTH + ID_LENGTH && count <= MAX_TALLY)
       visit(id, count);
   });
 
-/** Visits the tallies that still count, less what was taken back of each.
- * @param {Page} page @param {(typeof FIELDS)[number]} fields @param {Parameters<typeof eachTally>[2]} visit */
+/**
+ * Visits the tallies that still count, less what was taken back of each.
+ * @param {Page} page
+ * @param {(typeof FIELDS)[number]} fields
+ * @param {Parameters<typeof eachTally>[2]} visit
+ */
 function eachTallyLeft(page, { added, removed }, visit) {
   /** @type {Map<string, number>} */
   const takenBack = new Map();
@@ -67,7 +82,10 @@ function eachTallyLeft(page, { added, removed }, visit) {
   });
 }
 
-/** @param {Page} page @param {Entry[]} entries */
+/**
+ * @param {Page} page
+ * @param {Entry[]} entries
+ */
 export const readMakeUps = (page, entries) =>
   FIELDS.forEach((fields, place) =>
     eachTallyLeft(page, fields, (id, count) => {
@@ -76,8 +94,13 @@ export const readMakeUps = (page, entries) =>
     }),
   );
 
-/** A day's tallies that still count, with those of the phone `deviceId` first.
- * @param {Page} page @param {Day} day @param {DuePrayer} prayer @param {string} deviceId */
+/**
+ * A day's tallies that still count, with those of the phone `deviceId` first.
+ * @param {Page} page
+ * @param {Day} day
+ * @param {DuePrayer} prayer
+ * @param {string} deviceId
+ */
 export function talliesOn(page, day, prayer, deviceId) {
   /** @type {{ id: string, count: number, own: boolean }[]} */
   const tallies = [];
@@ -88,14 +111,24 @@ export function talliesOn(page, day, prayer, deviceId) {
   return tallies.sort((a, b) => Number(b.own) - Number(a.own));
 }
 
-/** @param {Day} day @param {DuePrayer} prayer @param {string} writer @param {number} count
- * @returns {Edit} */
+/**
+ * @param {Day} day
+ * @param {DuePrayer} prayer
+ * @param {string} writer
+ * @param {number} count
+ * @returns {Edit}
+ */
 export const addMakeUps = (day, prayer, writer, count) => (page) =>
   raiseTally(page, fieldsOf(prayer).added.name, dayId(day) + writer, count);
 
-/** Takes back up to `count` of a day's make-ups: the phone's own first, and then any other's.
- * @param {Day} day @param {DuePrayer} prayer @param {string} deviceId @param {number} count
- * @returns {Edit} */
+/**
+ * Takes back up to `count` of a day's make-ups: the phone's own first, and then any other's.
+ * @param {Day} day
+ * @param {DuePrayer} prayer
+ * @param {string} deviceId
+ * @param {number} count
+ * @returns {Edit}
+ */
 export const removeMakeUps = (day, prayer, deviceId, count) => (start) => {
   let [page, left] = [start, count];
   for (const { id, count: held } of talliesOn(start, day, prayer, deviceId)) {

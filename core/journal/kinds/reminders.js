@@ -13,7 +13,10 @@ const TIME_FIELDS = defineFields(
   (minute) => /^\d+$/.test(minute) && Number(minute) < MINUTES_PER_DAY,
 );
 
-/** @param {import('../pages.js').Page} page @returns {ReminderSettings} */
+/**
+ * @param {import('../pages.js').Page} page
+ * @returns {ReminderSettings}
+ */
 export function readReminderSettings(page) {
   const times = { ...DEFAULT_TIMES };
   for (const name of TIME_SETTINGS)
@@ -24,9 +27,15 @@ export function readReminderSettings(page) {
   };
 }
 
-/** @param {ReminderType} type @param {boolean} isOn */
+/**
+ * @param {ReminderType} type
+ * @param {boolean} isOn
+ */
 export const editReminderOn = (type, isOn) => OFF.set(flagOf(!isOn), type);
 
-/** @param {TimeSetting} name @param {number} minute */
+/**
+ * @param {TimeSetting} name
+ * @param {number} minute
+ */
 export const editReminderTime = (name, minute) =>
   TIME_FIELDS[name].set(minute === DEFAULT_TIMES[name] ? null : String(minute));

@@ -18,8 +18,13 @@ import { findRecord } from '../tables.js';
 const PART_IDS = /** @type {PartId[]} */ (Object.keys(BIT));
 const FIELDS = defineFields(PART_IDS);
 
-/** Two phones may have recorded one Friday as Cuma and as öğle. The later holds.
- * @param {Page} page @param {string} id @param {Ticks} ticks @returns {Ticks} */
+/**
+ * Two phones may have recorded one Friday as Cuma and as öğle. The later holds.
+ * @param {Page} page
+ * @param {string} id
+ * @param {Ticks} ticks
+ * @returns {Ticks}
+ */
 function withOneNoonFarz(page, id, ticks) {
   if ((ticks & NOON_FARZ) !== NOON_FARZ) return ticks;
   /** @param {PartId} part */
@@ -27,7 +32,10 @@ function withOneNoonFarz(page, id, ticks) {
   return ticks & ~(stampOf('ogleFarz') > stampOf('cuma') ? BIT.cuma : BIT.ogleFarz);
 }
 
-/** @param {Page} page @param {Entry[]} entries */
+/**
+ * @param {Page} page
+ * @param {Entry[]} entries
+ */
 export function readTicks(page, entries) {
   for (const part of PART_IDS) {
     const bit = BIT[part];
@@ -39,8 +47,12 @@ export function readTicks(page, entries) {
   });
 }
 
-/** Writes only the parts that `change` alters, so the others keep their stamps.
- * @param {Day} day @param {(ticks: Ticks) => Ticks} change @returns {Edit} */
+/**
+ * Writes only the parts that `change` alters, so the others keep their stamps.
+ * @param {Day} day
+ * @param {(ticks: Ticks) => Ticks} change
+ * @returns {Edit}
+ */
 export const editTicks = (day, change) => (page, now) => {
   const id = dayId(day);
   const stored = PART_IDS.reduce(

@@ -72,8 +72,13 @@ const CalculationSchema = v.object({
   verdict: v.picklist(VERDICTS),
 });
 
-/** A field's live records. One that fails the schema stays stored, and is counted in `unsound`.
- * @template Value @param {Page} page @param {string} field @param {v.GenericSchema<unknown, Value>} schema */
+/**
+ * A field's live records. One that fails the schema stays stored, and is counted in `unsound`.
+ * @template Value
+ * @param {Page} page
+ * @param {string} field
+ * @param {v.GenericSchema<unknown, Value>} schema
+ */
 function readField(page, field, schema) {
   const checked = readRecords(page, field).flatMap(({ id, value }) =>
     value ? { id, result: v.safeParse(schema, parseJson(value)) } : [],
@@ -85,7 +90,11 @@ function readField(page, field, schema) {
   return { records, unsound: checked.length - records.length };
 }
 
-/** @param {string} field @param {string} id @param {unknown} value Null deletes the record. */
+/**
+ * @param {string} field
+ * @param {string} id
+ * @param {unknown} value Null deletes the record.
+ */
 const editJson = (field, id, value) =>
   setValue(field, id, value === null ? null : JSON.stringify(value));
 
@@ -111,19 +120,34 @@ export function readZakat(page) {
   };
 }
 
-/** @param {Page} page @returns {{ records: Saved<Calculation>[], unsound: number }} */
+/**
+ * @param {Page} page
+ * @returns {{ records: Saved<Calculation>[], unsound: number }}
+ */
 export const readCalculation = (page) => readField(page, 'calculation', CalculationSchema);
 
-/** @param {Page} page The one at `RATES_KEY`. @returns {Rates | null} */
+/**
+ * @param {Page} page The one at `RATES_KEY`.
+ * @returns {Rates | null}
+ */
 export const readRates = (page) => readField(page, 'rates', RatesSchema).records[0]?.value ?? null;
 
-/** @param {string} id @param {Asset | null} asset */
+/**
+ * @param {string} id
+ * @param {Asset | null} asset
+ */
 export const editAsset = (id, asset) => editJson('assets', id, asset);
 
-/** @param {string} id @param {Payment | null} payment */
+/**
+ * @param {string} id
+ * @param {Payment | null} payment
+ */
 export const editPayment = (id, payment) => editJson('payments', id, payment);
 
-/** @param {PriceKey} key @param {Price | null} price */
+/**
+ * @param {PriceKey} key
+ * @param {Price | null} price
+ */
 export const editTypedPrice = (key, price) => editJson('typedPrices', key, price);
 
 /** @param {string} amount */

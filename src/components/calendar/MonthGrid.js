@@ -42,7 +42,10 @@ function HijriCaption({ week, calendar }) {
  * }} props
  */
 function Grid({ month, entries, ...shared }) {
-  /** @param {Day | null} day @param {number} column */
+  /**
+   * @param {Day | null} day
+   * @param {number} column
+   */
   function cell(day, column) {
     if (!day) return <View key={column} style={styles.blank} />;
     const entry = entries[dateOf(day) - 1];

@@ -40,7 +40,11 @@ export function ExemptDetailsDialog({ entry: { run, exemptRecord }, edges, onSav
   const [began, ended] = [shown.began ?? 'sabah', shown.ended ?? (run ? 'sabah' : '')];
   const endsFirst = edges.began && edges.ended && ended !== '' && placeOf(ended) < placeOf(began);
 
-  /** @param {'began' | 'ended'} edge @param {string} value @param {{ value: string, label: string }[]} options */
+  /**
+   * @param {'began' | 'ended'} edge
+   * @param {string} value
+   * @param {{ value: string, label: string }[]} options
+   */
   const picker = (edge, value, options) => (
     <Field
       label={exemptText.edges[edge]}

@@ -33,8 +33,11 @@ export function EstimateDialog({ isWoman, replaces, onSave, onClose }) {
     onClose();
   }
 
-  /** A result follows its answers again once one of them changes.
-   * @param {EstimateField} name @param {string} text */
+  /**
+   * A result follows its answers again once one of them changes.
+   * @param {EstimateField} name
+   * @param {string} text
+   */
   function type(name, text) {
     const outdated =
       name === 'fasts' ? {} : { [name === 'ramazans' ? 'fasts' : 'prayers']: undefined };

@@ -11,7 +11,11 @@ const CIRCLE = { cx: 50, cy: 50, r: RING_RADIUS, fill: 'none', strokeWidth: 8 };
 
 const LIT = /** @type {const} */ ({ strokeWidth: 8, strokeLinecap: 'round' });
 
-/** A dot on the ring for each day that is `lit`. @param {boolean[]} fasted @param {boolean} lit */
+/**
+ * A dot on the ring for each day that is `lit`.
+ * @param {boolean[]} fasted
+ * @param {boolean} lit
+ */
 const beadsPath = (fasted, lit) =>
   fasted
     .map((isLit, index) => {

@@ -19,7 +19,10 @@ const toDate = (day) => new Date(`${day}T12:00Z`);
 /** @param {Date} date */
 const toDay = (date) => localTime(date.getTime(), 0).day;
 
-/** A button that opens it. @param {DatePickerProps} props */
+/**
+ * A button that opens it.
+ * @param {DatePickerProps} props
+ */
 export function DatePicker({ label, value, earliest, latest, onPick }) {
   const [isOpen, setOpen] = useState(false);
   const { dark } = useTheme();
@@ -28,7 +31,10 @@ export function DatePicker({ label, value, earliest, latest, onPick }) {
     minimumDate: toDate(earliest),
     maximumDate: toDate(latest),
     timeZoneName: 'UTC',
-    /** @param {unknown} _ @param {Date} date */
+    /**
+     * @param {unknown} _
+     * @param {Date} date
+     */
     onValueChange: (_, date) => onPick(toDay(date)),
   };
   const open = () =>

@@ -14,7 +14,11 @@ import { TextBox } from './TextBox.js';
 /** Half-typed dates fail in these ways, so they are pointed out only on saving. */
 const UNFINISHED = ['empty', 'format', 'shortYear'];
 
-/** @param {string} text @param {Day} today @param {boolean} submitted */
+/**
+ * @param {string} text
+ * @param {Day} today
+ * @param {boolean} submitted
+ */
 export function readDayBox(text, today, submitted) {
   const { value, cause } = parsePastDay(text, today, MONTHS);
   return {

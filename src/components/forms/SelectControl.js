@@ -37,7 +37,10 @@ function Options({ label, options, value, onChange }) {
   );
 }
 
-/** On iOS the picker is a tall wheel, so it waits behind a button. @param {SelectProps} props */
+/**
+ * On iOS the picker is a tall wheel, so it waits behind a button.
+ * @param {SelectProps} props
+ */
 function WheelInDialog(props) {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);

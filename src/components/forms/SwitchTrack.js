@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
 
-/** The picture of a switch. @param {{ on: boolean }} props */
+/**
+ * The picture of a switch.
+ * @param {{ on: boolean }} props
+ */
 export function SwitchTrack({ on }) {
   const styles = useStyles();
   return (

@@ -4,7 +4,10 @@ import { Panel } from '../ui/Panel.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { Text } from '../ui/Text.js';
 
-/** How far a long change has come. @param {{ label: string, share: number }} props */
+/**
+ * How far a long change has come.
+ * @param {{ label: string, share: number }} props
+ */
 export function ProgressNote({ label, share }) {
   return (
     <Panel plain style={styles.note}>

@@ -9,14 +9,21 @@ import { ARCH_PATH, starPath } from '../ui/motifs.js';
 /** @param {number} count */
 const range = (count) => Array.from({ length: count }, (_, index) => index);
 
-/** A point on a circle, `turn` being the share of a full turn from the top.
- * @param {number} turn @param {number} radius @param {number} y */
+/**
+ * A point on a circle, `turn` being the share of a full turn from the top.
+ * @param {number} turn
+ * @param {number} radius
+ * @param {number} y
+ */
 const around = (turn, radius, y) => ({
   cx: 100 + radius * Math.sin(turn * 2 * Math.PI),
   cy: y - radius * Math.cos(turn * 2 * Math.PI),
 });
 
-/** @param {string} ink @param {boolean} filled */
+/**
+ * @param {string} ink
+ * @param {boolean} filled
+ */
 const bead = (ink, filled) => ({ fill: filled ? ink : 'none', stroke: ink, strokeWidth: 1.5 });
 
 /** @type {Record<Scene, (inks: Inks) => import('react').ReactNode>} */

@@ -58,7 +58,10 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
     onFill(fill);
   }
 
-  /** @param {'first' | 'last'} end @param {boolean} invalid */
+  /**
+   * @param {'first' | 'last'} end
+   * @param {boolean} invalid
+   */
   const dayBox = (end, invalid) => (
     <DayBox
       label={rangeText.ends[end]}

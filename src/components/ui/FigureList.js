@@ -3,7 +3,10 @@ import { RADIUS, themedStyles } from '../theme.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
-/** Named figures, one a line. @param {{ figures: [name: string, figure: string][] }} props */
+/**
+ * Named figures, one a line.
+ * @param {{ figures: [name: string, figure: string][] }} props
+ */
 export function FigureList({ figures }) {
   const styles = useStyles();
   return (

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.js';
 
-/** The words of a row that is one control. @param {{ label: string, hint?: string }} props */
+/**
+ * The words of a row that is one control.
+ * @param {{ label: string, hint?: string }} props
+ */
 export function HintedLabel({ label, hint }) {
   return (
     <View style={styles.words}>

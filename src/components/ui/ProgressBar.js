@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
 
-/** Drawn for the green panel. @param {{ label: string, percent: number }} props */
+/**
+ * Drawn for the green panel.
+ * @param {{ label: string, percent: number }} props
+ */
 export function ProgressBar({ label, percent }) {
   const styles = useStyles();
   return (

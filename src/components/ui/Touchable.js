@@ -26,7 +26,10 @@ export function Touchable({
   // A button that changes its name, as "İleri" does to "Başla", has become another control.
   const control = useId() + props['aria-label']?.split(',')[0];
 
-  /** react-native-web answers the space bar only on buttons. @param {KeyboardEvent} event */
+  /**
+   * react-native-web answers the space bar only on buttons.
+   * @param {KeyboardEvent} event
+   */
   function onKeyDown(event) {
     if (event.key !== ' ') return;
     event.preventDefault();

@@ -10,13 +10,19 @@ const WITHIN_DP = 30;
 /** @type {Tap | null} */
 let lastTap = null;
 
-/** @param {Tap} first @param {Tap} second */
+/**
+ * @param {Tap} first
+ * @param {Tap} second
+ */
 const isDoubleTap = (first, second) =>
   Math.abs(second.time - first.time) < WITHIN_MS &&
   Math.hypot(second.x - first.x, second.y - first.y) < WITHIN_DP;
 
-/** Whether a press was meant for the control that got it.
- * @param {string} control @param {import('react-native').GestureResponderEvent} event */
+/**
+ * Whether a press was meant for the control that got it.
+ * @param {string} control
+ * @param {import('react-native').GestureResponderEvent} event
+ */
 export function isAimedAt(control, { nativeEvent, timeStamp: time }) {
   // A press by the keyboard or a screen reader has no coordinates.
   const { pageX: x, pageY: y } = nativeEvent ?? {};

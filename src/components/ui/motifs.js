@@ -1,4 +1,9 @@
-/** An eight-pointed star, as an SVG path. @param {number} x @param {number} y @param {number} radius */
+/**
+ * An eight-pointed star, as an SVG path.
+ * @param {number} x
+ * @param {number} y
+ * @param {number} radius
+ */
 export function starPath(x, y, radius) {
   const points = Array.from({ length: 16 }, (_, index) => {
     const reach = index % 2 ? radius * 0.765 : radius;

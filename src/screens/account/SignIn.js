@@ -12,7 +12,10 @@ const TrialDialog =
     ? require('../../components/account/TrialSignInDialog.js').TrialSignInDialog
     : null;
 
-/** The sign-in button, with how it went. @param {{ hint: string, error?: string }} props */
+/**
+ * The sign-in button, with how it went.
+ * @param {{ hint: string, error?: string }} props
+ */
 export function SignIn({ hint, error }) {
   const { canSignIn, signIn } = useActions();
   const [outcome, setOutcome] = useState(

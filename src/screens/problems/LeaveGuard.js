@@ -13,8 +13,11 @@ export const LeaveGuard = ({ isUnsaved, ...words }) =>
     </Afterwards>
   );
 
-/** `usePreventRemove` redraws the whole navigator. In a component of its own, that can wait until the
- * key just typed is on screen. @param {{ title: string, body: string }} words */
+/**
+ * `usePreventRemove` redraws the whole navigator. In a component of its own, that can wait until the
+ * key just typed is on screen.
+ * @param {{ title: string, body: string }} words
+ */
 function ActiveGuard(words) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(

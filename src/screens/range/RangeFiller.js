@@ -8,7 +8,10 @@ import { useFillRange } from './useFillRange.js';
 
 /** @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js' */
 
-/** The range form, for Calendar, Today and Fasting. @param {{ initial: Fill, onClose: () => void }} props */
+/**
+ * The range form, for Calendar, Today and Fasting.
+ * @param {{ initial: Fill, onClose: () => void }} props
+ */
 export function RangeFiller({ initial, onClose }) {
   const input = useSelect(selectFillInput);
   const debts = useSelect(selectDebts);

@@ -17,7 +17,10 @@ export function ReminderTimes() {
   const settings = useSelect(selectReminderSettings);
   const [drafts, setDrafts] = useState(/** @type {Draft[]} */ ([]));
 
-  /** @param {TimeSetting} name @param {Draft[]} replacement */
+  /**
+   * @param {TimeSetting} name
+   * @param {Draft[]} replacement
+   */
   const replaceDraft = (name, replacement) =>
     setDrafts((all) => [...all.filter((draft) => draft.name !== name), ...replacement]);
 
@@ -38,7 +41,10 @@ export function ReminderTimes() {
     /** @param {TimeSetting} name */
     boxOf: (name) =>
       drafts.find((draft) => draft.name === name) ?? { text: formatTime(settings[name]) },
-    /** @param {TimeSetting} name @param {string} text */
+    /**
+     * @param {TimeSetting} name
+     * @param {string} text
+     */
     onType: (name, text) => replaceDraft(name, [{ name, text }]),
     onDone: save,
   };

@@ -27,6 +27,9 @@ export function usePaidInYearUpTo(day) {
   );
 }
 
-/** @param {{ value: import('@ibadet/core/domain/zakat/calculations.js').Payment }[]} payments @param {string} id */
+/**
+ * @param {{ value: import('@ibadet/core/domain/zakat/calculations.js').Payment }[]} payments
+ * @param {string} id
+ */
 export const paymentsTowards = (payments, id) =>
   payments.map(({ value }) => value).filter(({ calculationId }) => calculationId === id);

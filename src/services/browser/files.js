@@ -1,7 +1,10 @@
 const DOWNLOAD_MS = 60_000;
 
-/** Unlike `file.text()`, a reader also takes the UTF-16 that some editors save. @param {File} file
- * @returns {Promise<string>} */
+/**
+ * Unlike `file.text()`, a reader also takes the UTF-16 that some editors save.
+ * @param {File} file
+ * @returns {Promise<string>}
+ */
 const readText = (file) =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();

@@ -7,10 +7,16 @@ import { sharedServices } from '../shared.js';
 const LONGEST_WAIT_MS = 30_000;
 const WORKER = '/reminders/worker.js';
 
-/** @param {NotificationPermission} state @returns {Permission} */
+/**
+ * @param {NotificationPermission} state
+ * @returns {Permission}
+ */
 const toPermission = (state) => (state === 'default' ? 'unasked' : state);
 
-/** Phones' browsers show a notification only through a service worker. @param {Notice} notice */
+/**
+ * Phones' browsers show a notification only through a service worker.
+ * @param {Notice} notice
+ */
 async function showThroughWorker({ id, title, body }) {
   const registration = await navigator.serviceWorker.register(WORKER);
   const starting = registration.installing ?? registration.waiting;

@@ -14,7 +14,11 @@ function currentZone() {
 /** @type {Map<string, { format: (instant: number) => string }>} */
 const formats = new Map();
 
-/** @param {string} timeZone @param {number} now @returns {number} minutes ahead of UTC */
+/**
+ * @param {string} timeZone
+ * @param {number} now
+ * @returns {number} minutes ahead of UTC
+ */
 function offsetIn(timeZone, now) {
   const format =
     formats.get(timeZone) ??

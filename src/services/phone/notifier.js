@@ -2,7 +2,10 @@ import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.j
 import { Linking, Platform } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
 
-/** Run on first use, so that it does not hold up the first screen. @returns {typeof import('expo-notifications')} */
+/**
+ * Run on first use, so that it does not hold up the first screen.
+ * @returns {typeof import('expo-notifications')}
+ */
 const library = () => require('expo-notifications');
 
 /** @type {Promise<unknown> | null} */

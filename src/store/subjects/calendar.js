@@ -16,7 +16,10 @@ export const selectCalendarSettings = pageSelector(SETTINGS_KEY, readCalendarSet
 
 /** Built from the few pages that shape it. After a tick it is the same object, and no cell redraws. */
 const calendarOf = weakMapMemoize(
-  /** @param {ReturnType<typeof readCalendarSettings>} settings @param {Page[]} ramazanPages */
+  /**
+   * @param {ReturnType<typeof readCalendarSettings>} settings
+   * @param {Page[]} ramazanPages
+   */
   ({ table, choices }, ...ramazanPages) =>
     buildCalendar({ table, choices, kept: readKeptRamazans(ramazanPages) }),
 );

@@ -13,7 +13,11 @@ import { selectDebts } from './debts.js';
 
 /** @typedef {{ table: HijriTable } | { offset: number }} CalendarChange */
 
-/** @param {State} state @param {CalendarChange} change @returns {Edit} */
+/**
+ * @param {State} state
+ * @param {CalendarChange} change
+ * @returns {Edit}
+ */
 function editFor(state, change) {
   if ('table' in change) return editHijriTable(change.table);
   const monthOnShow = toHijri(state.today, selectCalendar(state));
@@ -26,7 +30,10 @@ export function calendarActions({ getState, change, services }) {
     /** @param {CalendarChange} choice */
     changeCalendar: (choice) => change(SETTINGS_KEY, editFor(getState(), choice)),
 
-    /** The fasts owed now, and after the change. @param {CalendarChange} choice */
+    /**
+     * The fasts owed now, and after the change.
+     * @param {CalendarChange} choice
+     */
     previewCalendar(choice) {
       const state = getState();
       const settings = editFor(state, choice)(

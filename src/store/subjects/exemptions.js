@@ -19,10 +19,18 @@ import { selectIsBeforeDawn } from './prayers.js';
  * @typedef {Time | 'night' | null} EdgeTime */
 /** @typedef {{ began?: EdgeTime, ended?: EdgeTime, kind?: RunKind }} ExemptDetails */
 
-/** @param {Day} day @param {Partial<ExemptRecord>} changes @returns {KeyEdit} */
+/**
+ * @param {Day} day
+ * @param {Partial<ExemptRecord>} changes
+ * @returns {KeyEdit}
+ */
 const record = (day, changes) => [monthKey(day), editExemption(day, changes)];
 
-/** @param {Day} day @param {EdgeTime} time @returns {KeyEdit[]} */
+/**
+ * @param {Day} day
+ * @param {EdgeTime} time
+ * @returns {KeyEdit[]}
+ */
 const endRun = (day, time) =>
   time === 'night'
     ? [record(addDays(day, -1), { ends: true, until: 'yatsi' }), record(day, NO_EXEMPT_RECORD)]
@@ -34,8 +42,11 @@ export function exemptionActions(tools) {
   /** @param {Day} day */
   const entryOn = (day) => selectEntry(getState(), day);
 
-  /** Today's begins a run, or takes up again one that was ended since last night.
-   * @param {Day} day @returns {KeyEdit[]} */
+  /**
+   * Today's begins a run, or takes up again one that was ended since last night.
+   * @param {Day} day
+   * @returns {KeyEdit[]}
+   */
   function turnOn(day) {
     if (day < getState().today) return [record(day, { marked: true, until: null })];
     const yesterday = addDays(day, -1);
@@ -46,7 +57,10 @@ export function exemptionActions(tools) {
     return [record(day, entryOn(day).run ? reopened : { ...reopened, begins: 'period' })];
   }
 
-  /** @param {Day} day @returns {KeyEdit[]} */
+  /**
+   * @param {Day} day
+   * @returns {KeyEdit[]}
+   */
   function turnOff(day) {
     const state = getState();
     const { run } = entryOn(day);
@@ -69,8 +83,12 @@ export function exemptionActions(tools) {
   }
 
   return {
-    /** @param {Day} day @param {boolean} exempt @param {{ voidsFast?: boolean }} [options]
-     * @returns {Undo} */
+    /**
+     * @param {Day} day
+     * @param {boolean} exempt
+     * @param {{ voidsFast?: boolean }} [options]
+     * @returns {Undo}
+     */
     setExempt(day, exempt, { voidsFast } = {}) {
       if (day > readClock() || entryOn(day).exempt === exempt) return null;
       const edits = exempt ? turnOn(day) : turnOff(day);
@@ -78,10 +96,18 @@ export function exemptionActions(tools) {
       return changeUndoably(tools, edits);
     },
 
-    /** Answers for a run that reached its limit. @param {Day} day @returns {Undo} */
+    /**
+     * Answers for a run that reached its limit.
+     * @param {Day} day
+     * @returns {Undo}
+     */
     endLapsedRun: (day) => changeUndoably(tools, endRun(day, null)),
 
-    /** @param {Day} day @param {ExemptDetails} details @returns {Undo} */
+    /**
+     * @param {Day} day
+     * @param {ExemptDetails} details
+     * @returns {Undo}
+     */
     setExemptDetails(day, { began, ended, kind }) {
       const { run } = entryOn(day);
       /** @type {KeyEdit[]} */

@@ -11,7 +11,10 @@ import { selectCalendar } from './calendar.js';
 /** @param {import('../createStore.js').Tools} tools */
 export function fastActions({ getState, changeDay }) {
   return {
-    /** @param {Day} day @param {FastStatus | null} status */
+    /**
+     * @param {Day} day
+     * @param {FastStatus | null} status
+     */
     setFast(day, status) {
       const hijri = toHijri(day, selectCalendar(getState()));
       if (!status || (hijri && isFastAllowed(status, hijri))) changeDay(day, editFast(day, status));

@@ -18,7 +18,10 @@ export const selectCurrentTime = (state) => currentTime(state, selectProvince(st
 
 /** @param {Tools} tools */
 export function prayerActions({ getState, changeDay, services }) {
-  /** @param {Day} day @param {(ticks: Ticks) => Ticks} update */
+  /**
+   * @param {Day} day
+   * @param {(ticks: Ticks) => Ticks} update
+   */
   function changeTicks(day, update) {
     const isMade = changeDay(day, editTicks(day, update));
     if (isMade) services.confirmByTouch?.();
@@ -26,10 +29,18 @@ export function prayerActions({ getState, changeDay, services }) {
   }
 
   return {
-    /** @param {Day} day @param {Part} part @param {boolean} ticked */
+    /**
+     * @param {Day} day
+     * @param {Part} part
+     * @param {boolean} ticked
+     */
     setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
 
-    /** @param {Day} day @param {{ withSunnahs?: boolean }} [options] @returns {import('../undo.js').Undo} */
+    /**
+     * @param {Day} day
+     * @param {{ withSunnahs?: boolean }} [options]
+     * @returns {import('../undo.js').Undo}
+     */
     tickAllDue(day, { withSunnahs = false } = {}) {
       const { ticks: before, exemptParts } = selectEntry(getState(), day);
       const added = partsToAdd(before, {

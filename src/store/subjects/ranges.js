@@ -32,7 +32,8 @@ export function rangeActions({ getState, setState, persistence, change }) {
   /**
    * Edits many months, a few at a time. After a failed write the rest wait in memory for the retry.
    * @template Month
-   * @param {Month[]} months @param {(slice: Month[]) => KeyEdit[]} editsFor
+   * @param {Month[]} months
+   * @param {(slice: Month[]) => KeyEdit[]} editsFor
    * @returns {Promise<KeyEdit[]>} the edits that undo it
    */
   async function changeInSlices(months, editsFor) {
@@ -59,7 +60,10 @@ export function rangeActions({ getState, setState, persistence, change }) {
   }
 
   return {
-    /** @param {Fill} fill @returns {Promise<{ dayCount: number, undo: () => Promise<unknown> }>} */
+    /**
+     * @param {Fill} fill
+     * @returns {Promise<{ dayCount: number, undo: () => Promise<unknown> }>}
+     */
     async fillRange(fill) {
       let dayCount = 0;
       const undoEdits = await changeInSlices(monthsOfFill(fill), (months) =>

@@ -26,7 +26,11 @@ export const selectReminderSettings = pageSelector(SETTINGS_KEY, readReminderSet
 export const selectOffersReminders = (state) =>
   state.permission === 'unasked' && selectOpenOffers(state).includes('reminders');
 
-/** @param {State} state @param {import('../services.js').Clock} clock @returns {PlanInput} */
+/**
+ * @param {State} state
+ * @param {import('../services.js').Clock} clock
+ * @returns {PlanInput}
+ */
 export function planInputOf(state, clock) {
   const { trackingStart, gender } = selectSettings(state);
   return {
@@ -46,13 +50,22 @@ export function planInputOf(state, clock) {
 export function reminderActions({ setState, change, services }) {
   const { notifier, clock, logError } = services;
   return {
-    /** @param {ReminderType} type @param {boolean} isOn */
+    /**
+     * @param {ReminderType} type
+     * @param {boolean} isOn
+     */
     setReminderOn: (type, isOn) => change(SETTINGS_KEY, editReminderOn(type, isOn)),
 
-    /** @param {TimeSetting} name @param {number} minute */
+    /**
+     * @param {TimeSetting} name
+     * @param {number} minute
+     */
     setReminderTime: (name, minute) => change(SETTINGS_KEY, editReminderTime(name, minute)),
 
-    /** The next of each type that has one to come. @param {State} state */
+    /**
+     * The next of each type that has one to come.
+     * @param {State} state
+     */
     nextReminders(state) {
       const input = planInputOf(state, clock);
       return REMINDER_TYPES.flatMap((type) => comingReminders(type, 1, input));

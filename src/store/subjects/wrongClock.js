@@ -19,7 +19,10 @@ import { selectDeviceId, selectSettings } from './settings.js';
 
 export const selectDaysAhead = createSelector([selectJournal, selectToday], markedDaysAhead);
 
-/** @param {State} state @returns {Day | null} the tracking start, if it is still to come */
+/**
+ * @param {State} state
+ * @returns {Day | null} the tracking start, if it is still to come
+ */
 export function selectStartAhead(state) {
   const { trackingStart } = selectSettings(state);
   return trackingStart && trackingStart > state.today ? trackingStart : null;
@@ -29,8 +32,11 @@ export function selectStartAhead(state) {
 export function wrongClockActions(tools) {
   const { getState, change } = tools;
   return {
-    /** Removes all of a day's records, although the day lies ahead.
-     * @param {Day} day @returns {import('../undo.js').Undo} */
+    /**
+     * Removes all of a day's records, although the day lies ahead.
+     * @param {Day} day
+     * @returns {import('../undo.js').Undo}
+     */
     clearDay(day) {
       const { ticks, fast, exemptRecord, makeUps } = selectEntry(getState(), day);
       const deviceId = selectDeviceId(getState());

@@ -12,7 +12,10 @@ const PATIENCE_MS = 20_000;
 /** React Native says this of each native feature flag, and then takes its default. */
 const OF_THE_STUBS = /Could not access feature flag/;
 
-/** @param {'android' | 'ios'} platform @param {Map<string, string>} items What AsyncStorage holds. */
+/**
+ * @param {'android' | 'ios'} platform
+ * @param {Map<string, string>} items What AsyncStorage holds.
+ */
 export function launchBundle(platform, items) {
   const [file] = globSync(`dist-phones/_expo/static/js/${platform}/*.js`);
   const errors = [];
