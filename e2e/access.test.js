@@ -12,6 +12,8 @@ const journal = await journalOf({
   today: '2027-02-19',
   act({ setStartingDebt, tickAllDue, setFast, setExempt, addMakeUp, zakat }) {
     addSampleZakat(zakat, { coins: '150000', paid: '123456789.5' });
+    zakat.calculate({ method: 'ownYear' });
+    zakat.setDebts('5000');
     for (const kind of ['sabah', 'ogle', 'vitir', 'fast']) setStartingDebt(kind, 99_999);
     for (const date of ['08', '09', '19']) tickAllDue(`2027-02-${date}`);
     for (const [date, status] of [
@@ -47,13 +49,16 @@ const VIEWS = [
   ['/istatistik'],
   ['/oruc'],
   ['/oruc', 'Şaban ayı: Kaza 1'],
+  ['/zekat'],
   ['/zekat', 'Hesapla'],
+  ['/zekat', 'Yöntemi değiştir'],
   ['/zekat', 'Fiyatı elle gir'],
   ['/zekat/varlik/asset2'],
   ['/zekat/gecmis'],
   ['/zekat/gecmis', 'Dökümü gör'],
   ['/zekat/odemeler'],
   ['/zekat/odemeler', 'Ödeme kaydet'],
+  ['/zekat/odemeler', '123.456.789,50 TL', 'Kaydet'],
   ['/bildirimler'],
   ['/ayarlar'],
   ['/ayarlar', 'Google ile giriş yap'],

@@ -27,6 +27,7 @@ const journal = await journalOf({
   gender: 'female',
   act({ setFast, setStartingDebt, addMakeUp, goTo, tickAllDue, zakat }) {
     addSampleZakat(zakat, { coins: '60', paid: '500' });
+    zakat.calculate({ method: 'ownYear' });
     setFast('2027-01-04', 'kept');
     setFast('2026-02-18', 'missed');
     setStartingDebt('sabah', 10);
@@ -67,7 +68,9 @@ const VIEWS = [
   ['/zekat'],
   ['/zekat', button('Fiyatı elle gir')],
   ['/zekat/varlik/asset1'],
-  ['/zekat', button('Hesapla'), button('Hesap geçmişi')],
+  ['/zekat', button('Yöntemi değiştir')],
+  ['/zekat', button('Ödeme kaydet')],
+  ['/zekat', button('Hesap geçmişi')],
   ['/zekat/odemeler'],
   ['/zekat/odemeler', button('500,00 TL')],
   ['/rehber'],

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { standInSource, startServer, truncgilReply } from '../tests/support/standInServer.js';
-import { NOTE, assetOf } from '../tests/support/zakat.js';
+import { assetOf, NOTE } from '../tests/support/zakat.js';
 import {
   control,
   isAt,
@@ -59,13 +59,20 @@ test('7, 8: old gold below nisab owes nothing, and new gold passes it but waits 
   await addGold(page, '24 ayar', '100', '5.1.2027');
   await tap(page, 'button', 'Kaydet');
   await assetRow(page, '25 Aralık 2027 günü dolar, havl bekliyor').waitFor();
-  await seesText(page, 'Nisaba ulaşıyor');
+  await seesText(page, 'Nisabın üzerinde');
   await tap(page, 'button', 'Hesapla');
+  await tap(page, 'button', 'Onayla');
+  await seesAlert(page, 'birini seçin');
+  await sees(page, 'radio', 'Nisab yılıyla, 0,00 TL zekât');
+  await tap(page, 'radio', 'Her varlık kendi yılıyla');
+  await tap(page, 'button', 'Onayla');
   await sees(page, 'group', 'Zekât: 2.061,00 TL');
-  await seesText(page, 'geçmişe kaydedildi');
-  await tap(page, 'radio', 'Nisab yılıyla, 0,00 TL zekât');
   await page.reload();
-  await sees(page, 'radio', 'Nisab yılıyla', { checked: true });
+  await tap(page, 'button', 'Yöntemi değiştir');
+  await tap(page, 'radio', 'Nisab yılıyla');
+  await tap(page, 'button', 'Onayla');
+  await sees(page, 'group', 'Zekât: 0,00 TL');
+  await seesText(page, 'Yılı dolmadı: 25 Aralık 2027');
 });
 
 test('9: offline, the old prices show their time, and the calculation works', async () => {
@@ -150,16 +157,35 @@ test('a payment is recorded, corrected, and kept when its calculation is deleted
   await tap(page, 'button', '5.000,00 TL');
   await fill(page, 'Tutar', '8.000');
   await tap(page, 'button', 'Kaydet');
+  await tap(page, 'button', 'Onayla');
   await page.goto('/zekat/gecmis');
   await sees(page, 'group', 'Fazla ödenen: 500,00 TL');
   await tap(page, 'button', 'Dökümü gör');
   await sees(page, 'group', 'Düşülen borç: 100.000,00 TL');
   await tap(page, 'button', 'Sil');
-  await seesText(page, '1 ödeme silinmez');
+  await seesText(page, 'ödemeleriniz ve varlıklarınız değişmez');
   await tap(page, 'button', 'Onayla');
-  await seesText(page, 'Henüz kayıtlı hesap yok');
+  await sees(page, 'group', 'Zekât: 7.500,00 TL');
   await page.goto('/zekat/odemeler');
-  await sees(page, 'button', '8.000,00 TL, 5 Ocak 2027 · Bir hesaba bağlı değil');
+  await sees(page, 'button', '8.000,00 TL, 5 Ocak 2027 · 1448 zekâtı');
+});
+
+test('assets of one date are read in the same order before and after a reload', async () => {
+  const page = await open('/zekat', { origin });
+  for (const name of ['Bilezik', 'Küpe', 'Yüzük']) {
+    await addGold(page, '22 ayar', '10', '1.1.2025');
+    await fill(page, 'Ad', name);
+    await tap(page, 'button', 'Kaydet');
+    await sees(page, 'button', name);
+  }
+  for (const step of [() => isStill(page), () => page.reload()]) {
+    await step();
+    await sees(page, 'button', 'Küpe');
+    const names = await assetRow(page, 'havl doldu').evaluateAll((rows) =>
+      rows.map(({ ariaLabel }) => ariaLabel.split(',')[0]),
+    );
+    assert.deepEqual(names, ['Yüzük', 'Küpe', 'Bilezik']);
+  }
 });
 
 test('with 500 assets, few are drawn, and "Hesapla" brings its result into view', async () => {
@@ -170,10 +196,13 @@ test('with 500 assets, few are drawn, and "Hesapla" brings its result into view'
   await sees(page, 'group', 'Toplam: 500.000,00 TL');
   await tap(page, 'button', 'Varlık ekle');
   await fill(page, 'Miktar', '1');
+  await tap(page, 'button', 'Bugün');
   await tap(page, 'button', 'Kaydet');
   await assetRow(page, 'havl bekliyor').waitFor();
   assert.ok((await assetRow(page, 'havl doldu').count()) < 100);
   await tap(page, 'button', 'Hesapla');
+  await tap(page, 'radio', 'Her varlık kendi yılıyla');
+  await tap(page, 'button', 'Onayla');
   await page.waitForFunction(() => {
     const box = document
       .querySelector('[aria-label="Zekât: 12.500,00 TL"]')
@@ -199,7 +228,7 @@ test('a long list is where it was left, after one of its rows is opened', async 
   const scrolled = await list.evaluate(({ scrollTop }) => scrollTop);
   await page.touchscreen.tap(195, 400);
   await tap(page, 'button', 'Geri');
-  await sees(page, 'button', 'Hesapla');
+  await sees(page, 'heading', 'Zekât');
   assert.ok(scrolled > 3000);
   assert.equal(await list.evaluate(({ scrollTop }) => scrollTop), scrolled);
 });

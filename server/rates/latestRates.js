@@ -1,28 +1,34 @@
-import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
+import { PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
+import { livePricesOf, ratesOf, RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
 import * as v from 'valibot';
 
 /**
- * @import { Rates } from '@ibadet/core/domain/zakat/rates.js'
+ * @import { LivePrices, Rates } from '@ibadet/core/domain/zakat/rates.js'
  * @import { Database } from '../database/database.js'
  * @import { Source } from './sources.js'
  */
 
 const ASK_EVERY_MS = 5 * 60_000;
+const STALE_MS = 3 * 86_400_000;
 
 /** A source that is dated further ahead would outrank every true price from then on. */
 const CLOCK_SLACK_MS = 60 * 60_000;
 
-/** @param {Rates} rates */
-const isComplete = ({ silverGram, usd, eur, gbp }) => Boolean(silverGram && usd && eur && gbp);
+/** The second source is asked if the first lacks one of these. */
+const MAIN_PRICES = /** @type {const} */ (['gold24Gram', 'silverGram', 'usd', 'eur', 'gbp']);
 
 /**
- * A complete set of prices beats a partial one, and then the later wins.
- * @param {Rates} rates
- * @param {Rates | null} held
+ * Of each price, the later.
+ * @param {LivePrices} held
+ * @param {LivePrices} fetched
+ * @returns {LivePrices}
  */
-const isBetter = (rates, held) =>
-  !held ||
-  (isComplete(rates) === isComplete(held) ? rates.fetchedAt >= held.fetchedAt : isComplete(rates));
+function latestOf(held, fetched) {
+  const later = PRICE_KEYS.filter(
+    (key) => fetched[key] && fetched[key].live.fetchedAt >= (held[key]?.live.fetchedAt ?? 0),
+  );
+  return { ...held, ...Object.fromEntries(later.map((key) => [key, fetched[key]])) };
+}
 
 /**
  * Makes the function that gives the last good prices. The database says whose turn it is to ask the
@@ -43,14 +49,17 @@ export function createLatestRates({ database, sources, now, warn }) {
 
   /** @param {Rates | null} held */
   async function askSources(held) {
-    let best = held;
+    let latest = livePricesOf(held);
     for (const source of sources) {
-      const rates = await source().catch((error) => void warn(error));
-      if (!rates || rates.fetchedAt > now() + CLOCK_SLACK_MS) continue;
-      if (isBetter(rates, best)) best = rates;
-      if (isComplete(rates)) break;
+      const fetched = await source().catch((error) => void warn(error));
+      if (!fetched) continue;
+      const times = Object.values(fetched).map(({ live }) => live.fetchedAt);
+      if (Math.max(...times) > now() + CLOCK_SLACK_MS) continue;
+      latest = latestOf(latest, fetched);
+      // A source that answers with old prices has failed too.
+      if (MAIN_PRICES.every((key) => fetched[key]) && Math.min(...times) > now() - STALE_MS) break;
     }
-    return best;
+    return ratesOf(latest);
   }
 
   async function load() {

@@ -1,9 +1,10 @@
 // Turns each source's JSON into the app's prices. What a source lacks, or gives as 0, is left out.
-import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
+import { PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
+import { OriginSchema, PositiveDecimal } from '@ibadet/core/domain/zakat/rates.js';
 import Big from 'big.js';
 import * as v from 'valibot';
 
-/** @import { Rates } from '@ibadet/core/domain/zakat/rates.js' */
+/** @import { LivePrices } from '@ibadet/core/domain/zakat/rates.js' */
 
 const GRAMS_PER_OUNCE = '31.1034768';
 const DECIMALS = 4;
@@ -11,25 +12,22 @@ const DECIMALS = 4;
 const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
 
 /**
+ * Throws without a time or any price.
  * @param {string} source
  * @param {number} fetchedAt
  * @param {(Big | undefined)[]} prices In the order of `PRICE_KEYS`.
- * @returns {Rates} Throws without a gold price or a time.
+ * @returns {LivePrices}
  */
-function ratesOf(source, fetchedAt, prices) {
-  const [gold24Gram, silverGram, usd, eur, gbp, platinum, palladium] = prices.map((price) =>
-    price?.round(DECIMALS).toFixed(),
-  );
-  return v.parse(RatesSchema, {
-    fetchedAt,
-    gold24Gram,
-    silverGram,
-    usd,
-    eur,
-    gbp,
-    quotes: { platinum, palladium },
-    source,
-  });
+function livePrices(source, fetchedAt, prices) {
+  const live = v.parse(OriginSchema, { fetchedAt, source });
+  const entries = PRICE_KEYS.map((key, place) => ({
+    key,
+    value: prices[place]?.round(DECIMALS).toFixed(),
+  }))
+    .filter(({ value }) => v.is(PositiveDecimal, value))
+    .map(({ key, value }) => [key, { value, live }]);
+  if (entries.length === 0) throw new Error(`${source} gave no price.`);
+  return Object.fromEntries(entries);
 }
 
 const TruncgilSchema = v.looseObject({
@@ -45,7 +43,7 @@ export function readTruncgil(json) {
     return v.is(TruncgilPrice, price) ? Big(price.Buying) : undefined;
   });
   // Its time is Istanbul's, and names no zone.
-  return ratesOf('truncgil', Date.parse(`${reply.Update_Date.replace(' ', 'T')}+03:00`), prices);
+  return livePrices('truncgil', Date.parse(`${reply.Update_Date.replace(' ', 'T')}+03:00`), prices);
 }
 
 const CurrencyApiSchema = v.object({
@@ -67,5 +65,5 @@ export function readCurrencyApi(json) {
           .div(code.startsWith('x') ? GRAMS_PER_OUNCE : 1)
       : undefined;
   });
-  return ratesOf('currency-api', Date.parse(reply.date), prices);
+  return livePrices('currency-api', Date.parse(reply.date), prices);
 }

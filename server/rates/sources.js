@@ -1,15 +1,15 @@
 import { readCurrencyApi, readTruncgil } from './readers.js';
 
-/** @import { Rates } from '@ibadet/core/domain/zakat/rates.js' */
+/** @import { LivePrices } from '@ibadet/core/domain/zakat/rates.js' */
 
-/** @typedef {() => Promise<Rates>} Source Rejects if it has no price to give. */
+/** @typedef {() => Promise<LivePrices>} Source Rejects if it has no price to give. */
 
 /** Both in turn must end within the 10 s that the app waits. */
 const TIMEOUT_MS = 4000;
 
 /**
  * @param {string} url
- * @param {(json: unknown) => Rates} read
+ * @param {(json: unknown) => LivePrices} read
  * @param {number} timeoutMs
  * @returns {Source}
  */

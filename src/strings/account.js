@@ -87,6 +87,5 @@ export const accountText = {
     },
     upload: { label: 'Benim', hint: 'Bu hesaba yüklensin.' },
   },
-  chooseAnswer: 'Devam etmek için birini seçin.',
   nothingErased: 'Hangisini seçerseniz seçin, hiçbir kayıt silinmez.',
 };

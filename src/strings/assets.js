@@ -1,5 +1,5 @@
-import { toDayNumber } from '@ibadet/core/domain/calendar/days.js';
-import { MAX_ASSETS, kindOf } from '@ibadet/core/domain/zakat/assets.js';
+import { daysFrom } from '@ibadet/core/domain/calendar/days.js';
+import { kindOf, MAX_ASSETS } from '@ibadet/core/domain/zakat/assets.js';
 import { formatDecimal, formatPrice, formatQuantity, unitNames } from './amounts.js';
 import { formatDay } from './dates.js';
 import { formatCount } from './numbers.js';
@@ -36,6 +36,9 @@ const SUBTYPE_NAMES = {
   ataTam: 'Ata tam',
   ataGremse: 'Ata gremse',
   ataBesli: 'Ata beşli',
+  try: 'Nakit ve hesap',
+  goods: 'Ticaret malı',
+  receivable: 'Alacak',
   USD: 'USD',
   EUR: 'EUR',
   GBP: 'GBP',
@@ -56,12 +59,21 @@ export function nameSubtype(type, subtype) {
 }
 
 /** @param {Asset} asset */
-export function nameAsset({ type, subtype, own }) {
-  if (own?.name) return own.name;
-  if (subtype === 'other') return typeNames[type];
+export function nameKind({ type, subtype }) {
+  if (['other', 'try'].includes(subtype)) return typeNames[type];
   const name = SUBTYPE_NAMES[subtype] ?? typeNames[type];
   return type === 'gold' ? `${name} altın` : name;
 }
+
+/** @param {Asset} asset */
+export const nameAsset = (asset) => asset.own?.name || asset.name || nameKind(asset);
+
+/** What counts, and at which value. @type {Record<string, string | undefined>} */
+const ADVICE = {
+  gold: 'Takılar da sayılır.',
+  goods: 'Satmak için aldığınız malları maliyetiyle yazın.',
+  receivable: 'Borçlu kabul ediyorsa ya da belgesi varsa sayılır.',
+};
 
 /**
  * "50 adet × 1,754 g × 0,916 × 3.000,00 TL", and nothing for lira.
@@ -86,18 +98,21 @@ export const assetText = {
   /** @param {import('@ibadet/core/domain/zakat/assets.js').Unit} unit */
   quantityHint: (unit) => `Birim: ${unitNames[unit]}.`,
   name: 'Ad',
-  nameHint: 'Hisse kodu ya da malın adı.',
+  nameHint: 'İsterseniz: “Bilezikler”, “ASELS” gibi.',
   unitPrice: 'Birim fiyat',
   unitPriceHint: 'Bir adedin bugünkü TL fiyatı. Bunun için canlı fiyat yok.',
   acquiredOn: 'Edinme tarihi',
-  acquiredHint: 'Havl bu tarihten sayılır. Gün.ay.yıl olarak yazın.',
+  acquiredHint: 'Yılı bu tarihten sayılır. Sonradan eklediğinizi ayrı bir varlık olarak girin.',
+  acquiredMissing: 'Ne zaman edindiğinizi seçin ya da tarihini yazın.',
+  today: 'Bugün',
+  overAYear: 'Bir yıldan eski',
   note: 'Not',
   /** @param {number} limit */
   tooLong: (limit) => `En çok ${limit} karakter olabilir.`,
   tooMany: `En çok ${formatCount(MAX_ASSETS)} varlık eklenebilir.`,
   value: 'Değeri',
-  advice:
-    'Takılar ve verdiğiniz borçlar da sayılır. Sonradan eklenen miktarı, kendi tarihiyle yeni bir varlık olarak girin.',
+  /** @param {Pick<Asset, 'type' | 'subtype'>} kind */
+  advice: ({ type, subtype }) => ADVICE[subtype] ?? ADVICE[type],
   unsaved: {
     title: 'Kaydetmeden çıkılsın mı?',
     body: 'Bu varlık için yazdıklarınız kaydedilmedi.',
@@ -107,7 +122,12 @@ export const assetText = {
   missingTitle: 'Böyle bir kayıt yok',
   missing: 'Bu kayıt silinmiş ya da bu cihazda bulunmuyor.',
   backToZakat: 'Zekâta dön',
-  hawlShown: { done: 'Havl doldu', pending: 'Havl bekliyor' },
+  /**
+   * @param {boolean} isDone
+   * @param {Day | null} day
+   */
+  hawlShown: (isDone, day) =>
+    isDone ? 'Yılı doldu' : `Yılı dolmadı${day ? ` · ${assetText.hawlOn(day)}` : ''}`,
   hawlDone: 'havl doldu',
   hawlPending: 'havl bekliyor',
   /** @param {Day} day */
@@ -117,7 +137,7 @@ export const assetText = {
    * @param {Day} today
    */
   priceAge(pricedOn, today) {
-    const days = toDayNumber(today) - toDayNumber(pricedOn);
+    const days = daysFrom(pricedOn, today);
     return days > 0 ? `Fiyatı ${formatCount(days)} gün önce girildi` : 'Fiyatı güncel';
   },
 };

@@ -98,7 +98,6 @@ export const backupText = {
     debts: 'Başlangıç borcu iki tarafta farklı. Hangisi geçerli olsun?',
     start: 'Takip başlangıcı iki tarafta farklı. Hangisi geçerli olsun?',
   },
-  chooseOne: 'Devam etmek için birini seçin.',
   onDevice: 'Bu cihazdaki',
   inBackup: 'Yedekteki',
   /**

@@ -3,6 +3,7 @@ export const common = {
   back: 'Geri',
   cancel: 'Vazgeç',
   confirm: 'Onayla',
+  chooseOne: 'Devam etmek için birini seçin.',
   yes: 'Evet',
   no: 'Hayır',
   done: 'Tamam',

@@ -76,7 +76,7 @@ export const problemText = {
   editRefused: {
     locked: 'Bu değişiklik yapılamadı, çünkü ait olduğu kayıt okunamıyor.',
     zakatFull: 'Varlıklara ayrılan yer doldu. Uzun notları kısaltıp yeniden deneyin.',
-    historyFull: `Bu hesap kaydedilemedi, çünkü geçmişe en çok ${formatCount(MAX_CALCULATIONS)} hesap yazılabilir.`,
+    historyFull: `Geçmişe en çok ${formatCount(MAX_CALCULATIONS)} hesap yazılabilir; bunun dökümü saklanmadı.`,
   },
   setAside: 'Yeniden gir',
   setAsideTitle: 'Kayıtlar yeniden girilsin mi?',

@@ -1,8 +1,7 @@
-import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
 import { native } from '../support/nativeModules.js';
-import { control, openApp, press, queryControl } from '../support/phone.js';
+import { choose, control, openApp, press, queryControl } from '../support/phone.js';
 import { memoryStorage } from '../support/standIns.js';
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -13,9 +12,7 @@ test('the first launch shows the guide whatever the link, and needs a gender', a
   await press('button', 'Başla');
   expect(screen.getByRole('alert')).toHaveTextContent(/cinsiyetinizi seçin/);
   await press('radio', 'Erkek');
-  if (Platform.OS === 'ios') await press('button', 'Şehir');
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '34');
-  if (Platform.OS === 'ios') await press('button', 'Tamam');
+  await choose('Şehir', '34');
   await press('button', 'Başla');
   expect(control('button', 'Kaza borcu: 0')).toBeOnTheScreen();
   expect(JSON.parse(storage.dump()['pft:settings']).city).toMatch(/=34$/);

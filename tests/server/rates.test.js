@@ -72,8 +72,8 @@ test('it serves the first source’s buying prices, with the time of their data'
 for (const [name, answer] of Object.entries({
   'a cut-off body': (response) => response.end(JSON.stringify(GOOD).slice(0, -40)),
   'a dropped connection': (response) => response.write('{"Upd', () => response.destroy()),
-  'a gold price of 0': truncgilReply('2027-01-05 11:58:00', { GRA: 0 }),
-  'a dollar price of 0': truncgilReply('2027-01-05 11:58:00', { USD: 0 }),
+  'no price': { Update_Date: GOOD.Update_Date, GRA: { Buying: 0 } },
+  'prices from last month': truncgilReply('2026-12-05 11:58:00'),
   'an impossible time': truncgilReply('2027-13-45 11:58:00'),
   'a time next year': truncgilReply('2028-01-05 11:58:00'),
   'an HTML error page': (response) => response.end('<html>Bakımda</html>'),
@@ -102,6 +102,30 @@ for (const [name, answer] of Object.entries({
     assert.deepEqual([primary.calls, fallback.calls], [2, 1]);
   });
 }
+
+test('a reply that lacks only sterling gives today’s gold, and the old sterling with its own time', async () => {
+  await ratesFrom(await start());
+  now = Date.parse('2027-03-26T12:00+03:00');
+  primary.answer = truncgilReply('2027-03-26 11:00:00', { GRA: 4500, GBP: 0 });
+  fallback.answer = fail;
+  assert.deepEqual(
+    await ratesFrom(await start()),
+    ratesAt('2027-03-26T11:00', {
+      gold24Gram: '4500',
+      origins: { gbp: { fetchedAt: FROM_TRUNCGIL.fetchedAt, source: 'truncgil' } },
+    }),
+  );
+});
+
+test('the second source fills in only what the first lacks', async () => {
+  primary.answer = truncgilReply('2027-01-05 11:58:00', { EUR: 0 });
+  const eur = { fetchedAt: Date.parse(DAILY.date), source: 'currency-api' };
+  assert.deepEqual(await ratesFrom(await start()), {
+    ...FROM_TRUNCGIL,
+    eur: '50',
+    origins: { eur },
+  });
+});
 
 test('with nothing better, a partial reply gives the prices that it has and makes up none', async () => {
   primary.answer = { Update_Date: GOOD.Update_Date, GRA: GOOD.GRA, USD: { Buying: 0 } };

@@ -32,16 +32,10 @@ const OTHER_ACTIONS = [
       n % 4 ? assetOf('gold', '24k', String(n), OLD, { note: NOTE }) : null,
     ),
   (journal, n) =>
-    journal.zakat.setPayment(`paid0${n % 3}`, {
-      amount: String(n),
-      paidOn: OLD,
-      calculationId: null,
-    }),
+    journal.zakat.setPayment(`paid0${n % 3}`, { amount: String(n), paidOn: OLD }, null),
   (journal, n) => journal.zakat.setTypedPrice('gold24Gram', String(n)),
   (journal, n) => journal.zakat.setDebts(String(n)),
-  (journal, n) => journal.zakat.setMethod(METHODS[n % 2]),
-  (journal, n) =>
-    journal.zakat.saveCalculation({ day: FIRST_DAY, lines: [], sums: { due: String(n) } }),
+  (journal, n) => journal.zakat.calculate({ method: METHODS[n % 2], due: 'new' }),
   (journal, n) => journal.setReminderOn(REMINDER_TYPES[n % 5], n % 2 === 0),
   (journal, n) => journal.setReminderTime('eveningTime', n),
   (journal, n) => journal.saveEstimate(n, n % 60),

@@ -9,7 +9,8 @@ import {
   selectSettings,
   selectTheme,
 } from '../../src/store/subjects/settings.js';
-import { selectCalculations, selectRates, selectZakat } from '../../src/store/subjects/zakat.js';
+import { selectRates, selectZakat } from '../../src/store/subjects/zakat.js';
+import { selectCalculations, selectYears } from '../../src/store/subjects/zakatYears.js';
 import stored from '../fixtures/format-2.json';
 import { launch, loadText } from '../support/journal.js';
 import { memoryStorage } from '../support/standIns.js';
@@ -89,6 +90,9 @@ describe.each([
     ]).toEqual([2, '1000', '2500', 'nisabYear', '3100']);
     expect(assets.map(({ value }) => value.note)).toContain(NOTE);
     expect(select(selectCalculations).map(({ value }) => Number(value.sums.due))).toEqual([7750]);
+    expect(select(selectYears).years).toMatchObject([
+      { due: '7750.00', paid: '1000.00', left: '6750.00' },
+    ]);
   });
 });
 

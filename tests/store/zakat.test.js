@@ -1,30 +1,15 @@
-import { assess } from '@ibadet/core/domain/zakat/assessment.js';
-import { calculationOf } from '@ibadet/core/domain/zakat/calculations.js';
-import { pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
-import { selectDebtInput } from '../../src/store/subjects/debts.js';
+import { selectPrices, selectRates, selectZakat } from '../../src/store/subjects/zakat.js';
 import {
   selectCalculations,
-  selectRates,
   selectUnsoundZakatCount,
-  selectZakat,
-} from '../../src/store/subjects/zakat.js';
+} from '../../src/store/subjects/zakatYears.js';
 import { backupOf, begin, launch, loadText } from '../support/journal.js';
 import { assetOf, NOTE, OLD, ratesAt } from '../support/zakat.js';
 
 const TODAY = '2027-01-05';
 
-function calculate(journal) {
-  const { assets, typedPrices, debts, method } = journal.select(selectZakat);
-  const rates = journal.select(selectRates);
-  const input = {
-    ...journal.select(selectDebtInput),
-    assets: assets.map(({ value }) => value),
-    prices: pricesInForce(rates, typedPrices),
-    rates,
-    debts,
-    method,
-  };
-  journal.zakat.saveCalculation(calculationOf(assess(input), input));
+function calculate(journal, answers) {
+  journal.zakat.calculate(answers);
   return journal.select(selectCalculations);
 }
 
@@ -65,7 +50,7 @@ test('a calculation is saved once a day, and later edits never change it', async
   ]);
   journal.zakat.setTypedPrice('gold24Gram', null);
   journal.goTo('2027-01-06');
-  expect(calculate(journal)).toHaveLength(3);
+  expect(calculate(journal, { due: 'kept' })).toHaveLength(3);
   journal.zakat.setAsset('gold01', null);
   expect(journal.select(selectCalculations).at(-1)).toEqual(first);
 });
@@ -73,10 +58,9 @@ test('a calculation is saved once a day, and later edits never change it', async
 test('every zakat record is in the backup, the live prices are not, and payments outlive their calculation', async () => {
   const journal = await withGold();
   journal.zakat.setDebts('1000.5');
-  journal.zakat.setMethod('nisabYear');
   journal.zakat.setTypedPrice('usd', '41.2531');
-  const [{ id }] = calculate(journal);
-  journal.zakat.setPayment('pay001', { amount: '500', paidOn: TODAY, calculationId: id });
+  const [{ id }] = calculate(journal, { method: 'nisabYear' });
+  journal.zakat.setPayment('pay001', { amount: '500', paidOn: TODAY }, TODAY);
   const fresh = await launch();
   await loadText(fresh, backupOf(journal));
   const reopened = await fresh.restart();
@@ -125,4 +109,37 @@ test('assets stop at 1.5 MB, well inside the server’s page, and can still be s
   const added = ['a', 'b', 'c'].map((id) => journal.zakat.setAsset(id, long));
   expect([added, journal.state().editRefused]).toEqual([[true, true, false], 'zakatFull']);
   expect(journal.zakat.setAsset('a', { ...long, note: '' })).toBe(true);
+});
+
+test('a typed price gives way after seven days, but only to a live one that is newer', async () => {
+  const getJson = jest.fn(async () => ratesAt(`${TODAY}T11:50`));
+  const journal = await withGold(getJson);
+  journal.zakat.setTypedPrice('gold24Gram', '3250.5');
+  const goldOn = async (day, liveOn) => {
+    journal.goTo(day);
+    getJson.mockResolvedValue(ratesAt(`${liveOn}T11:00`, { gold24Gram: '4500' }));
+    await journal.zakat.refreshRates();
+    return journal.select(selectPrices).gold24Gram.value;
+  };
+  expect([
+    await goldOn('2027-01-11', '2027-01-11'),
+    await goldOn('2027-01-12', '2027-01-12'),
+    await goldOn('2027-03-01', '2027-01-01'),
+    await goldOn('2028-01-05', '2028-01-05'),
+  ]).toEqual(['3250.5', '4500', '3250.5', '4500']);
+});
+
+test('assets of one date keep their order through an edit and a restart', async () => {
+  const journal = await begin(TODAY);
+  for (const id of ['m', 'z', 'a']) {
+    journal.clock.advance(1000);
+    journal.zakat.setAsset(id, assetOf('try', 'try', '5'));
+  }
+  const { id, value } = journal.select(selectZakat).assets[1];
+  journal.zakat.setAsset(id, { ...value, quantity: '6' });
+  expect((await journal.restart()).select(selectZakat).assets.map((asset) => asset.id)).toEqual([
+    'a',
+    'z',
+    'm',
+  ]);
 });

@@ -7,7 +7,8 @@ import { createStore } from '../../src/store/createStore.js';
 import { selectJournal } from '../../src/store/journal.js';
 import { selectCalendar } from '../../src/store/subjects/calendar.js';
 import { selectDebts } from '../../src/store/subjects/debts.js';
-import { zakatActions } from '../../src/store/subjects/zakat.js';
+import { holdingActions } from '../../src/store/subjects/zakat.js';
+import { yearActions } from '../../src/store/subjects/zakatYears.js';
 import {
   manualClock,
   manualTimers,
@@ -52,7 +53,7 @@ export async function launch({
   const select = (selector) => selector(store.state.getState());
   return {
     ...store.actions,
-    zakat: zakatActions(store.tools),
+    zakat: { ...holdingActions(store.tools), ...yearActions(store.tools) },
     start: store.start,
     syncStatus: store.tools.syncStatus.getState,
     storage,

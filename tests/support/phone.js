@@ -1,5 +1,6 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { App } from '../../src/routes/App.js';
 import { deviceServices } from '../../src/services/device.js';
 import { createStore } from '../../src/store/createStore.js';
@@ -20,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 export const settle = (ms = 600) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** A spoken name may go on after a comma. */
-const nameOf = (name) => new RegExp(`^${name.replace('+', '\\+')}(,|$)`);
+const nameOf = (name) => new RegExp(`^${name.replace(/[+?]/g, '\\$&')}(,|$)`);
 
 export const queryControl = (role, name) =>
   screen.queryAllByLabelText(nameOf(name)).find(({ props }) => props.role === role) ?? null;
@@ -29,6 +30,17 @@ export function control(role, name) {
   const found = queryControl(role, name);
   if (!found) throw new Error(`No ${role} is named "${name}".`);
   return found;
+}
+
+/** On iOS a picker is a wheel behind a button. */
+export async function choose(label, value) {
+  if (Platform.OS === 'ios') await press('button', label);
+  fireEvent(
+    screen.UNSAFE_getAllByType(Picker).findLast(({ props }) => props.prompt === label),
+    'valueChange',
+    value,
+  );
+  await (Platform.OS === 'ios' ? press('button', 'Tamam') : settle());
 }
 
 export async function press(role, name) {

@@ -34,5 +34,5 @@ export function addSampleZakat(zakat, { coins, paid }) {
       own: { name: 'ASELS', price: '250.5', pricedOn: '2027-01-02' },
     }),
   );
-  zakat.setPayment('paid01', { amount: paid, paidOn: '2027-01-02', calculationId: null });
+  zakat.setPayment('paid01', { amount: paid, paidOn: '2027-01-02' }, null);
 }

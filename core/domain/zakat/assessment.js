@@ -67,8 +67,9 @@ export function valueAsset(asset, prices) {
  * @param {Line[]} lines
  * @param {string} debts
  * @param {string} goldPrice
+ * @param {boolean} heldNisab
  */
-function sumUp(lines, debts, goldPrice) {
+function sumUp(lines, debts, goldPrice, heldNisab) {
   /** @param {Big} sum */
   const lessDebts = (sum) => (sum.gt(debts) ? sum.minus(debts) : Big(0));
   const gross = sumOf(lines.map(({ value }) => value));
@@ -90,9 +91,11 @@ function sumUp(lines, debts, goldPrice) {
     eligible: toKurus(eligible),
     nisab: toKurus(nisab),
     reachesNisab: total.gte(nisab),
+    /** What the nisab year would give if it were complete. */
+    dueOnAll: outcome(total).due,
     outcomes: {
       ownYear: outcome(eligible),
-      nisabYear: outcome(eligible.gte(nisab) ? total : Big(0)),
+      nisabYear: outcome(heldNisab || eligible.gte(nisab) ? total : Big(0)),
     },
   };
 }
@@ -100,9 +103,10 @@ function sumUp(lines, debts, goldPrice) {
 /** @typedef {ReturnType<typeof assess>} Assessment */
 
 /**
- * @param {{ assets: readonly Asset[], prices: Prices, debts: string, today: Day, calendar: HijriCalendar }} input
+ * @param {{ assets: readonly Asset[], prices: Prices, debts: string, today: Day, calendar: HijriCalendar, heldNisab?: boolean }} input
+ *   `heldNisab`: the user is known to have held nisab a year ago, whatever the assets' dates.
  */
-export function assess({ assets, prices, debts, today, calendar }) {
+export function assess({ assets, prices, debts, today, calendar, heldNisab = false }) {
   /** @type {Line[]} */
   const lines = assets.map((asset) => {
     const hawlOn = addHijriYears(asset.acquiredOn, 1, calendar);
@@ -115,6 +119,8 @@ export function assess({ assets, prices, debts, today, calendar }) {
   });
   const missing = pricesNeededBy(assets).filter((key) => !prices[key]);
   const sums =
-    prices.gold24Gram && missing.length === 0 ? sumUp(lines, debts, prices.gold24Gram.value) : null;
+    prices.gold24Gram && missing.length === 0
+      ? sumUp(lines, debts, prices.gold24Gram.value, heldNisab)
+      : null;
   return { lines, missing, sums };
 }

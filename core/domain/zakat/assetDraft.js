@@ -1,6 +1,6 @@
 import { parseAmount } from '../input/typedAmount.js';
 import { parsePastDay } from '../input/typedInput.js';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, kindOf } from './assets.js';
+import { kindOf, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './assets.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
@@ -25,7 +25,7 @@ export function readAssetDraft(draft, { today, monthNames, original }) {
   const hasOwnPrice = kind.price === 'own';
   const tooLong = {
     note: note.length > MAX_NOTE_LENGTH,
-    name: hasOwnPrice && name.length > MAX_NAME_LENGTH,
+    name: name.length > MAX_NAME_LENGTH,
   };
 
   // A price that was left alone keeps its age.
@@ -44,6 +44,7 @@ export function readAssetDraft(draft, { today, monthNames, original }) {
         quantity: quantity.value,
         acquiredOn: acquiredOn ?? today,
         note,
+        name: hasOwnPrice ? undefined : name || undefined,
         own,
       }
     : null;

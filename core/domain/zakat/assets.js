@@ -12,6 +12,8 @@
  * @property {string} quantity
  * @property {Day} acquiredOn
  * @property {string} note
+ * @property {string} [name] The user's own. A kind with its own price has it in `own`.
+ * @property {number} [addedAt] It orders assets of one date.
  * @property {{ name: string, price: string, pricedOn: Day }} [own] For a kind that has no live price.
  */
 
@@ -47,6 +49,9 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_NAME_LENGTH = 60;
 
 const PURITY_22K = '0.916';
+
+/** @type {AssetKind} */
+const IN_LIRA = { unit: 'TRY', price: 'lira' };
 
 /**
  * @param {string} [purity]
@@ -85,7 +90,7 @@ const KINDS = {
     EUR: { unit: 'EUR', price: 'eur' },
     GBP: { unit: 'GBP', price: 'gbp' },
   },
-  try: { try: { unit: 'TRY', price: 'lira' } },
+  try: { try: IN_LIRA, goods: IN_LIRA, receivable: IN_LIRA },
   stock: { stock: { unit: 'pieces', price: 'own' } },
   commodity: {
     platinum: { unit: 'grams', price: 'platinum' },

@@ -1,12 +1,11 @@
 import Big from 'big.js';
-import { sumOf, toKurus } from './assessment.js';
-import { addHijriYears } from './hawl.js';
+import { compareText } from '../compareText.js';
+import { toKurus } from './assessment.js';
 import { pricesNeededBy } from './prices.js';
 
 /**
- * @import { Rates } from './rates.js'
+ * @import { Origin } from './rates.js'
  * @import { Day } from '../calendar/days.js'
- * @import { HijriCalendar } from '../calendar/hijri.js'
  * @import { Assessment, Line, Method, Verdict } from './assessment.js'
  * @import { Prices } from './prices.js'
  */
@@ -16,33 +15,39 @@ import { pricesNeededBy } from './prices.js';
  * @typedef {object} Calculation
  * @property {Day} day
  * @property {number} savedAt
+ * @property {Day} [year] The first day of its zakat year. Without it, its own day places it.
  * @property {Method} method
+ * @property {boolean} [methodsAgree] Then the method was not asked.
  * @property {Line[]} lines
  * @property {Prices} prices
- * @property {Pick<Rates, 'fetchedAt' | 'source'> | null} live Where its live prices came from, if it has any.
+ * @property {Origin | null} live Where the oldest of its live prices came from.
  * @property {Record<'gross' | 'debts' | 'total' | 'eligible' | 'nisab' | 'base' | 'due', string>} sums
  * @property {Verdict} verdict
  */
 
-/** @typedef {{ amount: string, paidOn: Day, calculationId: string | null }} Payment */
+/** @param {NonNullable<Assessment['sums']>} sums */
+export const methodsAgree = ({ outcomes }) => outcomes.ownYear.due === outcomes.nisabYear.due;
 
 /**
  * @param {Assessment} assessment
- * @param {{ prices: Prices, rates: Rates | null, debts: string, method: Method, today: Day }} input
+ * @param {{ prices: Prices, debts: string, method: Method, today: Day }} input
  * @returns {Omit<Calculation, 'savedAt'> | null} null if a price is missing
  */
-export function calculationOf({ lines, sums }, { prices, rates, debts, method, today }) {
+export function calculationOf({ lines, sums }, { prices, debts, method, today }) {
   if (!sums) return null;
   const { gross, total, eligible, nisab } = sums;
   const { verdict, base, due } = sums.outcomes[method];
   const needed = pricesNeededBy(lines.map(({ asset }) => asset));
-  const isLive = rates && needed.some((key) => !prices[key]?.typedOn);
+  const [live = null] = needed
+    .flatMap((key) => prices[key]?.live ?? [])
+    .sort((a, b) => a.fetchedAt - b.fetchedAt);
   return {
     day: today,
     method,
+    methodsAgree: methodsAgree(sums),
     lines,
     prices: Object.fromEntries(needed.map((key) => [key, prices[key]])),
-    live: isLive ? { fetchedAt: rates.fetchedAt, source: rates.source } : null,
+    live,
     sums: { gross, debts: toKurus(debts), total, eligible, nisab, base, due },
     verdict,
   };
@@ -63,28 +68,25 @@ const substanceOf = ({ method, sums, lines }) =>
  * @param {Omit<Calculation, 'savedAt'>} b
  */
 export const isSameCalculation = (a, b) =>
-  a.day === b.day && a.sums.due === b.sums.due && substanceOf(a) === substanceOf(b);
-
-/** @param {readonly Payment[]} payments */
-const totalPaid = (payments) => toKurus(sumOf(payments.map(({ amount }) => amount)));
-
-/**
- * @param {string} due
- * @param {readonly Payment[]} payments Those of one calculation.
- */
-export function balanceOf(due, payments) {
-  const paid = totalPaid(payments);
-  const left = Big(due).minus(paid);
-  return { paid, isOverpaid: left.lt(0), rest: toKurus(left.abs()) };
-}
+  a.day === b.day &&
+  a.year === b.year &&
+  a.sums.due === b.sums.due &&
+  substanceOf(a) === substanceOf(b);
 
 /**
- * What was paid in the Hijri year that ends on `day`.
- * @param {readonly Payment[]} payments
- * @param {Day} day
- * @param {HijriCalendar} calendar
+ * Why nothing is due: how far the total is below nisab, or the day on which a year will be complete.
+ * @param {Omit<Calculation, 'savedAt'>} calculation
+ * @returns {{ shortBy: string } | { completesOn: Day | null } | null}
  */
-export function paidInYearUpTo(payments, day, calendar) {
-  const yearAgo = addHijriYears(day, -1, calendar) ?? '';
-  return totalPaid(payments.filter(({ paidOn }) => paidOn > yearAgo && paidOn <= day));
+export function whyNothingDue({ verdict, method, lines, sums }) {
+  if (verdict === 'due') return null;
+  if (verdict === 'belowNisab') return { shortBy: toKurus(Big(sums.nisab).minus(sums.total)) };
+  let held = Big(sums.debts).neg();
+  for (const { value, hawlOn } of [...lines].sort((a, b) =>
+    compareText(a.hawlOn ?? '~', b.hawlOn ?? '~'),
+  )) {
+    held = held.plus(value ?? 0);
+    if (method === 'ownYear' ? held.gt(0) : held.gte(sums.nisab)) return { completesOn: hawlOn };
+  }
+  return { completesOn: null };
 }

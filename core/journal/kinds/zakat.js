@@ -1,22 +1,23 @@
 // Zakat's records hold JSON. They are checked as they are read, so that start-up needs none of this.
 import * as v from 'valibot';
-import { isDay } from '../../domain/calendar/days.js';
+import { isDay, localTime, TURKEY_OFFSET } from '../../domain/calendar/days.js';
 import { METHODS, VERDICTS } from '../../domain/zakat/assessment.js';
-import { ASSET_TYPES, PRICE_KEYS, kindOf, subtypesOf } from '../../domain/zakat/assets.js';
-import { PositiveDecimal, RatesSchema } from '../../domain/zakat/rates.js';
+import { ASSET_TYPES, kindOf, PRICE_KEYS, subtypesOf } from '../../domain/zakat/assets.js';
+import { OriginSchema, PositiveDecimal, RatesSchema } from '../../domain/zakat/rates.js';
 import { parseJson } from '../json.js';
-import { readRecords, setValue } from '../pages.js';
+import { inTurn, readRecords, setValue } from '../pages.js';
+import { timeOf } from '../stamps.js';
 
 /**
  * @import { Method } from '../../domain/zakat/assessment.js'
  * @import { Asset, PriceKey } from '../../domain/zakat/assets.js'
- * @import { Calculation, Payment } from '../../domain/zakat/calculations.js'
+ * @import { Calculation } from '../../domain/zakat/calculations.js'
+ * @import { Day } from '../../domain/calendar/days.js'
+ * @import { Payment, Saved, YearRecord } from '../../domain/zakat/years.js'
  * @import { Price, Prices } from '../../domain/zakat/prices.js'
  * @import { Rates } from '../../domain/zakat/rates.js'
  * @import { Page } from '../pages.js'
  */
-
-/** @template Value @typedef {{ id: string, value: Value }} Saved */
 
 const day = v.pipe(v.string(), v.check(isDay));
 const decimal = v.pipe(v.string(), v.regex(/^\d{1,40}(\.\d{1,40})?$/));
@@ -29,6 +30,8 @@ const AssetSchema = v.pipe(
     quantity: PositiveDecimal,
     acquiredOn: day,
     note: v.string(),
+    name: v.optional(v.string()),
+    addedAt: v.optional(v.number()),
     own: v.optional(v.looseObject({ name: v.string(), price: PositiveDecimal, pricedOn: day })),
   }),
   v.check(
@@ -38,17 +41,32 @@ const AssetSchema = v.pipe(
   ),
 );
 
-const PriceSchema = v.object({ value: PositiveDecimal, typedOn: v.optional(day) });
+const PriceSchema = v.object({
+  value: PositiveDecimal,
+  typedOn: v.optional(day),
+  live: v.optional(OriginSchema),
+});
 const PaymentSchema = v.looseObject({
   amount: PositiveDecimal,
   paidOn: day,
+  year: v.optional(day),
+  calculationId: v.nullable(v.string()),
+});
+
+const YearSchema = v.object({
+  begunOn: day,
+  due: decimal,
+  dueOn: day,
+  chosenAt: v.number(),
   calculationId: v.nullable(v.string()),
 });
 
 const CalculationSchema = v.object({
   day,
   savedAt: RatesSchema.entries.fetchedAt,
+  year: v.optional(day),
   method: v.picklist(METHODS),
+  methodsAgree: v.optional(v.boolean()),
   lines: v.array(
     v.object({
       asset: AssetSchema,
@@ -59,7 +77,7 @@ const CalculationSchema = v.object({
     }),
   ),
   prices: v.record(v.picklist(PRICE_KEYS), PriceSchema),
-  live: v.nullable(v.pick(RatesSchema, ['fetchedAt', 'source'])),
+  live: v.nullable(OriginSchema),
   sums: v.object({
     gross: decimal,
     debts: decimal,
@@ -105,8 +123,15 @@ export function readZakat(page) {
     payments: readField(page, 'payments', PaymentSchema),
     prices: readField(page, 'typedPrices', PriceSchema),
     debts: readField(page, 'debts', PositiveDecimal),
+    debtsOn: readField(page, 'debtsOn', day),
     method: readField(page, 'method', v.picklist(METHODS)),
+    heldNisabOn: readField(page, 'heldNisabOn', day),
+    years: readField(page, 'years', YearSchema),
   };
+  const debts = fields.debts.records.at(0);
+  // Release 0.2.0 gave debts no date, but their record has a stamp.
+  const editedOn =
+    debts && localTime(timeOf(readRecords(page, 'debts')[0].stamp), TURKEY_OFFSET).day;
   return {
     /** @type {Saved<Asset>[]} */
     assets: fields.assets.records,
@@ -114,8 +139,12 @@ export function readZakat(page) {
     payments: fields.payments.records,
     /** @type {Prices} */
     typedPrices: Object.fromEntries(fields.prices.records.map(({ id, value }) => [id, value])),
-    debts: fields.debts.records[0]?.value ?? '0',
-    method: fields.method.records[0]?.value ?? METHODS[0],
+    debts: debts?.value ?? '0',
+    debtsOn: editedOn ? (fields.debtsOn.records.at(0)?.value ?? editedOn) : null,
+    method: fields.method.records.at(0)?.value ?? null,
+    heldNisabOn: fields.heldNisabOn.records.at(0)?.value ?? null,
+    /** @type {YearRecord[]} */
+    yearRecords: fields.years.records.map(({ value }) => value),
     unsound: Object.values(fields).reduce((sum, field) => sum + field.unsound, 0),
   };
 }
@@ -150,11 +179,24 @@ export const editPayment = (id, payment) => editJson('payments', id, payment);
  */
 export const editTypedPrice = (key, price) => editJson('typedPrices', key, price);
 
-/** @param {string} amount */
-export const editDebts = (amount) => editJson('debts', '', amount === '0' ? null : amount);
+/**
+ * @param {string} amount
+ * @param {Day} today
+ */
+export const editDebts = (amount, today) =>
+  inTurn([editJson('debts', '', amount === '0' ? null : amount), editJson('debtsOn', '', today)]);
+
+/** @param {Day | null} saidOn */
+export const editHeldNisab = (saidOn) => editJson('heldNisabOn', '', saidOn);
+
+/**
+ * @param {Day} begunOn
+ * @param {YearRecord | null} year
+ */
+export const editYear = (begunOn, year) => editJson('years', begunOn, year);
 
 /** @param {Method} method */
-export const editMethod = (method) => editJson('method', '', method === METHODS[0] ? null : method);
+export const editMethod = (method) => editJson('method', '', method);
 
 /** @param {Calculation | null} calculation */
 export const editCalculation = (calculation) => editJson('calculation', '', calculation);

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { accountText } from '../../strings/account.js';
+import { common } from '../../strings/common.js';
 import { Field } from '../forms/Field.js';
 import { OptionList } from '../forms/OptionList.js';
 import { Dialog } from '../ui/Dialog.js';
@@ -26,7 +27,7 @@ export function NewcomerDialog({ owner, newcomer, onAnswer, onClose }) {
   const isAnswering = useRef(false);
 
   async function confirm() {
-    if (!answer) return setError(accountText.chooseAnswer);
+    if (!answer) return setError(common.chooseOne);
     if (isAnswering.current) return;
     isAnswering.current = true;
     if (!(await onAnswer(answer))) setError(accountText.failures.noRoom);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { backupText } from '../../strings/backup.js';
+import { common } from '../../strings/common.js';
 import { debtText } from '../../strings/debt.js';
 import { Field } from '../forms/Field.js';
 import { OptionList } from '../forms/OptionList.js';
@@ -83,9 +84,7 @@ export function JoinDialog({ preview, words, warnings = [], mayBringBack, onConf
           </InlineNote>
         </>
       )}
-      {triedToConfirm && !isAnswered && (
-        <InlineNote kind="error">{backupText.chooseOne}</InlineNote>
-      )}
+      {triedToConfirm && !isAnswered && <InlineNote kind="error">{common.chooseOne}</InlineNote>}
       <DialogActions
         onConfirm={() => (isAnswered ? onConfirm(answer) : setTriedToConfirm(true))}
         onCancel={onClose}

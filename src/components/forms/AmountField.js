@@ -11,6 +11,7 @@ import { TextBox } from './TextBox.js';
  * @param {import('@ibadet/core/domain/input/typedAmount.js').ParsedAmount} props.parsed
  * @param {import('@ibadet/core/domain/zakat/assets.js').Unit} props.unit
  * @param {boolean} props.submitted Until then, a number that may be half typed is no error.
+ * @param {string} [props.status] Shown while the box is empty, which is then no error.
  * @param {boolean} [props.autoFocus]
  * @param {(text: string) => void} props.onChange
  * @param {() => void} props.onSubmit
@@ -22,19 +23,20 @@ export function AmountField({
   parsed,
   unit,
   submitted,
+  status,
   autoFocus,
   onChange,
   onSubmit,
 }) {
   const isUnfinished = ['empty', 'zero', 'grouping'].includes(parsed.cause ?? '');
-  const error = submitted || !isUnfinished ? amountRefusal(parsed, unit) : undefined;
+  const error = (submitted && !status) || !isUnfinished ? amountRefusal(parsed, unit) : undefined;
   return (
     <Field
       label={label}
       hint={hint}
       hintLines={2}
       error={error}
-      status={parsed.value && text ? amountReading(parsed.value, unit) : undefined}
+      status={parsed.value && text ? amountReading(parsed.value, unit) : status}
     >
       <TextBox
         aria-label={label}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
+import { RADIUS, themedStyles, TOUCH_SIZE } from '../theme.js';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -9,7 +9,7 @@ import { Touchable } from '../ui/Touchable.js';
  * @template Value
  * @param {object} props
  * @param {string} props.label
- * @param {{ value: Value, label: string, hint: string }[]} props.options
+ * @param {{ value: Value, label: string, hint: string, detail?: string }[]} props.options
  * @param {Value} props.value
  * @param {(value: Value) => void} props.onChoose
  */
@@ -23,13 +23,13 @@ export function OptionList({ label, options, value, onChoose }) {
           <Touchable
             key={option.label}
             role="radio"
-            aria-label={`${option.label}, ${option.hint}`}
+            aria-label={[option.label, option.hint, option.detail].filter(Boolean).join(', ')}
             aria-checked={chosen}
             onPress={() => onChoose(option.value)}
             style={[styles.option, chosen && styles.chosen]}
           >
             <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} size={20} tone="primary" />
-            <HintedLabel label={option.label} hint={option.hint} />
+            <HintedLabel label={option.label} hint={option.hint} detail={option.detail} />
           </Touchable>
         );
       })}
@@ -41,8 +41,10 @@ const useStyles = themedStyles((palette) => ({
   list: { gap: 8 },
   option: {
     minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
+    // With large text, a sum needs the whole width.
+    ...(TEXT_SCALE > 1.5
+      ? { flexDirection: 'column' }
+      : { flexDirection: 'row', alignItems: 'center' }),
     gap: 10,
     padding: 10,
     borderRadius: RADIUS.control,

@@ -1,24 +1,37 @@
 import { FlashList } from '@shopify/flash-list';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFrame } from './ScreenFrame.js';
 
+/** Recycled rows are read out in the order of their making, so a short list is drawn whole. */
+const MOST_DRAWN_WHOLE = 20;
+
 /**
- * A screen whose content is a long list, of which only what is in view is drawn.
+ * A screen whose content is a list. Of a long one, only what is in view is drawn.
  * @template {{ id: string }} Item
  * @param {Omit<Parameters<typeof ScreenFrame>[0], 'children'> & {
  *   items: readonly Item[],
  *   renderItem: (item: Item) => import('react').ReactElement,
  *   head?: import('react').ReactNode,
  *   foot?: import('react').ReactNode,
- *   list?: Pick<import('react').ComponentProps<typeof FlashList<Item>>, 'ref' | 'onScroll' | 'onContentSizeChange'>,
  * }} props
  */
-export function ListScreen({ items, renderItem, head, foot, list, ...frame }) {
+export function ListScreen({ items, renderItem, head, foot, ...frame }) {
+  if (items.length <= MOST_DRAWN_WHOLE) {
+    return (
+      <ScreenFrame {...frame}>
+        {head}
+        {items.map((item) => (
+          <Fragment key={item.id}>{renderItem(item)}</Fragment>
+        ))}
+        {foot}
+      </ScreenFrame>
+    );
+  }
   return (
     <ScreenFrame {...frame}>
       {(padding) => (
         <FlashList
-          {...list}
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View style={styles.part}>{renderItem(item)}</View>}

@@ -7,6 +7,7 @@ import { Text } from './Text.js';
 const KINDS = /** @type {const} */ ({
   hint: { icon: 'information-outline', tone: 'onSurfaceVariant' },
   highlight: { icon: 'information-outline', tone: 'onSurface' },
+  warning: { icon: 'alert-circle-outline', tone: 'onSurface' },
   status: { icon: 'information-outline', tone: 'primary' },
   error: { icon: 'alert-circle-outline', tone: 'error' },
 });
@@ -22,7 +23,7 @@ export function InlineNote({ kind = 'hint', children }) {
     </Text>
   );
   return (
-    <View style={[styles.note, kind === 'highlight' && styles.highlight]}>
+    <View style={[styles.note, ['highlight', 'warning'].includes(kind) && styles.highlight]}>
       <Icon name={icon} size={17} tone={tone} />
       {kind === 'error' || kind === 'status' ? (
         <LiveRegion kind={kind === 'error' ? 'alert' : kind} message={children} style={styles.text}>

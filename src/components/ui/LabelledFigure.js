@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.js';
 
 /** A figure under its name, for the green panel.
- * @param {{ name: string, figure: string, variant?: 'figure' | 'sum' | 'title' }} props */
+ * @param {{ name: string, figure: string, variant?: 'figure' | 'sum' | 'title' | 'subtitle' }} props */
 export function LabelledFigure({ name, figure, variant = 'sum' }) {
   return (
-    <View accessible role="group" aria-label={`${name}: ${figure}`}>
+    <View accessible role="group" aria-label={`${name}: ${figure}`} style={styles.figure}>
       <Text variant="small" tone="onPanel">
         {name}
       </Text>
@@ -15,3 +15,5 @@ export function LabelledFigure({ name, figure, variant = 'sum' }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

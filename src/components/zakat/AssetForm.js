@@ -8,12 +8,12 @@ import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
 import { assetText, nameSubtype, typeNames } from '../../strings/assets.js';
 import { AmountField } from '../forms/AmountField.js';
-import { DayField } from '../forms/DayField.js';
 import { Field } from '../forms/Field.js';
 import { Select } from '../forms/Select.js';
 import { TextBox } from '../forms/TextBox.js';
 import { Card } from '../ui/Card.js';
 import { FigureList } from '../ui/FigureList.js';
+import { AcquiredField } from './AcquiredField.js';
 
 /**
  * @import { AssetDraft } from '@ibadet/core/domain/zakat/assetDraft.js'
@@ -28,11 +28,12 @@ const TYPE_OPTIONS = ASSET_TYPES.map((value) => ({ value, label: typeNames[value
  * @param {ReturnType<typeof import('@ibadet/core/domain/zakat/assetDraft.js').readAssetDraft>} props.read
  * @param {string | null} props.value In lira, as typed so far.
  * @param {import('@ibadet/core/domain/calendar/days.js').Day} props.today
+ * @param {import('@ibadet/core/domain/calendar/hijri.js').HijriCalendar} props.calendar
  * @param {boolean} props.submitted
  * @param {(change: Partial<AssetDraft>) => void} props.onChange
  * @param {() => void} props.onSubmit
  */
-export function AssetForm({ draft, read, value, today, submitted, onChange, onSubmit }) {
+export function AssetForm({ draft, read, value, today, calendar, submitted, onChange, onSubmit }) {
   const { unit } = read.kind;
   const subtypes = subtypesOf(draft.type);
   /** @param {'quantity' | 'price' | 'acquiredOn'} name */
@@ -59,7 +60,7 @@ export function AssetForm({ draft, read, value, today, submitted, onChange, onSu
         />
       </Field>
       {subtypes.length > 1 && (
-        <Field label={assetText.subtype}>
+        <Field label={assetText.subtype} hint={assetText.advice(draft)}>
           <Select
             label={assetText.subtype}
             options={subtypes.map((subtype) => ({
@@ -79,36 +80,29 @@ export function AssetForm({ draft, read, value, today, submitted, onChange, onSu
         {...bind('quantity')}
       />
       {read.kind.price === 'own' && (
-        <>
-          <AmountField
-            label={assetText.unitPrice}
-            hint={assetText.unitPriceHint}
-            unit="TRY"
-            parsed={read.price}
-            {...bind('price')}
-          />
-          <Field
-            label={assetText.name}
-            hint={assetText.nameHint}
-            error={read.tooLong.name ? assetText.tooLong(MAX_NAME_LENGTH) : undefined}
-          >
-            <TextBox
-              forWords
-              aria-label={assetText.name}
-              value={draft.name}
-              invalid={read.tooLong.name}
-              onChangeText={(name) => onChange({ name })}
-            />
-          </Field>
-        </>
+        <AmountField
+          label={assetText.unitPrice}
+          hint={assetText.unitPriceHint}
+          unit="TRY"
+          parsed={read.price}
+          {...bind('price')}
+        />
       )}
       <FigureList figures={[[assetText.value, formatMoney(value)]]} />
-      <DayField
-        label={assetText.acquiredOn}
-        hint={assetText.acquiredHint}
-        today={today}
-        {...bind('acquiredOn')}
-      />
+      <AcquiredField {...bind('acquiredOn')} today={today} calendar={calendar} />
+      <Field
+        label={assetText.name}
+        hint={assetText.nameHint}
+        error={read.tooLong.name ? assetText.tooLong(MAX_NAME_LENGTH) : undefined}
+      >
+        <TextBox
+          forWords
+          aria-label={assetText.name}
+          value={draft.name}
+          invalid={read.tooLong.name}
+          onChangeText={(name) => onChange({ name })}
+        />
+      </Field>
       <Field
         label={assetText.note}
         error={read.tooLong.note ? assetText.tooLong(MAX_NOTE_LENGTH) : undefined}

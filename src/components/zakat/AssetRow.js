@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../strings/amounts.js';
-import { assetText, nameAsset, workingOf } from '../../strings/assets.js';
+import { assetText, nameAsset, nameKind, workingOf } from '../../strings/assets.js';
 import { Card } from '../ui/Card.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
@@ -16,7 +16,10 @@ import { Text } from '../ui/Text.js';
  */
 export function AssetRow({ line, day, onPress }) {
   const { asset, hawlDone, hawlOn } = line;
-  const [name, value, working] = [nameAsset(asset), formatMoney(line.value), workingOf(line)];
+  const [name, value] = [nameAsset(asset), formatMoney(line.value)];
+  const working = [name !== nameKind(asset) && nameKind(asset), workingOf(line)]
+    .filter(Boolean)
+    .join(' · ');
   const priceAge = asset.own && assetText.priceAge(asset.own.pricedOn, day);
   const completes = !hawlDone && hawlOn && assetText.hawlOn(hawlOn);
   const hawl = hawlDone ? assetText.hawlDone : assetText.hawlPending;
@@ -45,9 +48,7 @@ export function AssetRow({ line, day, onPress }) {
         <View style={styles.hawl}>
           <Icon name={hawlDone ? 'check' : 'timer-sand'} size={15} tone={tone} />
           <Text variant="small" tone={tone} style={styles.text}>
-            {[assetText.hawlShown[hawlDone ? 'done' : 'pending'], completes]
-              .filter(Boolean)
-              .join(' · ')}
+            {assetText.hawlShown(hawlDone, hawlOn)}
           </Text>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import { PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
-import { priceText } from '../../strings/zakat.js';
+import { priceText } from '../../strings/zakatPrices.js';
 import { Card } from '../ui/Card.js';
 import { FigureList } from '../ui/FigureList.js';
 import { Text } from '../ui/Text.js';

@@ -4,20 +4,19 @@ import { readAssetDraft } from '@ibadet/core/domain/zakat/assetDraft.js';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
-import { InlineNote } from '../../components/ui/InlineNote.js';
 import { AssetForm } from '../../components/zakat/AssetForm.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectZakat } from '../../store/subjects/zakat.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
+import { selectPrices, selectZakat } from '../../store/subjects/zakat.js';
 import { assetText } from '../../strings/assets.js';
 import { common } from '../../strings/common.js';
 import { formatTypedDay, MONTHS } from '../../strings/dates.js';
 import { zakatTitles } from '../../strings/zakatTitles.js';
 import { LeaveGuard } from '../problems/LeaveGuard.js';
 import { MissingRecord } from './MissingRecord.js';
-import { usePrices, useZakatActions } from './useZakat.js';
+import { useZakatActions } from './useZakat.js';
 
 /**
- * @import { Day } from '@ibadet/core/domain/calendar/days.js'
  * @import { AssetDraft } from '@ibadet/core/domain/zakat/assetDraft.js'
  * @import { Asset } from '@ibadet/core/domain/zakat/assets.js'
  */
@@ -27,16 +26,15 @@ export const NEW_ASSET = 'yeni';
 
 /**
  * @param {Asset | undefined} asset
- * @param {Day} today
  * @returns {AssetDraft}
  */
-const draftOf = (asset, today) => ({
+const draftOf = (asset) => ({
   type: asset?.type ?? 'gold',
   subtype: asset?.subtype ?? '24k',
   quantity: toTypedAmount(asset?.quantity ?? ''),
-  acquiredOn: formatTypedDay(asset?.acquiredOn ?? today),
+  acquiredOn: asset ? formatTypedDay(asset.acquiredOn) : '',
   note: asset?.note ?? '',
-  name: asset?.own?.name ?? '',
+  name: asset?.own?.name ?? asset?.name ?? '',
   price: toTypedAmount(asset?.own?.price ?? ''),
 });
 
@@ -46,14 +44,15 @@ export function AssetScreen({ navigation, route }) {
   const { confirmChange } = useActions();
   const today = useToday();
   const { assets } = useSelect(selectZakat);
-  const { prices } = usePrices();
+  const prices = useSelect(selectPrices);
+  const calendar = useSelect(selectCalendar);
   // The id is fixed from the start, so that a double tap on "Kaydet" saves one asset.
   const [{ id, original, initial }] = useState(() => {
     const found = assets.find((saved) => saved.id === route.params.id);
     return {
       id: found?.id ?? newId(),
       original: found?.value,
-      initial: draftOf(found?.value, today),
+      initial: draftOf(found?.value),
     };
   });
   const [draft, setDraft] = useState(initial);
@@ -96,16 +95,17 @@ export function AssetScreen({ navigation, route }) {
       title={original ? zakatTitles.asset : assetText.add}
       onBack={navigation.goBack}
       scrollRef={scroller}
+      action={
+        original && <Button kind="plain" label={common.delete} onPress={() => remove(original)} />
+      }
       footer={<Button label={common.save} onPress={save} />}
     >
       <AssetForm
-        {...{ draft, read, today, submitted }}
+        {...{ draft, read, today, calendar, submitted }}
         value={read.valued && valueAsset(read.valued, prices).value}
         onChange={(change) => setDraft((before) => ({ ...before, ...change }))}
         onSubmit={save}
       />
-      <InlineNote>{assetText.advice}</InlineNote>
-      {original && <Button kind="tonal" label={common.delete} onPress={() => remove(original)} />}
       <LeaveGuard
         isUnsaved={!isDone && JSON.stringify(draft) !== JSON.stringify(initial)}
         {...assetText.unsaved}

@@ -1,5 +1,7 @@
 import { MAX_ASSETS, PRICE_KEYS } from '@ibadet/core/domain/zakat/assets.js';
-import { useState } from 'react';
+import { pricesNeededBy } from '@ibadet/core/domain/zakat/prices.js';
+import { valueHoldings } from '@ibadet/core/domain/zakat/reckoning.js';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListScreen } from '../../components/frame/ListScreen.js';
 import { Button } from '../../components/ui/Button.js';
@@ -8,46 +10,41 @@ import { LinkRow } from '../../components/ui/LinkRow.js';
 import { Row } from '../../components/ui/Row.js';
 import { AssetRow } from '../../components/zakat/AssetRow.js';
 import { DebtsDialog } from '../../components/zakat/DebtsDialog.js';
-import { MethodChoice } from '../../components/zakat/MethodChoice.js';
-import { NisabPanel } from '../../components/zakat/NisabPanel.js';
 import { PriceCard } from '../../components/zakat/PriceCard.js';
 import { PriceStatus } from '../../components/zakat/PriceStatus.js';
 import { TypedPriceDialog } from '../../components/zakat/TypedPriceDialog.js';
-import { WorkingCard } from '../../components/zakat/WorkingCard.js';
-import { useActions, useSelect, useToday } from '../../store/hooks.js';
-import { selectUnsoundZakatCount, selectZakat } from '../../store/subjects/zakat.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { selectLivePrices, selectZakat } from '../../store/subjects/zakat.js';
+import { selectHoldings, selectUnsoundZakatCount } from '../../store/subjects/zakatYears.js';
 import { formatMoney } from '../../strings/amounts.js';
 import { assetText } from '../../strings/assets.js';
-import { paymentText, priceText, zakatText } from '../../strings/zakat.js';
+import { zakatText } from '../../strings/zakat.js';
+import { priceText } from '../../strings/zakatPrices.js';
 import { zakatTitles } from '../../strings/zakatTitles.js';
 import { NEW_ASSET } from './AssetScreen.js';
-import { PaymentEditor } from './PaymentEditor.js';
-import { useAssessment } from './useAssessment.js';
+import { Reckoner } from './Reckoner.js';
 import { useRefreshedRates } from './useRefreshedRates.js';
-import { useScrollToResult } from './useScrollToResult.js';
-import { usePaidInYearUpTo, usePrices, useZakatActions } from './useZakat.js';
+import { useZakatActions } from './useZakat.js';
+import { YearSummary } from './YearSummary.js';
 
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Zakat'>} props */
 export function ZakatScreen({ navigation }) {
   const actions = useZakatActions();
   const { showToast } = useActions();
-  const today = useToday();
   const utcOffset = useSelect((state) => state.utcOffset);
-  const isStored = useSelect((state) => !state.saveFailure);
   const unsound = useSelect(selectUnsoundZakatCount);
-  const { debts, method, typedPrices } = useSelect(selectZakat);
-  const { rates, prices } = usePrices();
+  const live = useSelect(selectLivePrices);
+  const saved = useSelect(selectZakat).assets;
+  const holdings = useSelect(selectHoldings);
   const progress = useRefreshedRates();
-  const { rows, sums, missing, needed, calculation, saved, hasCalculatedToday } = useAssessment();
-  const paidLastYear = usePaidInYearUpTo(today);
-  const [dialog, setDialog] = useState(/** @type {'price' | 'debts' | 'payment' | null} */ (null));
+  const [dialog, setDialog] = useState(/** @type {'price' | 'debts' | null} */ (null));
   const close = () => setDialog(null);
-  const { list, scrollToResult } = useScrollToResult();
-
-  function calculate() {
-    if (calculation) actions.saveCalculation(calculation);
-    scrollToResult();
-  }
+  const { assets, prices, debts, debtsOn, today } = holdings;
+  const valued = useMemo(() => valueHoldings(holdings), [holdings]);
+  const rows = useMemo(
+    () => valued.lines.map((line, place) => ({ id: saved[place].id, line })),
+    [valued, saved],
+  );
 
   function addAsset() {
     if (rows.length >= MAX_ASSETS) showToast({ text: assetText.tooMany });
@@ -56,11 +53,10 @@ export function ZakatScreen({ navigation }) {
 
   const head = (
     <>
-      <NisabPanel sums={sums} />
-      <PriceStatus
-        {...{ rates, progress, missing, utcOffset }}
-        allTyped={needed.every((key) => typedPrices[key])}
-      />
+      <YearSummary sums={valued.sums} onOpenPayments={() => navigation.navigate('Payments')} />
+      <Reckoner valued={valued} onOpen={(id) => navigation.navigate('Calculation', { id })}>
+        <PriceStatus {...{ assets, prices, progress }} time={{ today, utcOffset }} />
+      </Reckoner>
       {unsound > 0 && <InlineNote kind="error">{zakatText.unsound(unsound)}</InlineNote>}
       <Row>
         <Button
@@ -86,10 +82,10 @@ export function ZakatScreen({ navigation }) {
       <LinkRow
         icon="scale-balance"
         label={`${zakatText.debts}: ${formatMoney(debts)}`}
-        hint={zakatText.debtsHint}
+        hint={debtsOn ? zakatText.debtsOn(debtsOn) : zakatText.debtsHint}
         onPress={() => setDialog('debts')}
       />
-      <PriceCard prices={prices} needed={needed} />
+      <PriceCard prices={prices} needed={pricesNeededBy(assets)} />
       <Row>
         <Button
           kind="tonal"
@@ -106,21 +102,6 @@ export function ZakatScreen({ navigation }) {
           style={styles.grow}
         />
       </Row>
-      <MethodChoice sums={sums} method={method} onChoose={actions.setMethod} />
-      {/* Once on show it follows the figures, so that choosing a method does not pull the page away. */}
-      {calculation && hasCalculatedToday && (
-        <WorkingCard calculation={calculation} paidLastYear={paidLastYear}>
-          {isStored && (
-            <InlineNote kind="status">{saved ? zakatText.saved : zakatText.notSaved}</InlineNote>
-          )}
-          <Button
-            kind="tonal"
-            label={paymentText.add}
-            disabled={!saved}
-            onPress={() => setDialog('payment')}
-          />
-        </WorkingCard>
-      )}
     </>
   );
 
@@ -129,25 +110,27 @@ export function ZakatScreen({ navigation }) {
       <ListScreen
         title={zakatTitles.zakat}
         onMenu={navigation.openDrawer}
-        action={<Button label={zakatText.calculate} disabled={!calculation} onPress={calculate} />}
         items={rows}
         renderItem={({ id, line }) => (
           <AssetRow line={line} day={today} onPress={() => navigation.navigate('Asset', { id })} />
         )}
-        {...{ head, foot, list }}
+        {...{ head, foot }}
       />
       {dialog === 'price' && (
         <TypedPriceDialog
-          first={missing[0] ?? PRICE_KEYS[0]}
-          typed={typedPrices}
+          first={valued.missing[0] ?? PRICE_KEYS[0]}
+          {...{ prices, live }}
           onSave={actions.setTypedPrice}
           onClose={close}
         />
       )}
       {dialog === 'debts' && (
-        <DebtsDialog current={debts} onSave={actions.setDebts} onClose={close} />
+        <DebtsDialog
+          current={debts}
+          onSave={(amount) => actions.setDebts(amount) && close()}
+          onClose={close}
+        />
       )}
-      {dialog === 'payment' && <PaymentEditor calculationId={saved?.id ?? null} onClose={close} />}
     </>
   );
 }

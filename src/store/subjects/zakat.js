@@ -1,77 +1,52 @@
-// The zakat screens load this module themselves, so that Today does not wait for it.
-import { isSameCalculation } from '@ibadet/core/domain/zakat/calculations.js';
-import { areFresh } from '@ibadet/core/domain/zakat/prices.js';
-import { RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
-import { CALCULATION_PREFIX, RATES_KEY, ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
+// What the user holds, and its prices. The zakat screens load this module themselves, so that Today
+// does not wait for it.
+import { compareText } from '@ibadet/core/domain/compareText.js';
+import { areFresh, pricesInForce } from '@ibadet/core/domain/zakat/prices.js';
+import { livePricesOf, RatesSchema } from '@ibadet/core/domain/zakat/rates.js';
+import { RATES_KEY, ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
 import {
   editAsset,
-  editCalculation,
   editDebts,
-  editMethod,
-  editPayment,
+  editHeldNisab,
   editRates,
   editTypedPrice,
-  readCalculation,
   readRates,
   readZakat,
 } from '@ibadet/core/journal/kinds/zakat.js';
-import { MAX_CALCULATIONS, MAX_ZAKAT_BYTES, pageText, RATES_PATH } from '@ibadet/core/protocol.js';
-import { createSelector, weakMapMemoize } from 'reselect';
+import { MAX_ZAKAT_BYTES, pageText, RATES_PATH } from '@ibadet/core/protocol.js';
+import { createSelector } from 'reselect';
 import * as v from 'valibot';
-import { pageSelector, selectPage, selectPages } from '../journal.js';
+import { pageSelector, selectPage, selectToday } from '../journal.js';
 
 /**
- * @import { Method } from '@ibadet/core/domain/zakat/assessment.js'
  * @import { Asset, PriceKey } from '@ibadet/core/domain/zakat/assets.js'
- * @import { Calculation, Payment } from '@ibadet/core/domain/zakat/calculations.js'
  * @import { State, Tools } from '../createStore.js'
  */
-
-/**
- * @param {string} a
- * @param {string} b
- */
-const laterFirst = (a, b) => Number(a < b) - Number(a > b);
 
 /** Assets and payments come latest first. */
 export const selectZakat = pageSelector(ZAKAT_KEY, (page) => {
   const zakat = readZakat(page);
-  zakat.assets.sort((a, b) => laterFirst(a.value.acquiredOn, b.value.acquiredOn));
-  zakat.payments.sort((a, b) => laterFirst(a.value.paidOn, b.value.paidOn));
+  zakat.assets.sort(
+    ({ value: a }, { value: b }) =>
+      compareText(b.acquiredOn, a.acquiredOn) || (b.addedAt ?? 0) - (a.addedAt ?? 0),
+  );
+  zakat.payments.sort((a, b) => compareText(b.value.paidOn, a.value.paidOn));
   return zakat;
 });
 
 export const selectRates = pageSelector(RATES_KEY, readRates);
 
-const readCalculationOnce = weakMapMemoize(readCalculation);
+export const selectLivePrices = createSelector([selectRates], livePricesOf);
 
-const selectHistory = createSelector([selectPages], (pages) => {
-  const read = [...pages].flatMap(([key, page]) =>
-    key.startsWith(CALCULATION_PREFIX)
-      ? { id: key.slice(CALCULATION_PREFIX.length), ...readCalculationOnce(page) }
-      : [],
-  );
-  const calculations = read.flatMap(({ id, records }) =>
-    records.map(({ value }) => ({ id, value })),
-  );
-  return {
-    calculations: calculations.sort((a, b) => b.value.savedAt - a.value.savedAt),
-    unsound: read.reduce((sum, { unsound }) => sum + unsound, 0),
-  };
-});
-
-/**
- * Latest first.
- * @param {State} state
- */
-export const selectCalculations = (state) => selectHistory(state).calculations;
-
-/** @param {State} state */
-export const selectUnsoundZakatCount = (state) =>
-  selectZakat(state).unsound + selectHistory(state).unsound;
+/** The live prices, with the typed ones in their place. */
+export const selectPrices = createSelector(
+  [selectLivePrices, selectZakat, selectToday, (/** @type {State} */ state) => state.utcOffset],
+  (live, { typedPrices }, today, utcOffset) =>
+    pricesInForce(live, typedPrices, { today, utcOffset }),
+);
 
 /** @param {Tools} tools */
-export function zakatActions({ getState, setState, change, readClock, services }) {
+export function holdingActions({ getState, setState, change, readClock, services }) {
   /** @type {Promise<boolean> | null} */
   let refreshing = null;
 
@@ -80,12 +55,6 @@ export function zakatActions({ getState, setState, change, readClock, services }
     const reply = await services.request(RATES_PATH).catch(() => null);
     const rates = v.safeParse(RatesSchema, reply?.json);
     return rates.success && change(RATES_KEY, editRates(rates.output));
-  }
-
-  /** @param {State['editRefused']} cause */
-  function refuse(cause) {
-    setState({ editRefused: cause });
-    return false;
   }
 
   /** @param {import('@ibadet/core/journal/pages.js').Edit} edit */
@@ -102,15 +71,15 @@ export function zakatActions({ getState, setState, change, readClock, services }
      * @param {Asset | null} asset Null deletes it.
      */
     setAsset(id, asset) {
-      const edit = editAsset(id, asset);
-      return overfills(edit) ? refuse('zakatFull') : change(ZAKAT_KEY, edit);
+      const isNew = !selectZakat(getState()).assets.some((saved) => saved.id === id);
+      const edit = editAsset(
+        id,
+        asset && isNew ? { addedAt: services.clock.now(), ...asset } : asset,
+      );
+      if (!overfills(edit)) return change(ZAKAT_KEY, edit);
+      setState({ editRefused: 'zakatFull' });
+      return false;
     },
-
-    /**
-     * @param {string} id
-     * @param {Payment | null} payment Null deletes it.
-     */
-    setPayment: (id, payment) => change(ZAKAT_KEY, editPayment(id, payment)),
 
     /**
      * @param {PriceKey} key
@@ -120,29 +89,10 @@ export function zakatActions({ getState, setState, change, readClock, services }
       change(ZAKAT_KEY, editTypedPrice(key, value ? { value, typedOn: readClock() } : null)),
 
     /** @param {string} amount */
-    setDebts: (amount) => change(ZAKAT_KEY, editDebts(amount)),
+    setDebts: (amount) => change(ZAKAT_KEY, editDebts(amount, readClock())),
 
-    /** @param {Method} method */
-    setMethod: (method) => change(ZAKAT_KEY, editMethod(method)),
-
-    /**
-     * Saves it, unless the same one has been saved today.
-     * @param {Omit<Calculation, 'savedAt'>} calculation
-     */
-    saveCalculation(calculation) {
-      const saved = selectCalculations(getState());
-      if (saved.some(({ value }) => isSameCalculation(value, calculation))) return;
-      const keys = [...getState().pages.keys()].filter((key) => key.startsWith(CALCULATION_PREFIX));
-      if (keys.length >= MAX_CALCULATIONS) return void refuse('historyFull');
-      const savedAt = Math.max(services.clock.now(), 0);
-      change(CALCULATION_PREFIX + services.makeId(), editCalculation({ ...calculation, savedAt }));
-    },
-
-    /**
-     * Its payments stay.
-     * @param {string} id
-     */
-    deleteCalculation: (id) => change(CALCULATION_PREFIX + id, editCalculation(null)),
+    /** @param {boolean} isSaid */
+    setHeldNisab: (isSaid) => change(ZAKAT_KEY, editHeldNisab(isSaid ? readClock() : null)),
 
     /**
      * Asks the server, if the prices are over 15 minutes old.
