@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, themedStyles, TOUCH_SIZE } from '../theme.js';
+import { RADIUS, TEXT_SCALE, themedStyles, TOUCH_SIZE } from '../theme.js';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';

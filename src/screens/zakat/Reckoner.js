@@ -79,7 +79,7 @@ export function Reckoner({ valued: { sums, heldNisabOffer }, onOpen, children })
                   {saved ? zakatText.saved : zakatText.outdated}
                 </InlineNote>
               )}
-            </View>{' '}
+            </View>
             {saved && (
               <Button kind="plain" label={historyText.details} onPress={() => onOpen(saved.id)} />
             )}
