@@ -10,6 +10,7 @@ import {
   open,
   passTime,
   pickFile,
+  sees,
   seesAlert,
   stored,
   tap,
@@ -45,6 +46,8 @@ const VIEWS = [
   ['/'],
   ['/', button('Menü')],
   ['/', button('Farzları ve vitri kıldım')],
+  ['/', button('Yer')],
+  ['/vakitler'],
   ['/takvim'],
   ['/takvim', button('Ocak 2027')],
   ['/gun/2027-01-04'],
@@ -178,6 +181,17 @@ test('quick taps on neighbouring controls all count', async () => {
   await page.clock.pauseAt(new Date('2027-01-05T14:00+03:00'));
   for (const name of names) await control(page, 'checkbox', name).tap();
   assert.equal(await page.getByRole('checkbox', { checked: true }).count(), 4);
+});
+
+test('so does one that comes 250 ms later and 26 dp away, on a control that was there all along', async () => {
+  const page = await open('/');
+  const { x, y, height } = await control(page, 'checkbox', 'Vitir namazı').boundingBox();
+  await page.clock.pauseAt(new Date('2027-01-05T14:00+03:00'));
+  await page.touchscreen.tap(x - 15, y + height / 2);
+  await page.clock.runFor(250);
+  await page.touchscreen.tap(x + 11, y + height / 2);
+  for (const name of ['Yatsı son sünnet', 'Vitir namazı'])
+    await sees(page, 'checkbox', name, { checked: true });
 });
 
 test('a tap on a message closes it, and reaches nothing beneath', async () => {

@@ -10,9 +10,8 @@ const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline ca
   chevron-left chevron-right close cog-outline help history hand-coin-outline plus receipt-text-outline timer-sand scale-balance information-outline menu
   moon-waning-crescent mosque-outline pause radiobox-blank radiobox-marked
   tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
-  white-balance-sunny minus plus-thick chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync`.split(
-  /\s+/,
-);
+  white-balance-sunny minus plus-thick chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync
+  map-marker-outline clock-outline`.split(/\s+/);
 
 const ICON_SOURCE = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const LITERATA_SOURCE = 'node_modules/@expo-google-fonts/literata';

@@ -8,6 +8,7 @@ import { problemText } from '../strings/problems.js';
 import { reminderText } from '../strings/reminders.js';
 import { settingsText } from '../strings/settings.js';
 import { statsText } from '../strings/stats.js';
+import { timesText } from '../strings/times.js';
 import { zakatTitles } from '../strings/zakatTitles.js';
 
 /**
@@ -100,6 +101,12 @@ const ROUTES = {
     path: 'gun/:day',
     title: dayText.title,
     file: 'day/DayScreen',
+  },
+  Timetable: {
+    path: 'vakitler',
+    title: timesText.title,
+    icon: 'clock-outline',
+    file: 'times/TimetableScreen',
   },
   Debt: {
     path: 'kaza',

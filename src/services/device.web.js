@@ -5,13 +5,19 @@ import { createBrowserNotifier } from './browser/notifier.js';
 import { keepAppOffline } from './browser/offline.js';
 import { requesterFor } from './http.js';
 import { sharedServices } from './shared.js';
+import { browserZone, offsetIn } from './zones.js';
 
 const AFTER_THE_TICK_MS = 200;
 
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
   ...sharedServices,
-  clock: { now: () => Date.now(), offsetAt: (instant) => -new Date(instant).getTimezoneOffset() },
+  clock: {
+    now: () => Date.now(),
+    zone: browserZone,
+    offsetIn,
+    offsetAt: (instant) => -new Date(instant).getTimezoneOffset(),
+  },
   files: browserFiles,
   notifier: createBrowserNotifier(),
   auth: browserAuth,

@@ -10,6 +10,7 @@ import { exemptionActions } from './subjects/exemptions.js';
 import { fastActions } from './subjects/fasts.js';
 import { makeUpActions } from './subjects/makeUps.js';
 import { partialActions } from './subjects/partial.js';
+import { placeActions } from './subjects/place.js';
 import { prayerActions } from './subjects/prayers.js';
 import { rangeActions } from './subjects/ranges.js';
 import { reminderActions } from './subjects/reminders.js';
@@ -23,7 +24,7 @@ import { toastActions } from './toast.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { LocalTime } from '@ibadet/core/domain/prayer/prayerTimes.js'
+ * @import { LocalTime } from '@ibadet/core/domain/prayer/timeOfDay.js'
  * @import { Edit } from '@ibadet/core/journal/pages.js'
  * @import { StorageState } from './persistence/storageState.js'
  * @import { Services } from './services.js'
@@ -34,6 +35,9 @@ import { toastActions } from './toast.js';
  * What lasts only for this launch.
  * @typedef {object} PassingState
  * @property {string} launchId
+ * @property {number} returns How often the app has come back to the front.
+ * @property {string | null} zone The device's.
+ * @property {import('./services.js').Clock['offsetIn']} offsetIn For the selectors of a place's times.
  * @property {ToastMessage | null} toast
  * @property {number | null} progress The share done of a long change.
  * @property {import('./services.js').Permission | null} permission For notifications; null until it is read.
@@ -64,6 +68,8 @@ export function createStore(services) {
     ...BEFORE_LOADING,
     ...readTime(services.clock),
     launchId: services.makeId(),
+    returns: 0,
+    offsetIn: services.clock.offsetIn,
     toast: null,
     progress: null,
     permission: null,
@@ -94,15 +100,16 @@ export function createStore(services) {
   /** Loads the journal, and keeps it in step with the device until the result is called. */
   function start() {
     persistence.actions.load();
+    followClock(true);
     const stops = [
-      followClock(),
+      () => followClock(false),
       reminders.follow(),
       syncEngine.stop,
       services.onOnline?.(syncEngine.sync),
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
       services.onAppStateChange((isInFront) => {
-        readClock();
-        state.setState({ toast: null });
+        followClock(isInFront);
+        state.setState(({ returns }) => ({ toast: null, returns: returns + Number(isInFront) }));
         persistence.actions.flush();
         reminders.schedule();
         syncEngine.noteAppState(isInFront);
@@ -130,6 +137,7 @@ export function createStore(services) {
       ...debtActions(tools),
       ...makeUpActions(tools),
       ...settingsActions(tools),
+      ...placeActions(tools, state.subscribe),
       ...backupActions(tools),
       ...reminderActions(tools),
       ...partialActions(tools),

@@ -15,12 +15,13 @@ import { selectNeedsGuide } from './subjects/settings.js';
 const QUIET_MS = 1000;
 
 /** @param {State} state */
-const planBasis = ({ status, pages, locked, today, utcOffset, permission }) => [
+const planBasis = ({ status, pages, locked, today, utcOffset, zone, permission }) => [
   status,
   pages,
   locked,
   today,
   utcOffset,
+  zone,
   permission,
 ];
 

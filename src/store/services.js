@@ -14,6 +14,8 @@
  * @typedef {object} Clock
  * @property {() => number} now Milliseconds since 1970.
  * @property {(instant: number) => number} offsetAt The minutes by which the device's time zone is then ahead of UTC.
+ * @property {() => string | null} zone Its name.
+ * @property {(zone: string, instant: number) => number | null} offsetIn Null if the device does not know that zone.
  */
 
 /**

@@ -1,5 +1,5 @@
 import { journalChanged } from './journal.js';
-import { selectIsBeforeDawn } from './subjects/prayers.js';
+import { selectIsBeforeDawn } from './subjects/times.js';
 
 /** @import { State, StateApi } from './createStore.js' */
 

@@ -1,5 +1,6 @@
 import {
   dateOf,
+  MINUTES_PER_DAY,
   monthNumberOf,
   weekdayOf,
   yearOf,
@@ -39,7 +40,7 @@ export const HIJRI_MONTHS = [
   'Zilkade',
   'Zilhicce',
 ];
-const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
+export const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
 export const SHORT_WEEKDAYS = ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'];
 
 /** @param {Month} month */
@@ -63,8 +64,20 @@ export const formatHijriMonth = ({ year, month }) => `${HIJRI_MONTHS[month - 1]}
 /** @param {HijriDate} hijri */
 export const formatHijri = (hijri) => `${hijri.date} ${formatHijriMonth(hijri)}`;
 
-/** @param {number} minute Since midnight. */
-export const formatTime = (minute) => `${zeroPad(Math.floor(minute / 60))}:${zeroPad(minute % 60)}`;
+/** @param {number} minutes From midnight. They may pass into the day before or after. */
+export function formatTime(minutes) {
+  const minute = (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return `${zeroPad(Math.floor(minute / 60))}:${zeroPad(minute % 60)}`;
+}
+
+/**
+ * "1 sa 12 dk"
+ * @param {number} minutes
+ */
+export const formatDuration = (minutes) =>
+  [minutes >= 60 && `${Math.floor(minutes / 60)} sa`, minutes % 60 > 0 && `${minutes % 60} dk`]
+    .filter(Boolean)
+    .join(' ');
 
 /**
  * "Recep – Şaban 1448", naming each year once.

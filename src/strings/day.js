@@ -1,4 +1,12 @@
-import { formatDay } from './dates.js';
+import { weekdayOf } from '@ibadet/core/domain/calendar/days.js';
+import {
+  ALL_PARTS,
+  countPrayedTimes,
+  DUE_PRAYERS,
+  isPrayed,
+  TIMES,
+} from '@ibadet/core/domain/prayer/prayers.js';
+import { formatDay, formatDayOfYear, WEEKDAYS } from './dates.js';
 import { formatCount } from './numbers.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
@@ -13,8 +21,24 @@ export const dayText = {
   untracked: 'Kaza takibi daha sonra başladığı için boş kalan namazlar borç sayılmaz.',
   firstDay: 'Takip bugün başladı. Bugün kıldığınız namazları işaretleyin.',
   openCalendar: 'takvimi aç',
-  /** @param {string} province */
-  inTurkeyTime: (province) => `${province} (Türkiye saati)`,
+  /** @param {Day} day */
+  lastNight: (day) => `Dünün kaydı: ${formatDayOfYear(day)}, ${WEEKDAYS[weekdayOf(day)]}`,
+  /**
+   * @param {import('@ibadet/core/domain/entries/entries.js').Entry} entry
+   * @param {boolean} isYesterday
+   */
+  summary(entry, isYesterday) {
+    const [day, count] = [isYesterday ? 'Dün' : 'Bugün', countPrayedTimes(entry.ticks)];
+    const isComplete = DUE_PRAYERS.every((prayer) => isPrayed(entry.ticks, prayer));
+    if (isComplete)
+      return `${isYesterday ? 'Dünün' : 'Bugünün'} namazları tamam. Allah kabul etsin.`;
+    if (count === 0 && entry.exemptParts === ALL_PARTS)
+      return `${day} için namaz borcu yazılmıyor.`;
+    if (count === 0) return `${day} için henüz bir vakit işaretlenmedi.`;
+    return count === TIMES.length
+      ? `${day} 5 vakit kılındı; vitir kaldı.`
+      : `${day} ${count} vakit kılındı.`;
+  },
   daysAhead: 'İleri tarihli kayıt var',
   /** @param {Day[]} days */
   daysAheadHint: (days) =>

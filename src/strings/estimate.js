@@ -16,7 +16,7 @@ const FIELDS = {
 
 export const estimateText = {
   title: 'Borcumu hesapla',
-  offer: 'Eski kaza borcunuzu hesaplamak ister misiniz?',
+  offer: 'Eski kaza borcunuz var mı?',
   fields: FIELDS,
   result: 'Tahminî borcunuz',
   /** @param {boolean} replaces */

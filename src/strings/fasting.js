@@ -38,6 +38,9 @@ export const fastText = {
   hours: (imsak, iftar) => `İmsak\u00a0${formatTime(imsak)}   İftar\u00a0${formatTime(iftar)}`,
   unrecordedHint:
     'İşaretsiz günler borç sayılmaz. Tutmadığınız bir gün varsa o günü açıp işaretleyin.',
+  unmarkedYesterday: 'Dünün orucu işaretsiz.',
+  keptYesterday: 'Dün tuttum',
+  openYesterday: 'Dünü aç',
   keptAll: 'Hepsini tuttum',
   /**
    * @param {HijriMonth} month

@@ -38,7 +38,6 @@ export const prayerText = {
   tickSunnahs: 'Sünnetleri de kıldım',
   /** @param {import('@ibadet/core/domain/calendar/days.js').Day} day */
   tickedSunnahs: (day) => `${formatDayOfYear(day)}: sünnetler işaretlendi.`,
-  lastNight: 'Dün gecenin yatsısı',
   moments: { ...prayerNames, imsak: 'İmsak', gunes: 'Güneş' },
   /**
    * @param {string} name

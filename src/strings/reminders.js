@@ -1,4 +1,4 @@
-import { HIJRI_MONTHS, formatDayOfYear, formatTime } from './dates.js';
+import { formatDayOfYear, formatTime, HIJRI_MONTHS } from './dates.js';
 import { announceNames } from './namedDays.js';
 import { TOO_LONG } from './typedInput.js';
 
@@ -58,7 +58,7 @@ export const reminderText = {
     body: 'Yazdığınız saat anlaşılamadı. Çıkarsanız eski saat geçerli kalır.',
   },
 
-  offer: 'Eksik kayıtları ve kandilleri hatırlatalım mı?',
+  offer: 'Eksikleri ve kandilleri hatırlatalım mı?',
   allow: 'Bildirimlere izin ver',
   deniedOnPhone: 'Bildirim izni kapalı. Hatırlatmalar için telefonun ayarlarından izin verin.',
   deniedInBrowser: 'Bildirim izni kapalı. Adres çubuğundaki site ayarlarından izin verin.',

@@ -11,11 +11,6 @@ export const profileText = {
   genders: { male: 'Erkek', female: 'Kadın' },
   genderHint: 'Erkeklere Cuma namazı, kadınlara özel hâl seçeneği gösterilir.',
   genderMissing: 'Başlamak için cinsiyetinizi seçin.',
-  city: 'Şehir',
-  cityHint:
-    'Namaz vakitleri bu şehre göre, internetsiz hesaplanır. Yurt dışı için vakit gösterilmez.',
-  noCity: 'Seçilmedi',
-  abroad: 'Yurt dışı',
 };
 
 export const settingsText = {
@@ -53,6 +48,7 @@ export const settingsText = {
     title: 'Kaydetmeden çıkılsın mı?',
     body: 'Yazdığınız takip başlangıcı kaydedilmedi. Çıkarsanız eski tarih geçerli kalır.',
   },
-  credits: 'Vakitler il merkezine göredir. Koordinatlar: GeoNames (CC BY 4.0).',
+  credits:
+    'Koordinatlar: GeoNames (CC BY 4.0). Saat dilimleri: timezone-boundary-builder, © OpenStreetMap katkıcıları (ODbL).',
   openGuide: 'Rehberi aç',
 };

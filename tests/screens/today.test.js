@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import * as touchable from '../../src/components/ui/Touchable.js';
 import { selectEntry } from '../../src/store/journal.js';
 import { begin } from '../support/journal.js';
-import { control, openApp, press, queryControl, settle } from '../support/phone.js';
+import { choose, control, openApp, press, queryControl, settle } from '../support/phone.js';
+
+const OFFERS = ['estimate', 'reminders'];
 
 const ticked = () =>
   screen
@@ -73,26 +76,31 @@ test('the day changes at midnight while the app is open', async () => {
   await settle(60_000);
   expect(screen.getByText('6 Ocak 2027, Çarşamba')).toBeOnTheScreen();
   expect(control('button', 'Kaza borcu: 5')).toBeOnTheScreen();
-  expect(ticked()).toEqual([]);
+  expect([ticked(), screen.getByText('Dünün kaydı: 5 Ocak, Salı')]).toEqual([
+    ['Sabah farz'],
+    expect.anything(),
+  ]);
 });
 
 describe('at 00:30', () => {
-  const NIGHT = ['Yatsı farz', 'Vitir namazı', 'Yatsı ilk sünnet', 'Yatsı son sünnet'];
-  const ticksOn = (store, day) => selectEntry(store.state.getState(), day).ticks;
+  const FARZ = ['Sabah farz', 'Öğle farz', 'İkindi farz', 'Akşam farz', 'Yatsı farz'];
+  const entryOn = (store, day) => selectEntry(store.state.getState(), day);
+  const ticksOn = (store, day) => entryOn(store, day).ticks;
 
   test.each([
     ['an ordinary night', { since: '2027-01-04' }],
     ['the first night', {}],
-    [
-      'the night after Özel hâl',
-      { since: '2027-01-04', prepare: (journal) => journal.setExempt('2027-01-04', true) },
-    ],
-  ])('on %s, all of yatsı is yesterday’s, unasked', async (_, options) => {
+  ])('on %s, each farz and then "Tuttum" go to the day just lived, unasked', async (_, options) => {
     const { store } = await openApp({ hour: 0.5, ...options });
-    expect(screen.getByText('Dün gecenin yatsısı')).toBeOnTheScreen();
-    for (const name of NIGHT) await press('checkbox', name);
-    expect(ticked().sort()).toEqual([...NIGHT].sort());
-    expect([ticksOn(store, '2027-01-04'), ticksOn(store, '2027-01-05')]).toEqual([0xf0000, 0]);
+    await act(async () => OFFERS.forEach(store.actions.answerOffer));
+    expect(screen.getByText('Dünün kaydı: 4 Ocak, Pazartesi')).toBeOnTheScreen();
+    for (const name of FARZ) await press('checkbox', name);
+    await press('radio', 'Tuttum');
+    expect(screen.getByText('Dün 5 vakit kılındı; vitir kaldı.')).toBeOnTheScreen();
+    expect(['2027-01-04', '2027-01-05'].map((day) => entryOn(store, day))).toMatchObject([
+      { ticks: 0x22222, fast: 'kept' },
+      { ticks: 0, fast: null },
+    ]);
   });
 
   test('the all-farz button, twice, completes yesterday and leaves today blank', async () => {
@@ -107,6 +115,13 @@ describe('at 00:30', () => {
     expect(control('button', 'Kaza borcu: 6')).toBeOnTheScreen();
   });
 
+  test('with yatsı still to pray, the streak holds', async () => {
+    const prepare = (journal) =>
+      ['02', '03'].forEach((date) => journal.tickAllDue(`2027-01-${date}`));
+    await openApp({ path: 'istatistik', hour: 0.5, since: '2027-01-02', prepare });
+    expect(screen.getAllByLabelText(/seri: 2 gün$/i)).toHaveLength(2);
+  });
+
   test('last evening’s kandil is still tonight’s', async () => {
     await openApp({ hour: 0.5, today: '2027-01-23' });
     expect(screen.getByText('Bu gece Berat Kandili')).toBeOnTheScreen();
@@ -119,7 +134,7 @@ test('in İstanbul on 6 January, yatsı is yesterday’s at 06:10, and today’s
   expect(control('button', 'Kaza borcu: 5')).toBeOnTheScreen();
   clock.set('2027-01-06', 7);
   await settle(60_000);
-  expect([ticked(), screen.queryByText('Dün gecenin yatsısı')]).toEqual([[], null]);
+  expect([ticked(), screen.queryByText(/Dünün kaydı/)]).toEqual([[], null]);
 });
 
 test.each([
@@ -180,6 +195,95 @@ test('in Ramazan the fast comes first, with imsak and iftar', async () => {
   expect(screen.getByText(/^İmsak\s06:02\s+İftar\s19:06$/)).toBeOnTheScreen();
   expect(screen.getByText('Bu gece Kadir Gecesi')).toBeOnTheScreen();
 });
+
+test('at sahur the fast is the coming day’s, and the strip offers yesterday’s', async () => {
+  const { store } = await openApp({ today: '2027-02-12', hour: 5 });
+  expect(screen.getByText('12 Şubat')).toBeOnTheScreen();
+  await press('radio', 'Mazeretli');
+  await press('button', 'Dün tuttum');
+  const fasts = ['2027-02-11', '2027-02-12'].map(
+    (day) => selectEntry(store.state.getState(), day).fast,
+  );
+  expect([fasts, queryControl('button', 'Dün tuttum')]).toEqual([['kept', 'excused'], null]);
+});
+
+test.each([
+  ['2027-01-05', 14 + 23 / 60, 'Sıradaki vakit, İkindi, 1 sa 12 dk', 'İkindiye 1 sa 12 dk'],
+  ['2027-03-05', 13, 'Sıradaki vakit, Öğle, 21 dk', 'İftara 6 sa 6 dk'],
+  ['2027-03-05', 19, 'Sıradaki vakit, İftar, 6 dk', 'İftara 6 dk'],
+  ['2027-03-05', 4 + 2 / 60, 'Sıradaki vakit, İmsak, 2 sa', 'İmsaka 2 sa'],
+])('on %s the countdown (%#) is spoken and shown', async (today, hour, spoken, shown) => {
+  await openApp({ today, hour });
+  expect([control('button', spoken), screen.getByText(shown)]).toEqual([
+    expect.anything(),
+    expect.anything(),
+  ]);
+});
+
+test('a minute redraws only the countdown, says nothing, and does not pass while the app is away', async () => {
+  const renders = jest.spyOn(touchable, 'Touchable');
+  const { clock, leave } = await openApp({ hour: 14 });
+  await settle(5000);
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  async function drawnInAMinute() {
+    renders.mockClear();
+    clock.advance(60_000);
+    await settle(60_000);
+    return renders.mock.calls.map(([props]) => props['aria-label']);
+  }
+  expect([await drawnInAMinute(), announce.mock.calls]).toEqual([
+    ['Sıradaki vakit, İkindi, 1 sa 34 dk'],
+    [],
+  ]);
+  await leave();
+  expect(await drawnInAMinute()).toEqual([]);
+  renders.mockRestore();
+});
+
+test('a question does not come between two taps, and taps just after it comes are dropped', async () => {
+  const { store, foreground } = await openApp();
+  await press('checkbox', 'Sabah farz');
+  await act(() => store.actions.setTrackingStart('2027-01-01'));
+  expect(queryControl('button', 'Hepsini kıldım')).toBeNull();
+  await foreground();
+  fireEvent.press(control('button', 'Hepsini kıldım'), {});
+  fireEvent.press(control('checkbox', 'Öğle farz'), {});
+  await settle();
+  await press('checkbox', 'İkindi farz');
+  expect([ticked(), control('button', 'Kaza borcu: 24')]).toEqual([
+    ['Sabah farz', 'İkindi farz'],
+    expect.anything(),
+  ]);
+});
+
+test('the place is chosen from Today, and the timetable opens from the countdown', async () => {
+  await openApp({ today: '2027-02-25' });
+  await press('button', 'Yer, İstanbul');
+  await choose('Şehir', 'abroad');
+  fireEvent.changeText(screen.getByLabelText('Şehir ara'), 'koln');
+  await press('button', 'Köln, Almanya');
+  expect(screen.getByText('Köln saatiyle')).toBeOnTheScreen();
+  await press('button', 'Sıradaki vakit');
+  await press('button', 'İmsakiye');
+  expect(screen.getAllByLabelText(/Ramazan 1448, .*İftar/)).toHaveLength(29);
+  expect(screen.getByLabelText(/^25 Şubat 2027.*, bugün, İmsak 05:3\d/)).toBeOnTheScreen();
+});
+
+test.each([null, 'kept', 'missed'])(
+  'a double tap on "Tuttum" leaves it marked, over the mark %s',
+  async (before) => {
+    await openApp({ prepare: (journal) => journal.setFast('2027-01-05', before) });
+    const start = Date.now();
+    for (const timeStamp of [start, start + 200]) {
+      fireEvent.press(control('radio', 'Tuttum'), {
+        nativeEvent: { pageX: 50, pageY: 700 },
+        timeStamp,
+      });
+      await settle(200);
+    }
+    expect(control('radio', 'Tuttum')).toBeChecked();
+  },
+);
 
 test('the second half of a double tap does not reach the screen that the first opened', async () => {
   await openApp({ path: 'takvim' });

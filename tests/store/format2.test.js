@@ -103,5 +103,5 @@ test('the journal has what belongs to its device', async () => {
     select(selectOpenOffers),
     select(selectAccount).uid,
     select(selectRates).usd,
-  ]).toEqual(['dark', ['reminders'], 'uid-1', '40']);
+  ]).toEqual(['dark', ['place', 'reminders'], 'uid-1', '40']);
 });

@@ -1,4 +1,5 @@
 import { begin } from '../support/journal.js';
+import { manualClock } from '../support/standIns.js';
 
 const TODAY = '2027-01-05';
 
@@ -10,7 +11,7 @@ async function failingWith(status, retryAfter) {
   const user = { uid: 'ayse', email: '', getToken: async () => 'token' };
   const times = [];
   const journal = await begin(TODAY, 'male', {
-    clock: { now: () => Date.now(), offsetAt: () => 180 },
+    clock: { ...manualClock(TODAY), now: () => Date.now() },
     setTimer(fire, ms) {
       const timer = setTimeout(fire, ms);
       return () => clearTimeout(timer);

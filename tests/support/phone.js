@@ -90,6 +90,7 @@ export async function openApp({
     store,
     storage,
     clock,
+    leave: () => act(async () => listeners.forEach((listener) => listener('background'))),
     foreground: () => act(async () => listeners.forEach((listener) => listener('active'))),
   };
 }

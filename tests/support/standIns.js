@@ -1,8 +1,10 @@
 // A device that lives in memory, for the sample journal and the tests.
 import { MS_PER_MINUTE, toDayNumber, TURKEY_OFFSET } from '@ibadet/core/domain/calendar/days.js';
+import { TURKEY_ZONE } from '@ibadet/core/domain/places/places.js';
 import { idFromBytes } from '@ibadet/core/journal/ids.js';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { offsetIn } from '../../src/services/zones.js';
 
 /** It is full, as a browser's is, once its keys and texts pass `room` characters. */
 export function memoryStorage(initial = {}) {
@@ -70,6 +72,8 @@ export function manualClock(day, hour = 12) {
   return {
     now: () => now,
     offsetAt: () => TURKEY_OFFSET,
+    zone: () => TURKEY_ZONE,
+    offsetIn,
     set: (newDay, newHour = 12) => void (now = instant(newDay, newHour)),
     advance: (ms) => void (now += ms),
   };

@@ -47,7 +47,7 @@ export function parseCount(typed, most) {
 
 /** Lower case without Turkish marks, so that "ŞUBAT", "şubat" and "subat" are one word.
  * @param {string} word */
-const fold = (word) =>
+export const fold = (word) =>
   word
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -1,69 +1,87 @@
-import { TURKEY_OFFSET, toDayNumber } from '../calendar/days.js';
-import { afternoonAltitude, minutesFromNoon, sunOn } from './sun.js';
+import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE, toDayNumber, yearOf } from '../calendar/days.js';
+import { RAMAZAN, toHijri } from '../calendar/hijri.js';
+import { TABLE_CALENDARS } from '../calendar/tables.js';
+import { diyanetTimes, ummAlQuraTimes } from './methods.js';
+import { northernYear } from './northernSummer.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
- * @import { Time } from './prayers.js'
- * @import { Province } from './provinces.js'
+ * @import { Place } from '../places/places.js'
  */
 
-/** Minutes since midnight, Turkey's time. @typedef {ReturnType<typeof prayerTimes>} PrayerTimes */
+/** @typedef {(typeof MOMENTS)[number]} Moment */
+/** Minutes from the day's midnight in the place's zone, which at that midday is `utcOffset` ahead of UTC.
+ * A late yatsı passes 1,440. @typedef {Record<Moment | 'utcOffset', number>} PrayerTimes */
+/** @typedef {(day: Day) => PrayerTimes | null} Timetable */
 
-/** The device's wall clock. @typedef {{ today: Day, minute: number, utcOffset: number }} LocalTime */
+export const MOMENTS = /** @type {const} */ ([
+  'imsak',
+  'gunes',
+  'ogle',
+  'ikindi',
+  'aksam',
+  'yatsi',
+]);
 
-const HORIZON = -0.833;
-
-/** Where the true one is not known. */
-const ASSUMED_IMSAK = 7 * 60;
+const [SUMMER_RULE_FROM, APPROXIMATE_FROM, NORTHERN_LIMIT, SOUTHERN_LIMIT] = [45, 65, 72, -60];
 
 /**
- * Diyanet's angles and safety margins, fitted to its published times. See docs/rules.md.
- * @param {Day} day
- * @param {Province} province
+ * @param {Place} place
+ * @returns {'diyanet' | 'fitted' | 'approximate' | 'ummAlQura'}
  */
-export function prayerTimes(day, { latitude, longitude }) {
-  const { declination, equationOfTime } = sunOn(toDayNumber(day));
-  const noon = 720 - 4 * longitude - equationOfTime + TURKEY_OFFSET;
-  /** @param {number} altitude */
-  const gap = (altitude) => minutesFromNoon(altitude, latitude, declination);
-  return {
-    imsak: Math.round(noon - gap(-18)),
-    gunes: Math.round(noon - gap(HORIZON) - 7),
-    ogle: Math.round(noon + 5),
-    ikindi: Math.round(noon + gap(afternoonAltitude(latitude, declination)) + 4),
-    aksam: Math.round(noon + gap(HORIZON) + 7),
-    yatsi: Math.round(noon + gap(-17)),
-  };
+export function methodAt({ country, latitude }) {
+  if (country === 'SA') return 'ummAlQura';
+  if (latitude >= APPROXIMATE_FROM) return 'approximate';
+  return country ? 'fitted' : 'diyanet';
 }
 
 /**
- * Today's times, if they are those of the device's clock.
- * @param {Omit<LocalTime, 'minute'>} now
- * @param {Province | null} province
+ * A place's times, of which each day's are worked out once.
+ * @param {Place} place
+ * @param {(instant: number) => number | null} offsetAt Null if the zone is unknown.
+ * @returns {Timetable}
  */
-export const timesHere = ({ today, utcOffset }, province) =>
-  province && utcOffset === TURKEY_OFFSET ? prayerTimes(today, province) : null;
+export function createTimetable(place, offsetAt) {
+  /** @type {Map<number, ReturnType<typeof northernYear>>} */
+  const years = new Map();
+  /** @type {Map<Day, PrayerTimes | null>} */
+  const days = new Map();
 
-/**
- * From midnight until imsak, the yatsı that can be prayed is yesterday's.
- * @param {LocalTime} now
- * @param {Province | null} province
- */
-export const isBeforeDawn = (now, province) =>
-  now.minute < (timesHere(now, province)?.imsak ?? ASSUMED_IMSAK);
+  /**
+   * @param {Day} day
+   * @param {number} dayNumber Its UT date.
+   */
+  function inUniversalTime(day, dayNumber) {
+    if (methodAt(place) === 'ummAlQura') {
+      const isRamazanNight = toHijri(addDays(day, 1), TABLE_CALENDARS.ummAlQura)?.month === RAMAZAN;
+      return ummAlQuraTimes(dayNumber, place, isRamazanNight);
+    }
+    if (place.latitude < SUMMER_RULE_FROM) return diyanetTimes(dayNumber, place);
+    const timesOn = years.get(yearOf(day)) ?? northernYear(yearOf(day), place);
+    years.set(yearOf(day), timesOn);
+    return timesOn(dayNumber);
+  }
 
-/**
- * @param {LocalTime} now
- * @param {Province | null} province
- * @returns {Time | null} null from güneş until öğle, and where the times are not known
- */
-export function currentTime(now, province) {
-  const times = timesHere(now, province);
-  if (!times) return null;
-  const { minute } = now;
-  if (minute < times.imsak || minute >= times.yatsi) return 'yatsi';
-  if (minute < times.gunes) return 'sabah';
-  return (
-    /** @type {const} */ (['aksam', 'ikindi', 'ogle']).find((time) => minute >= times[time]) ?? null
-  );
+  /** @type {Timetable} */
+  function workOut(day) {
+    const meanNoon = 720 - 4 * place.longitude;
+    const utcOffset = offsetAt((toDayNumber(day) * MINUTES_PER_DAY + meanNoon) * MS_PER_MINUTE);
+    if (utcOffset === null || place.latitude > NORTHERN_LIMIT || place.latitude < SOUTHERN_LIMIT)
+      return null;
+    // Beside the date line, a day's öğle falls on the UT date before.
+    const daysAhead = Math.floor((meanNoon + utcOffset) / MINUTES_PER_DAY);
+    const times = inUniversalTime(day, toDayNumber(day) - daysAhead);
+    const local = MOMENTS.map((moment) => [
+      moment,
+      Math.round(times[moment] + utcOffset) - daysAhead * MINUTES_PER_DAY,
+    ]);
+    return local.some(([, minute]) => Number.isNaN(minute))
+      ? null
+      : { ...Object.fromEntries(local), utcOffset };
+  }
+
+  return (day) => {
+    if (!days.has(day)) days.set(day, workOut(day));
+    return days.get(day) ?? null;
+  };
 }

@@ -1,6 +1,7 @@
 // The US Naval Observatory's approximate solar coordinates. Angles are in degrees.
 
 const RADIAN = Math.PI / 180;
+const HORIZON = -0.833;
 
 /** Noon UT on 1 January 2000, as a day number. */
 const EPOCH = 10_957.5;
@@ -14,7 +15,7 @@ const cos = (angle) => Math.cos(angle * RADIAN);
  * The sun at 0h UT. `equationOfTime` is in minutes.
  * @param {number} dayNumber
  */
-export function sunOn(dayNumber) {
+function sunOn(dayNumber) {
   const days = dayNumber - EPOCH;
   const anomaly = 357.529 + 0.98560028 * days;
   const meanLongitude = 280.459 + 0.98564736 * days;
@@ -29,21 +30,31 @@ export function sunOn(dayNumber) {
 }
 
 /**
- * The minutes between noon and the sun standing at `altitude`.
- * @param {number} altitude
- * @param {number} latitude
- * @param {number} declination
+ * The sun's course at a place on one UT date. Times are minutes from that date's 0h UT.
+ * @param {number} dayNumber
+ * @param {{ latitude: number, longitude: number }} place
  */
-export function minutesFromNoon(altitude, latitude, declination) {
-  const cosine =
-    (sin(altitude) - sin(latitude) * sin(declination)) / (cos(latitude) * cos(declination));
-  return (4 * Math.acos(cosine)) / RADIAN;
-}
+export function courseOn(dayNumber, { latitude, longitude }) {
+  const { declination, equationOfTime } = sunOn(dayNumber);
+  const zenith = Math.abs(latitude - declination);
 
-/**
- * The sun's altitude when a shadow is longer than at noon by its object's height.
- * @param {number} latitude
- * @param {number} declination
- */
-export const afternoonAltitude = (latitude, declination) =>
-  Math.atan(1 / (1 + Math.tan((latitude - declination) * RADIAN))) / RADIAN;
+  /**
+   * The minutes between noon and the sun's standing at `altitude`; NaN if it does not pass it.
+   * @param {number} altitude
+   */
+  function gapTo(altitude) {
+    const cosine =
+      (sin(altitude) - sin(latitude) * sin(declination)) / (cos(latitude) * cos(declination));
+    return (4 * Math.acos(cosine)) / RADIAN;
+  }
+
+  const halfDay = gapTo(HORIZON);
+  return {
+    noon: 720 - 4 * longitude - equationOfTime,
+    gapTo,
+    /** From noon to sunset. */
+    halfDay: Number.isNaN(halfDay) ? (latitude * declination > 0 ? 720 : 0) : halfDay,
+    /** From noon until a shadow is longer than at noon by its object's height; NaN if the sun does not rise. */
+    afternoon: zenith < 90 ? gapTo(Math.atan(1 / (1 + Math.tan(zenith * RADIAN))) / RADIAN) : NaN,
+  };
+}

@@ -1,11 +1,10 @@
 // What each type of reminder has to say about a day, if anything.
-import { MINUTES_PER_DAY, addDays, isFriday } from '../calendar/days.js';
+import { addDays, isFriday, MINUTES_PER_DAY } from '../calendar/days.js';
 import { toHijri } from '../calendar/hijri.js';
 import { isKandil, namesOf } from '../calendar/namedDays.js';
 import { instantOf } from '../calendar/wallClock.js';
 import { entryOf } from '../entries/entries.js';
 import { DUE_PRAYERS, isPrayed, settledParts } from '../prayer/prayers.js';
-import { timesHere } from '../prayer/prayerTimes.js';
 import { clearOfQuiet } from './quietHours.js';
 
 /**
@@ -34,8 +33,10 @@ const NIGHT_LASTS_UNTIL = MINUTES_PER_DAY + 3 * HOUR;
  * @param {Day} day
  * @param {PlanInput} input
  */
-const timesOn = (day, { province, offsetAt }) =>
-  timesHere({ today: day, utcOffset: offsetAt(instantOf(day, 12 * HOUR, offsetAt)) }, province);
+function timesOn(day, { timetable, offsetAt }) {
+  const times = timetable?.(day);
+  return times?.utcOffset === offsetAt(instantOf(day, 12 * HOUR, offsetAt)) ? times : null;
+}
 
 /**
  * The day's prayers that are still to be recorded at `minute`.

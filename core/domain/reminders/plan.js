@@ -1,5 +1,5 @@
 // The reminders to come, as a pure function of the journal, the settings and the time.
-import { MINUTES_PER_DAY, MS_PER_MINUTE, addDays, isDay, localTime } from '../calendar/days.js';
+import { addDays, isDay, localTime, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendar/days.js';
 import { instantOf } from '../calendar/wallClock.js';
 import { OCCASIONS } from './occasions.js';
 import { isQuiet, minutesUntilQuiet } from './quietHours.js';
@@ -16,7 +16,7 @@ import { REMINDER_TYPES } from './reminderSettings.js';
  * @property {ReminderSettings} settings
  * @property {Day | null} trackingStart
  * @property {import('../settings/preferences.js').Gender | null} gender
- * @property {import('../prayer/provinces.js').Province | null} province
+ * @property {import('../prayer/prayerTimes.js').Timetable | null} timetable Null while the place is in doubt.
  * @property {number} now
  * @property {import('../calendar/wallClock.js').OffsetAt} offsetAt
  */

@@ -1,6 +1,7 @@
 import { isDay } from '../../domain/calendar/days.js';
 import { PACES } from '../../domain/debt/kazaPlan.js';
-import { ABROAD, PROVINCES } from '../../domain/prayer/provinces.js';
+import { ABROAD } from '../../domain/places/places.js';
+import { PROVINCES } from '../../domain/places/provinces.js';
 import { GENDERS } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
 

@@ -1,9 +1,11 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
-import { TIMES, ticksAt, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
+import { ticksAt, TIMES, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet, View } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
+import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
+import { Text } from '../ui/Text.js';
 import { ExemptSwitch } from './ExemptSwitch.js';
 import { FastControl } from './FastControl.js';
 import { FastNote } from './FastNote.js';
@@ -26,13 +28,17 @@ import { TickAllButton } from './TickAllButton.js';
  * @property {() => void} onTickAll
  */
 
+/** At sahur it is a day ahead of the prayers.
+ * @typedef {Pick<PrayerDay, 'entry' | 'times' | 'disabled'> & { hijri: import('@ibadet/core/domain/calendar/hijri.js').HijriDate, name?: string }} FastDay */
+
 /**
  * One day's controls, the same on Today and in the day editor.
  * @param {object} props
  * @param {PrayerDay} props.prayers
- * @param {PrayerDay | null} [props.lastNight] Before dawn, it has the yatsı card and the all-farz button.
+ * @param {FastDay} props.fastDay
+ * @param {string} [props.nightHeading] Until imsak, Today's list is yesterday's, and says so.
+ * @param {boolean} props.isExempt What the switch shows.
  * @param {Time | null} props.currentTime
- * @param {import('@ibadet/core/domain/calendar/hijri.js').HijriDate} props.hijri
  * @param {boolean} props.offersExempt
  * @param {ReactNode} [props.closedNote] In place of the all-farz button, on a day that takes no edit.
  * @param {ReactNode} [props.note] Under the prayers.
@@ -43,23 +49,30 @@ import { TickAllButton } from './TickAllButton.js';
  */
 export function DayEditor({
   prayers,
-  lastNight,
+  fastDay,
+  nightHeading,
+  isExempt,
   currentTime,
-  hijri,
   offersExempt,
   closedNote,
   note,
   fastsOwed,
   ...on
 }) {
-  const { entry, times, disabled } = prayers;
-  const bulkDay = lastNight ?? prayers;
-  const allPrayed = withAllDue(bulkDay.entry.ticks, bulkDay.withCuma) === bulkDay.entry.ticks;
+  const { entry, withCuma, disabled } = prayers;
+  const { hijri } = fastDay;
   const fastsFirst = hijri.month === RAMAZAN;
   const fast = (
     <FastControl
-      {...{ hijri, times, disabled }}
-      chosen={entry.fast && countedFast(entry, hijri) === 'kept' ? 'kept' : entry.fast}
+      hijri={hijri}
+      times={fastDay.times}
+      dayName={fastDay.name}
+      disabled={fastDay.disabled}
+      chosen={
+        fastDay.entry.fast && countedFast(fastDay.entry, hijri) === 'kept'
+          ? 'kept'
+          : fastDay.entry.fast
+      }
       owed={fastsOwed}
       onFast={on.onFast}
       onOpenSummary={on.onOpenFasting}
@@ -69,44 +82,54 @@ export function DayEditor({
   return (
     <View style={styles.cards}>
       {closedNote}
+      {nightHeading && (
+        <View style={styles.night}>
+          <Icon name="weather-night" size={18} tone="gold" />
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            tone="gold"
+            style={styles.nightText}
+          >
+            {nightHeading}
+          </Text>
+        </View>
+      )}
       {fastsFirst && fast}
       <Row style={styles.head}>
         {!closedNote && (
           <TickAllButton
-            label={lastNight ? prayerText.tickAllYesterday : prayerText.tickAll}
-            isDone={allPrayed}
-            onPress={bulkDay.onTickAll}
+            label={nightHeading ? prayerText.tickAllYesterday : prayerText.tickAll}
+            isDone={withAllDue(entry.ticks, withCuma) === entry.ticks}
+            onPress={prayers.onTickAll}
           />
         )}
-        {(offersExempt || entry.exempt) && (
-          <ExemptSwitch on={entry.exempt} disabled={disabled} onChange={on.onExempt} />
+        {(offersExempt || isExempt) && (
+          <ExemptSwitch on={isExempt} disabled={disabled} onChange={on.onExempt} />
         )}
       </Row>
-      {TIMES.map((time) => {
-        const day = (time === 'yatsi' && lastNight) || prayers;
-        return (
-          <PrayerCard
-            key={time}
-            time={time}
-            times={day.times}
-            ticks={ticksAt(day.entry.ticks, time)}
-            isExempt={ticksAt(day.entry.exemptParts, time) !== 0}
-            isCurrent={time === currentTime}
-            isLastNight={day === lastNight}
-            withCuma={day.withCuma}
-            disabled={day.disabled}
-            onTick={day.onTick}
-          />
-        );
-      })}
+      {TIMES.map((time) => (
+        <PrayerCard
+          key={time}
+          {...{ time, withCuma, disabled }}
+          times={prayers.times}
+          ticks={ticksAt(entry.ticks, time)}
+          isExempt={ticksAt(entry.exemptParts, time) !== 0}
+          isCurrent={time === currentTime}
+          onTick={prayers.onTick}
+        />
+      ))}
       {note}
       {!fastsFirst && fast}
-      <FastNote entry={entry} hijri={hijri} />
+      <FastNote entry={fastDay.entry} hijri={hijri} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   head: { gap: 0, justifyContent: 'flex-end' },
-  cards: { gap: 6 },
+  cards: { gap: 5 },
+  night: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+  nightText: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { FAST_STATUSES, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
 import { FAST_ICONS } from '../fasting/FastIcon.js';
@@ -24,12 +24,13 @@ const WIDTH_FOR_ONE_ROW = 356;
  * @param {FastStatus | null} props.chosen
  * @param {HijriDate} props.hijri
  * @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} props.times
+ * @param {string} [props.dayName] At night, when it can be either of two days.
  * @param {number} [props.owed]
  * @param {boolean} props.disabled
  * @param {(status: FastStatus | null) => void} props.onFast
  * @param {() => void} [props.onOpenSummary]
  */
-function Control({ chosen, hijri, times, owed, disabled, onFast, onOpenSummary }) {
+function Control({ chosen, hijri, times, dayName, owed, disabled, onFast, onOpenSummary }) {
   const fitsOneRow = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW * TEXT_SCALE;
   const choices = FAST_STATUSES.map((status) => ({
     value: status,
@@ -45,6 +46,7 @@ function Control({ chosen, hijri, times, owed, disabled, onFast, onOpenSummary }
         <Text role="heading" aria-level={2} variant="heading">
           {fastText.title}
         </Text>
+        {dayName && <Text variant="smallLabel">{dayName}</Text>}
         <View style={styles.facts}>
           {times && hijri.month === RAMAZAN && (
             <Text variant="smallLabel" tone="gold">
@@ -68,7 +70,8 @@ function Control({ chosen, hijri, times, owed, disabled, onFast, onOpenSummary }
         choices={choices}
         value={chosen}
         minWidth={fitsOneRow ? '22%' : '48%'}
-        onChoose={(status) => onFast(status === chosen ? null : status)}
+        onChoose={onFast}
+        onClear={() => onFast(null)}
       />
     </Card>
   );

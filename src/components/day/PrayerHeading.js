@@ -24,21 +24,17 @@ const ICONS = /** @type {const} */ ({
  * @property {Time} time
  * @property {PrayerTimes | null} times
  * @property {boolean} isCurrent
- * @property {boolean} isLastNight Its long title takes a line of its own.
  */
 
-/** A card's name and when its time begins. The current one has a bar beside it. */
+/** A card's name and when its time begins or, for sabah, from when until when. The current one has a bar beside it. */
 export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps} */ props) {
-  const { time, times, isCurrent, isLastNight } = props;
+  const { time, times, isCurrent } = props;
   const styles = useStyles();
-  const title = isLastNight ? prayerText.lastNight : prayerNames[time];
+  const title = prayerNames[time];
   const moments = time === 'sabah' ? /** @type {const} */ (['imsak', 'gunes']) : [time];
 
   return (
-    <View
-      aria-current={isCurrent ? 'time' : undefined}
-      style={[styles.heading, isLastNight && styles.line]}
-    >
+    <View aria-current={isCurrent ? 'time' : undefined} style={styles.heading}>
       {isCurrent && <View style={styles.bar} />}
       {!times && <Icon name={ICONS[time]} size={20} tone="gold" />}
       <Text
@@ -50,41 +46,38 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
       >
         {title}
       </Text>
-      {times &&
-        moments.map((moment) => (
-          <View
-            key={moment}
-            accessible
-            role="group"
-            aria-label={prayerText.spokenTime(prayerText.moments[moment], times[moment])}
-          >
-            <Text
-              variant={time === 'sabah' ? 'micro' : 'small'}
-              tone={isCurrent ? 'onSurface' : 'onSurfaceVariant'}
+      {times && (
+        <View style={styles.times}>
+          {moments.map((moment, place) => (
+            <View
+              key={moment}
+              accessible
+              role="group"
+              aria-label={prayerText.spokenTime(prayerText.moments[moment], times[moment])}
             >
-              {time === 'sabah' && `${prayerText.moments[moment]} `}
-              {formatTime(times[moment])}
-            </Text>
-          </View>
-        ))}
+              <Text
+                variant={time === 'sabah' ? 'smallLabel' : 'label'}
+                tone={isCurrent ? 'gold' : 'primary'}
+              >
+                {place > 0 && '–'}
+                {formatTime(times[moment])}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
   heading: {
-    minWidth: 70 * TEXT_SCALE,
+    minWidth: 74 * TEXT_SCALE,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  line: {
-    width: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 8,
-    paddingHorizontal: 8,
-  },
+  times: { flexDirection: 'row' },
   title: { flexShrink: 1, textAlign: 'center' },
   bar: {
     position: 'absolute',

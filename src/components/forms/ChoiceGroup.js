@@ -1,4 +1,4 @@
-import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
+import { RADIUS, themedStyles, TOUCH_SIZE } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -16,10 +16,11 @@ import { Touchable } from '../ui/Touchable.js';
  * @param {string} props.label
  * @param {Choice<Value>[]} props.choices
  * @param {Value | null} props.value
- * @param {(value: Value) => void} props.onChoose Called for the chosen one too.
+ * @param {(value: Value) => void} props.onChoose Called for the chosen one too, unless there is an `onClear`.
+ * @param {() => void} [props.onClear] For a tap on the chosen one. A double tap always leaves it chosen.
  * @param {import('react-native').DimensionValue} [props.minWidth] A radio is never narrower than its label either.
  */
-export function ChoiceGroup({ label, choices, value, onChoose, minWidth }) {
+export function ChoiceGroup({ label, choices, value, onChoose, onClear, minWidth }) {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} style={styles.group}>
@@ -34,7 +35,8 @@ export function ChoiceGroup({ label, choices, value, onChoose, minWidth }) {
             aria-label={choice.label}
             aria-checked={chosen}
             disabled={choice.disabled}
-            onPress={() => onChoose(choice.value)}
+            onPress={() => (chosen && onClear ? onClear() : onChoose(choice.value))}
+            onRepeat={() => chosen || onChoose(choice.value)}
             style={[
               styles.choice,
               { minWidth },

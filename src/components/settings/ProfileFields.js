@@ -1,9 +1,7 @@
-import { ABROAD, PROVINCES } from '@ibadet/core/domain/prayer/provinces.js';
 import { GENDERS } from '@ibadet/core/domain/settings/preferences.js';
 import { profileText } from '../../strings/settings.js';
 import { ChoiceField } from '../forms/ChoiceField.js';
-import { Field } from '../forms/Field.js';
-import { Select } from '../forms/Select.js';
+import { PlaceFields } from '../places/PlaceFields.js';
 
 /** @import { Gender } from '@ibadet/core/domain/settings/preferences.js' */
 
@@ -12,21 +10,16 @@ const GENDER_CHOICES = GENDERS.map((value) => ({
   label: profileText.genders[value],
 }));
 
-const CITIES = [
-  { value: '', label: profileText.noCity },
-  ...PROVINCES.map(({ plate, name }) => ({ value: plate, label: name })),
-  { value: ABROAD, label: profileText.abroad },
-];
-
 /**
  * @param {object} props
  * @param {Gender | null} props.gender
  * @param {string | null} props.city
+ * @param {Parameters<typeof PlaceFields>[0]['place']} props.place
  * @param {string} [props.genderError]
  * @param {(gender: Gender) => void} props.onGender
- * @param {(city: string | null) => void} props.onCity
+ * @param {Parameters<typeof PlaceFields>[0]['onChoose']} props.onPlace
  */
-export function ProfileFields({ gender, city, genderError, onGender, onCity }) {
+export function ProfileFields({ gender, city, place, genderError, onGender, onPlace }) {
   return (
     <>
       <ChoiceField
@@ -38,14 +31,7 @@ export function ProfileFields({ gender, city, genderError, onGender, onCity }) {
         onChoose={onGender}
         minWidth="45%"
       />
-      <Field label={profileText.city} hint={profileText.cityHint}>
-        <Select
-          label={profileText.city}
-          options={CITIES}
-          value={city ?? ''}
-          onChange={(value) => onCity(value || null)}
-        />
-      </Field>
+      <PlaceFields {...{ city, place }} onChoose={onPlace} />
     </>
   );
 }

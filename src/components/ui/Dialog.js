@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { RADIUS, themedStyles } from '../theme.js';
 import { Text } from './Text.js';
+import { LayerContext } from './Touchable.js';
 
 /** Built on `Modal`, which holds the keyboard's focus where Paper's dialog does not.
  * @param {{ title: string, onClose: () => void, children: import('react').ReactNode }} props */
@@ -21,7 +22,7 @@ export function Dialog({ title, onClose, children }) {
             <Text role="heading" aria-level={2} variant="title">
               {title}
             </Text>
-            {children}
+            <LayerContext value={title}>{children}</LayerContext>
           </Surface>
         </ScrollView>
       </KeyboardAvoidingView>

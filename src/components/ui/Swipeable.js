@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { IsSwipingContext } from './Touchable.js';
+import { DropsPressContext } from './Touchable.js';
 
 const START_DISTANCE = 14;
 const TURN_DISTANCE = 48;
@@ -65,7 +65,7 @@ export function Swipeable({ onTurn, children }) {
           style={styles.fill}
         >
           <Animated.View style={[styles.fill, { transform: [{ translateX: drag.offset }] }]}>
-            <IsSwipingContext value={drag.isSwiping}>{children}</IsSwipingContext>
+            <DropsPressContext value={drag.isSwiping}>{children}</DropsPressContext>
           </Animated.View>
         </View>
       </GestureDetector>

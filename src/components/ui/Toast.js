@@ -1,24 +1,15 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { common } from '../../strings/common.js';
-import { FLOATING_LOOK, RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
+import { FLOATING_LOOK, RADIUS, TEXT_SCALE, themedStyles, TOUCH_SIZE } from '../theme.js';
 import { Button } from './Button.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const DURATION_MS = 5000;
-const DURATION_WITH_BUTTON_MS = 120_000;
-
 /** A passing message. A tap closes it, and reaches nothing beneath.
  * @param {{ children: string, onDismiss: () => void, onUndo?: (() => void) | null, followUp?: { label: string, onPress: () => void }, isError?: boolean }} props */
 export function Toast({ children, onDismiss, onUndo, followUp, isError }) {
   const styles = useStyles();
-  useEffect(() => {
-    const timer = setTimeout(onDismiss, onUndo || followUp ? DURATION_WITH_BUTTON_MS : DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [children, onDismiss, onUndo, followUp]);
-
   return (
     <View style={styles.bar}>
       <Touchable

@@ -71,7 +71,6 @@ function EditableDay({ navigation, route }) {
       />
       <LiveDayEditor
         day={day}
-        hijri={hijri}
         closedNote={day > today && <DayAheadNote day={day} />}
         note={trackingStart && day < trackingStart && <InlineNote>{dayText.untracked}</InlineNote>}
       >

@@ -1,10 +1,14 @@
-import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { useMemo } from 'react';
 import { DayEditor } from '../../components/day/DayEditor.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectCurrentTime, selectIsBeforeDawn } from '../../store/subjects/prayers.js';
+import { selectEntry } from '../../store/journal.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectSettings } from '../../store/subjects/settings.js';
+import { selectCurrentTime } from '../../store/subjects/times.js';
+import { formatDayOfYear } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
 import { ExemptDetailsRow, LiveExemptDetails } from './ExemptDetails.js';
 import { useExemption } from './useExemption.js';
@@ -13,29 +17,38 @@ import { usePrayerDay } from './usePrayerDay.js';
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
 /**
- * A day's controls, tied to the store.
- * @param {{ day: Day, withLastNight?: boolean, children?: import('react').ReactNode }
- *   & Pick<Parameters<typeof DayEditor>[0], 'hijri' | 'note' | 'closedNote' | 'fastsOwed' | 'onOpenFasting'>} props
+ * A day's controls, tied to the store. Until imsak, Today gives yesterday as the day of its prayers,
+ * and before sahur as that of its fast too.
+ * @param {{ day: Day, prayerDay?: Day, fastDay?: Day, children?: import('react').ReactNode }
+ *   & Pick<Parameters<typeof DayEditor>[0], 'note' | 'closedNote' | 'fastsOwed' | 'onOpenFasting'>} props
  */
-export function LiveDayEditor({ day, withLastNight, closedNote, children, ...passed }) {
+export function LiveDayEditor({
+  day,
+  prayerDay = day,
+  fastDay = day,
+  closedNote,
+  children,
+  ...passed
+}) {
   const { onExempt, onFast, onDuePrayed, question, closeQuestion, detailsDay, showDetailsOf } =
-    useExemption(day);
-  const prayers = usePrayerDay(day, onDuePrayed);
-  const yesterday = usePrayerDay(withLastNight ? addDays(day, -1) : day, onDuePrayed);
+    useExemption(day, fastDay);
+  const prayers = usePrayerDay(prayerDay, onDuePrayed);
+  const fasting = usePrayerDay(fastDay, onDuePrayed);
   const { gender } = useSelect(selectSettings);
-  // Before dawn the current vakit is yesterday's yatsı, which today's own page does not show.
-  const currentTime = useSelect((state) =>
-    day === state.today && (withLastNight || !selectIsBeforeDawn(state))
-      ? selectCurrentTime(state)
-      : null,
-  );
+  const calendar = useSelect(selectCalendar);
+  const isExempt = useSelect((state) => selectEntry(state, day).exempt);
+  const currentTime = useSelect((state) => selectCurrentTime(state, prayerDay));
+  const hijri = useMemo(() => toHijri(fastDay, calendar), [fastDay, calendar]);
+  const isNight = prayerDay !== day;
+  if (!hijri) return null;
 
   return (
     <>
       <DayEditor
         {...passed}
-        {...{ prayers, currentTime, onFast, onExempt }}
-        lastNight={withLastNight ? yesterday : null}
+        {...{ prayers, currentTime, isExempt, onFast, onExempt }}
+        fastDay={{ ...fasting, hijri, name: isNight ? formatDayOfYear(fastDay) : undefined }}
+        nightHeading={isNight ? dayText.lastNight(prayerDay) : undefined}
         offersExempt={gender === 'female'}
         closedNote={
           prayers.entry.unreadable ? (
@@ -47,7 +60,9 @@ export function LiveDayEditor({ day, withLastNight, closedNote, children, ...pas
       />
       {children}
       {/* Last, so that it moves nothing when it comes. */}
-      {!prayers.disabled && <ExemptDetailsRow day={day} onPress={() => showDetailsOf(day)} />}
+      {!prayers.disabled && (
+        <ExemptDetailsRow day={prayerDay} onPress={() => showDetailsOf(prayerDay)} />
+      )}
       {question && <QuestionDialog {...question} onClose={closeQuestion} />}
       {detailsDay && <LiveExemptDetails day={detailsDay} onClose={() => showDetailsOf(null)} />}
     </>

@@ -25,8 +25,9 @@ const yesOrNo = (onYes, onNo) => [
 /**
  * What the "Özel hâl" switch does on a day, and the questions that come with it.
  * @param {Day} day
+ * @param {Day} fastDay Before sahur, the day before.
  */
-export function useExemption(day) {
+export function useExemption(day, fastDay) {
   const { setExempt, setExemptDetails, setFast, confirmChange } = useActions();
   const getState = useGetState();
   const [question, ask] = useState(/** @type {Question | null} */ (null));
@@ -79,14 +80,14 @@ export function useExemption(day) {
 
       /** @param {FastStatus | null} status */
       onFast(status) {
-        const { exempt, exemptFromFast } = entry();
-        if (!mayBeVoided(status, exemptFromFast)) return setFast(day, status);
+        const { exempt, exemptFromFast } = selectEntry(getState(), fastDay);
+        if (!mayBeVoided(status, exemptFromFast)) return setFast(fastDay, status);
         function keep() {
-          if (!exempt) setExemptDetails(day, { ended: 'night' });
-          setFast(day, status);
+          if (!exempt) setExemptDetails(fastDay, { ended: 'night' });
+          setFast(fastDay, status);
         }
         const words = exempt ? exemptText.fastCompleted : exemptText.endedBeforeImsak;
-        ask({ ...words, answers: yesOrNo(keep, () => setFast(day, 'excused')) });
+        ask({ ...words, answers: yesOrNo(keep, () => setFast(fastDay, 'excused')) });
       },
 
       /** @param {Day} prayedDay Before dawn, it can be the day before. */
@@ -101,7 +102,7 @@ export function useExemption(day) {
         ask({ ...exemptText.hasEnded(day, carriedAfter()), answers });
       },
     };
-  }, [day, getState, setExempt, setExemptDetails, setFast, confirmChange]);
+  }, [day, fastDay, getState, setExempt, setExemptDetails, setFast, confirmChange]);
 
   return { ...handlers, question, closeQuestion: () => ask(null), detailsDay, showDetailsOf };
 }

@@ -1,9 +1,9 @@
 import { offersCuma, SUNNAH_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
-import { prayerTimes } from '@ibadet/core/domain/prayer/prayerTimes.js';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
-import { selectProvince, selectSettings } from '../../store/subjects/settings.js';
+import { selectSettings } from '../../store/subjects/settings.js';
+import { selectTimes } from '../../store/subjects/times.js';
 import { prayerText } from '../../strings/prayers.js';
 
 /**
@@ -21,7 +21,7 @@ export function usePrayerDay(day, onDuePrayed) {
   const entry = useSelect((state) => selectEntry(state, day));
   const isAhead = day > useToday();
   const { gender } = useSelect(selectSettings);
-  const province = useSelect(selectProvince);
+  const times = useSelect((state) => selectTimes(state, day));
 
   const getState = useGetState();
 
@@ -34,7 +34,7 @@ export function usePrayerDay(day, onDuePrayed) {
 
   return {
     entry,
-    times: useMemo(() => province && prayerTimes(day, province), [day, province]),
+    times,
     withCuma: offersCuma(day, gender),
     disabled: isAhead || entry.unreadable,
     onTick: useCallback(

@@ -1,12 +1,12 @@
-import { TURKEY_OFFSET } from '@ibadet/core/domain/calendar/days.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectProvince } from '../../store/subjects/settings.js';
-import { dayText } from '../../strings/day.js';
+import { selectPlace } from '../../store/subjects/place.js';
+import { selectKeepsPlaceTime } from '../../store/subjects/times.js';
+import { placeText } from '../../strings/places.js';
 
-/** Names the province whose prayer times are shown, if any are. */
+/** Names the place whose times are shown, if any are, and its clock if that is not the device's. */
 export function useTimesPlace() {
-  const province = useSelect(selectProvince);
-  const isInTurkeyTime = useSelect((state) => state.utcOffset === TURKEY_OFFSET);
-  if (!province) return undefined;
-  return isInTurkeyTime ? province.name : dayText.inTurkeyTime(province.name);
+  const place = useSelect(selectPlace);
+  const keepsItsTime = useSelect(selectKeepsPlaceTime);
+  if (!place) return undefined;
+  return keepsItsTime ? place.name : placeText.onClockOf(place);
 }

@@ -11,6 +11,7 @@ import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Row } from '../../components/ui/Row.js';
 import { Swipeable } from '../../components/ui/Swipeable.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
+import { selectPlace } from '../../store/subjects/place.js';
 import { selectNeedsGuide, selectSettings } from '../../store/subjects/settings.js';
 import { common } from '../../strings/common.js';
 import { dayText } from '../../strings/day.js';
@@ -30,7 +31,10 @@ export function GuideScreen({ navigation }) {
   const settings = useSelect(selectSettings);
   const [step, setStep] = useState(0);
   const [gender, setGender] = useState(settings.gender);
-  const [city, setCity] = useState(settings.city);
+  const [{ city, place }, setWhere] = useState({
+    city: settings.city,
+    place: useSelect(selectPlace),
+  });
   const [triedToStart, setTriedToStart] = useState(false);
   const [isClockWrong, setClockWrong] = useState(false);
   const today = useToday();
@@ -46,7 +50,7 @@ export function GuideScreen({ navigation }) {
 
   function start() {
     if (!gender) return setTriedToStart(true);
-    if (!finishGuide(gender, city)) return setClockWrong(true);
+    if (!finishGuide(gender, city, place)) return setClockWrong(true);
     // On first launch the routes change by themselves.
     if (!isFirstLaunch) navigation.popTo('Tabs', { screen: 'Today' });
   }
@@ -100,7 +104,8 @@ export function GuideScreen({ navigation }) {
                 city={city}
                 genderError={triedToStart && !gender ? profileText.genderMissing : undefined}
                 onGender={setGender}
-                onCity={setCity}
+                place={place}
+                onPlace={(chosen, at) => setWhere({ city: chosen, place: at })}
               />
             </Card>
           </GuidePage>

@@ -1,41 +1,51 @@
-import { useDeferredValue } from 'react';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
 import { ProgressNote } from '../../components/frame/ProgressNote.js';
+import { AlertBanner } from '../../components/ui/AlertBanner.js';
+import { lastTapDepth } from '../../components/ui/doubleTaps.js';
 import { Toast } from '../../components/ui/Toast.js';
-import { useActions, useSelect } from '../../store/hooks.js';
-import { common } from '../../strings/common.js';
-import { problemText } from '../../strings/problems.js';
-import { SyncMessages } from '../account/SyncMessages.js';
-import { PartialAlert } from './PartialAlert.js';
-import { StorageAlerts } from './StorageAlerts.js';
+import { SyncQuestions } from '../account/SyncQuestions.js';
+import { useAlerts } from './useAlerts.js';
+import { usePassingMessage } from './usePassingMessage.js';
+import { useProgress } from './useProgress.js';
 
-/** What lies over the foot of every screen. */
+/** A message at the foot, above the tab bar, would cover what was tapped this near the window's end. */
+const FOOT_DP = 220;
+
+/** @param {{ message: NonNullable<ReturnType<typeof usePassingMessage>>, isAtTop: boolean }} props */
+function PlacedToast({ message: { text, dismiss, undo, followUp, isError }, isAtTop }) {
+  const [wasTapLow] = useState(() => lastTapDepth() > Dimensions.get('window').height - FOOT_DP);
+  return (
+    wasTapLow === isAtTop && (
+      <Toast onDismiss={dismiss} onUndo={undo} {...{ followUp, isError }}>
+        {text}
+      </Toast>
+    )
+  );
+}
+
+/** The passing message, if this end of the screen is the one clear of what was just changed.
+ * @param {{ isAtTop?: boolean }} props */
+export function PassingMessage({ isAtTop = false }) {
+  const message = usePassingMessage();
+  return message && <PlacedToast key={message.text} {...{ message, isAtTop }} />;
+}
+
+/** What lies over the foot of every screen but Today. */
 export function Messages() {
-  const { dismissToast, dismissRefusal } = useActions();
-  // What a tap recorded is drawn first, and its toast just after.
-  const toast = useDeferredValue(useSelect(({ toast }) => (toast?.awaitedSave ? null : toast)));
-  const progress = useSelect((state) => state.progress);
-  const editRefused = useSelect((state) => state.editRefused);
+  const progress = useProgress();
+  const { alerts, dialog } = useAlerts();
   return (
     <>
-      {progress !== null && <ProgressNote label={common.saving} share={progress} />}
-      {toast && (
-        <Toast
-          onDismiss={dismissToast}
-          onUndo={toast.undo}
-          followUp={toast.followUp}
-          isError={toast.isError}
-        >
-          {toast.text}
-        </Toast>
-      )}
-      {editRefused && (
-        <Toast isError onDismiss={dismissRefusal}>
-          {problemText.editRefused[editRefused]}
-        </Toast>
-      )}
-      <PartialAlert />
-      <SyncMessages />
-      <StorageAlerts />
+      {progress && <ProgressNote {...progress} />}
+      <PassingMessage />
+      {alerts.map(({ text, action }, place) => (
+        <AlertBanner key={place} action={action}>
+          {text}
+        </AlertBanner>
+      ))}
+      {dialog}
+      <SyncQuestions />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { Text } from '../../components/ui/Text.js';
 import { useActions, useSelect } from '../../store/hooks.js';
+import { selectPlace } from '../../store/subjects/place.js';
 import { selectSettings, selectTheme } from '../../store/subjects/settings.js';
 import { privacyText } from '../../strings/privacy.js';
 import { reminderText } from '../../strings/reminders.js';
@@ -23,6 +24,7 @@ const THEME_CHOICES = THEMES.map((value) => ({ value, label: settingsText.themes
 export function SettingsScreen({ navigation }) {
   const actions = useActions();
   const { gender, city } = useSelect(selectSettings);
+  const place = useSelect(selectPlace);
   const theme = useSelect(selectTheme);
 
   return (
@@ -36,7 +38,8 @@ export function SettingsScreen({ navigation }) {
           gender={gender}
           city={city}
           onGender={actions.setGender}
-          onCity={actions.setCity}
+          place={place}
+          onPlace={actions.setCity}
         />
         <ChoiceField
           label={settingsText.theme}

@@ -17,6 +17,7 @@ import { Text } from '../../components/ui/Text.js';
 import { useSelect } from '../../store/hooks.js';
 import { selectDebtInput } from '../../store/subjects/debts.js';
 import { selectSettings } from '../../store/subjects/settings.js';
+import { selectLivedDay } from '../../store/subjects/times.js';
 import { calendarText } from '../../strings/calendar.js';
 import { formatCount, formatPercent } from '../../strings/numbers.js';
 import { statsText } from '../../strings/stats.js';
@@ -28,7 +29,7 @@ export function StatsScreen({ navigation }) {
   const { gender } = useSelect(selectSettings);
   const [year, turnTo] = useTurnedPeriod(yearOf(input.today));
   const { matrix, farz, vitir, fridays, sunnahs, makeUps } = prayerYear(year, input);
-  const streaks = countStreaks(input);
+  const streaks = countStreaks({ ...input, today: useSelect(selectLivedDay) });
 
   /** @type {[string, string][]} */
   const totals = [

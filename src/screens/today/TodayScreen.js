@@ -1,23 +1,28 @@
-import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { isKandil, namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
-import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
+import { useState } from 'react';
+import { TodayPanel } from '../../components/day/TodayPanel.js';
 import { DebtBadge } from '../../components/debt/DebtBadge.js';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
+import { DropsPressContext } from '../../components/ui/Touchable.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectDebts, selectPrayersOwed } from '../../store/subjects/debts.js';
-import { selectIsBeforeDawn } from '../../store/subjects/prayers.js';
+import { selectPlace } from '../../store/subjects/place.js';
 import { selectSettings } from '../../store/subjects/settings.js';
+import { selectFastDay, selectKeepsPlaceTime, selectLivedDay } from '../../store/subjects/times.js';
 import { common } from '../../strings/common.js';
 import { formatDayWithWeekday, formatHijri } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
 import { announceNames } from '../../strings/namedDays.js';
 import { LiveDayEditor } from '../day/LiveDayEditor.js';
-import { useTimesPlace } from '../day/useTimesPlace.js';
+import { PlaceDialog } from '../place/PlaceDialog.js';
 import { ClockNotices } from './ClockNotices.js';
+import { LiveCountdown } from './LiveCountdown.js';
+import { TodayQuestion } from './TodayQuestion.js';
+import { useQuestion } from './useQuestion.js';
 
 /** Subscribes by itself, so that a make-up or a past day's tick does not repaint Today.
  * @param {{ onPress: () => void }} props */
@@ -30,10 +35,15 @@ export function TodayScreen({ navigation }) {
   const today = useToday();
   const { readClock } = useActions();
   const calendar = useSelect(selectCalendar);
-  const isNightStill = useSelect(selectIsBeforeDawn);
+  const prayerDay = useSelect(selectLivedDay);
+  const fastDay = useSelect(selectFastDay);
   const { trackingStart } = useSelect(selectSettings);
   const fastsOwed = useSelect((state) => selectDebts(state).fast.owed);
-  const place = useTimesPlace();
+  const place = useSelect(selectPlace);
+  const keepsPlaceTime = useSelect(selectKeepsPlaceTime);
+  const { question, guards } = useQuestion();
+  const [isChoosingPlace, setChoosingPlace] = useState(false);
+  const choosePlace = () => setChoosingPlace(true);
   const hijri = toHijri(today, calendar);
 
   if (!hijri) {
@@ -48,7 +58,7 @@ export function TodayScreen({ navigation }) {
   }
 
   // A blessed night lasts until dawn.
-  const lastEvening = isNightStill ? namesOf(addDays(today, -1), calendar).filter(isKandil) : [];
+  const lastEvening = prayerDay < today ? namesOf(prayerDay, calendar).filter(isKandil) : [];
 
   return (
     <ScreenFrame
@@ -56,30 +66,35 @@ export function TodayScreen({ navigation }) {
       onMenu={navigation.openDrawer}
       action={<LiveDebtBadge onPress={() => navigation.navigate('Debt')} />}
     >
-      <PeriodPanel
+      <TodayPanel
         gregorian={formatDayWithWeekday(today)}
         hijri={formatHijri(hijri)}
         occasion={announceNames([...lastEvening, ...namesOf(today, calendar)])}
         place={place}
-        action={{
-          spoken: dayText.openCalendar,
-          onPress: () => navigation.navigate('Calendar', {}),
-        }}
+        isOnOtherClock={!keepsPlaceTime}
+        countdown={<LiveCountdown onPress={() => navigation.navigate('Timetable')} />}
+        onOpenCalendar={() => navigation.navigate('Calendar', {})}
+        onChoosePlace={choosePlace}
       />
-      <ClockNotices
-        onOpenDay={(day) => navigation.navigate('Day', { day })}
-        onOpenSettings={() => navigation.navigate('Settings')}
-      />
-      <LiveDayEditor
-        day={today}
-        hijri={hijri}
-        fastsOwed={fastsOwed}
-        withLastNight={isNightStill}
-        note={
-          trackingStart === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>
-        }
-        onOpenFasting={() => navigation.navigate('Fasting')}
-      />
+      <DropsPressContext value={guards.ofQuestion}>
+        {question && <TodayQuestion kind={question} onChoosePlace={choosePlace} />}
+        <ClockNotices
+          onOpenDay={(day) => navigation.navigate('Day', { day })}
+          onOpenSettings={() => navigation.navigate('Settings')}
+        />
+      </DropsPressContext>
+      <DropsPressContext value={guards.ofList}>
+        <LiveDayEditor
+          day={today}
+          {...{ prayerDay, fastDay, fastsOwed }}
+          note={
+            trackingStart === today &&
+            prayerDay === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>
+          }
+          onOpenFasting={() => navigation.navigate('Fasting')}
+        />
+      </DropsPressContext>
+      {isChoosingPlace && <PlaceDialog onClose={() => setChoosingPlace(false)} />}
     </ScreenFrame>
   );
 }

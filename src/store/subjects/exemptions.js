@@ -1,12 +1,12 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { NO_EXEMPT_RECORD, isCarriedOn } from '@ibadet/core/domain/exemption/exemptDays.js';
+import { isCarriedOn, NO_EXEMPT_RECORD } from '@ibadet/core/domain/exemption/exemptDays.js';
 import { dayPastLimit } from '@ibadet/core/domain/exemption/runs.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
 import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { restoreVoidedFast, voidFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { selectEntry } from '../journal.js';
 import { changeUndoably } from '../undo.js';
-import { selectIsBeforeDawn } from './prayers.js';
+import { selectIsBeforeDawn } from './times.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -43,17 +43,22 @@ export function exemptionActions(tools) {
   const entryOn = (day) => selectEntry(getState(), day);
 
   /**
-   * Today's begins a run, or takes up again one that was ended since last night.
+   * Today's begins a run, before imsak with last night's yatsı, or takes up again one that was ended since last night.
    * @param {Day} day
    * @returns {KeyEdit[]}
    */
   function turnOn(day) {
     if (day < getState().today) return [record(day, { marked: true, until: null })];
     const yesterday = addDays(day, -1);
-    const { run, exemptRecord } = entryOn(yesterday);
+    const { run, exemptRecord, exemptParts } = entryOn(yesterday);
     const reopened = { ends: false, until: null };
     if (run && exemptRecord?.ends && exemptRecord.until === 'yatsi' && day < dayPastLimit(run))
       return [record(yesterday, reopened), record(day, reopened)];
+    if (selectIsBeforeDawn(getState()) && !run && exemptParts === 0)
+      return [
+        record(yesterday, { ...reopened, begins: 'period', from: 'yatsi' }),
+        record(day, NO_EXEMPT_RECORD),
+      ];
     return [record(day, entryOn(day).run ? reopened : { ...reopened, begins: 'period' })];
   }
 
@@ -73,6 +78,13 @@ export function exemptionActions(tools) {
     if (!run) return cleared;
     if (run.first < day) {
       const isNight = day === state.today && selectIsBeforeDawn(state);
+      // Begun and ended in one night, it was a slip.
+      if (
+        isNight &&
+        run.first === addDays(day, -1) &&
+        entryOn(run.first).exemptRecord?.from === 'yatsi'
+      )
+        return [...cleared, record(run.first, NO_EXEMPT_RECORD)];
       return [...cleared, ...endRun(day, isNight ? 'night' : null)];
     }
     // Without its first day, the rest of the run still stands.

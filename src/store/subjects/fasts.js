@@ -1,12 +1,26 @@
-import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
-import { isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
+import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
+import { countedFast, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
+import { selectEntry } from '../journal.js';
 import { selectCalendar } from './calendar.js';
+import { selectFastDay, selectLivedDay } from './times.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
  * @import { FastStatus } from '@ibadet/core/domain/fasting/fasts.js'
  */
+
+/**
+ * Yesterday, if it is an unmarked day of Ramazan and Today's fast card has moved on to the coming day.
+ * @param {import('../createStore.js').State} state
+ */
+export function selectUnmarkedFastDay(state) {
+  const day = selectLivedDay(state);
+  const hijri = day !== selectFastDay(state) && toHijri(day, selectCalendar(state));
+  return hijri && hijri.month === RAMAZAN && !countedFast(selectEntry(state, day), hijri)
+    ? day
+    : null;
+}
 
 /** @param {import('../createStore.js').Tools} tools */
 export function fastActions({ getState, changeDay }) {

@@ -1,20 +1,13 @@
 import { ALL_PARTS, offersCuma, partsToAdd, withPart } from '@ibadet/core/domain/prayer/prayers.js';
-import { currentTime, isBeforeDawn } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { selectEntry } from '../journal.js';
-import { selectProvince, selectSettings } from './settings.js';
+import { selectSettings } from './settings.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
  * @import { Part, Ticks } from '@ibadet/core/domain/prayer/prayers.js'
- * @import { State, Tools } from '../createStore.js'
+ * @import { Tools } from '../createStore.js'
  */
-
-/** @param {State} state */
-export const selectIsBeforeDawn = (state) => isBeforeDawn(state, selectProvince(state));
-
-/** @param {State} state */
-export const selectCurrentTime = (state) => currentTime(state, selectProvince(state));
 
 /** @param {Tools} tools */
 export function prayerActions({ getState, changeDay, services }) {

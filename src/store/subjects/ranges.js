@@ -1,13 +1,14 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { findAbsence } from '@ibadet/core/domain/debt/absence.js';
 import { fillMonth, monthsOfFill } from '@ibadet/core/domain/entries/rangeFill.js';
-import { SETTINGS_KEY, monthKey } from '@ibadet/core/journal/keys.js';
+import { monthKey, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { writeEntries } from '@ibadet/core/journal/monthEntries.js';
 import { createSelector } from 'reselect';
 import { undoEditsOf } from '../undo.js';
 import { selectDebtInput } from './debts.js';
 import { selectSettings } from './settings.js';
+import { selectIsBeforeDawn } from './times.js';
 
 /**
  * @import { Fill, FillInput } from '@ibadet/core/domain/entries/rangeFill.js'
@@ -23,8 +24,10 @@ export const selectFillInput = createSelector(
   /** @returns {FillInput} */ (input, { gender }) => ({ ...input, gender }),
 );
 
-export const selectAbsence = createSelector([selectDebtInput, selectSettings], (input, settings) =>
-  findAbsence(input, settings.leftOwedUntil),
+/** It waits for imsak, since until then yesterday is still being prayed. */
+export const selectAbsence = createSelector(
+  [selectDebtInput, selectSettings, selectIsBeforeDawn],
+  (input, settings, isNight) => (isNight ? null : findAbsence(input, settings.leftOwedUntil)),
 );
 
 /** @param {Tools} tools */

@@ -12,7 +12,9 @@ import {
 } from '@ibadet/core/journal/kinds/reminders.js';
 import { pageSelector, selectMarkedJournal } from '../journal.js';
 import { selectCalendar } from './calendar.js';
-import { selectOpenOffers, selectProvince, selectSettings } from './settings.js';
+import { selectMayHaveTravelled } from './place.js';
+import { selectOpenOffers, selectSettings } from './settings.js';
+import { selectTimetable } from './times.js';
 
 /**
  * @import { PlanInput } from '@ibadet/core/domain/reminders/plan.js'
@@ -40,7 +42,7 @@ export function planInputOf(state, clock) {
     settings: selectReminderSettings(state),
     trackingStart,
     gender,
-    province: selectProvince(state),
+    timetable: selectMayHaveTravelled(state) ? null : selectTimetable(state),
     now: clock.now(),
     offsetAt: clock.offsetAt,
   };

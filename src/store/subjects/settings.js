@@ -1,5 +1,4 @@
 import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
-import { provinceOf } from '@ibadet/core/domain/prayer/provinces.js';
 import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import {
   DEVICE_ID_LENGTH,
@@ -9,9 +8,11 @@ import {
   markGuideDone,
   readDevice,
 } from '@ibadet/core/journal/kinds/device.js';
+import { readChosenPlace } from '@ibadet/core/journal/kinds/place.js';
 import { beginJournal, editSetting, readSettings } from '@ibadet/core/journal/kinds/settings.js';
 import { pageSelector } from '../journal.js';
 import { selectCalendar } from './calendar.js';
+import { setPlace } from './place.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -21,10 +22,9 @@ import { selectCalendar } from './calendar.js';
 
 export const selectSettings = pageSelector(SETTINGS_KEY, readSettings);
 
-const selectDevice = pageSelector(DEVICE_KEY, readDevice);
+const selectChosenPlace = pageSelector(SETTINGS_KEY, readChosenPlace);
 
-/** @param {State} state */
-export const selectProvince = (state) => provinceOf(selectSettings(state).city);
+const selectDevice = pageSelector(DEVICE_KEY, readDevice);
 
 /** @param {State} state */
 export const selectTheme = (state) => selectDevice(state).theme;
@@ -36,7 +36,17 @@ export const selectDeviceId = (state) =>
 /** @param {State} state */
 export const selectOpenOffers = (state) => selectDevice(state).openOffers;
 
-/** Finishing the guide writes two keys, so it shows until both are stored. If either exists but
+/**
+ * For a journal of release 0.2.0, which could name only a province or "Yurt dışı".
+ * @param {State} state
+ */
+export const selectOffersPlace = (state) =>
+  selectOpenOffers(state).includes('place') &&
+  selectSettings(state).city !== null &&
+  !selectChosenPlace(state);
+
+/**
+ * Finishing the guide writes two keys, so it shows until both are stored. If either exists but
  * cannot be read, this is no first launch.
  * @param {State} state */
 export function selectNeedsGuide(state) {
@@ -64,16 +74,14 @@ export function skipAnsweredGuide({ getState, change }) {
 }
 
 /** @param {Tools} tools */
-export function settingsActions({ getState, change, readClock, persistence, services }) {
+export function settingsActions(tools) {
+  const { getState, change, readClock, persistence, services } = tools;
+
   /** @param {Gender} gender */
   const setGender = (gender) => change(SETTINGS_KEY, editSetting('gender', gender));
 
-  /** @param {string | null} city */
-  const setCity = (city) => change(SETTINGS_KEY, editSetting('city', city));
-
   return {
     setGender,
-    setCity,
 
     /**
      * @param {Day} day
@@ -91,14 +99,16 @@ export function settingsActions({ getState, change, readClock, persistence, serv
     /**
      * @param {Gender} gender
      * @param {string | null} city
+     * @param {import('@ibadet/core/domain/places/places.js').Place | null} [place]
      * @returns {boolean} false, with nothing stored, if the device's date cannot be right
      */
-    finishGuide(gender, city) {
+    finishGuide(gender, city, place) {
       const today = readClock();
       const isNew = !selectSettings(getState()).trackingStart;
       if (isNew && !isPlausibleToday(today, selectCalendar(getState()))) return false;
       setGender(gender);
-      setCity(city);
+      setPlace(tools, city, place);
+      change(DEVICE_KEY, markAnswered('place'));
       if (isNew) change(SETTINGS_KEY, beginJournal(services.makeId(), today));
       change(DEVICE_KEY, markGuideDone);
       return true;

@@ -8,7 +8,7 @@ import {
 } from '@ibadet/core/domain/calendar/hijri.js';
 import { namedDaysIn, namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
 import { TABLE_CALENDARS } from '@ibadet/core/domain/calendar/tables.js';
-import { PROVINCES } from '@ibadet/core/domain/prayer/provinces.js';
+import { PROVINCES } from '@ibadet/core/domain/places/provinces.js';
 import { formatDayWithWeekday, formatHijri, formatHijriSpan } from '../../../src/strings/dates.js';
 import { announceNames } from '../../../src/strings/namedDays.js';
 import { formatCount } from '../../../src/strings/numbers.js';

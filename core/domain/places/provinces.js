@@ -83,13 +83,3 @@ export const PROVINCES = [
   { plate: '66', name: 'Yozgat', latitude: 39.82, longitude: 34.8044 },
   { plate: '67', name: 'Zonguldak', latitude: 41.4514, longitude: 31.7931 },
 ];
-
-export const ABROAD = 'abroad';
-
-/** @typedef {(typeof PROVINCES)[number]} Province */
-
-/**
- * @param {string | null} city
- * @returns {Province | null} null abroad, or with no city chosen
- */
-export const provinceOf = (city) => PROVINCES.find(({ plate }) => plate === city) ?? null;

@@ -1,0 +1,69 @@
+import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
+import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useSelect, useSyncStatus } from '../../store/hooks.js';
+import { selectLapsedRun } from '../../store/journal.js';
+import { selectAccount } from '../../store/subjects/account.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
+import { selectIsPartial } from '../../store/subjects/partial.js';
+import { selectMayHaveTravelled } from '../../store/subjects/place.js';
+import { selectAbsence } from '../../store/subjects/ranges.js';
+import { selectFastDay, selectLivedDay } from '../../store/subjects/times.js';
+
+/**
+ * @import { State } from '../../store/createStore.js'
+ * @typedef {'travel' | 'lapsedRun' | 'absence'} QuestionKind
+ */
+
+/** A tap this soon after the list has moved was aimed at what was there before. */
+const SETTLE_MS = 450;
+
+/**
+ * @param {State} state
+ * @param {string | null} pulledOn
+ * @returns {QuestionKind | null}
+ */
+function firstQuestion(state, pulledOn) {
+  if (selectMayHaveTravelled(state)) return 'travel';
+  // Days that a restore or another phone has yet to bring would pass for an absence.
+  const awaitsPull = isSignedIn(selectAccount(state)) && pulledOn !== state.today;
+  if (awaitsPull || selectIsPartial(state) || state.progress !== null) return null;
+  if (!isPlausibleToday(state.today, selectCalendar(state))) return null;
+  if (selectLapsedRun(state)) return 'lapsedRun';
+  return selectAbsence(state) ? 'absence' : null;
+}
+
+/**
+ * Today's question, which moves the list. So one appears only before the first tap of a visit or of a day.
+ * The two guards drop the taps that come just after the list has moved or changed its day.
+ */
+export function useQuestion() {
+  const pulledOn = useSyncStatus((status) => status.pulledOn);
+  const pending = useSelect((state) => firstQuestion(state, pulledOn));
+  const days = useSelect((state) =>
+    [state.today, selectLivedDay(state), selectFastDay(state)].join(),
+  );
+  const visit = [days, useSelect((state) => state.returns), useIsFocused()].join();
+  const [tappedOn, setTappedOn] = useState('');
+  const [question, setQuestion] = useState(pending);
+  if (pending !== question && (question !== null || tappedOn !== visit)) setQuestion(pending);
+
+  const layout = `${days} ${question}`;
+  const latest = useRef({ layout, visit, movedAt: -Infinity });
+  useLayoutEffect(() => {
+    const movedAt = layout === latest.current.layout ? latest.current.movedAt : performance.now();
+    latest.current = { layout, visit, movedAt };
+  }, [layout, visit]);
+
+  const [guards] = useState(() => {
+    const ofQuestion = () => performance.now() - latest.current.movedAt < SETTLE_MS;
+    function ofList() {
+      if (ofQuestion()) return true;
+      setTappedOn(latest.current.visit);
+      return false;
+    }
+    return { ofQuestion, ofList };
+  });
+  return { question, guards };
+}
