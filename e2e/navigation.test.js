@@ -146,7 +146,7 @@ test('Fasting reaches any month, and its shortcuts scroll to what they show', as
 
 test('Today’s date opens this month, and the calendar jumps to any other', async () => {
   const page = await open('/', { time: '2027-01-22T13:00' });
-  await tap(page, 'button', '22 Ocak 2027, Cuma, 14 Şaban 1448, İstanbul, Bu gece Berat Kandili');
+  await tap(page, 'button', '22 Ocak 2027, Cuma, 14 Şaban 1448, Bu gece Berat Kandili');
   await isAt(page, '/takvim');
   await sees(page, 'button', '4 Ocak 2027, 26 Recep 1448, 0/5 vakit, Miraç Kandili');
   await tap(page, 'button', 'Ocak 2027');

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { serve } from '../tests/support/browser.js';
-import { open, sees, server, tap } from './support.js';
+import { control, open, sees, server, tap } from './support.js';
 
 async function openStored(origin) {
   const page = await open('/', { origin, serviceWorkers: 'allow' });
@@ -26,6 +26,17 @@ test('once visited, every screen opens with the server gone', async () => {
     assert.equal(await page.getByText('Bu bölüm yüklenemedi').count(), 0, path);
   }
   await sees(page, 'checkbox', 'Sabah farz', { checked: true });
+});
+
+test('a district and a city abroad can be chosen with the server gone', async () => {
+  const host = await serve();
+  const page = await openStored(host.origin).finally(host.close);
+  await tap(page, 'button', 'Yer');
+  await control(page, 'combobox', 'İlçe').selectOption('Silivri');
+  await control(page, 'combobox', 'Şehir').selectOption('Yurt dışı');
+  await control(page, 'textbox', 'Şehir ara').fill('koln');
+  await tap(page, 'button', 'Köln, Almanya');
+  await sees(page, 'button', 'Yer, Köln');
 });
 
 test('the browser finds nothing against installing it', async () => {

@@ -23,6 +23,7 @@ test('midnight passes while the app is open, and yatsı goes to yesterday', asyn
   await page.clock.fastForward('32:00');
   await seesText(page, '6 Ocak 2027, Çarşamba');
   await sees(page, 'button', 'Kaza borcu: 6');
+  await passTime(page, BREATH_MS);
   await tap(page, 'checkbox', 'Yatsı farz');
   await tap(page, 'checkbox', 'Vitir namazı');
   await sees(page, 'button', 'Kaza borcu: 4');

@@ -14,7 +14,7 @@ const SHOTS = [
   ['/istatistik', 'light'],
   ['/zekat', 'dark'],
   ['/oruc', 'dark'],
-  ['/bildirimler', 'dark'],
+  ['/vakitler', 'dark'],
   ['/ayarlar', 'dark'],
 ];
 

@@ -143,7 +143,10 @@ test('someone who never signs in fetches nothing of Firebase, and sends nothing'
 test('offline edits of one day on both phones both survive', async () => {
   const email = newEmail();
   const phones = [await firstPhone(email), await secondPhone(email)];
-  await tap(phones[0], 'button', 'Geri');
+  // With no service worker here, Settings must have fetched its districts beforehand.
+  await openFromMenu(phones[1], 'Ayarlar');
+  await phones[1].getByRole('option', { name: 'Kadıköy' }).waitFor({ state: 'attached' });
+  for (const page of phones) await tap(page, 'button', 'Geri');
   for (const [place, page] of phones.entries()) {
     await page.context().setOffline(true);
     await tap(page, 'checkbox', ['Yatsı farz', 'Vitir namazı'][place]);

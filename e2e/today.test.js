@@ -137,7 +137,7 @@ test('a district is chosen in Settings, with no list fetched before, and its mon
   await seesText(page, /İmsak\s05:59\s+İftar\s18:46/);
   await tap(page, 'button', 'Sıradaki vakit');
   await isStill(page);
-  const { y } = await page.locator('[aria-current=date]').boundingBox();
+  const { y } = await page.locator('[role=group][aria-current=date]').boundingBox();
   assert.ok(y > 200 && y < 760, `today's row is at ${y}`);
 });
 

@@ -11,7 +11,7 @@ export const privacyText = {
     ],
     [
       'Giriş yaparsanız',
-      'Namaz, kaza, oruç, özel hâl ve zekât kayıtlarınız ile cinsiyet, şehir ve hatırlatma ayarlarınız uygulamanın sunucusunda, bir hesap numarası altında, şifrelenerek saklanır. Diğer kullanıcılar bunları göremez. Anahtar sunucuda olduğundan kayıtlar uçtan uca şifreli değildir; sunucuyu işleten teknik olarak erişebilir. Birden çok cihazınız olup olmadığını bilmek için son cihazınızın rastgele numarası ve son eşitleme zamanları da tutulur.',
+      'Namaz, kaza, oruç, özel hâl ve zekât kayıtlarınız ile cinsiyet, seçtiğiniz yer ve hatırlatma ayarlarınız uygulamanın sunucusunda, bir hesap numarası altında, şifrelenerek saklanır. Diğer kullanıcılar bunları göremez. Anahtar sunucuda olduğundan kayıtlar uçtan uca şifreli değildir; sunucuyu işleten teknik olarak erişebilir. Birden çok cihazınız olup olmadığını bilmek için son cihazınızın rastgele numarası ve son eşitleme zamanları da tutulur.',
     ],
     [
       'Ortak cihaz',

@@ -49,6 +49,6 @@ export const settingsText = {
     body: 'Yazdığınız takip başlangıcı kaydedilmedi. Çıkarsanız eski tarih geçerli kalır.',
   },
   credits:
-    'Koordinatlar: GeoNames (CC BY 4.0). Saat dilimleri: timezone-boundary-builder, © OpenStreetMap katkıcıları (ODbL).',
+    'Koordinatlar: GeoNames (CC BY 4.0). Saat dilimleri: © OpenStreetMap katkıcıları (ODbL).',
   openGuide: 'Rehberi aç',
 };

@@ -76,7 +76,7 @@ test('the tracking start can be picked, and leaving it unsaved asks first', asyn
 test('the guide says why it asks for the city, and waits for a believable date', async () => {
   const { clock } = await openApp({ storage: memoryStorage(), today: '2001-01-01' });
   await press('button', 'Atla');
-  expect(screen.getByText(/^Namaz vakitleri bu şehre göre/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Namaz vakitleri bu yere göre/)).toBeOnTheScreen();
   await press('radio', 'Erkek');
   await press('button', 'Başla');
   expect(screen.getByRole('alert')).toHaveTextContent(/1 Ocak 2001 görünüyor/);

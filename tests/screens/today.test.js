@@ -273,7 +273,7 @@ test.each([null, 'kept', 'missed'])(
   'a double tap on "Tuttum" leaves it marked, over the mark %s',
   async (before) => {
     await openApp({ prepare: (journal) => journal.setFast('2027-01-05', before) });
-    const start = Date.now();
+    const start = 10_000 * (1 + [null, 'kept', 'missed'].indexOf(before));
     for (const timeStamp of [start, start + 200]) {
       fireEvent.press(control('radio', 'Tuttum'), {
         nativeEvent: { pageX: 50, pageY: 700 },

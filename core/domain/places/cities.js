@@ -47,7 +47,7 @@ export function readCities() {
       longitude: Number(longitude),
       zone,
     };
-    return { place, names: [folded[0], ...folded.slice(3)], country };
+    return { place, names: [folded[0], ...folded.slice(3)].map((words) => words.trim()), country };
   });
 }
 

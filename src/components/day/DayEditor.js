@@ -28,8 +28,8 @@ import { TickAllButton } from './TickAllButton.js';
  * @property {() => void} onTickAll
  */
 
-/** At sahur it is a day ahead of the prayers.
- * @typedef {Pick<PrayerDay, 'entry' | 'times' | 'disabled'> & { hijri: import('@ibadet/core/domain/calendar/hijri.js').HijriDate, name?: string }} FastDay */
+/** At sahur it is a day ahead of the prayers, and then lies outside their heading.
+ * @typedef {Pick<PrayerDay, 'entry' | 'times' | 'disabled'> & { hijri: import('@ibadet/core/domain/calendar/hijri.js').HijriDate, name?: string, isAhead: boolean }} FastDay */
 
 /**
  * One day's controls, the same on Today and in the day editor.
@@ -82,6 +82,7 @@ export function DayEditor({
   return (
     <View style={styles.cards}>
       {closedNote}
+      {fastsFirst && fastDay.isAhead && fast}
       {nightHeading && (
         <View style={styles.night}>
           <Icon name="weather-night" size={18} tone="gold" />
@@ -96,7 +97,7 @@ export function DayEditor({
           </Text>
         </View>
       )}
-      {fastsFirst && fast}
+      {fastsFirst && !fastDay.isAhead && fast}
       <Row style={styles.head}>
         {!closedNote && (
           <TickAllButton

@@ -1,4 +1,4 @@
-import { OGLE_INSTEAD_OF_CUMA, isTicked, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
+import { isTicked, OGLE_INSTEAD_OF_CUMA, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
 import { exemptText } from '../../strings/exemption.js';
 import { prayerText } from '../../strings/prayers.js';
@@ -75,7 +75,7 @@ const useStyles = themedStyles((palette) => ({
   toggles: {
     flexGrow: 8,
     flexShrink: 1,
-    flexBasis: 202 * TEXT_SCALE,
+    flexBasis: 200 * TEXT_SCALE,
     gap: 4,
     alignItems: 'stretch',
   },

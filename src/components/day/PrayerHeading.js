@@ -58,6 +58,7 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
               <Text
                 variant={time === 'sabah' ? 'smallLabel' : 'label'}
                 tone={isCurrent ? 'gold' : 'primary'}
+                style={time === 'sabah' && styles.tight}
               >
                 {place > 0 && '–'}
                 {formatTime(times[moment])}
@@ -72,11 +73,12 @@ export const PrayerHeading = memo(function PrayerHeading(/** @type {HeadingProps
 
 const useStyles = themedStyles((palette) => ({
   heading: {
-    minWidth: 74 * TEXT_SCALE,
+    minWidth: 76 * TEXT_SCALE,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  tight: { letterSpacing: -0.5 },
   times: { flexDirection: 'row' },
   title: { flexShrink: 1, textAlign: 'center' },
   bar: {

@@ -6,6 +6,7 @@ import { TEXT_SCALE, TOUCH_SIZE } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Panel } from '../ui/Panel.js';
 import { Row } from '../ui/Row.js';
+import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -80,12 +81,8 @@ export function TodayPanel({
 export function Countdown({ next, iftar, onPress }) {
   const spoken = [timesText.spokenNext(next), iftar && timesText.countdown(iftar)];
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.countdown}
-    >
-      <View style={styles.waits}>
+    <View style={styles.countdown}>
+      <View aria-hidden style={styles.waits}>
         <Text variant="heading" tone="goldOnPanel">
           {timesText.countdown(iftar ?? next)}{' '}
         </Text>
@@ -96,7 +93,8 @@ export function Countdown({ next, iftar, onPress }) {
         )}
       </View>
       <Icon name="chevron-right" size={20} tone="goldOnPanel" />
-    </Touchable>
+      <TapCover aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} />
+    </View>
   );
 }
 

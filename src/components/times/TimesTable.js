@@ -19,13 +19,13 @@ export function TimesHead({ isImsakiye }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.row}>
-      {[timesText.day, ...namesOf(isImsakiye)].map((name, place) => (
-        <Text
-          key={name}
-          variant="tiny"
-          tone="onSurfaceVariant"
-          style={place === 0 ? styles.day : styles.cell}
-        >
+      {FITS_ONE_LINE && (
+        <Text variant="tiny" tone="onSurfaceVariant" style={styles.day}>
+          {timesText.day}
+        </Text>
+      )}
+      {namesOf(isImsakiye).map((name) => (
+        <Text key={name} variant="tiny" tone="onSurfaceVariant" style={styles.cell}>
           {name}
         </Text>
       ))}

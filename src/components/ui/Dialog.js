@@ -5,8 +5,9 @@ import { Text } from './Text.js';
 import { LayerContext } from './Touchable.js';
 
 /** Built on `Modal`, which holds the keyboard's focus where Paper's dialog does not.
- * @param {{ title: string, onClose: () => void, children: import('react').ReactNode }} props */
-export function Dialog({ title, onClose, children }) {
+ * @param {{ title: string, onClose: () => void, isAtTop?: boolean, children: import('react').ReactNode }} props
+ *   `isAtTop` keeps its first controls still while it grows. */
+export function Dialog({ title, onClose, isAtTop, children }) {
   const styles = useStyles();
   return (
     <Modal
@@ -17,7 +18,10 @@ export function Dialog({ title, onClose, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={[styles.centre, isAtTop && styles.atTop]}
+          keyboardShouldPersistTaps="handled"
+        >
           <Surface elevation={3} style={styles.dialog}>
             <Text role="heading" aria-level={2} variant="title">
               {title}
@@ -39,6 +43,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 20,
     paddingVertical: 56,
   },
+  atTop: { justifyContent: 'flex-start' },
   dialog: {
     width: '100%',
     maxWidth: 400,

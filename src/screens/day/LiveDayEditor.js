@@ -47,7 +47,12 @@ export function LiveDayEditor({
       <DayEditor
         {...passed}
         {...{ prayers, currentTime, isExempt, onFast, onExempt }}
-        fastDay={{ ...fasting, hijri, name: isNight ? formatDayOfYear(fastDay) : undefined }}
+        fastDay={{
+          ...fasting,
+          hijri,
+          isAhead: fastDay > prayerDay,
+          name: isNight ? formatDayOfYear(fastDay) : undefined,
+        }}
         nightHeading={isNight ? dayText.lastNight(prayerDay) : undefined}
         offersExempt={gender === 'female'}
         closedNote={

@@ -21,7 +21,7 @@ export function PlaceDialog({ onClose }) {
   const [recent] = useState(useSelect(selectDevicePlaces).recent);
 
   return (
-    <Dialog title={placeText.title} onClose={onClose}>
+    <Dialog isAtTop title={placeText.title} onClose={onClose}>
       {recent.length > 0 && (
         <Field label={placeText.recent}>
           <PlaceButtons

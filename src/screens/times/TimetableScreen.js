@@ -118,25 +118,22 @@ export function TimetableScreen({ navigation }) {
   const covered = monthsCovered(calendar);
   const qibla = place && qiblaFrom(place);
 
-  const head = (
-    <>
-      <PeriodPanel
-        gregorian={title}
-        hijri={subtitle}
-        place={placeName}
-        occasion={qibla === null ? undefined : timesText.qibla(qibla)}
-        stepper={{
-          previous: calendarText.previous,
-          next: calendarText.next,
-          canStep: (count) =>
-            !isImsakiye &&
-            addMonths(month, count) >= covered.first &&
-            addMonths(month, count) <= covered.last,
-          onStep: (count) => turnTo(addMonths(month, count)),
-        }}
-      />
-      <TimesHead isImsakiye={isImsakiye} />
-    </>
+  const panel = (
+    <PeriodPanel
+      gregorian={title}
+      hijri={subtitle}
+      place={placeName}
+      occasion={qibla === null ? undefined : timesText.qibla(qibla)}
+      stepper={{
+        previous: calendarText.previous,
+        next: calendarText.next,
+        canStep: (count) =>
+          !isImsakiye &&
+          addMonths(month, count) >= covered.first &&
+          addMonths(month, count) <= covered.last,
+        onStep: (count) => turnTo(addMonths(month, count)),
+      }}
+    />
   );
 
   return (
@@ -158,9 +155,12 @@ export function TimetableScreen({ navigation }) {
         {place && timetable ? (
           (padding) => (
             <>
-              {FITS_ONE_LINE && <View style={styles.head}>{head}</View>}
+              <View style={styles.head}>
+                {FITS_ONE_LINE && panel}
+                <TimesHead isImsakiye={isImsakiye} />
+              </View>
               <ScrollView key={title} ref={scroller} tabIndex={0} contentContainerStyle={padding}>
-                {!FITS_ONE_LINE && head}
+                {!FITS_ONE_LINE && panel}
                 {rows.map(({ day, ...words }) => (
                   <TimesRow
                     key={day}

@@ -41,7 +41,7 @@ export function TodayScreen({ navigation }) {
   const fastsOwed = useSelect((state) => selectDebts(state).fast.owed);
   const place = useSelect(selectPlace);
   const keepsPlaceTime = useSelect(selectKeepsPlaceTime);
-  const { question, guards } = useQuestion();
+  const { question, taps } = useQuestion();
   const [isChoosingPlace, setChoosingPlace] = useState(false);
   const choosePlace = () => setChoosingPlace(true);
   const hijri = toHijri(today, calendar);
@@ -76,14 +76,14 @@ export function TodayScreen({ navigation }) {
         onOpenCalendar={() => navigation.navigate('Calendar', {})}
         onChoosePlace={choosePlace}
       />
-      <DropsPressContext value={guards.ofQuestion}>
+      <DropsPressContext value={taps.dropsOnQuestion}>
         {question && <TodayQuestion kind={question} onChoosePlace={choosePlace} />}
         <ClockNotices
           onOpenDay={(day) => navigation.navigate('Day', { day })}
           onOpenSettings={() => navigation.navigate('Settings')}
         />
       </DropsPressContext>
-      <DropsPressContext value={guards.ofList}>
+      <DropsPressContext value={taps.dropsOnList}>
         <LiveDayEditor
           day={today}
           {...{ prayerDay, fastDay, fastsOwed }}

@@ -1,7 +1,7 @@
 import { isPlausibleToday } from '@ibadet/core/domain/entries/wrongClock.js';
 import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useSelect, useSyncStatus } from '../../store/hooks.js';
 import { selectLapsedRun } from '../../store/journal.js';
 import { selectAccount } from '../../store/subjects/account.js';
@@ -35,8 +35,39 @@ function firstQuestion(state, pulledOn) {
 }
 
 /**
+ * Kept outside React's state, so that a tick redraws nothing for it.
+ * @param {string} firstLayout
+ */
+function createTapWatch(firstLayout) {
+  let [layout, visit, tappedOn, movedAt] = [firstLayout, '', '', -Infinity];
+  const isSettling = () => performance.now() - movedAt < SETTLE_MS;
+  return {
+    /** @param {string} current */
+    wasTappedOn: (current) => tappedOn === current,
+
+    /**
+     * @param {string} newLayout
+     * @param {string} newVisit
+     */
+    noteDrawn(newLayout, newVisit) {
+      if (newLayout !== layout) movedAt = performance.now();
+      if (newVisit !== visit) tappedOn = '';
+      [layout, visit] = [newLayout, newVisit];
+    },
+
+    dropsOnQuestion: isSettling,
+
+    dropsOnList() {
+      if (isSettling()) return true;
+      tappedOn = visit;
+      return false;
+    },
+  };
+}
+
+/**
  * Today's question, which moves the list. So one appears only before the first tap of a visit or of a day.
- * The two guards drop the taps that come just after the list has moved or changed its day.
+ * `taps` drops those that come just after the list has moved or changed its day.
  */
 export function useQuestion() {
   const pulledOn = useSyncStatus((status) => status.pulledOn);
@@ -45,25 +76,10 @@ export function useQuestion() {
     [state.today, selectLivedDay(state), selectFastDay(state)].join(),
   );
   const visit = [days, useSelect((state) => state.returns), useIsFocused()].join();
-  const [tappedOn, setTappedOn] = useState('');
   const [question, setQuestion] = useState(pending);
-  if (pending !== question && (question !== null || tappedOn !== visit)) setQuestion(pending);
-
   const layout = `${days} ${question}`;
-  const latest = useRef({ layout, visit, movedAt: -Infinity });
-  useLayoutEffect(() => {
-    const movedAt = layout === latest.current.layout ? latest.current.movedAt : performance.now();
-    latest.current = { layout, visit, movedAt };
-  }, [layout, visit]);
-
-  const [guards] = useState(() => {
-    const ofQuestion = () => performance.now() - latest.current.movedAt < SETTLE_MS;
-    function ofList() {
-      if (ofQuestion()) return true;
-      setTappedOn(latest.current.visit);
-      return false;
-    }
-    return { ofQuestion, ofList };
-  });
-  return { question, guards };
+  const [taps] = useState(() => createTapWatch(layout));
+  if (pending !== question && (question !== null || !taps.wasTappedOn(visit))) setQuestion(pending);
+  useLayoutEffect(() => taps.noteDrawn(layout, visit), [taps, layout, visit]);
+  return { question, taps };
 }

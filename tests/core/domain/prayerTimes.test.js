@@ -58,11 +58,13 @@ test('in Mekke, yatsı is two hours after akşam from the eve of Ramazan to its 
   expect(gaps.map(({ aksam, yatsi }) => yatsi - aksam)).toEqual([90, 120, 120, 90]);
 });
 
-test('every place has its six times in order on each day of a year, unless it is too far south', () => {
+// Each place takes every 15th day. EVERY_DAY=1 takes them all.
+test('every place has its six times in order through a year, unless it is too far south', () => {
   const centres = PROVINCES.map(({ plate }) => centreOf(plate));
   const places = [...centres, ...centres.flatMap(districtsOf), ...CITIES.map(({ place }) => place)];
   const days = Array.from({ length: 366 }, (_, index) => addDays('2027-01-01', index));
-  const faults = places.flatMap((place) => {
+  const step = process.env.EVERY_DAY ? 1 : 15;
+  const faults = places.flatMap((place, turn) => {
     // One offset for the year, since a clock change alters no order.
     const utcOffset = offsetIn(place.zone, Date.UTC(2027, 0));
     const timetable = createTimetable(place, () => utcOffset);
@@ -74,7 +76,7 @@ test('every place has its six times in order on each day of a year, unless it is
         imsak < gunes && gunes < ogle && ogle <= ikindi && ikindi < aksam && aksam < yatsi;
       return !isInOrder || yatsi > 1440 + (next?.imsak ?? Infinity);
     };
-    const day = days.find(isWrong);
+    const day = days.find((date, index) => index % step === turn % step && isWrong(date, index));
     return day ? `${place.name} ${day}` : [];
   });
   expect([places.length, faults]).toEqual([81 + 922 + 2329, []]);
