@@ -30,7 +30,7 @@ export function centreOf(city) {
  * @param {Place | null} a
  * @param {Place | null} b
  */
-export const isSamePlace = (a, b) => a?.name === b?.name && a?.latitude === b?.latitude;
+const isSamePlace = (a, b) => a?.name === b?.name && a?.latitude === b?.latitude;
 
 const RECENT_COUNT = 3;
 
