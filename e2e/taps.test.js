@@ -80,8 +80,9 @@ const VIEWS = [
   ['/rehber', button('Atla')],
 ];
 
+/** Those that can be aimed at, which under a dialog are its own. */
 const CONTROLS =
-  ':is(button, [role=checkbox], [role=radio], [role=switch], [role=tab]):not([aria-disabled=true], [aria-hidden=true] *, [inert] *)';
+  ':is(button, [role=checkbox], [role=radio], [role=switch], [role=tab]):not([aria-disabled=true], [aria-hidden=true] *, [inert] *, body:has([aria-modal]) :not([aria-modal] *))';
 
 /** These hand over to the browser, and have tests of their own. */
 const LEAVES_THE_PAGE = /^(Yedeği kaydet|Yedekten yükle|Tarih seç)$/;
