@@ -65,6 +65,7 @@ export function turboModules({ globals, inBundle, items, report }) {
     // A list draws its rows only once it has a size.
     NativeDOMCxx: {
       measureLayout: (_view, _parent, _fail, answer) => answer(0, 0, WINDOW.width, 200),
+      getBoundingClientRect: () => [0, 0, 0, 0],
     },
     NativeIdleCallbacksCxx: {
       requestIdleCallback: globals.setTimeout,
