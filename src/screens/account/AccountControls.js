@@ -2,14 +2,13 @@ import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncSummary } from '../../components/account/SyncSummary.js';
+import { AskingButton } from '../../components/ui/AskingButton.js';
 import { Button } from '../../components/ui/Button.js';
-import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { Row } from '../../components/ui/Row.js';
 import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
 import { selectAccount } from '../../store/subjects/account.js';
 import { selectNeedsGuide } from '../../store/subjects/settings.js';
 import { accountText } from '../../strings/account.js';
-import { common } from '../../strings/common.js';
 import { SignIn } from './SignIn.js';
 import { SignOut } from './SignOut.js';
 
@@ -40,7 +39,6 @@ function SignedIn({ email, mayDelete }) {
   const actions = useActions();
   const needsGuide = useSelect(selectNeedsGuide);
   const status = useSyncStatus((current) => current);
-  const [isAsking, setAsking] = useState(false);
   const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
 
   async function deleteCloudData() {
@@ -75,13 +73,10 @@ function SignedIn({ email, mayDelete }) {
         </Row>
       </SyncSummary>
       {mayDelete && (
-        <Button kind="plain" label={accountText.deleteCloud} onPress={() => setAsking(true)} />
-      )}
-      {isAsking && (
-        <QuestionDialog
-          {...accountText.deleteQuestion}
-          answers={[{ label: common.confirm, onPress: deleteCloudData }]}
-          onClose={() => setAsking(false)}
+        <AskingButton
+          label={accountText.deleteCloud}
+          question={accountText.deleteQuestion}
+          onConfirm={deleteCloudData}
         />
       )}
     </View>

@@ -10,7 +10,7 @@ import { DueFigure } from '../../components/zakat/DueFigure.js';
 import { PriceCard } from '../../components/zakat/PriceCard.js';
 import { PriceStatus } from '../../components/zakat/PriceStatus.js';
 import { useActions, useSelect } from '../../store/hooks.js';
-import { selectCalculations, selectYears } from '../../store/subjects/zakatYears.js';
+import { selectCalculations, selectYearOfCalculation } from '../../store/subjects/zakatYears.js';
 import { common } from '../../strings/common.js';
 import { formatDay } from '../../strings/dates.js';
 import { historyText, zakatText } from '../../strings/zakat.js';
@@ -26,9 +26,7 @@ export function CalculationScreen({ navigation, route }) {
   const { confirmChange } = useActions();
   const utcOffset = useSelect((state) => state.utcOffset);
   const calculation = useSelect(selectCalculations).find((saved) => saved.id === id)?.value;
-  const year = useSelect(selectYears).years.find(({ calculations }) =>
-    calculations.some((saved) => saved.id === id),
-  );
+  const year = useSelect((state) => selectYearOfCalculation(state, id));
   const [isAsking, setAsking] = useState(false);
   const rows = useMemo(
     () => calculation?.lines.map((line, place) => ({ id: String(place), line })) ?? [],

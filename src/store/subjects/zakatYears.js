@@ -66,6 +66,15 @@ export const selectYears = createSelector(
     gatherYears({ records: yearRecords, calculations, payments }),
 );
 
+/**
+ * @param {State} state
+ * @param {string} id
+ */
+export const selectYearOfCalculation = (state, id) =>
+  selectYears(state).years.find(({ calculations }) =>
+    calculations.some((saved) => saved.id === id),
+  );
+
 export const selectHoldings = createSelector(
   [selectZakat, selectPrices, selectYears, selectToday, selectCalendar],
   /** @returns {Holdings} */
@@ -121,12 +130,6 @@ export function yearActions(tools) {
     };
   }
 
-  /** @param {string} id */
-  const yearOfCalculation = (id) =>
-    selectYears(getState()).years.find(({ calculations }) =>
-      calculations.some((saved) => saved.id === id),
-    );
-
   return {
     /**
      * Nothing is saved while there is a question.
@@ -152,7 +155,7 @@ export function yearActions(tools) {
      * @param {string} id
      */
     chooseDue(id) {
-      const year = yearOfCalculation(id);
+      const year = selectYearOfCalculation(getState(), id);
       const calculation = year?.calculations.find((saved) => saved.id === id)?.value;
       if (!year || !calculation) return null;
       const edit = editDue(year.begunOn, calculation, id);
@@ -165,7 +168,7 @@ export function yearActions(tools) {
      * @param {string} id
      */
     deleteCalculation(id) {
-      const { begunOn: year, payments = [] } = yearOfCalculation(id) ?? {};
+      const { begunOn: year, payments = [] } = selectYearOfCalculation(getState(), id) ?? {};
       const pinned = payments
         .filter(({ value }) => !value.year)
         .map((saved) => editPayment(saved.id, { ...saved.value, year }));
