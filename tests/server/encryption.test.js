@@ -24,6 +24,18 @@ async function dumpOf({ query }) {
     .join('\n');
 }
 
+/** A database for one test, and what starts a server on it with a master key. */
+async function ownDatabase(t) {
+  const own = await openDatabase(await oldDatabase(), assert.ifError);
+  t.after(own.close);
+  const serverWith = async (key) =>
+    anotherServer({
+      database: own,
+      sync: { ...sync, databaseKey: await openDatabaseKey(own, key) },
+    });
+  return { own, serverWith };
+}
+
 test('the upgrade can be killed at any statement, hides every record, and each account restores whole', async (t) => {
   const old = await openDatabase(await oldDatabase(), assert.ifError);
   t.after(old.close);
@@ -73,13 +85,7 @@ test('a page that is moved to another key or account does not open', async () =>
 });
 
 test('the master key is changed under a running server, and then only the new one opens the database', async (t) => {
-  const own = await openDatabase(await oldDatabase(), assert.ifError);
-  t.after(own.close);
-  const serverWith = async (key) =>
-    anotherServer({
-      database: own,
-      sync: { ...sync, databaseKey: await openDatabaseKey(own, key) },
-    });
+  const { own, serverWith } = await ownDatabase(t);
   const running = client('zeynep', await serverWith(TEST_MASTER_KEY));
   await running.push(tick(4));
   await changeMasterKey(own, TEST_MASTER_KEY, NEW_KEY);
@@ -109,13 +115,7 @@ test('the server encrypts at its start, refuses a wrong key, and starts with one
 });
 
 test('after the docs’ steps for a lost key, a signed-in phone fills the account again', async (t) => {
-  const own = await openDatabase(await oldDatabase(), assert.ifError);
-  t.after(own.close);
-  const serverWith = async (key) =>
-    anotherServer({
-      database: own,
-      sync: { ...sync, databaseKey: await openDatabaseKey(own, key) },
-    });
+  const { own, serverWith } = await ownDatabase(t);
   const server = { app: await serverWith(TEST_MASTER_KEY) };
   const { first, second } = await twoPhones({ server });
   first.tickAllDue(TODAY);

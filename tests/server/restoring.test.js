@@ -9,6 +9,14 @@ import { sampleJournal } from '../support/sampleJournal.js';
 import { methodsOf, MINUTE_MS, phone, signIn, TODAY } from '../support/syncedPhones.js';
 import { newUid } from '../support/syncServer.js';
 
+/** Twenty years, which take more than one reply to restore. */
+async function longAccount() {
+  const uid = newUid();
+  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
+  await signIn(old, uid);
+  return { uid, old };
+}
+
 test('a long first sync goes in parts, and resumes in both directions after a restart', async () => {
   const uid = newUid();
   const [cutOff, oldLine] = await phone({
@@ -37,9 +45,7 @@ test('a long first sync goes in parts, and resumes in both directions after a re
 });
 
 test('a restore is known to be unfinished after signing out and restarting, until it is whole', async () => {
-  const uid = newUid();
-  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
-  await signIn(old, uid);
+  const { uid, old } = await longAccount();
   const [restoring, line] = await phone({ stored: {} });
   line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
@@ -56,9 +62,7 @@ test('a restore is known to be unfinished after signing out and restarting, unti
 });
 
 test('a backup saved during a restore says that it is partial, and so does the phone that loads it', async () => {
-  const uid = newUid();
-  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
-  await signIn(old, uid);
+  const { uid, old } = await longAccount();
   let saved;
   const files = { save: async (_, text) => void (saved = text) };
   const [restoring, line] = await phone({ stored: {}, files });
@@ -74,9 +78,7 @@ test('a backup saved during a restore says that it is partial, and so does the p
 });
 
 test('an account that does not fit is refused before any of it is stored', async () => {
-  const uid = newUid();
-  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
-  await signIn(old, uid);
+  const { uid, old } = await longAccount();
   const [small, line] = await phone({ stored: {} });
   small.storage.room = old.storage.used() / 2;
   await signIn(small, uid);
@@ -90,9 +92,7 @@ test('an account that does not fit is refused before any of it is stored', async
 });
 
 test('a restore whose room runs out on the way is known to be partial after a restart', async () => {
-  const uid = newUid();
-  const [old] = await phone({ stored: sampleJournal({ years: 20, today: TODAY }) });
-  await signIn(old, uid);
+  const { uid } = await longAccount();
   const [restoring, line] = await phone({ stored: {} });
   line.faults = ['ok', 'lost'];
   await signIn(restoring, uid);
