@@ -49,6 +49,7 @@ const VIEWS = [
   ['/takvim', 'Aralık doldur'],
   ['/gun/2027-02-11', 'Özel hâl ayrıntıları'],
   ['/gun/2027-02-19', 'Kazalar'],
+  ['/kaza', 'Bugünün kazalarını düzelt'],
   ['/istatistik'],
   ['/oruc'],
   ['/oruc', 'Şaban ayı: Kaza 1'],

@@ -34,7 +34,42 @@ test('ten days’ kaza', async () => {
     '10 günlük kaza kıldım',
   );
   await sees(page, 'group', 'Sabah borcu: 90');
-  await seesText(page, 'Bugün 60 kaza kılındı');
+  await seesText(page, 'Bugün 60 kaza kılındı · hedef 6');
+});
+
+test('a day of 13 parts and 6 kazas, each prayed after its vakit’s sünnets', async () => {
+  const page = await open('/', { journal: await withOldDebt(), time: '2027-01-05T21:00' });
+  const steps = [
+    ['Sabah sünnet', 'Sabah farz', 'Sabah'],
+    ['Öğle ilk sünnet', 'Öğle farz', 'Öğle son sünnet', 'Öğle'],
+    ['İkindi sünnet', 'İkindi farz', 'İkindi'],
+    ['Akşam farz', 'Akşam sünnet', 'Akşam'],
+    ['Yatsı ilk sünnet', 'Yatsı farz', 'Yatsı son sünnet', 'Yatsı'],
+    ['Vitir namazı', 'Vitir'],
+  ].flatMap((names) => [
+    ...names.slice(0, -1).map((name) => ['checkbox', name]),
+    `${names.at(-1)} kazası da kıldım`,
+  ]);
+  await within(19, page, ...steps);
+  await owes(page, 594);
+  await seesText(page, 'Vitir kazası kaydedildi');
+});
+
+test('a double tap records one day’s kaza, and 100 days typed for 10 are mended later', async () => {
+  const page = await open('/kaza', { journal: await withOldDebt() });
+  await control(page, 'button', '1 günlük kaza kıldım').dblclick();
+  await sees(page, 'group', 'Sabah borcu: 99');
+  await within(2, page, ['textbox', 'Gün sayısı', '100'], '100 günlük kaza kıldım');
+  await page.goto('/');
+  await within(
+    4,
+    page,
+    'Kaza borcu: 0',
+    'Bugünün kazalarını düzelt',
+    ['textbox', 'Hepsi', '11'],
+    'Kaydet',
+  );
+  await sees(page, 'group', 'Vitir borcu: 89');
 });
 
 test('five weeks prayed but not recorded', async () => {
@@ -52,7 +87,7 @@ test('a seven-day period', async () => {
   await page.clock.setSystemTime(new Date('2027-01-12T13:00+03:00'));
   await page.reload();
   await sees(page, 'checkbox', 'Sabah farz, 2 rekât, muaf');
-  await within(1, page, ['switch', 'Özel hâl']);
+  await within(2, page, ['switch', 'Özel hâl'], 'Kaydet');
   await sees(page, 'switch', 'Özel hâl', { checked: false });
   await owes(page, 0);
 });
@@ -72,6 +107,8 @@ test('forty days of lohusalık, afterwards', async () => {
     ['textbox', 'Son gün', '4 Ocak 2027'],
   );
   await sees(page, 'group', 'Namaz borcu: 240 yerine 0');
+  await within(1, page, 'Onayla');
+  await seesText(page, 'Bu bir lohusalık mı?');
   await within(1, page, 'Onayla');
   await tap(page, 'tab', 'Bugün');
   await owes(page, 0);

@@ -26,7 +26,7 @@ after(async () => {
 export async function journalOf({ since = '2027-01-05', today = since, gender, act } = {}) {
   const journal = await begin(since, gender);
   journal.goTo(today);
-  act?.(journal);
+  await act?.(journal);
   await journal.settled();
   return journal.storage.dump();
 }

@@ -60,6 +60,9 @@ const VIEWS = [
   ['/gun/2027-01-04', button('Kazalar')],
   ['/', (page) => tap(page, 'switch', 'Özel hâl')],
   ['/', (page) => tap(page, 'switch', 'Özel hâl'), button('Ayrıntılar')],
+  ['/kaza', button('Bugünün kazalarını düzelt')],
+  ['/', (page) => tap(page, 'checkbox', 'Sabah farz')],
+  ['/ayarlar', (page) => tap(page, 'radio', 'Şafiî')],
   ['/istatistik'],
   ['/oruc'],
   ['/bildirimler'],
@@ -242,6 +245,17 @@ test('no tap, message or alert moves a control', async () => {
     await seesAlert(page, 'kaydedilemedi');
     assert.deepEqual(await places(), before, target[1]);
   }
+});
+
+test('a double tap on the switch opens no picker in the dialog that it brings', async () => {
+  const running = await journalOf({
+    gender: 'female',
+    act: ({ setExempt }) => setExempt('2027-01-05', true),
+  });
+  const page = await open('/', { journal: running, time: '2027-01-09T13:00', viewport: SIZES[0] });
+  await doubleTap(page, control(page, 'switch', 'Özel hâl'));
+  await sees(page, 'combobox', 'Bittiği vakit');
+  assert.equal(await page.locator('select:open').count(), 0);
 });
 
 const hasOpacity = (page, element, value) =>

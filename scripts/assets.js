@@ -11,7 +11,9 @@ const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline ca
   moon-waning-crescent mosque-outline pause radiobox-blank radiobox-marked
   tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
   white-balance-sunny minus plus-thick chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync
-  map-marker-outline clock-outline`.split(/\s+/);
+  map-marker-outline clock-outline pencil-outline printer-outline table-large lock-outline apple`.split(
+  /\s+/,
+);
 
 const ICON_SOURCE = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const LITERATA_SOURCE = 'node_modules/@expo-google-fonts/literata';

@@ -4,10 +4,11 @@ import { DEBT_KINDS } from '../domain/debt/debts.js';
 import { isMarked } from '../domain/entries/entries.js';
 import { summariseJournal } from '../domain/entries/journalSummary.js';
 import { isJournalKey, monthOfKey, SETTINGS_KEY, STARTING_DEBT_KEY } from './keys.js';
+import { readPeriods } from './kinds/periods.js';
 import { editReplaced } from './kinds/replaced.js';
 import { editSetting, readChosenStart, readJournalIds, readSettings } from './kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from './kinds/startingDebts.js';
-import { readJournal, readMonth } from './monthEntries.js';
+import { readMonth, readRecordedDays } from './monthEntries.js';
 import { inTurn, mergeJournals, pageAt, readRecords } from './pages.js';
 
 /**
@@ -61,7 +62,8 @@ const isInUse = (pages) =>
   [...pages].some(([key, page]) => {
     const month = monthOfKey(key);
     return month !== null && readMonth(page, month).some(isMarked);
-  });
+  }) ||
+  readPeriods(pages).length > 0;
 
 /**
  * If not, the other's settings and starting debts are enough to join it.
@@ -87,7 +89,7 @@ function settleStart(own, other) {
     return { start: ownStart < otherStart ? ownStart : otherStart };
 
   const [chosen, unchosen] = hasChosenStart(own) ? [ownStart, other] : [otherStart, own];
-  const firstRecord = summariseJournal(readJournal(unchosen)).span?.first;
+  const firstRecord = summariseJournal(readRecordedDays(unchosen)).span?.first;
   return firstRecord && firstRecord < chosen ? null : { start: chosen };
 }
 

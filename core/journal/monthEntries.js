@@ -1,11 +1,13 @@
 // Between a month's page and its days' entries, in both directions.
 import { monthLength } from '../domain/calendar/days.js';
-import { blankEntry } from '../domain/entries/entries.js';
+import { blankEntry, overlay } from '../domain/entries/entries.js';
+import { exemptionsByMonth, withExemptions } from '../domain/exemption/exemptDays.js';
 import { monthOfKey } from './keys.js';
-import { readExemptions, writeExemptions } from './kinds/exemptions.js';
 import { readFasts, writeFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
+import { readPeriods } from './kinds/periods.js';
 import { readTicks, writeTicks } from './kinds/ticks.js';
+import { readUncounted, writeUncounted } from './kinds/uncounted.js';
 import { inTurn } from './pages.js';
 
 /**
@@ -21,7 +23,7 @@ import { inTurn } from './pages.js';
  */
 export function readMonth(page, month) {
   const entries = Array(monthLength(month)).fill(null).map(blankEntry);
-  for (const read of [readTicks, readMakeUps, readFasts, readExemptions]) read(page, entries);
+  for (const read of [readTicks, readMakeUps, readFasts, readUncounted]) read(page, entries);
   return entries;
 }
 
@@ -41,8 +43,16 @@ export function readJournal(pages, read = readMonth) {
 }
 
 /**
- * Stores the days' new ticks, fasts and "Özel hâl".
+ * With the days of "Özel hâl" that were recorded, for a journal that is only to be summed up.
+ * @param {Pages} pages
+ * @param {typeof readMonth} [read]
+ */
+export const readRecordedDays = (pages, read) =>
+  overlay(readJournal(pages, read), exemptionsByMonth(readPeriods(pages), null), withExemptions);
+
+/**
+ * Stores the days' new ticks and fasts, and which of them are not counted.
  * @param {DayChange[]} changes Of one month.
  */
 export const writeEntries = (changes) =>
-  inTurn([writeTicks, writeFasts, writeExemptions].map((write) => write(changes)));
+  inTurn([writeTicks, writeFasts, writeUncounted].map((write) => write(changes)));

@@ -7,6 +7,8 @@ import { decodeTable, encodeRecord, findRecord, mergeTables, tableOf } from './t
 /** A change to a page at the time `now`. It returns the same page if there is nothing to change.
  * @typedef {(page: Page, now: number) => Page} Edit */
 
+/** @typedef {readonly [key: string, edit: Edit]} KeyEdit */
+
 export const VERSION = 2;
 
 /** @type {Page} */

@@ -6,10 +6,11 @@ import { createReminderScheduler } from './reminderScheduler.js';
 import { backupActions } from './subjects/backup.js';
 import { calendarActions } from './subjects/calendarChanges.js';
 import { debtActions } from './subjects/debts.js';
-import { exemptionActions } from './subjects/exemptions.js';
 import { fastActions } from './subjects/fasts.js';
+import { kazaOfferActions } from './subjects/kazaOffers.js';
 import { makeUpActions } from './subjects/makeUps.js';
 import { partialActions } from './subjects/partial.js';
+import { periodActions } from './subjects/periods.js';
 import { placeActions } from './subjects/place.js';
 import { prayerActions } from './subjects/prayers.js';
 import { rangeActions } from './subjects/ranges.js';
@@ -39,6 +40,7 @@ import { toastActions } from './toast.js';
  * @property {string | null} zone The device's.
  * @property {import('./services.js').Clock['offsetIn']} offsetIn For the selectors of a place's times.
  * @property {ToastMessage | null} toast
+ * @property {import('./subjects/kazaOffers.js').KazaOffers | null} kazaOffers
  * @property {number | null} progress The share done of a long change.
  * @property {import('./services.js').Permission | null} permission For notifications; null until it is read.
  * @property {boolean} remindersFailed
@@ -71,6 +73,7 @@ export function createStore(services) {
     returns: 0,
     offsetIn: services.clock.offsetIn,
     toast: null,
+    kazaOffers: null,
     progress: null,
     permission: null,
     remindersFailed: false,
@@ -129,13 +132,14 @@ export function createStore(services) {
       ...persistence.actions,
       ...prayerActions(tools),
       ...fastActions(tools),
-      ...exemptionActions(tools),
+      ...periodActions(tools),
       ...rangeActions(tools),
       ...calendarActions(tools),
       ...wrongClockActions(tools),
       ...toastActions(state, persistence.actions.save),
       ...debtActions(tools),
       ...makeUpActions(tools),
+      ...kazaOfferActions(tools),
       ...settingsActions(tools),
       ...placeActions(tools, state.subscribe),
       ...backupActions(tools),

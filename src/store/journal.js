@@ -1,15 +1,18 @@
 // The journal as the rules take it. Pages never change in place, so a month is read once, and all that
 // is counted from the months is counted afresh after each change.
-import { entryOf } from '@ibadet/core/domain/entries/entries.js';
-import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
-import { isJournalKey, monthOfKey } from '@ibadet/core/journal/keys.js';
-import { readJournal, readMonth } from '@ibadet/core/journal/monthEntries.js';
+import { pausesByMonth, withPauses } from '@ibadet/core/domain/debt/pauses.js';
+import { entryOf, overlay } from '@ibadet/core/domain/entries/entries.js';
+import { exemptionsByMonth, withExemptions } from '@ibadet/core/domain/exemption/exemptDays.js';
+import { isJournalKey, monthOfKey, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
+import { periodTablesOf, readPeriods } from '@ibadet/core/journal/kinds/periods.js';
+import { readTrackingSwitches } from '@ibadet/core/journal/kinds/uncounted.js';
+import { readJournal, readMonth, readRecordedDays } from '@ibadet/core/journal/monthEntries.js';
 import { pageAt } from '@ibadet/core/journal/pages.js';
-import { createSelector, weakMapMemoize } from 'reselect';
+import { createSelector, lruMemoize, weakMapMemoize } from 'reselect';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { Page, Pages } from '@ibadet/core/journal/pages.js'
+ * @import { KeyEdit, Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { State } from './createStore.js'
  */
 
@@ -39,13 +42,12 @@ export const pageSelector = (key, read) =>
 const readMonthOnce = weakMapMemoize(readMonth);
 
 /** @param {Pages} pages */
-export const journalOf = (pages) => readJournal(pages, readMonthOnce);
+export const recordedDaysOf = (pages) => readRecordedDays(pages, readMonthOnce);
 
-/** Without the days that "Özel hâl" carries on to. */
-export const selectMarkedJournal = createSelector(
+const selectMarkedJournal = createSelector(
   [selectPages, (/** @type {State} */ state) => state.locked],
   (pages, locked) => {
-    const journal = journalOf(pages);
+    const journal = readJournal(pages, readMonthOnce);
     for (const key of Object.keys(locked)) {
       const month = monthOfKey(key);
       if (!month) continue;
@@ -59,16 +61,41 @@ export const selectMarkedJournal = createSelector(
   },
 );
 
-const selectCarried = createSelector([selectMarkedJournal, selectToday], carryRuns);
+const periodTablesOnce = weakMapMemoize(periodTablesOf);
 
-/** @param {State} state */
-export const selectJournal = (state) => selectCarried(state).journal;
+/** A tick leaves them the same object, and so each month that they are laid over. */
+const periodsOf = lruMemoize(
+  readPeriods,
+  (/** @type {Pages} */ a, /** @type {Pages} */ b) =>
+    a.size === b.size &&
+    [...a].every(
+      ([key, page]) => b.has(key) && periodTablesOnce(page) === periodTablesOnce(pageAt(b, key)),
+    ),
+);
+
+export const selectPeriods = createSelector([selectPages], (pages) => periodsOf(pages));
+
+export const selectTrackingSwitches = pageSelector(SETTINGS_KEY, readTrackingSwitches);
+
+const selectPauses = createSelector([selectTrackingSwitches, selectToday], pausesByMonth);
+const [layPauses, layExemptions] = [weakMapMemoize(withPauses), weakMapMemoize(withExemptions)];
 
 /**
- * The "Özel hâl" that reached its limit without being ended.
- * @param {State} state
+ * A selector of the journal with its pauses, and with "Özel hâl" carried on up to a day.
+ * @param {(state: State) => Day} selectLastDay
  */
-export const selectLapsedRun = (state) => selectCarried(state).lapsedRun;
+export const journalSelector = (selectLastDay) =>
+  createSelector(
+    [
+      selectMarkedJournal,
+      selectPauses,
+      createSelector([selectPeriods, selectLastDay], exemptionsByMonth),
+    ],
+    (marked, pauses, exemptions) =>
+      overlay(overlay(marked, pauses, layPauses), exemptions, layExemptions),
+  );
+
+export const selectJournal = journalSelector(selectToday);
 
 /**
  * @param {State} state
@@ -84,3 +111,16 @@ export const selectEntry = (state, day) => entryOf(selectJournal(state), day);
 export const journalChanged = (pages, before) =>
   pages !== before &&
   [...pages.keys()].some((key) => pages.get(key) !== before.get(key) && isJournalKey(key));
+
+/**
+ * The state as some edits would leave it, to count from before the user agrees to them.
+ * @param {State} state
+ * @param {readonly KeyEdit[]} edits
+ * @param {number} now
+ * @returns {State}
+ */
+export function stateAfter(state, edits, now) {
+  const pages = new Map(state.pages);
+  for (const [key, edit] of edits) pages.set(key, edit(pageAt(pages, key), now));
+  return { ...state, pages };
+}

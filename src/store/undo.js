@@ -1,8 +1,7 @@
 import { pageAt, undoOf } from '@ibadet/core/journal/pages.js';
 
 /**
- * @import { Pages } from '@ibadet/core/journal/pages.js'
- * @import { KeyEdit } from './persistence/persistence.js'
+ * @import { KeyEdit, Pages } from '@ibadet/core/journal/pages.js'
  */
 /** What takes an action back; null if it changed nothing. @typedef {(() => void) | null} Undo */
 

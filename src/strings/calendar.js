@@ -1,8 +1,4 @@
-import { dateOf } from '@ibadet/core/domain/calendar/days.js';
-import { formatDayOfYear } from './dates.js';
 import { formatCount } from './numbers.js';
-
-/** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
 export const calendarText = {
   title: 'Takvim',
@@ -22,17 +18,12 @@ export const calendarText = {
   namedDay: 'Dinî gün',
   jump: 'Ay ve yıl seç',
   year: 'Yıl',
-  /**
-   * @param {Day} first
-   * @param {Day} last
-   */
-  run: (first, last) =>
-    first === last ? formatDayOfYear(first) : `${dateOf(first)}–${formatDayOfYear(last)}`,
   dots: {
     prayed: 'Kılındı',
     missed: 'Kılınmadı',
     vitirMissed: 'Vitir eksik',
     exempt: 'Özel hâl',
+    uncounted: 'Sayılmıyor',
     open: 'Borç değil',
   },
 };

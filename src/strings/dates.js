@@ -1,7 +1,9 @@
 import {
   dateOf,
+  daysFrom,
   MINUTES_PER_DAY,
   monthNumberOf,
+  monthOf,
   weekdayOf,
   yearOf,
   zeroPad,
@@ -54,6 +56,18 @@ export const formatDayWithWeekday = (day) => `${formatDay(day)}, ${WEEKDAYS[week
 
 /** @param {Day} day */
 export const formatDayOfYear = (day) => `${dateOf(day)} ${MONTHS[monthNumberOf(day) - 1]}`;
+
+/**
+ * "2–7 Mart", "27 Şubat – 3 Mart", and with their years if they lie nearly one apart.
+ * @param {Day} first
+ * @param {Day} last
+ */
+export function formatDaySpan(first, last) {
+  if (first === last) return formatDayOfYear(first);
+  if (monthOf(first) === monthOf(last)) return `${dateOf(first)}–${formatDayOfYear(last)}`;
+  const format = daysFrom(first, last) >= 300 ? formatDay : formatDayOfYear;
+  return `${format(first)} – ${format(last)}`;
+}
 
 /** @param {Day} day */
 export const formatTypedDay = (day) => day.split('-').reverse().join('.');

@@ -2,10 +2,10 @@ import { weekdayOf } from '@ibadet/core/domain/calendar/days.js';
 import {
   ALL_PARTS,
   countPrayedTimes,
-  DUE_PRAYERS,
   isPrayed,
   TIMES,
 } from '@ibadet/core/domain/prayer/prayers.js';
+import { prayersDueIn } from '@ibadet/core/domain/settings/mezhep.js';
 import { formatDay, formatDayOfYear, WEEKDAYS } from './dates.js';
 import { formatCount } from './numbers.js';
 
@@ -19,6 +19,9 @@ export const dayText = {
   future: 'Bu tarih henüz gelmedi; günü gelince işaretleyebilirsiniz.',
   unreadable: 'Bu ayın kayıtları okunamadığı için gün değiştirilemiyor.',
   untracked: 'Kaza takibi daha sonra başladığı için boş kalan namazlar borç sayılmaz.',
+  uncounted: 'Bu gün sayılmıyor; boş kalan namazlar borca yazılmaz.',
+  partlyUncounted: 'Bu günün bazı vakitleri sayılmıyor; onlar borca yazılmaz.',
+  paused: 'Kaza takibi kapalı; boş kalan namazlar borca yazılmaz.',
   firstDay: 'Takip bugün başladı. Bugün kıldığınız namazları işaretleyin.',
   openCalendar: 'takvimi aç',
   /** @param {Day} day */
@@ -26,13 +29,14 @@ export const dayText = {
   /**
    * @param {import('@ibadet/core/domain/entries/entries.js').Entry} entry
    * @param {boolean} isYesterday
+   * @param {import('@ibadet/core/domain/settings/mezhep.js').Mezhep} mezhep
    */
-  summary(entry, isYesterday) {
+  summary(entry, isYesterday, mezhep) {
     const [day, count] = [isYesterday ? 'Dün' : 'Bugün', countPrayedTimes(entry.ticks)];
-    const isComplete = DUE_PRAYERS.every((prayer) => isPrayed(entry.ticks, prayer));
+    const isComplete = prayersDueIn(mezhep).every((prayer) => isPrayed(entry.ticks, prayer));
     if (isComplete)
       return `${isYesterday ? 'Dünün' : 'Bugünün'} namazları tamam. Allah kabul etsin.`;
-    if (count === 0 && entry.exemptParts === ALL_PARTS)
+    if (count === 0 && (entry.exemptParts | entry.uncountedParts) === ALL_PARTS)
       return `${day} için namaz borcu yazılmıyor.`;
     if (count === 0) return `${day} için henüz bir vakit işaretlenmedi.`;
     return count === TIMES.length

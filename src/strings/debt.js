@@ -1,7 +1,16 @@
 import { MAX_KAZA_DAYS } from '@ibadet/core/domain/debt/kazaPlan.js';
+import { PACE_DAYS } from '@ibadet/core/domain/debt/kazaProgress.js';
+import { formatDay, formatDayOfYear, formatMonth } from './dates.js';
 import { fastText } from './fasting.js';
 import { formatCount, formatPercent } from './numbers.js';
 import { prayerNames } from './prayers.js';
+import { settingsText } from './settings.js';
+
+/**
+ * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { DuePrayer } from '@ibadet/core/domain/prayer/prayers.js'
+ */
+/** @typedef {{ month: string, count: number }} MonthCount */
 
 /** @param {import('@ibadet/core/domain/debt/debts.js').DebtKind} kind */
 export const nameOfDebt = (kind) => (kind === 'fast' ? fastText.title : prayerNames[kind]);
@@ -30,14 +39,23 @@ export const debtText = {
   owedShort: (count) => `Borç: ${formatCount(count)} gün`,
   progress: 'Kılınan kazaların oranı',
   /**
+   * @param {{ years: number, months: number, days: number }} left
    * @param {number | null} percent
-   * @param {number} today
    */
-  standing(percent, today) {
-    if (percent === null) return 'Kaza namazınız yok';
-    const share = `${formatPercent(percent)} tamamlandı`;
-    return today > 0 ? `${share} · Bugün ${formatCount(today)} kaza kılındı` : share;
+  timeLeft({ years, months, days }, percent) {
+    const parts = [years && `${years} yıl`, months && `${months} ay`, days && `${days} gün`];
+    const span = parts.filter(Boolean).join(' ');
+    return span ? `${span} kaldı · ${formatPercent(percent)} tamamlandı` : 'Kaza namazınız yok';
   },
+  /**
+   * @param {number} count
+   * @param {number} target
+   */
+  today: (count, target) => `Bugün ${formatCount(count)} kaza kılındı · hedef ${target}`,
+  /** @param {DuePrayer} prayer */
+  alsoKaza: (prayer) => `${prayerNames[prayer]} kazası da kıldım`,
+  /** @param {DuePrayer} prayer */
+  addedKaza: (prayer) => `${prayerNames[prayer]} kazası kaydedildi.`,
   addMakeUp: '+1 kaza',
   dayCount: 'Gün sayısı',
   /** @param {number | undefined} days */
@@ -55,6 +73,25 @@ export const debtText = {
   /** @param {number} days */
   pace: (days) => `Günde ${days} günlük kaza`,
   finish: 'Tahminî bitiş',
+  finishAtTruePace: `Son ${PACE_DAYS} günün hızıyla`,
+  lastYear: 'Son 12 ayda kılınan kaza',
+  /** @param {MonthCount[]} months */
+  spokenMonths: (months) =>
+    months.map(({ month, count }) => `${formatMonth(month)}: ${formatCount(count)}`).join(', '),
+  /** @param {MonthCount[]} months */
+  yearSummary(months) {
+    const total = months.reduce((sum, { count }) => sum + count, 0);
+    const best = months.reduce((most, each) => (each.count >= most.count ? each : most));
+    return `Toplam ${formatCount(total)} namaz. En çok: ${formatMonth(best.month)}, ${formatCount(best.count)}.`;
+  },
+  basis: 'Borç nasıl sayılıyor?',
+  /**
+   * @param {Day} start
+   * @param {import('@ibadet/core/domain/settings/mezhep.js').Mezhep} mezhep
+   * @param {boolean} isTracking
+   */
+  basisHint: (start, mezhep, isTracking) =>
+    `${settingsText.mezheps[mezhep]} mezhebine göre, ${formatDay(start)} gününden beri.${isTracking ? '' : ' Takip şimdi kapalı.'}`,
   starting: 'Başlangıç',
   terms: {
     prayer: { missed: 'Kılınmayan', madeUp: 'Kılınan kaza' },
@@ -62,6 +99,16 @@ export const debtText = {
   },
   left: 'Kalan',
   makeUps: 'Kazalar',
+  typeOver: 'Sayıları düzelt',
+  typeOverToday: 'Bugünün kazalarını düzelt',
+  /** @param {Day} day */
+  makeUpsOf: (day) => `${formatDayOfYear(day)} kazaları`,
+  allPrayers: { label: 'Hepsi', hint: 'Her vakte aynı sayıyı yazar.' },
+  /** @param {number} most */
+  owedThen: (most) =>
+    `O gün ${most > 0 ? `${formatCount(most)} borcunuz vardı` : 'borcunuz yoktu'}.`,
+  /** @param {Day} day */
+  makeUpsSaved: (day) => `${formatDayOfYear(day)} kazaları düzeltildi.`,
   /** @param {number} count */
   madeUpOnDay: (count) =>
     count > 0 ? `${formatCount(count)} kaza kılındı` : 'O gün kıldığınız kazaları ekleyin',

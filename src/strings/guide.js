@@ -18,7 +18,7 @@ export const guideText = {
     },
     debt: {
       title: 'Kazalar kendiliğinden sayılır',
-      body: 'Gün bitince, işaretlenmeyen farzlar ve vitir borca eklenir; kaza kıldıkça azalır. Kadınlar “Özel hâl”i açtığında, kapatana kadar namaz borcu yazılmaz.',
+      body: 'Gün bitince, işaretlenmeyen farzlar ve vitir borca eklenir; kaza kıldıkça azalır. “Özel hâl” günlerinde namaz borcu yazılmaz. Borç Hanefî mezhebine göre sayılır; Ayarlar’dan Şafiî’yi seçebilirsiniz.',
     },
     fasting: {
       title: 'Oruçlarınızı kaydedin',

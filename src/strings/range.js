@@ -1,17 +1,23 @@
-import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
-import { formatDay, formatDayOfYear } from './dates.js';
+import { formatDay, formatDaySpan } from './dates.js';
 import { formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
+ * @import { Absence } from '@ibadet/core/domain/debt/absence.js'
  * @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js'
  */
 
 const FILLED = {
   due: 'farzlar ve vitir',
   withSunnahs: 'farzlar, vitir ve sünnetler',
-  exempt: 'özel hâl',
   fast: 'oruç',
+};
+
+/** @type {Partial<Record<string, string>>} */
+const HINTS = {
+  exempt: 'Bir dönemin günlerini yazın. Son gün bugünse özel hâl sürer.',
+  uncounted: 'İşaretlenmeyen namazlar borç sayılmaz; kıldıklarınız ve oruçlar sayılır.',
+  counted: 'Sayılmayan günlerin işaretlenmeyen namazları yeniden borç sayılır.',
 };
 
 export const rangeText = {
@@ -22,9 +28,13 @@ export const rangeText = {
     withSunnahs: 'Sünnetlerle',
     exempt: 'Özel hâl',
     fast: 'Tuttum',
+    uncounted: 'Sayma',
+    counted: 'Yeniden say',
   },
   ends: { first: 'İlk gün', last: 'Son gün' },
-  hint: 'Düne kadar olan eksikler tamamlanır; eski işaretleriniz silinmez.',
+  /** @param {string} kind */
+  hint: (kind) =>
+    HINTS[kind] ?? 'Düne kadar olan eksikler tamamlanır; eski işaretleriniz silinmez.',
   reversed: 'Son gün, ilk günden önce olamaz.',
   nothingToFill: 'Bu aralıkta işaretlenecek bir gün yok.',
   dayCount: 'İşaretlenecek gün',
@@ -32,17 +42,25 @@ export const rangeText = {
    * @param {Fill['kind']} kind
    * @param {number} dayCount
    */
-  filled: (kind, dayCount) => `${formatCount(dayCount)} gün için ${FILLED[kind]} işaretlendi.`,
-
-  /**
-   * @param {Day} first
-   * @param {Day} last
-   * @param {number} dayCount
-   */
-  absence(first, last, dayCount) {
-    const format = dayCount > 300 ? formatDay : formatDayOfYear;
-    return `${formatCount(dayCount)} gün boş kaldı (${format(first)} – ${format(last)}); ${formatCount(dayCount * DUE_PRAYERS.length)} namaz borca yazıldı.`;
+  filled(kind, dayCount) {
+    const days = `${formatCount(dayCount)} gün`;
+    if (kind === 'uncounted') return `${days} borca sayılmayacak.`;
+    return kind === 'counted'
+      ? `${days} yeniden sayılıyor.`
+      : `${days} için ${FILLED[kind]} işaretlendi.`;
   },
+
+  /** @param {Absence} absence */
+  absence: ({ first, last, dayCount, prayerCount }) =>
+    `${formatCount(dayCount)} gün boş kaldı. ${formatDaySpan(first, last)} arasında ${formatCount(prayerCount)} namaz borca yazıldı.`,
+  /** @param {Day} start */
+  doubtfulStart: (start) => ({
+    label: 'Kaza takibi başlangıcı doğru mu?',
+    hint: `Borç ${formatDay(start)} gününden sayılıyor. O gün cihazın tarihi yanlış idiyse dokunup düzeltin.`,
+  }),
+  leaveOut: 'Bu günleri sayma',
+  stopTracking: 'Takibi de kapat',
+  trackingStopped: 'Kaza takibi kapandı. Ayarlar’dan yeniden açabilirsiniz.',
   prayedAll: 'Hepsini kıldım',
   chooseDays: 'Günleri seç',
   leaveOwed: 'Borç kalsın',

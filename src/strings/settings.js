@@ -13,6 +13,8 @@ export const profileText = {
   genderMissing: 'Başlamak için cinsiyetinizi seçin.',
 };
 
+const MEZHEPS = { hanafi: 'Hanefî', shafii: 'Şafiî' };
+
 export const settingsText = {
   title: 'Ayarlar',
   theme: 'Tema',
@@ -30,6 +32,21 @@ export const settingsText = {
   offsets: { '-1': '1 gün geri', 0: 'Düzeltme yok', 1: '1 gün ileri' },
   /** @param {HijriDate} hijri */
   hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}\nDüzeltme bu aydan itibaren geçerlidir.`,
+  tracking: 'Kaza takibi',
+  trackingSwitchHint: 'Kapalıyken işaretlenmeyen namazlar borç sayılmaz; eski borcunuz durur.',
+  mezhep: 'Mezhep',
+  mezheps: MEZHEPS,
+  mezhepHint:
+    'Şafiî’de vitir borç sayılmaz; özel hâl en çok 15, lohusalık 60 gün sürer. Zekât dâhil diğer her şey Hanefî mezhebine göredir.',
+  /**
+   * @param {keyof typeof MEZHEPS} mezhep
+   * @param {number} before
+   * @param {number} after
+   */
+  mezhepQuestion: (mezhep, before, after) => ({
+    title: `Mezhep ${MEZHEPS[mezhep]} olsun mu?`,
+    body: `Vitir borç ${mezhep === 'shafii' ? 'sayılmayacağı' : 'sayılacağı'} için kaza borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur. Hiçbir kayıt silinmez; geri dönerseniz borç eski hâline gelir.`,
+  }),
   trackingStart: 'Kaza takibi başlangıcı',
   trackingHint:
     'İşaretlenmeyen farzlar ve vitir bu tarihten itibaren borç sayılır. Örnek: 04.01.2027',

@@ -77,7 +77,7 @@ test('marks that would no longer be offered say so, and can be cleared', async (
     today: '2027-03-08',
     prepare(journal) {
       journal.setFast('2027-03-08', 'kept');
-      journal.setExempt('2027-03-08', true);
+      journal.setExempt('2027-03-08', true, { keepsFirstFast: true });
       journal.changeCalendar({ offset: 1 });
     },
   });

@@ -1,6 +1,9 @@
 // Release 0.2.0's journal and backup file. They never change, and every release must open them.
+import { removalOf } from '@ibadet/core/domain/exemption/periodControls.js';
+import { periodOn } from '@ibadet/core/domain/exemption/periods.js';
 import { readFileSync } from 'node:fs';
 import { prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
+import { selectPeriods } from '../../src/store/journal.js';
 import { selectAccount } from '../../src/store/subjects/account.js';
 import { selectDebtInput } from '../../src/store/subjects/debts.js';
 import { selectReminderSettings } from '../../src/store/subjects/reminders.js';
@@ -60,7 +63,7 @@ describe.each([
       { year: 1447, month: 9, date: 1 },
       { year: 1449, month: 2, date: 7 },
     ]);
-    journal.setExempt('2027-02-10', false);
+    journal.wishFor(removalOf(periodOn(journal.select(selectPeriods), '2027-02-10')));
     expect(journal.entry('2027-02-10').fast).toBe('kept');
   });
 
@@ -69,6 +72,7 @@ describe.each([
     expect(select(selectSettings)).toEqual({
       gender: 'female',
       city: '06',
+      mezhep: 'hanafi',
       trackingStart: '2027-02-02',
       kazaPace: 2,
       leftOwedUntil: '2027-02-19',

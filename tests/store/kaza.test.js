@@ -1,5 +1,11 @@
-import { readEstimateForm } from '@ibadet/core/domain/debt/estimateForm.js';
+import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { readEstimate } from '@ibadet/core/domain/debt/estimateForm.js';
 import { finishDay } from '@ibadet/core/domain/debt/kazaPlan.js';
+import {
+  finishAtTruePace,
+  lastTwelveMonths,
+  timeLeft,
+} from '@ibadet/core/domain/debt/kazaProgress.js';
 import { percentOf, prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
 import { selectDebtInput, selectDebts } from '../../src/store/subjects/debts.js';
 import { PART, begin, each } from '../support/journal.js';
@@ -50,19 +56,27 @@ describe('the estimate', () => {
     ],
     [{ pubertyAge: '14', regularAge: '38', prayers: '8.000', fasts: '0' }, 8000, 0],
     [{ prayers: '700' }, 700, null],
-  ])('of %j is %i of each', (texts, prayers, fasts) => {
-    expect(readEstimateForm(texts).result).toEqual({ prayers, fasts });
+    [{ ramazans: '1', periodFasts: '60' }, null, 90],
+    [{ prayers: '', fasts: ' ' }, null, null],
+  ])('of %j is %p of each and %p fasts', (texts, prayers, fasts) => {
+    expect(['prayers', 'fasts'].map((part) => readEstimate(part, texts, 'hanafi'))).toEqual([
+      { count: prayers, fault: null },
+      { count: fasts, fault: null },
+    ]);
   });
 
   test.each([
     [{ pubertyAge: '14' }, 'regularAge', 'empty'],
+    [{ pubertyAge: '3', regularAge: '20' }, 'pubertyAge', 'noSuchPuberty'],
+    [{ pubertyAge: '1998', regularAge: '20' }, 'pubertyAge', 'noSuchPuberty'],
     [{ pubertyAge: '14', regularAge: '12' }, 'regularAge', 'beforePuberty'],
     [{ pubertyAge: '14', regularAge: '1998' }, 'regularAge', 'tooLarge'],
     [{ pubertyAge: '14', regularAge: '20', periodDays: '6,5' }, 'periodDays', 'fraction'],
+    [{ pubertyAge: '14', regularAge: '20', prayers: '' }, 'prayers', 'empty'],
   ])('refuses %j', (texts, field, cause) => {
-    expect(readEstimateForm(texts)).toMatchObject({
-      result: null,
-      answers: { [field]: { cause } },
+    expect(readEstimate('prayers', texts, 'hanafi')).toEqual({
+      count: null,
+      fault: { field, cause },
     });
   });
 
@@ -88,4 +102,35 @@ test('sabah on three days of four is 75%, and an empty cell is not 0%', async ()
     Array(5).fill(null),
   ]);
   expect([makeUps, percentOf({ prayed: 999, missed: 1 })]).toEqual([1, 99]);
+});
+
+test.each([
+  [29, [0, 0, 29]],
+  [364, [0, 11, 34]],
+  [365, [1, 0, 0]],
+  [1000, [2, 9, 0]],
+  [8766, [24, 0, 0]],
+])('%i days of kaza are %j in years, months and days', async (count, span) => {
+  const journal = await begin(TODAY);
+  journal.setStartingDebt('aksam', count);
+  expect(Object.values(timeLeft(journal.select(selectDebts)))).toEqual(span);
+});
+
+test('a day’s kaza on every other day ends 100 days’ debt in 200', async () => {
+  const journal = await begin('2026-11-01');
+  journal.setTracking(false);
+  journal.saveEstimate(120, null);
+  const finish = () =>
+    finishAtTruePace(journal.select(selectDebts), journal.select(selectDebtInput));
+  expect(finish()).toBeNull();
+  for (let back = 38; back >= 0; back -= 2) {
+    journal.goTo(addDays(TODAY, -back));
+    journal.addDaysOfKaza(1);
+  }
+  expect(finish()).toBe(addDays(TODAY, 200));
+  expect(
+    lastTwelveMonths(journal.select(selectDebtInput))
+      .slice(-4)
+      .map(({ count }) => count),
+  ).toEqual([0, 12, 90, 18]);
 });

@@ -3,6 +3,7 @@ import { fastingYear } from '@ibadet/core/domain/fasting/fastStats.js';
 import { prayerYear } from '@ibadet/core/domain/prayer/prayerStats.js';
 import { countStreaks } from '@ibadet/core/domain/prayer/streaks.js';
 import * as fc from 'fast-check';
+import { selectPeriods } from '../../src/store/journal.js';
 import { selectDebtInput, selectDebts } from '../../src/store/subjects/debts.js';
 import { selectFillInput } from '../../src/store/subjects/ranges.js';
 import { begin } from '../support/journal.js';
@@ -13,8 +14,11 @@ test('the debts, the matrix and the runs of complete days match a naive model', 
   fc.assert(
     fc.asyncProperty(steps, async (run) => {
       const journal = await begin(FIRST_DAY);
-      const model = naiveModel(journal.hijri);
-      for (const action of run) model.apply(action, Boolean(await perform(journal, action)));
+      const model = naiveModel(journal.hijri, () => journal.select(selectPeriods));
+      for (const action of run) {
+        await perform(journal, action);
+        model.apply(action);
+      }
       const input = journal.select(selectDebtInput);
       expect(journal.owed()).toEqual(model.owed());
       for (const year of [2026, 2027])
@@ -26,7 +30,18 @@ test('the debts, the matrix and the runs of complete days match a naive model', 
     SEEDED,
   ));
 
-const BULK = ['all', 'exempt', 'began', 'ended', 'postnatal', 'fill', 'kazaDays'];
+const BULK = [
+  'all',
+  'exempt',
+  'began',
+  'ended',
+  'postnatal',
+  'exemptRange',
+  'tracking',
+  'typeMakeUps',
+  'fill',
+  'kazaDays',
+];
 
 test('each bulk action followed by its undo changes no count', () =>
   fc.assert(

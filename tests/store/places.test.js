@@ -124,7 +124,9 @@ test('Özel hâl turned on at night begins with last night’s yatsı, and turne
   journal.setExempt(TODAY, true);
   expect([journal.owed(), journal.entry(TODAY).exempt]).toEqual([{ ...each(0), aksam: 1 }, true]);
   journal.setExempt(TODAY, false);
-  expect([journal.entry(YESTERDAY).run, journal.entry(TODAY).exempt, journal.owed().vitir]).toEqual(
-    [null, false, 1],
-  );
+  expect([
+    journal.entry(YESTERDAY).exemptParts,
+    journal.entry(TODAY).exempt,
+    journal.owed().vitir,
+  ]).toEqual([0, false, 1]);
 });

@@ -206,7 +206,8 @@ test('calendar dots look missed only where a prayer is owed', async () => {
   journal.setPart(TUESDAY, PART.yatsiFarz, true);
   journal.setPart(WEDNESDAY, PART.sabahFarz, true);
   journal.setExempt(WEDNESDAY, true);
-  const dots = (day) => summariseDay(day, journal.entry(day), TUESDAY, FRIDAY).dots.join(' ');
+  const dots = (day) =>
+    summariseDay(day, journal.entry(day), { trackingStart: TUESDAY, today: FRIDAY }).dots.join(' ');
   expect([MONDAY, TUESDAY, WEDNESDAY, FRIDAY].map(dots)).toEqual([
     'open open open open open',
     'missed missed missed missed vitirMissed',

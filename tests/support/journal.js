@@ -9,6 +9,7 @@ import { selectCalendar } from '../../src/store/subjects/calendar.js';
 import { selectDebts } from '../../src/store/subjects/debts.js';
 import { holdingActions } from '../../src/store/subjects/zakat.js';
 import { yearActions } from '../../src/store/subjects/zakatYears.js';
+import { periodHelpers } from './periods.js';
 import {
   manualClock,
   manualTimers,
@@ -53,6 +54,7 @@ export async function launch({
   const select = (selector) => selector(store.state.getState());
   return {
     ...store.actions,
+    ...periodHelpers(store.actions),
     zakat: { ...holdingActions(store.tools), ...yearActions(store.tools) },
     start: store.start,
     syncStatus: store.tools.syncStatus.getState,

@@ -1,4 +1,5 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
+import { dayOfVakit, vakitAt } from '@ibadet/core/domain/prayer/vakits.js';
 import { FIRST_DAY, PRAYERS } from './steps.js';
 
 const TIMES = PRAYERS.slice(0, 5);
@@ -7,10 +8,12 @@ const TIMES = PRAYERS.slice(0, 5);
  * The rules as docs/rules.md words them, a day at a time, sharing no counting code with the app.
  * It is always noon.
  * @param hijriOf The app's calendar, which has tests of its own.
+ * @param periodsOf Its periods, which have too.
  */
-export function naiveModel(hijriOf) {
-  let [today, start, gender] = [FIRST_DAY, FIRST_DAY, 'male'];
-  const starting = {};
+export function naiveModel(hijriOf, periodsOf) {
+  let [today, start, gender, mezhep] = [FIRST_DAY, FIRST_DAY, 'male', 'hanafi'];
+  const [starting, switches] = [{}, {}];
+  const due = () => (mezhep === 'shafii' ? TIMES : PRAYERS);
   const days = {};
   const on = (day) => (days[day] ??= { prayed: new Set(), makeUps: {}, fast: null });
 
@@ -19,43 +22,51 @@ export function naiveModel(hijriOf) {
     return (month === 10 && date === 1) || (month === 12 && date >= 10 && date <= 13);
   }
 
-  /** Every day up to tomorrow, with what "Özel hâl" does to it. */
+  /** What the periods do to a day. */
+  function liftsOn(day) {
+    const dawn = vakitAt(day, 'sabah');
+    const lifts = { lifted: [], fastLifted: false };
+    for (const { from, until, kind, mezhep: school, keepsFirstFast } of periodsOf()) {
+      const first = dayOfVakit(from);
+      const limit = { hanafi: [10, 40], shafii: [15, 60] }[school][Number(kind === 'postnatal')];
+      const end = until ?? vakitAt(addDays(first, limit - 1), 'dayEnd');
+      if (day > today && (first <= today || (until === null && day > first))) continue;
+      const isLifted = (vakit) => vakit >= from && vakit < end;
+      lifts.lifted.push(...PRAYERS.filter((_, place) => isLifted(dawn + Math.min(place, 4))));
+      lifts.fastLifted ||= from < dawn + 3 && end >= dawn && !(day === first && keepsFirstFast);
+    }
+    return lifts;
+  }
+
+  function isPaused(day) {
+    const latest = Object.keys(switches)
+      .sort()
+      .findLast((switched) => switched <= day);
+    return day <= today && switches[latest] === false;
+  }
+
+  /** Every day up to tomorrow. */
   function calendar() {
     const all = new Map();
-    let run = null;
+    const firstDays = periodsOf().map(({ from }) => dayOfVakit(from));
     for (
-      let day = [start, today, ...Object.keys(days)].sort()[0];
+      let day = [start, today, ...firstDays, ...Object.keys(days)].sort()[0];
       day <= addDays(today, 1);
       day = addDays(day, 1)
     ) {
-      const entry = on(day);
-      if (run && (day > today || ++run.age > run.limit)) run = null;
-      const carried = Boolean(run);
-      if (entry.limit)
-        run = { first: day, age: 1, ...run, limit: Math.max(run?.limit ?? 0, entry.limit) };
-      const ended = run && entry.ends && !entry.marked;
-      const from = carried ? 0 : TIMES.indexOf(entry.from ?? 'sabah');
-      const named = !run || entry.ends ? entry.until : null;
-      const until = named ? TIMES.indexOf(named) : ended ? 0 : 6;
-      const applies = Boolean(run || entry.marked);
-      all.set(day, {
-        ...entry,
-        first: day <= today && run?.first,
-        limit: run?.limit,
-        isOn: applies && !ended,
-        lifted: applies ? PRAYERS.slice(from, until) : [],
-        fastLifted: applies && from < 3,
-      });
-      if (entry.ends) run = null;
+      const entry = { uncounted: isPaused(day), ...on(day), ...liftsOn(day) };
+      if (entry.fastLifted && ['kept', 'madeUp'].includes(entry.fast)) entry.fast = 'excused';
+      all.set(day, entry);
     }
     return all;
   }
 
-  const isMissed = (day, { prayed, lifted }, prayer) =>
-    day >= start && day < today && !lifted.includes(prayer) && !prayed.has(prayer);
+  const isMissed = (day, { prayed, lifted, uncounted }, prayer) =>
+    day >= start && day < today && !uncounted && !lifted.includes(prayer) && !prayed.has(prayer);
 
   /** With `until`, what is left after that day's make-ups. */
   function owed(kind, until) {
+    if (kind !== 'fast' && !due().includes(kind)) return 0;
     let count = starting[kind] ?? 0;
     for (const [day, entry] of calendar()) {
       const { makeUps, fast, fastLifted } = entry;
@@ -89,47 +100,20 @@ export function naiveModel(hijriOf) {
     }
   }
 
-  function turnExempt(day, isOn) {
-    const all = calendar();
-    const [seen, entry, before, after] = [
-      all.get(day),
-      on(day),
-      all.get(addDays(day, -1)),
-      all.get(addDays(day, 1)),
-    ];
-    if (seen.isOn === isOn) return;
-    if (isOn) {
-      entry.until = null;
-      if (day < today) return void (entry.marked = true);
-      entry.ends = false;
-      const endedLastNight =
-        before?.first &&
-        before.ends &&
-        before.until === 'yatsi' &&
-        day < addDays(before.first, before.limit);
-      if (endedLastNight) Object.assign(on(addDays(day, -1)), { ends: false, until: null });
-      else if (!seen.first) entry.limit = 10;
-      return;
-    }
-    Object.assign(entry, { marked: false, limit: 0, from: null, until: null });
-    if (seen.first && seen.first < day) entry.ends = true;
-    else if (seen.first && after.isOn && after.first === day)
-      on(addDays(day, 1)).limit = seen.limit;
-  }
-
   function fill(last, { length, kind }) {
     on(addDays(last, -length));
     for (const [day, seen] of calendar()) {
       if (day < addDays(last, -length) || day > last || day >= today) continue;
-      if (kind === 'exempt') {
-        if (!seen.isOn) Object.assign(on(day), { marked: true, from: null, until: null });
+      if (kind === 'uncounted') {
+        if (!seen.uncounted) on(day).uncounted = true;
+      } else if (kind === 'counted') {
+        if (seen.uncounted) on(day).uncounted = false;
       } else if (kind !== 'fast') tickAll(day, seen.lifted);
       else if (!seen.fast && !seen.fastLifted && !isFeast(day)) on(day).fast = 'kept';
     }
   }
 
-  /** @param didChange Whether the app offered the choice of a vakit on that day. */
-  function apply(action, didChange) {
+  function apply(action) {
     const day = addDays(today, -(action.back ?? 0));
     if (day > today && action.type !== 'fill') return;
     const entry = on(day);
@@ -146,13 +130,13 @@ export function naiveModel(hijriOf) {
         if (hijriOf(day).month === 9 && action.status === 'madeUp') return;
         entry.fast = action.status;
       },
-      exempt: () => turnExempt(day, action.on),
-      began: () => didChange && (entry.from = action.time),
-      ended: () => didChange && (entry.until = action.time),
-      postnatal() {
-        const { first } = calendar().get(day);
-        if (first) on(first).limit = 40;
+      mezhep: () => (mezhep = action.mezhep),
+      tracking() {
+        for (const later of Object.keys(switches)) if (later > today) delete switches[later];
+        switches[today] = action.on;
       },
+      typeMakeUps: () =>
+        PRAYERS.forEach((prayer, place) => (entry.makeUps[prayer] = action.counts[place])),
       fill: () => fill(day, action),
       kazaDays: () =>
         PRAYERS.forEach((prayer) => makeUp(prayer, Math.min(owed(prayer), action.days))),
@@ -162,11 +146,9 @@ export function naiveModel(hijriOf) {
       undo: () => makeUp(action.prayer, -1),
       starting: () => (starting[action.kind] = action.count),
       trackingStart: () => (start = day),
-      offset() {},
-      table() {},
       gender: () => (gender = action.gender),
       travel: () => (today = addDays(today, action.days)),
-    })[action.type]();
+    })[action.type]?.();
   }
 
   const daysSoFar = () => [...calendar()].filter(([day]) => day <= today);
@@ -189,11 +171,11 @@ export function naiveModel(hijriOf) {
 
     streaks() {
       let [current, longest] = [0, 0];
-      for (const [day, { prayed, lifted }] of daysSoFar()) {
-        const isSettled = PRAYERS.every((prayer) => prayed.has(prayer) || lifted.includes(prayer));
-        if (prayed.size === 6 || (isSettled && lifted.length < 6))
+      for (const [day, { prayed, lifted, uncounted }] of daysSoFar()) {
+        const isSettled = due().every((prayer) => prayed.has(prayer) || lifted.includes(prayer));
+        if (due().every((prayer) => prayed.has(prayer)) || (isSettled && lifted.length < 6))
           longest = Math.max(longest, ++current);
-        else if (!isSettled && day < today) current = 0;
+        else if (!isSettled && !uncounted && day < today) current = 0;
       }
       return { current, longest };
     },

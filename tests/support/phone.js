@@ -43,6 +43,11 @@ export async function choose(label, value) {
   await (Platform.OS === 'ios' ? press('button', 'Tamam') : settle());
 }
 
+export async function type(label, text) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+  await settle();
+}
+
 export async function press(role, name) {
   await userEvent.setup({ advanceTimers: jest.advanceTimersByTime }).press(control(role, name));
   await settle();
@@ -63,7 +68,7 @@ export async function openApp({
   if (!storage) {
     const journal = await begin(since, gender);
     journal.goTo(today);
-    prepare?.(journal);
+    await prepare?.(journal);
     await journal.settled();
     storage = memoryStorage(journal.storage.dump());
   }

@@ -5,6 +5,7 @@ import { TABLE_CALENDARS } from '@ibadet/core/domain/calendar/tables.js';
 import { isFastAllowed, owesFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { MAX_STARTING_DEBT } from '@ibadet/core/domain/input/typedInput.js';
 import { DUE_PRAYERS, TIMES, offersCuma, partsOf } from '@ibadet/core/domain/prayer/prayers.js';
+import { vakitAt } from '@ibadet/core/domain/prayer/vakits.js';
 import {
   DEVICE_KEY,
   SETTINGS_KEY,
@@ -18,9 +19,9 @@ import {
   markAnswered,
   markGuideDone,
 } from '@ibadet/core/journal/kinds/device.js';
-import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { addMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
+import { writePeriod } from '@ibadet/core/journal/kinds/periods.js';
 import { beginJournal, editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt } from '@ibadet/core/journal/kinds/startingDebts.js';
 import { inTurn, pageAt, serialisePage, setValue } from '@ibadet/core/journal/pages.js';
@@ -113,8 +114,11 @@ export function sampleJournal({
     const key = monthKey(day);
     clock.set(day, 6);
     const cycleDay = gender === 'female' ? (index + firstCycleDay) % CYCLE_DAYS : CYCLE_DAYS;
-    if (cycleDay === 0) record(key, editExemption(day, { begins: 'period' }));
-    if (cycleDay === EXEMPT_DAYS) record(key, editExemption(day, { ends: true }));
+    if (cycleDay === 0) {
+      const [from, until] = [day, addDays(day, EXEMPT_DAYS)].map((edge) => vakitAt(edge, 'sabah'));
+      const period = { from, until, kind: 'period', mezhep: 'hanafi' };
+      record(...writePeriod({ period, replaced: [] }, makeId())[0]);
+    }
     if (cycleDay >= EXEMPT_DAYS) {
       for (const { id } of partsPrayedOn(day)) record(key, setValue(id, dayId(day), DEFAULT_VALUE));
       const fast = fastFor(day);

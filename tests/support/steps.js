@@ -1,9 +1,11 @@
 // Random runs of what a user can do.
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { FILL_KINDS } from '@ibadet/core/domain/entries/rangeFill.js';
-import { edgesOn } from '@ibadet/core/domain/exemption/runs.js';
+import { editOf } from '@ibadet/core/domain/exemption/periodControls.js';
+import { periodOn } from '@ibadet/core/domain/exemption/periods.js';
+import { vakitAt } from '@ibadet/core/domain/prayer/vakits.js';
 import * as fc from 'fast-check';
-import { selectJournal } from '../../src/store/journal.js';
+import { selectPeriods } from '../../src/store/journal.js';
 import { PART } from './journal.js';
 
 export const SEEDED = { seed: 1448, numRuns: 150 };
@@ -27,6 +29,10 @@ export const anyStep = fc.oneof(
   step('began', { back, time }),
   step('ended', { back, time }),
   step('postnatal', { back }),
+  step('exemptRange', { back, length: fc.nat(12) }),
+  step('mezhep', { mezhep: fc.constantFrom('hanafi', 'shafii') }),
+  step('tracking', { on: fc.boolean() }),
+  step('typeMakeUps', { back, counts: fc.array(fc.nat(3), { minLength: 6, maxLength: 6 }) }),
   step('fill', { back, length: fc.nat(40), kind: fc.constantFrom(...FILL_KINDS) }),
   step('kazaDays', { days: fc.integer({ min: 1, max: 5 }) }),
   step('pastMakeUp', { back, prayer }),
@@ -47,13 +53,17 @@ export const steps = fc.array(anyStep, { maxLength: 80, size: 'max' });
 export function perform(journal, action) {
   const { today } = journal.state();
   const day = addDays(today, -(action.back ?? 0));
-  const edges = () => edgesOn(journal.select(selectJournal), day, today);
+  const period = periodOn(journal.select(selectPeriods), day);
+  const editPeriod = (changes) =>
+    period && day <= today && journal.wishFor({ ...editOf(period), ...changes });
   return {
-    began: () =>
-      day <= today && edges().began && journal.setExemptDetails(day, { began: action.time }),
-    ended: () =>
-      day <= today && edges().ended && journal.setExemptDetails(day, { ended: action.time }),
-    postnatal: () => journal.setExemptDetails(day, { kind: 'postnatal' }),
+    began: () => editPeriod({ from: vakitAt(day, action.time) }),
+    ended: () => editPeriod({ until: vakitAt(day, action.time) }),
+    postnatal: () => editPeriod({ kind: 'postnatal' }),
+    exemptRange: () => day <= today && journal.markExempt(addDays(day, -action.length), day),
+    mezhep: () => journal.setMezhep(action.mezhep),
+    tracking: () => journal.setTracking(action.on),
+    typeMakeUps: () => journal.setMakeUps(day, action.counts),
     fill: () =>
       journal.fillRange({ first: addDays(day, -action.length), last: day, kind: action.kind }),
     kazaDays: () => journal.addDaysOfKaza(action.days),

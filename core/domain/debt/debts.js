@@ -5,6 +5,7 @@ import { monthsToCount, spanOf } from '../entries/monthSpans.js';
 import { firstUncountedDay } from '../entries/wrongClock.js';
 import { countedFast, owesFast } from '../fasting/fasts.js';
 import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from '../prayer/prayers.js';
+import { prayersDueIn } from '../settings/mezhep.js';
 
 /**
  * @import { Day, Month } from '../calendar/days.js'
@@ -34,9 +35,17 @@ import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from '../prayer/pray
  * @property {Day | null} trackingStart
  * @property {Day} today
  * @property {HijriCalendar} calendar
+ * @property {import('../settings/mezhep.js').Mezhep} mezhep
  */
 
 export const DEBT_KINDS = /** @type {const} */ ([...DUE_PRAYERS, 'fast']);
+
+/**
+ * The others always count 0.
+ * @param {DebtInput['mezhep']} mezhep
+ * @returns {DebtKind[]}
+ */
+export const kindsDueIn = (mezhep) => [...prayersDueIn(mezhep), 'fast'];
 
 /**
  * A day's make-ups come before its misses, and cancel only what is already owed.
@@ -96,10 +105,10 @@ function addFasts(debt, month, { end }, { journal, calendar }) {
 export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
   const debts = /** @type {Debts} */ ({});
   for (const kind of DEBT_KINDS) {
-    const starting = input.startingDebts[kind];
+    const starting = kindsDueIn(input.mezhep).includes(kind) ? input.startingDebts[kind] : 0;
     debts[kind] = { owed: starting, starting, missed: 0, madeUp: 0, surplus: 0 };
   }
-  const prayers = DUE_PRAYERS.map((prayer) => debts[prayer]);
+  const prayers = prayersDueIn(input.mezhep).map((prayer) => debts[prayer]);
   for (const month of monthsToCount(input)) {
     const span = spanOf(month, input, uncounted);
     addPrayers(prayers, entriesOf(input.journal, month), span);

@@ -1,67 +1,81 @@
-import { RUN_LIMITS } from '../exemption/exemptDays.js';
+// "Borcumu hesapla". Prayers and fasts are estimated apart, and a part that is left blank changes nothing.
 import { MAX_STARTING_DEBT, parseCount } from '../input/typedInput.js';
+import { PERIOD_LIMITS } from '../settings/mezhep.js';
 import { estimateFasts, estimatePrayers } from './kazaPlan.js';
 
-/** @import { CountCause, Parsed } from '../input/typedInput.js' */
-/** @typedef {keyof typeof ESTIMATE_LIMITS} EstimateField */
-/** @typedef {Parsed<number, CountCause | 'beforePuberty'>} Answer */
+/**
+ * @import { CountCause } from '../input/typedInput.js'
+ * @import { Mezhep } from '../settings/mezhep.js'
+ */
+/** Its name is also that of the field which holds its result. @typedef {keyof typeof QUESTIONS} EstimatePart */
+/** @typedef {EstimatePart | (typeof QUESTIONS)[EstimatePart][number]} EstimateField */
+/** Only what has been typed. @typedef {Partial<Record<EstimateField, string>>} EstimateTexts */
+/** @typedef {{ field: EstimateField, cause: CountCause | 'noSuchPuberty' | 'beforePuberty' }} EstimateFault */
 
-/** The most that each field takes. The last two are the results, which the user may write over. */
-export const ESTIMATE_LIMITS = {
-  pubertyAge: 30,
-  regularAge: 120,
-  periodDays: RUN_LIMITS.period,
+export const QUESTIONS = /** @type {const} */ ({
+  prayers: ['pubertyAge', 'regularAge', 'periodDays', 'postnatalDays'],
+  fasts: ['ramazans', 'periodFasts'],
+});
+
+/** The youngest and the oldest that either school reckons with. */
+export const PUBERTY_AGES = { least: 9, most: 18 };
+const OLDEST = 120;
+
+/**
+ * The most that each field takes.
+ * @param {Mezhep} mezhep
+ * @returns {Record<EstimateField, number>}
+ */
+export const estimateLimits = (mezhep) => ({
+  pubertyAge: Infinity,
+  regularAge: OLDEST,
+  periodDays: PERIOD_LIMITS[mezhep].period,
   postnatalDays: 999,
-  ramazans: 120,
   prayers: MAX_STARTING_DEBT,
+  ramazans: OLDEST - PUBERTY_AGES.least,
+  periodFasts: 999,
   fasts: MAX_STARTING_DEBT,
-};
+});
 
-/** @param {Partial<Record<EstimateField, string>>} texts Only what has been typed.
- * @returns {{ answers: Record<EstimateField, Answer>, result: { prayers: number, fasts: number | null } | null }}
- *   `fasts` is null if nothing was said of them */
-export function readEstimateForm(texts) {
-  /**
-   * @param {EstimateField} field
-   * @param {number} [ifBlank]
-   * @returns {Answer}
-   */
-  const read = (field, ifBlank) =>
-    ifBlank !== undefined && !texts[field]?.trim()
-      ? { value: ifBlank }
-      : parseCount(texts[field] ?? '', ESTIMATE_LIMITS[field]);
+/**
+ * @param {Partial<Record<EstimateField, number>>} answers
+ * @returns {EstimateFault | null}
+ */
+function faultInAges({ pubertyAge, regularAge }) {
+  if (pubertyAge === undefined) return null;
+  if (pubertyAge < PUBERTY_AGES.least || pubertyAge > PUBERTY_AGES.most)
+    return { field: 'pubertyAge', cause: 'noSuchPuberty' };
+  const isReversed = regularAge !== undefined && regularAge < pubertyAge;
+  return isReversed ? { field: 'regularAge', cause: 'beforePuberty' } : null;
+}
 
-  // Someone who writes the result needs no ages.
-  const ageIfBlank = texts.prayers?.trim() ? 0 : undefined;
-  const [pubertyAge, typedAge] = [read('pubertyAge', ageIfBlank), read('regularAge', ageIfBlank)];
-  const isReversed =
-    ageIfBlank === undefined && (typedAge.value ?? Infinity) < (pubertyAge.value ?? 0);
-  const given = {
-    pubertyAge,
-    regularAge: /** @type {Answer} */ (isReversed ? { cause: 'beforePuberty' } : typedAge),
-    periodDays: read('periodDays', 0),
-    postnatalDays: read('postnatalDays', 0),
-    ramazans: read('ramazans', 0),
-  };
-  /** @param {keyof typeof given} field */
-  const valueOf = (field) => given[field].value ?? NaN;
-  const estimate = estimatePrayers(
-    valueOf('regularAge') - valueOf('pubertyAge'),
-    valueOf('periodDays'),
-    valueOf('postnatalDays'),
-  );
-  const [prayers, fasts] = [
-    read('prayers', estimate),
-    read('fasts', estimateFasts(valueOf('ramazans'))),
-  ];
+/**
+ * A result that the user has typed holds over the computed one. One that they have erased is refused.
+ * @param {EstimatePart} part
+ * @param {EstimateTexts} texts
+ * @param {Mezhep} mezhep
+ * @returns {{ count: number | null, fault: EstimateFault | null }} both null if it is left blank
+ */
+export function readEstimate(part, texts, mezhep) {
+  /** @type {EstimateField[]} */
+  const fields = [...QUESTIONS[part], part];
+  if (fields.every((field) => !texts[field]?.trim())) return { count: null, fault: null };
 
-  const answers = { ...given, prayers, fasts };
-  const isSound = Object.values(answers).every(({ cause }) => !cause);
-  const speaksOfFasts = Boolean(texts.ramazans?.trim() || texts.fasts?.trim());
-  return {
-    answers,
-    result: isSound
-      ? { prayers: prayers.value ?? 0, fasts: speaksOfFasts ? (fasts.value ?? 0) : null }
-      : null,
-  };
+  /** @type {EstimateField[]} */
+  const needed = part in texts ? [part] : ['pubertyAge', 'regularAge'];
+  /** @type {Partial<Record<EstimateField, number>>} */
+  const answers = {};
+  for (const field of fields.filter((name) => texts[name]?.trim() || needed.includes(name))) {
+    const { value, cause } = parseCount(texts[field] ?? '', estimateLimits(mezhep)[field]);
+    answers[field] = value;
+    const fault = cause ? { field, cause } : faultInAges(answers);
+    if (fault) return { count: null, fault };
+  }
+
+  const { pubertyAge = 0, regularAge = 0, periodDays = 0, postnatalDays = 0 } = answers;
+  const estimate =
+    part === 'prayers'
+      ? estimatePrayers(regularAge - pubertyAge, periodDays, postnatalDays)
+      : estimateFasts(answers.ramazans ?? 0, answers.periodFasts ?? 0);
+  return { count: answers[part] ?? estimate, fault: null };
 }

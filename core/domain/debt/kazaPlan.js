@@ -14,7 +14,7 @@ export const MAX_KAZA_DAYS = 999;
 /** The days of kaza a day that can be chosen. */
 export const PACES = [1, 2, 3, 4, 5, 7, 10, 15, 20, 30];
 
-const DAYS_PER_YEAR = 365.25;
+export const DAYS_PER_YEAR = 365.25;
 const FASTS_PER_RAMAZAN = 30;
 
 /**
@@ -26,8 +26,11 @@ const FASTS_PER_RAMAZAN = 30;
 export const estimatePrayers = (years, periodDays, postnatalDays) =>
   Math.max(Math.ceil(years * (DAYS_PER_YEAR - periodDays * 12) - postnatalDays), 0);
 
-/** @param {number} ramazans */
-export const estimateFasts = (ramazans) => ramazans * FASTS_PER_RAMAZAN;
+/**
+ * @param {number} ramazans Those not fasted at all.
+ * @param {number} periodFasts Missed in the others for "Özel hâl", and not made up.
+ */
+export const estimateFasts = (ramazans, periodFasts) => ramazans * FASTS_PER_RAMAZAN + periodFasts;
 
 /**
  * One each of the six prayers for each day, but never more than is owed.

@@ -3,9 +3,10 @@ import { daysBefore, monthOf, monthsBetween } from '../calendar/days.js';
 
 /**
  * @import { Day, Month } from '../calendar/days.js'
+ * @import { Mezhep } from '../settings/mezhep.js'
  * @import { Journal } from './entries.js'
  */
-/** @typedef {{ journal: Journal, trackingStart: Day | null, today: Day }} TrackedJournal */
+/** @typedef {{ journal: Journal, trackingStart: Day | null, today: Day, mezhep: Mezhep }} TrackedJournal */
 /**
  * Which days of a month count, as indexes that end before their limit: prayers can be missed
  * `from` … `to`, and records count up to `end`.

@@ -1,4 +1,4 @@
-// Filling a range of past days. It only adds.
+// Filling a range of past days. It takes away no mark.
 import {
   addDays,
   dateOf,
@@ -11,32 +11,63 @@ import {
 } from '../calendar/days.js';
 import { dayNumberToHijri } from '../calendar/hijri.js';
 import { countDebts } from '../debt/debts.js';
-import { withExemptRecord } from '../exemption/exemptDays.js';
 import { isFastAllowed } from '../fasting/fasts.js';
-import { offersCuma, partsToAdd } from '../prayer/prayers.js';
+import { ALL_PARTS, DUE_PRAYERS, offersCuma, partsToAdd, SETTLED_BY } from '../prayer/prayers.js';
 import { entriesOf } from './entries.js';
 
 /**
  * @import { Day, Month } from '../calendar/days.js'
  * @import { DebtInput } from '../debt/debts.js'
  * @import { DayChange, Entry } from './entries.js'
+ * @import { DuePrayer, Ticks } from '../prayer/prayers.js'
  * @import { Gender } from '../settings/preferences.js'
  */
-/** @typedef {{ first: Day, last: Day, kind: (typeof FILL_KINDS)[number] }} Fill */
+/**
+ * @typedef {object} Fill
+ * @property {Day} first
+ * @property {Day} last
+ * @property {(typeof FILL_KINDS)[number]} kind
+ * @property {DuePrayer} [firstPrayer] An absence can begin and end within a day.
+ * @property {DuePrayer} [lastPrayer]
+ */
 /** @typedef {DebtInput & { gender: Gender | null }} FillInput */
-export const FILL_KINDS = /** @type {const} */ (['due', 'withSunnahs', 'exempt', 'fast']);
+
+export const FILL_KINDS = /** @type {const} */ ([
+  'due',
+  'withSunnahs',
+  'fast',
+  'uncounted',
+  'counted',
+]);
+
+/**
+ * The due prayers of a day that lie outside the fill.
+ * @param {Day} day
+ * @param {Fill} fill
+ */
+function partsOutside(day, { first, last, firstPrayer, lastPrayer }) {
+  const from = day === first && firstPrayer ? DUE_PRAYERS.indexOf(firstPrayer) : 0;
+  const to = day === last && lastPrayer ? DUE_PRAYERS.indexOf(lastPrayer) : Infinity;
+  return SETTLED_BY.reduce((parts, bits, at) => (at < from || at > to ? parts | bits : parts), 0);
+}
 
 /**
  * What a kind of fill makes of a day in this month. It gives null where there is nothing to add.
  * @param {Month} month
  * @param {Fill['kind']} kind
  * @param {FillInput} input
- * @returns {(entry: Entry, index: number) => Entry | null}
+ * @returns {(entry: Entry, index: number, outside: Ticks) => Entry | null}
  */
 function fillerFor(month, kind, { calendar, gender }) {
-  if (kind === 'exempt') {
+  if (kind === 'uncounted') {
+    return (entry, _, outside) => {
+      const uncountedParts = entry.uncountedParts | (ALL_PARTS & ~outside);
+      return uncountedParts === entry.uncountedParts ? null : { ...entry, uncountedParts };
+    };
+  }
+  if (kind === 'counted') {
     return (entry) =>
-      entry.exempt ? null : withExemptRecord(entry, { marked: true, from: null, until: null });
+      entry.uncountedParts ? { ...entry, uncountedParts: 0, isCountedAgain: true } : null;
   }
   if (kind === 'fast') {
     const first = toDayNumber(dayAt(month, 0));
@@ -47,11 +78,11 @@ function fillerFor(month, kind, { calendar, gender }) {
     };
   }
   const cumaDays = Array.from({ length: 7 }, (_, index) => offersCuma(dayAt(month, index), gender));
-  return (entry, index) => {
+  return (entry, index, outside) => {
     const added = partsToAdd(entry.ticks, {
       withCuma: cumaDays[index % 7],
       withSunnahs: kind === 'withSunnahs',
-      skipped: entry.exemptParts,
+      skipped: entry.exemptParts | outside,
     });
     return added ? { ...entry, ticks: entry.ticks | added } : null;
   };
@@ -77,15 +108,16 @@ export const monthsOfFill = ({ first, last }) => monthsBetween(monthOf(first), m
  * @param {FillInput} input
  * @returns {DayChange[]}
  */
-export function fillMonth(month, { first, last, kind }, input) {
+export function fillMonth(month, fill, input) {
+  const { first, last, kind } = fill;
   const entries = entriesOf(input.journal, month);
   const fillDay = fillerFor(month, kind, input);
   const end = daysBefore(last < input.today ? addDays(last, 1) : input.today, month);
   const changes = [];
   for (let index = daysBefore(first, month); index < end; index++) {
-    const before = entries[index];
-    const after = before.unreadable ? null : fillDay(before, index);
-    if (after) changes.push({ day: dayAt(month, index), before, after });
+    const [day, before] = [dayAt(month, index), entries[index]];
+    const after = before.unreadable ? null : fillDay(before, index, partsOutside(day, fill));
+    if (after) changes.push({ day, before, after });
   }
   return changes;
 }

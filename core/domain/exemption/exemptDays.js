@@ -1,75 +1,92 @@
-// What "Özel hâl" lifts on one day. The rulings are Hanafi: a vakit in which bleeding begins is not
-// owed, and one in which it ends is. A fast needs the whole day, from imsak to iftar.
-import { ALL_PARTS, TIMES, ticksAt } from '../prayer/prayers.js';
+// What "Özel hâl" lifts on each day. A fast needs the whole day, from imsak to iftar.
+import { dateOf, fromDayNumber, monthOf, toDayNumber } from '../calendar/days.js';
+import { entryOf } from '../entries/entries.js';
+import { isFasted } from '../fasting/fasts.js';
+import { dayNumberOf, PARTS_BEFORE, SLOTS } from '../prayer/vakits.js';
+import { isFromOldRelease, reachOf } from './periods.js';
 
 /**
- * @import { Day } from '../calendar/days.js'
- * @import { Entry } from '../entries/entries.js'
- * @import { Time } from '../prayer/prayers.js'
+ * @import { Day, Month } from '../calendar/days.js'
+ * @import { Entry, Journal, MonthEntries } from '../entries/entries.js'
+ * @import { Interval, Period } from './periods.js'
  */
-/** @typedef {keyof typeof RUN_LIMITS} RunKind */
-/** An "Özel hâl" that carries on from day to day. @typedef {{ first: Day, kind: RunKind }} Run */
-/**
- * @typedef {object} ExemptRecord
- * @property {boolean} marked This day alone.
- * @property {RunKind | null} begins
- * @property {boolean} ends It closes every run begun by this day.
- * @property {Time | null} from The vakit in which it began.
- * @property {Time | null} until The vakit in which it ended.
- */
+/** @typedef {Pick<Entry, 'exempt' | 'exemptParts' | 'exemptFromFast'> & { day: Day }} ExemptDay */
+/** @typedef {ExemptDay & { voidsFast: boolean }} Exemption */
 
-/** The most days that menstruation and postnatal bleeding can last. */
-export const RUN_LIMITS = { period: 10, postnatal: 40 };
-
-/** @type {ExemptRecord} */
-export const NO_EXEMPT_RECORD = {
-  marked: false,
-  begins: null,
-  ends: false,
-  from: null,
-  until: null,
-};
-
-/** For each place in `TIMES`, and its end: the parts of the times before it. */
-const PARTS_BEFORE = [...TIMES, null].map((_, place) =>
-  TIMES.slice(0, place).reduce((parts, time) => parts | ticksAt(ALL_PARTS, time), 0),
-);
+const [IFTAR, DAY_END] = [SLOTS.indexOf('aksam'), SLOTS.indexOf('dayEnd')];
 
 /**
- * @param {ExemptRecord} record
- * @param {boolean} isCarried An earlier day's run reaches this one.
- * @returns {Pick<Entry, 'exempt' | 'exemptParts' | 'exemptFromFast'>}
+ * Its days up to today. One that a wrong clock has put ahead has those that were recorded.
+ * @param {Interval} period
+ * @param {Day | null} today Null for the recorded days alone.
+ * @returns {ExemptDay[]}
  */
-export function exemptionOf({ marked, begins, ends, from, until }, isCarried) {
-  const isInRun = isCarried || begins !== null;
-  if (!marked && !isInRun) return { exempt: false, exemptParts: 0, exemptFromFast: false };
-
-  const hasEnded = ends && !marked;
-  const goesOn = isInRun && !ends;
-  const lastTime = goesOn ? null : (until ?? (hasEnded ? 'sabah' : null));
-  const start = from && !isCarried ? TIMES.indexOf(from) : 0;
-  const stop = lastTime ? TIMES.indexOf(lastTime) : TIMES.length;
-  return {
-    exempt: !hasEnded,
-    exemptParts: PARTS_BEFORE[stop] & ~PARTS_BEFORE[start],
-    exemptFromFast: start < TIMES.indexOf('aksam'),
-  };
+export function daysOf(period, today) {
+  const { from, until, keepsFirstFast } = period;
+  const [first, reach] = [dayNumberOf(from), reachOf(period)];
+  const last =
+    today && first <= toDayNumber(today)
+      ? Math.min(dayNumberOf(reach), toDayNumber(today))
+      : dayNumberOf(until ?? from);
+  return Array.from({ length: last - first + 1 }, (_, index) => {
+    const dawn = (first + index) * SLOTS.length;
+    const [start, stop] = [Math.max(from - dawn, 0), Math.min(reach - dawn, DAY_END)];
+    return {
+      day: fromDayNumber(first + index),
+      exempt: stop === DAY_END,
+      exemptParts: PARTS_BEFORE[stop] & ~PARTS_BEFORE[start],
+      exemptFromFast: start < IFTAR && !(index === 0 && keepsFirstFast),
+    };
+  });
 }
 
 /**
- * The entry with these changes to its own record, before any run is carried over it.
- * @param {Entry} entry
- * @param {Partial<ExemptRecord>} changes
- * @returns {Entry}
+ * How many days it would change in the journal.
+ * @param {Interval} period
+ * @param {{ journal: Journal, today: Day }} input
  */
-export function withExemptRecord(entry, changes) {
-  const exemptRecord = { ...(entry.exemptRecord ?? NO_EXEMPT_RECORD), ...changes };
-  return { ...entry, exemptRecord, ...exemptionOf(exemptRecord, false) };
+export const countNewDays = (period, { journal, today }) =>
+  daysOf(period, today).filter(
+    ({ day, exemptParts }) => exemptParts & ~entryOf(journal, day).exemptParts,
+  ).length;
+
+/**
+ * @param {Period[]} periods
+ * @param {Day | null} today
+ */
+export function exemptionsByMonth(periods, today) {
+  /** @type {Map<Month, Exemption[]>} */
+  const byMonth = new Map();
+  for (const period of periods) {
+    // In release 0.2.0 a fast's own mark held, and its journals keep their counts.
+    const marksHold = isFromOldRelease(period);
+    for (const exemptDay of daysOf(period, today)) {
+      const month = monthOf(exemptDay.day);
+      const exemptions = byMonth.get(month) ?? [];
+      exemptions.push({ ...exemptDay, voidsFast: exemptDay.exemptFromFast && !marksHold });
+      byMonth.set(month, exemptions);
+    }
+  }
+  return byMonth;
 }
 
 /**
- * Whether a run begun on an earlier day is still on.
- * @param {Day} day
- * @param {Entry} entry
+ * A voided fast reads as excused. Its mark stays stored, and counts again if the period is removed.
+ * @param {MonthEntries} marked
+ * @param {Exemption[]} exemptions
+ * @returns {MonthEntries}
  */
-export const isCarriedOn = (day, { run, exempt }) => exempt && run !== null && run.first < day;
+export function withExemptions(marked, exemptions) {
+  const entries = [...marked];
+  for (const { day, exempt, exemptParts, exemptFromFast, voidsFast } of exemptions) {
+    const entry = entries[dateOf(day) - 1];
+    entries[dateOf(day) - 1] = {
+      ...entry,
+      exempt,
+      exemptParts: entry.exemptParts | exemptParts,
+      exemptFromFast: entry.exemptFromFast || exemptFromFast,
+      fast: voidsFast && isFasted(entry.fast) ? 'excused' : entry.fast,
+    };
+  }
+  return entries;
+}

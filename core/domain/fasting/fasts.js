@@ -56,13 +56,6 @@ export function countedFast({ fast, exemptFromFast }, hijri) {
 }
 
 /**
- * Bleeding that starts before iftar voids a fast, so such a day needs to know if it was completed.
- * @param {FastStatus | null | undefined} status
- * @param {boolean} exempt
- */
-export const mayBeVoided = (status, exempt) => exempt && isFasted(status);
-
-/**
  * @param {CountedFast | null} fast
  * @param {HijriDate} hijri
  */

@@ -44,7 +44,7 @@ function sumUpMonth(month, input) {
   const { from, to, end } = spanOf(month, input, addDays(input.today, 1));
   /** @type {Score[]} */
   const scores = DUE_PRAYERS.map(() => ({ prayed: 0, missed: 0 }));
-  const sums = { scores, fridays: 0, sunnahs: 0, makeUps: 0 };
+  const sums = { scores, fridays: 0, sunnahs: 0, makeUps: 0, exemptDays: 0, uncountedDays: 0 };
   entries.slice(0, end).forEach((entry, index) => {
     const settled = index >= from && index < to ? settledParts(entry) : ALL_PARTS;
     SETTLED_BY.forEach((bits, place) => {
@@ -53,6 +53,8 @@ function sumUpMonth(month, input) {
     });
     if (entry.ticks & BIT.cuma) sums.fridays++;
     sums.sunnahs += SUNNAH_BITS.filter((bit) => entry.ticks & bit).length;
+    if (entry.exemptParts) sums.exemptDays++;
+    else if (entry.uncountedParts) sums.uncountedDays++;
     sums.makeUps += countMakeUps(entry);
   });
   return sums;
@@ -68,7 +70,7 @@ export function prayerYear(year, input) {
     ...sumUpMonth(month, input),
   }));
   const byPrayer = DUE_PRAYERS.map((_, place) => sumOf(months.map(({ scores }) => scores[place])));
-  /** @param {'fridays' | 'sunnahs' | 'makeUps'} name */
+  /** @param {'fridays' | 'sunnahs' | 'makeUps' | 'exemptDays' | 'uncountedDays'} name */
   const total = (name) => months.reduce((sum, sums) => sum + sums[name], 0);
   return {
     /** A row a month, and in it a score for each of the five times. */
@@ -78,6 +80,8 @@ export function prayerYear(year, input) {
     fridays: total('fridays'),
     sunnahs: total('sunnahs'),
     makeUps: total('makeUps'),
+    exemptDays: total('exemptDays'),
+    uncountedDays: total('uncountedDays'),
   };
 }
 
@@ -90,3 +94,17 @@ export function yearsWithStats(input) {
   const firstYear = Math.min(yearOf(monthsToCount(input)[0] ?? input.today), thisYear);
   return Array.from({ length: thisYear - firstYear + 1 }, (_, age) => thisYear - age);
 }
+
+/** @param {Score[]} scores */
+export const hasRecords = (scores) => percentOf(sumOf(scores)) !== null;
+
+/**
+ * The latest year with a prayer that was prayed or missed, or else this one.
+ * @param {TrackedJournal} input
+ */
+export const latestYearWithRecords = (input) =>
+  yearOf(
+    monthsToCount(input).findLast((month) =>
+      hasRecords(sumUpMonth(month, input).scores.slice(0, TIMES.length)),
+    ) ?? input.today,
+  );

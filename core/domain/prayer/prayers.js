@@ -171,12 +171,12 @@ export const isPrayed = (ticks, prayer) => (ticks & SETTLED_BY[DUE_PRAYERS.index
 export const countPrayedTimes = (ticks) => TIMES.filter((time) => isPrayed(ticks, time)).length;
 
 /**
- * The parts that cannot be owed: those prayed or exempt, and all of a day that cannot be read.
+ * The parts that cannot be owed: those prayed, exempt or not counted, and all of a day that cannot be read.
  * @param {Marks} entry
  * @returns {Ticks}
  */
-export const settledParts = ({ ticks, exemptParts, unreadable }) =>
-  unreadable ? ALL_PARTS : ticks | exemptParts;
+export const settledParts = ({ ticks, exemptParts, uncountedParts, unreadable }) =>
+  unreadable ? ALL_PARTS : ticks | exemptParts | uncountedParts;
 
 /**
  * @param {Day} day

@@ -1,6 +1,7 @@
 // Where the present stands among a place's times. It is counted in true minutes, whatever the device's zone.
 import { addDays, MINUTES_PER_DAY, toDayNumber } from '../calendar/days.js';
 import { MOMENTS } from './prayerTimes.js';
+import { vakitAt } from './vakits.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
@@ -62,4 +63,25 @@ export function timeOfDay(now, timetable) {
   /** @type {Time | null} */
   const time = last.moment === 'gunes' ? null : last.moment === 'imsak' ? 'sabah' : last.moment;
   return { current: { day: last.day, time }, next };
+}
+
+/** Where the true times are not known: the hour until which each is taken to last. */
+const ASSUMED_ENDS = /** @type {const} */ ([
+  ['sabah', 6],
+  ['ogle', 16],
+  ['ikindi', 18],
+  ['aksam', 20],
+]);
+
+/**
+ * Between güneş and öğle, which is no vakit, it is öğle.
+ * @param {LocalTime} now
+ * @param {Timetable | null} timetable Null unless the place keeps the device's time.
+ */
+export function presentVakit(now, timetable) {
+  if (minutesOfNightLeft(now, timetable) > 0) return vakitAt(addDays(now.today, -1), 'yatsi');
+  const current = timetable && timeOfDay(now, timetable)?.current;
+  if (current) return vakitAt(now.today, current.time ?? 'ogle');
+  const [time] = ASSUMED_ENDS.find(([, hour]) => now.minute < hour * 60) ?? ['yatsi'];
+  return vakitAt(now.today, time);
 }

@@ -4,7 +4,8 @@ import { toHijri } from '../calendar/hijri.js';
 import { isKandil, namesOf } from '../calendar/namedDays.js';
 import { instantOf } from '../calendar/wallClock.js';
 import { entryOf } from '../entries/entries.js';
-import { DUE_PRAYERS, isPrayed, settledParts } from '../prayer/prayers.js';
+import { isPrayed, settledParts } from '../prayer/prayers.js';
+import { prayersDueIn } from '../settings/mezhep.js';
 import { clearOfQuiet } from './quietHours.js';
 
 /**
@@ -51,7 +52,9 @@ function openPrayers(day, minute, input) {
   /** @param {DuePrayer} prayer */
   const hasCome = (prayer) =>
     !times || times[prayer === 'sabah' ? 'imsak' : prayer === 'vitir' ? 'yatsi' : prayer] <= minute;
-  return DUE_PRAYERS.filter((prayer) => !isPrayed(settled, prayer) && hasCome(prayer));
+  return prayersDueIn(input.mezhep).filter(
+    (prayer) => !isPrayed(settled, prayer) && hasCome(prayer),
+  );
 }
 
 /** @type {Record<ReminderType, (day: Day, input: PlanInput) => Occasion | null>} */

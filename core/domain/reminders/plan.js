@@ -14,7 +14,8 @@ import { REMINDER_TYPES } from './reminderSettings.js';
  * @property {import('../entries/entries.js').Journal} journal With "Özel hâl" carried on to its limit.
  * @property {import('../calendar/hijri.js').HijriCalendar} calendar
  * @property {ReminderSettings} settings
- * @property {Day | null} trackingStart
+ * @property {Day | null} trackingStart Null while "Kaza takibi" is off.
+ * @property {import('../settings/mezhep.js').Mezhep} mezhep
  * @property {import('../settings/preferences.js').Gender | null} gender
  * @property {import('../prayer/prayerTimes.js').Timetable | null} timetable Null while the place is in doubt.
  * @property {number} now

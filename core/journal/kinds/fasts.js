@@ -13,7 +13,7 @@ import { dayId } from '../keys.js';
 const CODES = { kept: 'k', missed: 'm', excused: 'e', madeUp: 'q' };
 const STATUS_BY_CODE = new Map(FAST_STATUSES.map((status) => [CODES[status], status]));
 
-// `ek` and `eq` are excused days that remember the fast which "Özel hâl" voided.
+// Release 0.2.0 wrote `ek` and `eq` for excused days, to remember the fast which "Özel hâl" voided.
 const FAST = defineField('fast', oneOf([...Object.values(CODES), 'ek', 'eq']));
 
 /**
@@ -34,16 +34,9 @@ export const writeFasts = (changes) => writeDays(FAST, changes, ({ fast }) => fa
 
 /**
  * @param {Day} day
- * @param {(code: string) => string} change
  * @returns {Edit}
  */
-const editCode = (day, change) => (page, now) => {
+export const restoreVoidedFast = (day) => (page, now) => {
   const code = FAST.read(page, dayId(day));
-  return code ? FAST.set(change(code), dayId(day))(page, now) : page;
+  return code ? FAST.set(code.slice(-1), dayId(day))(page, now) : page;
 };
-
-/** @param {Day} day */
-export const voidFast = (day) => editCode(day, (code) => code.replace(/^[kq]$/, 'e$&'));
-
-/** @param {Day} day */
-export const restoreVoidedFast = (day) => editCode(day, (code) => code.slice(-1));

@@ -11,7 +11,14 @@ import { Text } from '../ui/Text.js';
 import { useCellLooks } from './DayCell.js';
 import { PrayerDot } from './PrayerDot.js';
 
-const DOT_STATES = /** @type {const} */ (['prayed', 'missed', 'vitirMissed', 'exempt', 'open']);
+const DOT_STATES = /** @type {const} */ ([
+  'prayed',
+  'missed',
+  'vitirMissed',
+  'exempt',
+  'uncounted',
+  'open',
+]);
 
 /** @param {{ label: string, children?: import('react').ReactNode }} props */
 function Item({ label, children }) {

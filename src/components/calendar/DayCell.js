@@ -24,6 +24,7 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  * @typedef {object} CalendarProps
  * @property {Day} today
  * @property {Day | null} trackingStart
+ * @property {import('@ibadet/core/domain/settings/mezhep.js').Mezhep} mezhep
  * @property {import('@ibadet/core/domain/calendar/hijri.js').HijriCalendar} calendar
  * @property {(day: Day) => void} onOpenDay
  */
@@ -32,13 +33,13 @@ import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
  * @typedef {CalendarProps & import('@ibadet/core/domain/entries/entries.js').Marks & { day: Day, makeUpCount: number }} CellProps */
 
 export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
-  const { day, makeUpCount, today, trackingStart, calendar, onOpenDay, ...marks } = props;
+  const { day, makeUpCount, today, trackingStart, mezhep, calendar, onOpenDay, ...marks } = props;
   const styles = useStyles();
   const looks = useCellLooks();
   const hijri = toHijri(day, calendar);
   if (!hijri) return <View style={styles.cell} />;
 
-  const { dots, hasGap } = summariseDay(day, marks, trackingStart, today);
+  const { dots, hasGap } = summariseDay(day, marks, { trackingStart, today, mezhep });
   const fast = countedFast(marks, hijri);
   const names = namesOf(day, calendar);
   const isToday = day === today;
@@ -50,6 +51,7 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
       : calendarText.prayedTimes(countPrayedTimes(marks.ticks)),
     dots.includes('vitirMissed') && calendarText.dots.vitirMissed,
     marks.exempt && exemptText.name,
+    dots.includes('uncounted') && calendarText.dots.uncounted,
     makeUpCount > 0 && calendarText.makeUps(makeUpCount),
     fast && calendarText.fast(fastText.dayOutcomes[fast]),
     ...names.map((name) => dayNames[name]),

@@ -49,7 +49,7 @@ function Grid({ month, entries, ...shared }) {
   function cell(day, column) {
     if (!day) return <View key={column} style={styles.blank} />;
     const entry = entries[dateOf(day) - 1];
-    const { makeUps, exemptRecord, run, ...marks } = entry;
+    const { makeUps, ...marks } = entry;
     return (
       <DayCell key={column} day={day} makeUpCount={countMakeUps(entry)} {...marks} {...shared} />
     );

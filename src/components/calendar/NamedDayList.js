@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { calendarText } from '../../strings/calendar.js';
+import { formatDaySpan } from '../../strings/dates.js';
 import { dayNames } from '../../strings/namedDays.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
@@ -13,7 +13,7 @@ export function NamedDayList({ runs }) {
         <View key={name + first} accessible style={styles.line}>
           <Icon name="star-four-points" size={14} tone="gold" />
           <Text variant="small" style={styles.words}>
-            <Text variant="smallLabel">{calendarText.run(first, last)}</Text> {dayNames[name]}
+            <Text variant="smallLabel">{formatDaySpan(first, last)}</Text> {dayNames[name]}
           </Text>
         </View>
       ))}

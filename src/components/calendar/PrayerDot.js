@@ -31,6 +31,7 @@ const useStyles = themedStyles((palette) => ({
     marginVertical: HALF - 1,
     backgroundColor: palette.primary,
   },
+  uncounted: { ...ROUND, borderWidth: 1, borderStyle: 'dotted', borderColor: palette.outline },
   open: {
     width: 3,
     height: 3,

@@ -3,10 +3,10 @@ import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { ticksAt, TIMES, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet, View } from 'react-native';
 import { prayerText } from '../../strings/prayers.js';
+import { ExemptSwitch } from '../period/ExemptSwitch.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
-import { ExemptSwitch } from './ExemptSwitch.js';
 import { FastControl } from './FastControl.js';
 import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
@@ -37,7 +37,6 @@ import { TickAllButton } from './TickAllButton.js';
  * @param {PrayerDay} props.prayers
  * @param {FastDay} props.fastDay
  * @param {string} [props.nightHeading] Until imsak, Today's list is yesterday's, and says so.
- * @param {boolean} props.isExempt What the switch shows.
  * @param {Time | null} props.currentTime
  * @param {boolean} props.offersExempt
  * @param {ReactNode} [props.closedNote] In place of the all-farz button, on a day that takes no edit.
@@ -51,7 +50,6 @@ export function DayEditor({
   prayers,
   fastDay,
   nightHeading,
-  isExempt,
   currentTime,
   offersExempt,
   closedNote,
@@ -106,8 +104,8 @@ export function DayEditor({
             onPress={prayers.onTickAll}
           />
         )}
-        {(offersExempt || isExempt) && (
-          <ExemptSwitch on={isExempt} disabled={disabled} onChange={on.onExempt} />
+        {(offersExempt || entry.exempt) && (
+          <ExemptSwitch on={entry.exempt} disabled={disabled} onChange={on.onExempt} />
         )}
       </Row>
       {TIMES.map((time) => (

@@ -1,11 +1,11 @@
 import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
-import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
 import { TEXT_SCALE, TOUCH_SIZE } from '../theme.js';
+import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { HintedLabel } from '../ui/HintedLabel.js';
 import { Icon } from '../ui/Icon.js';
@@ -20,11 +20,13 @@ import { Touchable } from '../ui/Touchable.js';
  * The make-ups prayed on a day, folded away until they are wanted.
  * @param {object} props
  * @param {import('@ibadet/core/domain/entries/entries.js').Entry} props.entry
+ * @param {readonly DuePrayer[]} props.prayers
+ * @param {() => void} props.onTypeOver
  * @param {(prayer: DuePrayer) => void} props.onAdd
  * @param {(prayer: DuePrayer) => void} props.onRemove
  * @param {() => void} props.onUnfolded Called once the rows are laid out.
  */
-export function DayMakeUps({ entry, onAdd, onRemove, onUnfolded }) {
+export function DayMakeUps({ entry, prayers, onTypeOver, onAdd, onRemove, onUnfolded }) {
   const [isOpen, setOpen] = useState(false);
   const summary = debtText.madeUpOnDay(countMakeUps(entry));
   return (
@@ -40,7 +42,7 @@ export function DayMakeUps({ entry, onAdd, onRemove, onUnfolded }) {
       </Touchable>
       {isOpen && (
         <View onLayout={onUnfolded}>
-          {DUE_PRAYERS.map((prayer, place) => {
+          {prayers.map((prayer, place) => {
             const [name, count] = [prayerNames[prayer], entry.makeUps?.[place] ?? 0];
             const spoken = debtText.spoken(name);
             return (
@@ -73,6 +75,12 @@ export function DayMakeUps({ entry, onAdd, onRemove, onUnfolded }) {
               </View>
             );
           })}
+          <Button
+            kind="plain"
+            icon="pencil-outline"
+            label={debtText.typeOver}
+            onPress={onTypeOver}
+          />
         </View>
       )}
     </Card>

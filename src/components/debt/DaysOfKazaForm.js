@@ -1,12 +1,14 @@
 import { MAX_KAZA_DAYS } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { parseCount } from '@ibadet/core/domain/input/typedInput.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { debtText } from '../../strings/debt.js';
 import { countRefusal } from '../../strings/typedInput.js';
 import { TextBox } from '../forms/TextBox.js';
 import { TEXT_SCALE } from '../theme.js';
 import { Button } from '../ui/Button.js';
+import { Row } from '../ui/Row.js';
+import { Text } from '../ui/Text.js';
 
 /** Records whole days of kaza: one, unless a number is typed.
  * @param {{ onRecord: (days: number) => void, onRefuse: (why: string) => void }} props */
@@ -26,7 +28,10 @@ export function DaysOfKazaForm({ onRecord, onRefuse }) {
   }
 
   return (
-    <View style={styles.form}>
+    <Row style={styles.form}>
+      <Text aria-hidden variant="small" tone="onSurfaceVariant" style={styles.label}>
+        {debtText.dayCount}
+      </Text>
       <TextBox
         aria-label={debtText.dayCount}
         placeholder="1"
@@ -36,13 +41,14 @@ export function DaysOfKazaForm({ onRecord, onRefuse }) {
         onSubmitEditing={record}
         style={styles.box}
       />
-      <Button label={debtText.addDays(days)} onPress={record} style={styles.button} />
-    </View>
+      <Button once label={debtText.addDays(days)} onPress={record} style={styles.button} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { flexDirection: 'row', gap: 6 },
+  form: { alignItems: 'stretch' },
+  label: { maxWidth: 40 * TEXT_SCALE, alignSelf: 'center', textAlign: 'right' },
   box: { width: 26 + 38 * TEXT_SCALE, textAlign: 'center' },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * TEXT_SCALE, paddingHorizontal: 6 },
 });

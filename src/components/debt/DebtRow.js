@@ -1,14 +1,15 @@
 import { View } from 'react-native';
+import { common } from '../../strings/common.js';
 import { debtText } from '../../strings/debt.js';
 import { formatCount } from '../../strings/numbers.js';
 import { TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Button } from '../ui/Button.js';
 import { Icon } from '../ui/Icon.js';
-import { IconButton } from '../ui/IconButton.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
 import { Row } from '../ui/Row.js';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
 
 /**
  * One count. A tap on it opens its breakdown and its starting debt.
@@ -42,12 +43,12 @@ export function DebtRow({ name, owed, isFirst, onOpen, makeUps }) {
       {/* It has one width, so that "+1" never moves under a tapping thumb, and the counts line up. */}
       <View style={styles.actions}>
         {makeUps?.canUndo && (
-          <IconButton
-            icon="undo-variant"
-            tone="primary"
-            spoken={spoken.undo}
-            onPress={makeUps.onUndo}
-          />
+          <Touchable aria-label={spoken.undo} onPress={makeUps.onUndo} style={styles.undo}>
+            <Icon name="undo-variant" size={18} tone="primary" />
+            <Text variant="tiny" tone="primary">
+              {common.undo}
+            </Text>
+          </Touchable>
         )}
         {makeUps && (
           <Button
@@ -78,9 +79,10 @@ const useStyles = themedStyles((palette) => ({
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 4 },
   name: { flexGrow: 1 },
   actions: {
-    width: TOUCH_SIZE + 76 * TEXT_SCALE,
+    width: (TOUCH_SIZE + 76) * TEXT_SCALE,
     flexDirection: 'row',
     justifyContent: 'flex-end',
   },
+  undo: { flex: 1, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   add: { width: 76 * TEXT_SCALE, paddingHorizontal: 0 },
 }));

@@ -1,111 +1,92 @@
-import { readEstimateForm } from '@ibadet/core/domain/debt/estimateForm.js';
+import { QUESTIONS, readEstimate } from '@ibadet/core/domain/debt/estimateForm.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { common } from '../../strings/common.js';
 import { estimateText } from '../../strings/estimate.js';
 import { formatCount } from '../../strings/numbers.js';
-import { Field } from '../forms/Field.js';
-import { TextBox } from '../forms/TextBox.js';
-import { TEXT_SCALE } from '../theme.js';
+import { CountLine } from '../forms/CountLine.js';
 import { Card } from '../ui/Card.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
-import { HintedLabel } from '../ui/HintedLabel.js';
+import { InlineNote } from '../ui/InlineNote.js';
+import { Text } from '../ui/Text.js';
 
-/** @import { EstimateField } from '@ibadet/core/domain/debt/estimateForm.js' */
+/** @import { EstimateField, EstimatePart, EstimateTexts } from '@ibadet/core/domain/debt/estimateForm.js' */
+
+const FOR_WOMEN = ['periodDays', 'postnatalDays', 'periodFasts'];
 
 /**
- * Works out an old debt from ages. The result can be written over before it is saved.
+ * Works out an old debt of prayers, of fasts, or of both. A result can be written over.
  * @param {object} props
  * @param {boolean} props.isWoman
- * @param {boolean} props.replaces There are starting debts already.
- * @param {(prayers: number, fasts: number | null) => void} props.onSave
+ * @param {import('@ibadet/core/domain/settings/mezhep.js').Mezhep} props.mezhep
+ * @param {Record<import('@ibadet/core/domain/debt/debts.js').DebtKind, number>} props.startingDebts
+ * @param {(prayers: number | null, fasts: number | null) => void} props.onSave
  * @param {() => void} props.onClose
  */
-export function EstimateDialog({ isWoman, replaces, onSave, onClose }) {
-  const [texts, setTexts] = useState(/** @type {Partial<Record<EstimateField, string>>} */ ({}));
+export function EstimateDialog({ isWoman, mezhep, startingDebts, onSave, onClose }) {
+  const [texts, setTexts] = useState(/** @type {EstimateTexts} */ ({}));
   const [submitted, setSubmitted] = useState(false);
-  const { answers, result } = readEstimateForm(texts);
+  const results = {
+    prayers: readEstimate('prayers', texts, mezhep),
+    fasts: readEstimate('fasts', texts, mezhep),
+  };
+  const fault = results.prayers.fault ?? results.fasts.fault;
+  const isBlank = results.prayers.count === null && results.fasts.count === null;
 
   function save() {
-    if (!result) return setSubmitted(true);
-    onSave(result.prayers, result.fasts);
+    if (fault || isBlank) return setSubmitted(true);
+    onSave(results.prayers.count, results.fasts.count);
     onClose();
   }
 
-  /**
-   * A result follows its answers again once one of them changes.
-   * @param {EstimateField} name
-   * @param {string} text
-   */
-  function type(name, text) {
-    const outdated =
-      name === 'fasts' ? {} : { [name === 'ramazans' ? 'fasts' : 'prayers']: undefined };
-    setTexts({ ...texts, ...outdated, [name]: text });
-    setSubmitted(false);
+  /** @param {EstimatePart} part */
+  function section(part) {
+    const { count } = results[part];
+
+    /**
+     * @param {EstimateField} field
+     * @param {string} [hint]
+     */
+    const line = (field, hint = estimateText.fields[field].hint) => (
+      <CountLine
+        key={field}
+        label={estimateText.fields[field].label}
+        hint={hint}
+        text={texts[field] ?? (field === part && count !== null ? formatCount(count) : '')}
+        invalid={submitted && field === fault?.field}
+        onChange={(text) => {
+          // A result follows its answers again once one of them changes.
+          const { [part]: typedResult, ...others } = texts;
+          setTexts({ ...others, [field]: text });
+          setSubmitted(false);
+        }}
+        onSubmit={save}
+      />
+    );
+
+    return (
+      <>
+        <Text role="heading" aria-level={3} variant="heading" tone="gold">
+          {estimateText.parts[part]}
+        </Text>
+        {QUESTIONS[part].map((field) => (isWoman || !FOR_WOMEN.includes(field)) && line(field))}
+        <Card>{line(part, estimateText.replaces(part, startingDebts, mezhep))}</Card>
+      </>
+    );
   }
 
-  const computed = {
-    prayers: Number.isFinite(answers.prayers.value) ? formatCount(answers.prayers.value ?? 0) : '',
-    fasts:
-      texts.ramazans?.trim() && Number.isFinite(answers.fasts.value)
-        ? formatCount(answers.fasts.value ?? 0)
-        : '',
-  };
-  /** @type {typeof texts} */
-  const shown = {
-    ...texts,
-    prayers: texts.prayers ?? computed.prayers,
-    fasts: texts.fasts ?? computed.fasts,
-  };
-  const [faulty] = /** @type {EstimateField[]} */ (Object.keys(answers)).filter(
-    (name) => answers[name].cause,
-  );
-
-  /** @param {EstimateField} name */
-  const line = (name) => (
-    <View style={styles.line}>
-      <HintedLabel {...estimateText.fields[name]} />
-      <TextBox
-        aria-label={estimateText.fields[name].label}
-        value={shown[name] ?? ''}
-        invalid={submitted && Boolean(answers[name].cause)}
-        onChangeText={(text) => type(name, text)}
-        onSubmitEditing={save}
-        style={styles.box}
-      />
-    </View>
-  );
-
-  const cause = submitted && faulty && answers[faulty].cause;
   return (
-    <Dialog title={estimateText.title} onClose={onClose}>
-      {line('pubertyAge')}
-      {line('regularAge')}
-      {isWoman && line('periodDays')}
-      {isWoman && line('postnatalDays')}
-      {line('ramazans')}
-      <Card>
-        <Field
-          label={estimateText.result}
-          hint={estimateText.resultHint(replaces)}
-          hintLines={2}
-          error={cause ? estimateText.refusal(faulty, cause) : undefined}
-        >
-          {line('prayers')}
-          {line('fasts')}
-        </Field>
-      </Card>
+    <Dialog title={estimateText.title} onClose={onClose} isAtTop>
+      {section('prayers')}
+      {section('fasts')}
+      {submitted && (fault || isBlank) ? (
+        <InlineNote kind="error">
+          {fault ? estimateText.refusal(fault, mezhep) : estimateText.blank}
+        </InlineNote>
+      ) : (
+        <InlineNote>{estimateText.hint}</InlineNote>
+      )}
       <DialogActions label={common.save} onConfirm={save} onCancel={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: TEXT_SCALE > 1.3 ? 'column' : 'row',
-    alignItems: TEXT_SCALE > 1.3 ? 'stretch' : 'center',
-    gap: 8,
-  },
-  box: { width: 86 * TEXT_SCALE, textAlign: 'right' },
-});

@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, themedStyles } from '../theme.js';
+import { WITHIN_MS } from '../ui/doubleTaps.js';
 import { SelectControl } from './SelectControl';
 
 /**
@@ -14,10 +16,22 @@ import { SelectControl } from './SelectControl';
  * @param {SelectProps & { style?: import('react-native').ViewStyle }} props */
 export function Select({ style, ...props }) {
   return (
-    <View style={[useStyles().frame, style]}>
+    <Frame style={style}>
       <SelectControl {...props} />
-    </View>
+    </Frame>
   );
+}
+
+/** A picker's taps never reach `judgeTap`, so it takes none while a double tap could still be landing.
+ * @param {import('react-native').ViewProps} props */
+function Frame({ style, children }) {
+  const styles = useStyles();
+  const [isNew, setNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setNew(false), WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View style={[styles.frame, isNew && styles.untappable, style]}>{children}</View>;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -28,4 +42,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
+  untappable: { pointerEvents: 'none' },
 }));

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../theme.js';
 import { HintedLabel } from '../ui/HintedLabel.js';
-import { Touchable } from '../ui/Touchable.js';
+import { ignoreRepeat, Touchable } from '../ui/Touchable.js';
 import { SwitchTrack } from './SwitchTrack.js';
 
 /** The whole row is the switch, so that it is large enough for a thumb.
@@ -14,6 +14,7 @@ export function SwitchRow({ label, hint, on, disabled, onChange }) {
       aria-checked={on}
       disabled={disabled}
       onPress={() => onChange(!on)}
+      onRepeat={ignoreRepeat}
       style={styles.row}
     >
       <HintedLabel label={label} hint={hint} />

@@ -17,7 +17,7 @@ export function QuestionCard({ children, answers }) {
           <Button
             key={answer.label}
             kind={place === 0 ? 'filled' : 'plain'}
-            style={styles.answer}
+            style={[styles.answer, answers.length === 4 && styles.half]}
             {...answer}
           />
         ))}
@@ -31,4 +31,5 @@ const useStyles = themedStyles((palette) => ({
   words: { paddingHorizontal: 8 },
   answers: { gap: 2 },
   answer: { flexGrow: 1, paddingHorizontal: 4 },
+  half: { minWidth: '48%' },
 }));

@@ -1,5 +1,4 @@
 import { prayersOwed } from '@ibadet/core/domain/debt/debts.js';
-import { FILL_KINDS } from '@ibadet/core/domain/entries/rangeFill.js';
 import { useMemo, useState } from 'react';
 import { formatTypedDay } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
@@ -8,30 +7,36 @@ import { rangeText } from '../../strings/range.js';
 import { ChoiceGroup } from '../forms/ChoiceGroup.js';
 import { DayBox, readDayBox } from '../forms/DayBox.js';
 import { Field } from '../forms/Field.js';
-import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 import { FigureList } from '../ui/FigureList.js';
+import { FormDialog } from '../ui/QuestionDialog.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
  * @import { Debts } from '@ibadet/core/domain/debt/debts.js'
  * @import { Fill } from '@ibadet/core/domain/entries/rangeFill.js'
  */
+/** @typedef {Omit<Fill, 'kind'> & { kind: Fill['kind'] | 'exempt' }} Marking */
+/** @typedef {{ dayCount?: number, debts?: Debts, refusal?: string }} Effect */
 
-const KIND_CHOICES = FILL_KINDS.map((value) => ({ value, label: rangeText.kinds[value] }));
+const KIND_CHOICES = Object.entries(rangeText.kinds).map(([kind, label]) => ({
+  value: /** @type {Marking['kind']} */ (kind),
+  label,
+}));
 
 /**
  * Asks which days to fill and with what, and shows what that does to the debt.
  * @param {object} props
- * @param {Fill} props.initial
+ * @param {Marking} props.initial
  * @param {Day} props.today
  * @param {boolean} props.offersExempt
  * @param {Debts} props.debts
- * @param {(fill: Fill) => { dayCount: number, debts: Debts }} props.preview
- * @param {(fill: Fill) => void} props.onFill
+ * @param {(marking: Marking) => Effect} props.preview
+ * @param {Parameters<typeof FormDialog>[0]['asked']} props.asked
+ * @param {(marking: Marking) => void} props.onFill
  * @param {() => void} props.onClose
  */
-export function RangeDialog({ initial, today, offersExempt, debts, preview, onFill, onClose }) {
+export function RangeDialog({ initial, today, offersExempt, debts, preview, onFill, ...dialog }) {
   const [kind, setKind] = useState(initial.kind);
   const [texts, setTexts] = useState({
     first: formatTypedDay(initial.first),
@@ -41,22 +46,19 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
   const { value: first, error: firstError } = readDayBox(texts.first, today, submitted);
   const { value: last, error: lastError } = readDayBox(texts.last, today, submitted);
   const isReversed = Boolean(first && last && first > last);
-  const fill = useMemo(
-    () => (first && last && !isReversed ? { first, last, kind } : null),
-    [first, last, isReversed, kind],
+  // An absence's first and last vakit hold while its days do.
+  const firstPrayer = first === initial.first ? initial.firstPrayer : undefined;
+  const lastPrayer = last === initial.last ? initial.lastPrayer : undefined;
+  const marking = useMemo(
+    () => (first && last && !isReversed ? { first, last, kind, firstPrayer, lastPrayer } : null),
+    [first, last, isReversed, kind, firstPrayer, lastPrayer],
   );
-  const effect = useMemo(() => fill && preview(fill), [fill, preview]);
+  const effect = useMemo(() => (marking ? preview(marking) : {}), [marking, preview]);
   const error =
     firstError ??
     lastError ??
-    (isReversed ? rangeText.reversed : undefined) ??
-    (submitted && effect?.dayCount === 0 ? rangeText.nothingToFill : undefined);
-
-  function confirm() {
-    if (!fill || !effect?.dayCount) return setSubmitted(true);
-    onClose();
-    onFill(fill);
-  }
+    (isReversed ? rangeText.reversed : effect.refusal) ??
+    (submitted && effect.dayCount === 0 ? rangeText.nothingToFill : undefined);
 
   /**
    * @param {'first' | 'last'} end
@@ -77,10 +79,10 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
 
   /** @param {(of: Debts) => number} count */
   const change = (count) =>
-    effect ? debtText.change(count(debts), count(effect.debts)) : NO_FIGURE;
+    effect.debts ? debtText.change(count(debts), count(effect.debts)) : NO_FIGURE;
 
   return (
-    <Dialog title={rangeText.title} onClose={onClose}>
+    <FormDialog title={rangeText.title} {...dialog}>
       <ChoiceGroup
         label={rangeText.what}
         choices={KIND_CHOICES.filter(({ value }) => offersExempt || value !== 'exempt')}
@@ -89,17 +91,20 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
         onChoose={setKind}
       />
       <Field label={rangeText.ends.first}>{dayBox('first', Boolean(firstError))}</Field>
-      <Field label={rangeText.ends.last} hint={rangeText.hint} hintLines={2} error={error}>
+      <Field label={rangeText.ends.last} hint={rangeText.hint(kind)} hintLines={3} error={error}>
         {dayBox('last', Boolean(lastError) || isReversed)}
       </Field>
       <FigureList
         figures={[
-          [rangeText.dayCount, effect ? formatCount(effect.dayCount) : NO_FIGURE],
+          [rangeText.dayCount, formatCount(effect.dayCount ?? NO_FIGURE)],
           [debtText.prayerDebt, change(prayersOwed)],
           [debtText.fastDebt, change(({ fast }) => fast.owed)],
         ]}
       />
-      <DialogActions onConfirm={confirm} onCancel={onClose} />
-    </Dialog>
+      <DialogActions
+        onConfirm={() => (marking && effect.dayCount ? onFill(marking) : setSubmitted(true))}
+        onCancel={dialog.onClose}
+      />
+    </FormDialog>
   );
 }

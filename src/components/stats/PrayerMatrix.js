@@ -1,11 +1,13 @@
 import { TIMES } from '@ibadet/core/domain/prayer/prayers.js';
-import { percentOf } from '@ibadet/core/domain/prayer/prayerStats.js';
+import { hasRecords, percentOf } from '@ibadet/core/domain/prayer/prayerStats.js';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { MONTHS } from '../../strings/dates.js';
 import { formatPercent } from '../../strings/numbers.js';
 import { prayerNames } from '../../strings/prayers.js';
 import { statsText } from '../../strings/stats.js';
 import { RADIUS, TEXT_SCALE, TOUCH_SIZE, themedStyles } from '../theme.js';
+import { Button } from '../ui/Button.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -20,12 +22,22 @@ function bandOf(percent) {
   return percent >= 60 ? 'many' : 'few';
 }
 
-/** Twelve months by the five times.
+/** Twelve months by the five times. Those before the first with records are folded away.
  * @param {{ matrix: { month: string, scores: Score[] }[], onOpenMonth: (month: string) => void }} props */
 export function PrayerMatrix({ matrix, onOpenMonth }) {
   const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const emptyCount = matrix.findIndex(({ scores }) => hasRecords(scores));
   return (
     <View style={styles.matrix}>
+      {emptyCount > 0 && (
+        <Button
+          kind="plain"
+          label={statsText.emptyMonths(emptyCount, showsAll)}
+          expanded={showsAll}
+          onPress={() => setShowsAll(!showsAll)}
+        />
+      )}
       <Row aria-hidden style={styles.row}>
         <View style={styles.month} />
         {TIMES.map((time) => (
@@ -34,27 +46,30 @@ export function PrayerMatrix({ matrix, onOpenMonth }) {
           </Text>
         ))}
       </Row>
-      {matrix.map(({ month, scores }, row) => (
-        <Row key={row} style={styles.row}>
-          <Text aria-hidden variant="small" style={styles.month}>
-            {MONTHS[row]}
-          </Text>
-          {scores.map(percentOf).map((percent, column) => (
-            <Touchable
-              key={column}
-              aria-label={statsText.cell(MONTHS[row], prayerNames[TIMES[column]], percent)}
-              onPress={() => onOpenMonth(month)}
-              style={[styles.cell, styles[bandOf(percent)]]}
-            >
-              {percent !== null && (
-                <Text variant="cellWeekday" tone={percent === 100 ? 'onPrimary' : 'onSurface'}>
-                  {formatPercent(percent)}
-                </Text>
-              )}
-            </Touchable>
-          ))}
-        </Row>
-      ))}
+      {matrix.map(
+        ({ month, scores }, row) =>
+          (showsAll || row >= emptyCount) && (
+            <Row key={row} style={styles.row}>
+              <Text aria-hidden variant="small" style={styles.month}>
+                {MONTHS[row]}
+              </Text>
+              {scores.map(percentOf).map((percent, column) => (
+                <Touchable
+                  key={column}
+                  aria-label={statsText.cell(MONTHS[row], prayerNames[TIMES[column]], percent)}
+                  onPress={() => onOpenMonth(month)}
+                  style={[styles.cell, styles[bandOf(percent)]]}
+                >
+                  {percent !== null && (
+                    <Text variant="cellWeekday" tone={percent === 100 ? 'onPrimary' : 'onSurface'}>
+                      {formatPercent(percent)}
+                    </Text>
+                  )}
+                </Touchable>
+              ))}
+            </Row>
+          ),
+      )}
     </View>
   );
 }

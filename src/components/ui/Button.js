@@ -1,7 +1,7 @@
 import { RADIUS, TOUCH_SIZE, themedStyles } from '../theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { ignoreRepeat, Touchable } from './Touchable.js';
 
 const TONES = /** @type {const} */ ({
   filled: 'onPrimary',
@@ -15,6 +15,7 @@ const TONES = /** @type {const} */ ({
  * @param {object} props
  * @param {string} props.label
  * @param {() => void} props.onPress
+ * @param {boolean} [props.once] A double tap acts once.
  * @param {string} [props.spoken]
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.expanded] For one that unfolds something.
@@ -25,6 +26,7 @@ const TONES = /** @type {const} */ ({
 export function Button({
   label,
   onPress,
+  once,
   spoken = label,
   kind = 'filled',
   icon,
@@ -38,6 +40,7 @@ export function Button({
       aria-label={spoken}
       aria-expanded={expanded}
       onPress={onPress}
+      onRepeat={once ? ignoreRepeat : undefined}
       disabled={disabled}
       style={[styles.button, styles[kind], style]}
     >

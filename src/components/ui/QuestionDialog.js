@@ -11,11 +11,12 @@ import { Text } from './Text.js';
  * @property {string} body
  * @property {{ label: string, onPress: () => void }[]} answers The first is the main one.
  */
+/** `onClose` is called before an answer too, which may then ask another. @typedef {Question & { onClose: () => void }} Asked */
 
-/** @param {Question & { onClose: () => void }} props `onClose` is called after an answer too. */
-export function QuestionDialog({ title, body, answers, onClose }) {
+/** @param {Asked} props */
+function Answers({ body, answers, onClose }) {
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <Text variant="lead" tone="onSurfaceVariant">
         {body}
       </Text>
@@ -27,15 +28,41 @@ export function QuestionDialog({ title, body, answers, onClose }) {
             kind={index === 0 ? 'filled' : 'tonal'}
             style={styles.answer}
             onPress={() => {
-              onPress();
               onClose();
+              onPress();
             }}
           />
         ))}
       </Row>
       <Button label={common.cancel} kind="plain" onPress={onClose} />
-    </Dialog>
+    </>
   );
 }
+
+/** @param {Asked} props */
+export const QuestionDialog = (props) => (
+  <Dialog title={props.title} onClose={props.onClose}>
+    <Answers {...props} />
+  </Dialog>
+);
+
+/**
+ * A form whose saving can raise questions. Each takes its place, and "Vazgeç" goes back to it.
+ * @param {Parameters<typeof Dialog>[0] & { asked: Asked | null }} props
+ */
+export const FormDialog = ({ asked, title, onClose, children }) => (
+  <Dialog title={asked?.title ?? title} onClose={asked?.onClose ?? onClose}>
+    {asked ? <Answers {...asked} /> : children}
+  </Dialog>
+);
+
+/**
+ * @param {() => void} onYes
+ * @param {() => void} onNo
+ */
+export const yesOrNo = (onYes, onNo) => [
+  { label: common.yes, onPress: onYes },
+  { label: common.no, onPress: onNo },
+];
 
 const styles = StyleSheet.create({ answer: { flexGrow: 1 } });

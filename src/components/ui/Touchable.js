@@ -14,6 +14,9 @@ export const LayerContext = createContext('');
 /** It is asked at each press, and can drop it: during a swipe, or when controls have just moved. */
 export const DropsPressContext = createContext(/** @type {() => boolean} */ (() => false));
 
+/** The `onRepeat` of a control on which a double tap is one tap. */
+export const ignoreRepeat = () => {};
+
 /**
  * The base of every control.
  * @param {Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> & { style?: StyleProp<ViewStyle>, pressedLook?: ViewStyle, onPress: () => void, onRepeat?: () => void }} props

@@ -2,7 +2,7 @@
 // something, another control is there by then, and must not take it. A quick tap on a neighbour that
 // was there all along does count.
 
-const WITHIN_MS = 450;
+export const WITHIN_MS = 450;
 const WITHIN_DP = 30;
 
 /**

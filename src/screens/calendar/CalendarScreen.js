@@ -36,7 +36,7 @@ function LiveMonthGrid(props) {
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Calendar'>} props */
 export function CalendarScreen({ navigation, route }) {
   const today = useToday();
-  const { trackingStart } = useSelect(selectSettings);
+  const { trackingStart, mezhep } = useSelect(selectSettings);
   const calendar = useSelect(selectCalendar);
   const { first, last } = monthsCovered(calendar);
   // Each link sends new params. Without a month, it means this one.
@@ -75,7 +75,7 @@ export function CalendarScreen({ navigation, route }) {
         action={{ spoken: calendarText.jump, onPress: () => setJumping(true) }}
       />
       <Swipeable onTurn={onStep}>
-        <LiveMonthGrid {...{ month, today, trackingStart, calendar, onOpenDay }} />
+        <LiveMonthGrid {...{ month, today, trackingStart, mezhep, calendar, onOpenDay }} />
         <Button
           kind="tonal"
           icon="calendar-range"

@@ -1,12 +1,14 @@
 import { addDays, isDay } from '@ibadet/core/domain/calendar/days.js';
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
+import { ALL_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useRef } from 'react';
 import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
 import { ProblemPage } from '../../components/frame/ProblemPage.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
+import { selectEntry } from '../../store/journal.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { common } from '../../strings/common.js';
@@ -44,10 +46,15 @@ function EditableDay({ navigation, route }) {
   const today = useToday();
   const calendar = useSelect(selectCalendar);
   const { trackingStart } = useSelect(selectSettings);
+  const uncounted = useSelect((state) => selectEntry(state, day).uncountedParts);
   const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
   const place = useTimesPlace();
   const hijri = toHijri(day, calendar);
   if (!hijri) return <ImpossibleDay navigation={navigation} route={route} />;
+
+  const uncountedNote = uncounted === ALL_PARTS ? dayText.uncounted : dayText.partlyUncounted;
+  const note =
+    trackingStart && day < trackingStart ? dayText.untracked : uncounted > 0 && uncountedNote;
 
   /** @param {number} count */
   function onStep(count) {
@@ -72,7 +79,7 @@ function EditableDay({ navigation, route }) {
       <LiveDayEditor
         day={day}
         closedNote={day > today && <DayAheadNote day={day} />}
-        note={trackingStart && day < trackingStart && <InlineNote>{dayText.untracked}</InlineNote>}
+        note={note && <InlineNote>{note}</InlineNote>}
       >
         {day <= today && (
           <LiveDayMakeUps day={day} onUnfolded={() => scroller.current?.scrollToEnd()} />

@@ -2,17 +2,15 @@ import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { useMemo } from 'react';
 import { DayEditor } from '../../components/day/DayEditor.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
-import { QuestionDialog } from '../../components/ui/QuestionDialog.js';
 import { useSelect } from '../../store/hooks.js';
-import { selectEntry } from '../../store/journal.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { selectCurrentTime } from '../../store/subjects/times.js';
 import { formatDayOfYear } from '../../strings/dates.js';
 import { dayText } from '../../strings/day.js';
-import { ExemptDetailsRow, LiveExemptDetails } from './ExemptDetails.js';
-import { useExemption } from './useExemption.js';
-import { usePrayerDay } from './usePrayerDay.js';
+import { PeriodRow } from '../period/PeriodRow.js';
+import { usePeriodControls } from '../period/usePeriodControls.js';
+import { usePrayerDay, useShownDay } from './usePrayerDay.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
@@ -30,13 +28,15 @@ export function LiveDayEditor({
   children,
   ...passed
 }) {
-  const { onExempt, onFast, onDuePrayed, question, closeQuestion, detailsDay, showDetailsOf } =
-    useExemption(day, fastDay);
-  const prayers = usePrayerDay(prayerDay, onDuePrayed);
-  const fasting = usePrayerDay(fastDay, onDuePrayed);
+  const { onExempt, onFast, onPrayed, onDetails, dialog } = usePeriodControls(
+    day,
+    prayerDay,
+    fastDay,
+  );
+  const prayers = usePrayerDay(prayerDay, onPrayed);
+  const fasting = useShownDay(fastDay);
   const { gender } = useSelect(selectSettings);
   const calendar = useSelect(selectCalendar);
-  const isExempt = useSelect((state) => selectEntry(state, day).exempt);
   const currentTime = useSelect((state) => selectCurrentTime(state, prayerDay));
   const hijri = useMemo(() => toHijri(fastDay, calendar), [fastDay, calendar]);
   const isNight = prayerDay !== day;
@@ -46,7 +46,7 @@ export function LiveDayEditor({
     <>
       <DayEditor
         {...passed}
-        {...{ prayers, currentTime, isExempt, onFast, onExempt }}
+        {...{ prayers, currentTime, onFast, onExempt }}
         fastDay={{
           ...fasting,
           hijri,
@@ -65,11 +65,8 @@ export function LiveDayEditor({
       />
       {children}
       {/* Last, so that it moves nothing when it comes. */}
-      {!prayers.disabled && (
-        <ExemptDetailsRow day={prayerDay} onPress={() => showDetailsOf(prayerDay)} />
-      )}
-      {question && <QuestionDialog {...question} onClose={closeQuestion} />}
-      {detailsDay && <LiveExemptDetails day={detailsDay} onClose={() => showDetailsOf(null)} />}
+      {!prayers.disabled && <PeriodRow day={prayerDay} onPress={() => onDetails(prayerDay)} />}
+      {dialog}
     </>
   );
 }

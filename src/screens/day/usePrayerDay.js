@@ -1,4 +1,4 @@
-import { offersCuma, SUNNAH_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
+import { BIT, offersCuma, SUNNAH_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useCallback } from 'react';
 import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
@@ -11,18 +11,23 @@ import { prayerText } from '../../strings/prayers.js';
  * @import { PrayerDay } from '../../components/day/DayEditor.js'
  */
 
+/** @param {Day} day */
+export function useShownDay(day) {
+  const entry = useSelect((state) => selectEntry(state, day));
+  const times = useSelect((state) => selectTimes(state, day));
+  return { entry, times, disabled: day > useToday() || entry.unreadable };
+}
+
 /**
  * @param {Day} day
- * @param {(day: Day) => void} onDuePrayed After a farz or vitir is ticked.
+ * @param {(ticked: import('@ibadet/core/domain/prayer/prayers.js').Ticks) => void} onPrayed
  * @returns {PrayerDay}
  */
-export function usePrayerDay(day, onDuePrayed) {
+export function usePrayerDay(day, onPrayed) {
   const { setPart, tickAllDue, confirmChange } = useActions();
-  const entry = useSelect((state) => selectEntry(state, day));
-  const isAhead = day > useToday();
+  const shown = useShownDay(day);
+  const { entry } = shown;
   const { gender } = useSelect(selectSettings);
-  const times = useSelect((state) => selectTimes(state, day));
-
   const getState = useGetState();
 
   function tickSunnahs() {
@@ -33,16 +38,14 @@ export function usePrayerDay(day, onDuePrayed) {
   }
 
   return {
-    entry,
-    times,
+    ...shown,
     withCuma: offersCuma(day, gender),
-    disabled: isAhead || entry.unreadable,
     onTick: useCallback(
       (part, ticked) => {
         setPart(day, part, ticked);
-        if (ticked && part.rank !== 'sunnah') onDuePrayed(day);
+        if (ticked) onPrayed(BIT[part.id]);
       },
-      [setPart, day, onDuePrayed],
+      [setPart, day, onPrayed],
     ),
     onTickAll() {
       const undo = tickAllDue(day);
@@ -53,7 +56,7 @@ export function usePrayerDay(day, onDuePrayed) {
       // A second tap leaves the first one's undo standing.
       if (undo || (followUp && !getState().toast))
         confirmChange({ text: prayerText.tickedAll(day), undo, followUp });
-      if (undo) onDuePrayed(day);
+      if (undo) onPrayed(selectEntry(getState(), day).ticks & ~entry.ticks);
     },
   };
 }

@@ -1,26 +1,29 @@
-import { DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
-import { finishDay, percentMadeUp } from '@ibadet/core/domain/debt/kazaPlan.js';
+import { kindsDueIn, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { percentMadeUp } from '@ibadet/core/domain/debt/kazaPlan.js';
+import { targetFor, timeLeft } from '@ibadet/core/domain/debt/kazaProgress.js';
 import { countMakeUps } from '@ibadet/core/domain/entries/entries.js';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { DaysOfKazaForm } from '../../components/debt/DaysOfKazaForm.js';
 import { DebtDialog } from '../../components/debt/DebtDialog.js';
 import { DebtPanel } from '../../components/debt/DebtPanel.js';
 import { DebtRow } from '../../components/debt/DebtRow.js';
-import { PacePicker } from '../../components/debt/PacePicker.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
+import { LinkRow } from '../../components/ui/LinkRow.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
-import { selectDebts } from '../../store/subjects/debts.js';
+import { selectDebts, selectIsTracking } from '../../store/subjects/debts.js';
 import { selectCountsInDoubt, selectUndoableMakeUps } from '../../store/subjects/makeUps.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { estimateText } from '../../strings/estimate.js';
 import { Estimator } from './Estimator.js';
+import { KazaProgress } from './KazaProgress.js';
+import { MakeUpsEditor } from './MakeUpsEditor.js';
 import { ReplacedFigures } from './ReplacedFigures.js';
 import { useAddMakeUp } from './useAddMakeUp.js';
 
@@ -34,11 +37,17 @@ export function DebtScreen({ navigation, route }) {
   const debts = useSelect(selectDebts);
   const isInDoubt = useSelect(selectCountsInDoubt);
   const entry = useSelect((state) => selectEntry(state, state.today));
-  const { kazaPace } = useSelect(selectSettings);
+  const { kazaPace, mezhep, trackingStart } = useSelect(selectSettings);
+  const isTracking = useSelect(selectIsTracking);
+  const madeUpToday = countMakeUps(entry);
   const undoable = useSelect(useShallow(selectUndoableMakeUps));
-  const [opened, setOpened] = useState(/** @type {DebtKind | 'estimate' | null} */ (null));
+  const [opened, setOpened] = useState(
+    /** @type {DebtKind | 'estimate' | 'makeUps' | null} */ (null),
+  );
   const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
-  const showFasts = () => scroller.current?.scrollToEnd({ animated: false });
+  /** @param {import('react-native').LayoutChangeEvent} event */
+  const showCounts = ({ nativeEvent }) =>
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   const close = () => setOpened(null);
 
   /** @param {number} days */
@@ -55,15 +64,17 @@ export function DebtScreen({ navigation, route }) {
       <DebtPanel
         owed={prayersOwed(debts)}
         percent={percentMadeUp(debts)}
-        madeUpToday={countMakeUps(entry)}
+        timeLeft={timeLeft(debts)}
+        madeUpToday={madeUpToday}
+        target={targetFor(debts, kazaPace, entry.makeUps)}
         isInDoubt={isInDoubt}
       />
       <DaysOfKazaForm
         onRecord={recordDays}
         onRefuse={(text) => actions.showToast({ text, isError: true })}
       />
-      <Card style={styles.counts}>
-        {DEBT_KINDS.map((kind, place) => (
+      <Card onLayout={route.params?.borc === 'oruc' ? showCounts : undefined} style={styles.counts}>
+        {kindsDueIn(mezhep).map((kind, place) => (
           <DebtRow
             key={kind}
             name={nameOfDebt(kind)}
@@ -82,11 +93,15 @@ export function DebtScreen({ navigation, route }) {
           />
         ))}
       </Card>
-      <PacePicker
-        pace={kazaPace}
-        finish={finishDay(debts, kazaPace, today, entry.makeUps)}
-        onPace={actions.setKazaPace}
-      />
+      {madeUpToday > 0 && (
+        <Button
+          kind="plain"
+          icon="pencil-outline"
+          label={debtText.typeOverToday}
+          onPress={() => setOpened('makeUps')}
+        />
+      )}
+      <KazaProgress />
       <Button
         kind="plain"
         icon="calculator-variant-outline"
@@ -94,11 +109,15 @@ export function DebtScreen({ navigation, route }) {
         onPress={() => setOpened('estimate')}
       />
       <ReplacedFigures />
-      <View onLayout={route.params?.borc === 'oruc' ? showFasts : undefined}>
-        <InlineNote>{debtText.hint}</InlineNote>
-      </View>
+      <LinkRow
+        label={debtText.basis}
+        hint={debtText.basisHint(trackingStart ?? today, mezhep, isTracking)}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <InlineNote>{debtText.hint}</InlineNote>
       {opened === 'estimate' && <Estimator onClose={close} />}
-      {opened && opened !== 'estimate' && (
+      {opened === 'makeUps' && <MakeUpsEditor day={today} onClose={close} />}
+      {opened && opened !== 'estimate' && opened !== 'makeUps' && (
         <DebtDialog
           kind={opened}
           debt={debts[opened]}

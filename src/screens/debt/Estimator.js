@@ -10,12 +10,12 @@ import { estimateText } from '../../strings/estimate.js';
  */
 export function Estimator({ onClose }) {
   const { saveEstimate, answerOffer, confirmChange } = useActions();
-  const { gender } = useSelect(selectSettings);
+  const { gender, mezhep } = useSelect(selectSettings);
   const startingDebts = useSelect(selectStartingDebts);
   return (
     <EstimateDialog
       isWoman={gender === 'female'}
-      replaces={Object.values(startingDebts).some((count) => count > 0)}
+      {...{ mezhep, startingDebts }}
       onSave={(prayers, fasts) => {
         answerOffer('estimate');
         confirmChange({ text: estimateText.saved, undo: saveEstimate(prayers, fasts) });

@@ -15,6 +15,7 @@ import { reminderText } from '../../strings/reminders.js';
 import { settingsText } from '../../strings/settings.js';
 import { AccountControls } from '../account/AccountControls.js';
 import { BackupControls } from '../backup/BackupControls.js';
+import { CountingSettings } from './CountingSettings.js';
 import { HijriSetting } from './HijriSetting.js';
 import { TrackingStartSetting } from './TrackingStartSetting.js';
 
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }) {
       {/* First, so that the keyboard never covers it or its preview. */}
       <Card style={styles.card}>
         <TrackingStartSetting />
+        <CountingSettings />
       </Card>
       <Card style={styles.card}>
         <ProfileFields

@@ -1,6 +1,11 @@
-import { yearOf } from '@ibadet/core/domain/calendar/days.js';
-import { percentOf, prayerYear, yearsWithStats } from '@ibadet/core/domain/prayer/prayerStats.js';
+import {
+  latestYearWithRecords,
+  percentOf,
+  prayerYear,
+  yearsWithStats,
+} from '@ibadet/core/domain/prayer/prayerStats.js';
 import { countStreaks } from '@ibadet/core/domain/prayer/streaks.js';
+import { prayersDueIn } from '@ibadet/core/domain/settings/mezhep.js';
 import { StyleSheet } from 'react-native';
 import { Select } from '../../components/forms/Select.js';
 import { Afterwards } from '../../components/frame/Afterwards.js';
@@ -26,16 +31,18 @@ import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Stats'>} props */
 export function StatsScreen({ navigation }) {
   const input = useSelect(selectDebtInput);
-  const { gender } = useSelect(selectSettings);
-  const [year, turnTo] = useTurnedPeriod(yearOf(input.today));
-  const { matrix, farz, vitir, fridays, sunnahs, makeUps } = prayerYear(year, input);
+  const { gender, trackingStart, mezhep } = useSelect(selectSettings);
+  const [year, turnTo] = useTurnedPeriod(latestYearWithRecords(input));
+  const { matrix, farz, vitir, fridays, sunnahs, makeUps, ...leftOut } = prayerYear(year, input);
+  const owesVitir = prayersDueIn(mezhep).includes('vitir');
+  const lateStart = trackingStart && trackingStart > `${year}-01-01` ? trackingStart : null;
   const streaks = countStreaks({ ...input, today: useSelect(selectLivedDay) });
 
   /** @type {[string, string][]} */
   const totals = [
     [statsText.farzPrayed, formatCount(farz.prayed)],
     [statsText.farzMissed, formatCount(farz.missed)],
-    [statsText.vitir, statsText.share(vitir)],
+    [statsText.vitir, owesVitir ? statsText.share(vitir) : formatCount(vitir.prayed)],
     [statsText.sunnahs, formatCount(sunnahs)],
     [statsText.makeUps, formatCount(makeUps)],
   ];
@@ -76,7 +83,9 @@ export function StatsScreen({ navigation }) {
           />
         </Row>
       </Panel>
+      <InlineNote>{statsText.leftOut(lateStart, leftOut)}</InlineNote>
       <PrayerMatrix
+        key={year}
         matrix={matrix}
         onOpenMonth={(ay) => navigation.popTo('Tabs', { screen: 'Calendar', params: { ay } })}
       />
@@ -86,7 +95,7 @@ export function StatsScreen({ navigation }) {
             {statsText.totals(year)}
           </Text>
           <FigureList figures={totals} />
-          <InlineNote>{statsText.method}</InlineNote>
+          <InlineNote>{statsText.method(owesVitir)}</InlineNote>
         </Card>
       </Afterwards>
     </ScreenFrame>

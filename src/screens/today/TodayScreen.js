@@ -9,7 +9,7 @@ import { InlineNote } from '../../components/ui/InlineNote.js';
 import { DropsPressContext } from '../../components/ui/Touchable.js';
 import { useActions, useSelect, useToday } from '../../store/hooks.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
-import { selectDebts, selectPrayersOwed } from '../../store/subjects/debts.js';
+import { selectDebts, selectIsTracking, selectPrayersOwed } from '../../store/subjects/debts.js';
 import { selectPlace } from '../../store/subjects/place.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { selectFastDay, selectKeepsPlaceTime, selectLivedDay } from '../../store/subjects/times.js';
@@ -38,12 +38,14 @@ export function TodayScreen({ navigation }) {
   const prayerDay = useSelect(selectLivedDay);
   const fastDay = useSelect(selectFastDay);
   const { trackingStart } = useSelect(selectSettings);
+  const isTracking = useSelect(selectIsTracking);
   const fastsOwed = useSelect((state) => selectDebts(state).fast.owed);
   const place = useSelect(selectPlace);
   const keepsPlaceTime = useSelect(selectKeepsPlaceTime);
   const { question, taps } = useQuestion();
   const [isChoosingPlace, setChoosingPlace] = useState(false);
   const choosePlace = () => setChoosingPlace(true);
+  const openSettings = () => navigation.navigate('Settings');
   const hijri = toHijri(today, calendar);
 
   if (!hijri) {
@@ -57,6 +59,7 @@ export function TodayScreen({ navigation }) {
     );
   }
 
+  const isFirstDay = trackingStart === today && prayerDay === today;
   // A blessed night lasts until dawn.
   const lastEvening = prayerDay < today ? namesOf(prayerDay, calendar).filter(isKandil) : [];
 
@@ -77,10 +80,16 @@ export function TodayScreen({ navigation }) {
         onChoosePlace={choosePlace}
       />
       <DropsPressContext value={taps.dropsOnQuestion}>
-        {question && <TodayQuestion kind={question} onChoosePlace={choosePlace} />}
+        {question && (
+          <TodayQuestion
+            kind={question}
+            onChoosePlace={choosePlace}
+            onOpenSettings={openSettings}
+          />
+        )}
         <ClockNotices
           onOpenDay={(day) => navigation.navigate('Day', { day })}
-          onOpenSettings={() => navigation.navigate('Settings')}
+          onOpenSettings={openSettings}
         />
       </DropsPressContext>
       <DropsPressContext value={taps.dropsOnList}>
@@ -88,8 +97,11 @@ export function TodayScreen({ navigation }) {
           day={today}
           {...{ prayerDay, fastDay, fastsOwed }}
           note={
-            trackingStart === today &&
-            prayerDay === today && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>
+            isTracking ? (
+              isFirstDay && <InlineNote kind="highlight">{dayText.firstDay}</InlineNote>
+            ) : (
+              <InlineNote>{dayText.paused}</InlineNote>
+            )
           }
           onOpenFasting={() => navigation.navigate('Fasting')}
         />

@@ -22,6 +22,7 @@ import { PlaceDialog } from '../place/PlaceDialog.js';
 import { useAlerts } from '../problems/useAlerts.js';
 import { usePassingMessage } from '../problems/usePassingMessage.js';
 import { useProgress } from '../problems/useProgress.js';
+import { useKazaOffer } from './useKazaOffer.js';
 
 /** @typedef {Parameters<typeof Strip>[0]} Line */
 
@@ -30,14 +31,16 @@ const WITH_BUTTON_MS = 120_000;
 
 /**
  * @param {NonNullable<ReturnType<typeof usePassingMessage>>} message
+ * @param {ReturnType<typeof useKazaOffer>} kaza It is last, so that each next one is under the thumb.
  * @returns {Line}
  */
-const lineOf = ({ text, isError, followUp, undo }) => ({
+const lineOf = ({ text, isError, followUp, undo }, kaza) => ({
   kind: isError ? 'alert' : 'status',
   children: text,
   answers: [
     ...(followUp ? [followUp] : []),
     ...(undo ? [{ label: common.undo, spoken: `${common.undo}, ${text}`, onPress: undo }] : []),
+    ...(kaza && !followUp && !isError ? [kaza] : []),
   ],
 });
 
@@ -110,17 +113,23 @@ export function TodayStrip() {
   } = useAlerts();
   const progress = useProgress();
   const offer = useOffer(open);
+  const kaza = useKazaOffer();
   const summary = useSelect((state) =>
-    dayText.summary(selectEntry(state, selectLivedDay(state)), selectIsBeforeDawn(state)),
+    dayText.summary(
+      selectEntry(state, selectLivedDay(state)),
+      selectIsBeforeDawn(state),
+      selectSettings(state).mezhep,
+    ),
   );
 
   /** @type {Line} */
-  const line = (message && lineOf(message)) ??
+  const line = (message && lineOf(message, kaza)) ??
     (alert && { kind: 'alert', children: alert.text, answers: alert.action && [alert.action] }) ??
     (progress && {
       kind: 'offer',
       children: `${progress.label}: ${formatPercent(Math.floor(progress.share * 100))}`,
     }) ??
+    (kaza && { kind: 'offer', children: summary, answers: [kaza] }) ??
     offer ?? { kind: 'rest', children: summary };
 
   return (

@@ -3,17 +3,17 @@ import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useSelect, useSyncStatus } from '../../store/hooks.js';
-import { selectLapsedRun } from '../../store/journal.js';
 import { selectAccount } from '../../store/subjects/account.js';
 import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectIsPartial } from '../../store/subjects/partial.js';
+import { selectLapsedPeriod } from '../../store/subjects/periods.js';
 import { selectMayHaveTravelled } from '../../store/subjects/place.js';
 import { selectAbsence } from '../../store/subjects/ranges.js';
 import { selectFastDay, selectLivedDay } from '../../store/subjects/times.js';
 
 /**
  * @import { State } from '../../store/createStore.js'
- * @typedef {'travel' | 'lapsedRun' | 'absence'} QuestionKind
+ * @typedef {'travel' | 'lapsed' | 'absence'} QuestionKind
  */
 
 /** A tap this soon after the list has moved was aimed at what was there before. */
@@ -30,7 +30,7 @@ function firstQuestion(state, pulledOn) {
   const awaitsPull = isSignedIn(selectAccount(state)) && pulledOn !== state.today;
   if (awaitsPull || selectIsPartial(state) || state.progress !== null) return null;
   if (!isPlausibleToday(state.today, selectCalendar(state))) return null;
-  if (selectLapsedRun(state)) return 'lapsedRun';
+  if (selectLapsedPeriod(state)) return 'lapsed';
   return selectAbsence(state) ? 'absence' : null;
 }
 

@@ -13,12 +13,10 @@ import { createStoredKeys } from './storedKeys.js';
 
 /**
  * @import { Account } from '@ibadet/core/journal/kinds/account.js'
- * @import { Edit, Page, Pages } from '@ibadet/core/journal/pages.js'
+ * @import { KeyEdit, Page, Pages } from '@ibadet/core/journal/pages.js'
  * @import { StateApi } from '../createStore.js'
  * @import { Services } from '../services.js'
  */
-
-/** @typedef {readonly [key: string, edit: Edit]} KeyEdit */
 
 /**
  * Shows each change at once, and does all reading and writing in one queue behind it.

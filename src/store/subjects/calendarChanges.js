@@ -1,7 +1,7 @@
 import { toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { chooseOffset, editHijriTable } from '@ibadet/core/journal/kinds/calendar.js';
-import { selectPage } from '../journal.js';
+import { stateAfter } from '../journal.js';
 import { selectCalendar } from './calendar.js';
 import { selectDebts } from './debts.js';
 
@@ -36,11 +36,8 @@ export function calendarActions({ getState, change, services }) {
      */
     previewCalendar(choice) {
       const state = getState();
-      const settings = editFor(state, choice)(
-        selectPage(state, SETTINGS_KEY),
-        services.clock.now(),
-      );
-      const changed = { ...state, pages: new Map(state.pages).set(SETTINGS_KEY, settings) };
+      const edit = editFor(state, choice);
+      const changed = stateAfter(state, [[SETTINGS_KEY, edit]], services.clock.now());
       return { before: selectDebts(state).fast.owed, after: selectDebts(changed).fast.owed };
     },
   };

@@ -1,13 +1,20 @@
-import { countDebts, DEBT_KINDS, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import { countDebts, DEBT_KINDS, kindsDueIn, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
-import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
+import { isTrackingOn } from '@ibadet/core/domain/debt/pauses.js';
 import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
 import { editReplaced, readReplaced } from '@ibadet/core/journal/kinds/replaced.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
+import { switchTracking } from '@ibadet/core/journal/kinds/uncounted.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
 import { createSelector } from 'reselect';
-import { pageSelector, selectJournal, selectPage, selectToday } from '../journal.js';
+import {
+  pageSelector,
+  selectJournal,
+  selectPage,
+  selectToday,
+  selectTrackingSwitches,
+} from '../journal.js';
 import { changeUndoably } from '../undo.js';
 import { selectCalendar } from './calendar.js';
 import { selectOpenOffers, selectSettings } from './settings.js';
@@ -26,12 +33,13 @@ export const selectReplaced = pageSelector(SETTINGS_KEY, readReplaced);
 export const selectDebtInput = createSelector(
   [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar],
   /** @returns {DebtInput} */
-  (journal, startingDebts, { trackingStart }, today, calendar) => ({
+  (journal, startingDebts, { trackingStart, mezhep }, today, calendar) => ({
     journal,
     startingDebts,
     trackingStart,
     today,
     calendar,
+    mezhep,
   }),
 );
 
@@ -39,6 +47,9 @@ export const selectDebts = createSelector([selectDebtInput], (input) => countDeb
 
 /** @param {State} state */
 export const selectPrayersOwed = (state) => prayersOwed(selectDebts(state));
+
+/** @param {State} state */
+export const selectIsTracking = (state) => isTrackingOn(selectTrackingSwitches(state), state.today);
 
 /**
  * On the day that tracking begins, unless a starting debt has been entered.
@@ -58,12 +69,15 @@ export const debtActions = (tools) => ({
   setStartingDebt: (kind, count) => tools.change(STARTING_DEBT_KEY, editStartingDebt(kind, count)),
 
   /**
-   * @param {number} prayers Of each.
-   * @param {number | null} fasts With null, that debt stays.
+   * A debt that is given as null stays, and so does one that the mezhep hides.
+   * @param {number | null} prayers Of each.
+   * @param {number | null} fasts
    */
   saveEstimate(prayers, fasts) {
-    const edits = DUE_PRAYERS.map((prayer) => editStartingDebt(prayer, prayers));
-    if (fasts !== null) edits.push(editStartingDebt('fast', fasts));
+    const edits = kindsDueIn(selectSettings(tools.getState()).mezhep).flatMap((kind) => {
+      const count = kind === 'fast' ? fasts : prayers;
+      return count === null ? [] : editStartingDebt(kind, count);
+    });
     return changeUndoably(tools, [[STARTING_DEBT_KEY, inTurn(edits)]]);
   },
 
@@ -82,6 +96,13 @@ export const debtActions = (tools) => ({
       [STARTING_DEBT_KEY, inTurn(kinds.map((kind) => editStartingDebt(kind, value[kind] ?? 0)))],
     ]);
   },
+
+  /** @param {import('@ibadet/core/domain/settings/mezhep.js').Mezhep} mezhep */
+  setMezhep: (mezhep) => tools.change(SETTINGS_KEY, editSetting('mezhep', mezhep)),
+
+  /** @param {boolean} isOn */
+  setTracking: (isOn) =>
+    changeUndoably(tools, [[SETTINGS_KEY, switchTracking(tools.readClock(), isOn)]]),
 
   /** @param {number} pace */
   setKazaPace: (pace) =>

@@ -4,7 +4,7 @@ import { planJoin } from '@ibadet/core/journal/joining.js';
 import { mergeJournals } from '@ibadet/core/journal/pages.js';
 import { countZakatRecords } from '@ibadet/core/journal/zakatSummary.js';
 import { weakMapMemoize } from 'reselect';
-import { journalOf } from '../journal.js';
+import { recordedDaysOf } from '../journal.js';
 import { withoutLocks } from '../persistence/storageState.js';
 import { selectDebts, selectPrayersOwed } from './debts.js';
 
@@ -47,7 +47,7 @@ export function previewJoin(state, pages) {
   );
   const mendsLock = Object.keys(state.locked).some((key) => pages.has(key));
   return {
-    summary: summariseJournal(journalOf(pages)),
+    summary: summariseJournal(recordedDaysOf(pages)),
     zakat: countZakatRecords(pages),
     addsNothing: !mendsLock && mergeJournals(state.pages, pages) === state.pages,
     deletedCount: deletions.reduce((sum, { count }) => sum + count, 0),

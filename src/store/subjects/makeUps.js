@@ -10,7 +10,7 @@ import {
 import { DEVICE_ID_LENGTH } from '@ibadet/core/journal/kinds/device.js';
 import { addMakeUps, removeMakeUps, talliesOn } from '@ibadet/core/journal/kinds/makeUps.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { selectPage } from '../journal.js';
+import { selectEntry, selectPage } from '../journal.js';
 import { selectDebtInput, selectDebts } from './debts.js';
 import { claimDeviceId, selectDeviceId } from './settings.js';
 
@@ -47,6 +47,39 @@ export function selectUndoableMakeUps(state) {
 export const claimWriterId = (tools) =>
   claimDeviceId(tools) + tools.getState().launchId.slice(DEVICE_ID_LENGTH);
 
+/**
+ * The most of each prayer that a day can have: what it has, and what was still owed after those.
+ * @param {State} state
+ * @param {Day} day
+ */
+export function selectMostMakeUps(state, day) {
+  const debts = debtsDuring(selectDebtInput(state), day);
+  const { makeUps } = selectEntry(state, day);
+  return DUE_PRAYERS.map((prayer, place) =>
+    selectCountsInDoubt(state) ? Infinity : debts[prayer].owed + (makeUps?.[place] ?? 0),
+  );
+}
+
+/**
+ * Gives a day these counts, even one that lies ahead.
+ * @param {Tools} tools
+ * @param {Day} day
+ * @param {readonly number[]} counts In the order of `DUE_PRAYERS`. One that is left out becomes 0.
+ * @returns {import('../undo.js').Undo}
+ */
+export function setMakeUps(tools, day, counts) {
+  const before = selectEntry(tools.getState(), day).makeUps ?? [];
+  const edits = DUE_PRAYERS.flatMap((prayer, place) => {
+    const more = (counts[place] ?? 0) - (before[place] ?? 0);
+    if (more === 0) return [];
+    return more > 0
+      ? addMakeUps(day, prayer, claimWriterId(tools), more)
+      : removeMakeUps(day, prayer, selectDeviceId(tools.getState()), -more);
+  });
+  const isMade = edits.length > 0 && tools.change(monthKey(day), inTurn(edits));
+  return isMade ? () => void setMakeUps(tools, day, before) : null;
+}
+
 /** @param {Tools} tools */
 export function makeUpActions(tools) {
   const { getState, changeDay, readClock, services } = tools;
@@ -61,6 +94,12 @@ export function makeUpActions(tools) {
 
   return {
     removeMakeUp,
+
+    /**
+     * @param {Day} day
+     * @param {readonly number[]} counts
+     */
+    setMakeUps: (day, counts) => (day <= readClock() ? setMakeUps(tools, day, counts) : null),
 
     /**
      * @param {DuePrayer} prayer

@@ -1,6 +1,7 @@
 import { ALL_PARTS, offersCuma, partsToAdd, withPart } from '@ibadet/core/domain/prayer/prayers.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { selectEntry } from '../journal.js';
+import { offerKaza } from './kazaOffers.js';
 import { selectSettings } from './settings.js';
 
 /**
@@ -10,15 +11,18 @@ import { selectSettings } from './settings.js';
  */
 
 /** @param {Tools} tools */
-export function prayerActions({ getState, changeDay, services }) {
+export function prayerActions(tools) {
+  const { getState, changeDay, services } = tools;
   /**
    * @param {Day} day
    * @param {(ticks: Ticks) => Ticks} update
    */
   function changeTicks(day, update) {
-    const isMade = changeDay(day, editTicks(day, update));
-    if (isMade) services.confirmByTouch?.();
-    return isMade;
+    const before = selectEntry(getState(), day).ticks;
+    if (!changeDay(day, editTicks(day, update))) return false;
+    services.confirmByTouch?.();
+    offerKaza(tools, day, update(before) & ~before);
+    return true;
   }
 
   return {

@@ -12,8 +12,8 @@ import { selectIsBeforeDawn } from './times.js';
 
 /**
  * @import { Fill, FillInput } from '@ibadet/core/domain/entries/rangeFill.js'
+ * @import { KeyEdit } from '@ibadet/core/journal/pages.js'
  * @import { Tools } from '../createStore.js'
- * @import { KeyEdit } from '../persistence/persistence.js'
  */
 
 /** Few enough that the screen is drawn and answers between one slice and the next. */

@@ -1,8 +1,7 @@
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
-import { RUN_LIMITS } from '@ibadet/core/domain/exemption/exemptDays.js';
-import { carryRuns } from '@ibadet/core/domain/exemption/runs.js';
 import { comingReminders, subjectOf } from '@ibadet/core/domain/reminders/plan.js';
 import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
+import { PERIOD_LIMITS } from '@ibadet/core/domain/settings/mezhep.js';
 import { DEVICE_KEY, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { markAnswered } from '@ibadet/core/journal/kinds/device.js';
 import {
@@ -10,8 +9,9 @@ import {
   editReminderTime,
   readReminderSettings,
 } from '@ibadet/core/journal/kinds/reminders.js';
-import { pageSelector, selectMarkedJournal } from '../journal.js';
+import { journalSelector, pageSelector } from '../journal.js';
 import { selectCalendar } from './calendar.js';
+import { selectIsTracking } from './debts.js';
 import { selectMayHaveTravelled } from './place.js';
 import { selectOpenOffers, selectSettings } from './settings.js';
 import { selectTimetable } from './times.js';
@@ -28,19 +28,23 @@ export const selectReminderSettings = pageSelector(SETTINGS_KEY, readReminderSet
 export const selectOffersReminders = (state) =>
   state.permission === 'unasked' && selectOpenOffers(state).includes('reminders');
 
+const selectJournalAhead = journalSelector(({ today }) =>
+  addDays(today, PERIOD_LIMITS.shafii.postnatal),
+);
+
 /**
  * @param {State} state
  * @param {import('../services.js').Clock} clock
  * @returns {PlanInput}
  */
 export function planInputOf(state, clock) {
-  const { trackingStart, gender } = selectSettings(state);
+  const { trackingStart, gender, mezhep } = selectSettings(state);
   return {
-    journal: carryRuns(selectMarkedJournal(state), addDays(state.today, RUN_LIMITS.postnatal))
-      .journal,
+    journal: selectJournalAhead(state),
     calendar: selectCalendar(state),
     settings: selectReminderSettings(state),
-    trackingStart,
+    trackingStart: selectIsTracking(state) ? trackingStart : null,
+    mezhep,
     gender,
     timetable: selectMayHaveTravelled(state) ? null : selectTimetable(state),
     now: clock.now(),

@@ -8,6 +8,7 @@ import {
 import { createTimetable } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import {
   minutesOfNightLeft,
+  presentVakit,
   SAHUR_MINUTES,
   timeOfDay,
 } from '@ibadet/core/domain/prayer/timeOfDay.js';
@@ -66,8 +67,14 @@ export function selectCurrentTime(state, day) {
 }
 
 /** @param {State} state */
+const selectLocalTimetable = (state) =>
+  selectKeepsPlaceTime(state) ? selectTimetable(state) : null;
+
+export const selectPresentVakit = createSelector([selectNow, selectLocalTimetable], presentVakit);
+
+/** @param {State} state */
 const selectNightLeft = (state) =>
-  minutesOfNightLeft(selectNow(state), selectKeepsPlaceTime(state) ? selectTimetable(state) : null);
+  minutesOfNightLeft(selectNow(state), selectLocalTimetable(state));
 
 /** @param {State} state */
 export const selectIsBeforeDawn = (state) => selectNightLeft(state) > 0;

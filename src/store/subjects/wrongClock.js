@@ -1,16 +1,15 @@
 import { markedDaysAhead } from '@ibadet/core/domain/entries/wrongClock.js';
-import { NO_EXEMPT_RECORD } from '@ibadet/core/domain/exemption/exemptDays.js';
-import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
+import { periodOn } from '@ibadet/core/domain/exemption/periods.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
-import { editExemption } from '@ibadet/core/journal/kinds/exemptions.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
-import { addMakeUps, removeMakeUps } from '@ibadet/core/journal/kinds/makeUps.js';
+import { writePeriod } from '@ibadet/core/journal/kinds/periods.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
 import { createSelector } from 'reselect';
-import { selectEntry, selectJournal, selectToday } from '../journal.js';
-import { claimWriterId } from './makeUps.js';
-import { selectDeviceId, selectSettings } from './settings.js';
+import { selectEntry, selectJournal, selectPeriods, selectToday } from '../journal.js';
+import { changeUndoably } from '../undo.js';
+import { setMakeUps } from './makeUps.js';
+import { selectSettings } from './settings.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
@@ -29,40 +28,22 @@ export function selectStartAhead(state) {
 }
 
 /** @param {Tools} tools */
-export function wrongClockActions(tools) {
-  const { getState, change } = tools;
-  return {
-    /**
-     * Removes all of a day's records, although the day lies ahead.
-     * @param {Day} day
-     * @returns {import('../undo.js').Undo}
-     */
-    clearDay(day) {
-      const { ticks, fast, exemptRecord, makeUps } = selectEntry(getState(), day);
-      const deviceId = selectDeviceId(getState());
-      const clear = inTurn([
-        editTicks(day, () => 0),
-        editFast(day, null),
-        editExemption(day, NO_EXEMPT_RECORD),
-        ...DUE_PRAYERS.map((prayer) => removeMakeUps(day, prayer, deviceId, Infinity)),
-      ]);
-      if (!change(monthKey(day), clear)) return null;
-
-      return () => {
-        const writer = claimWriterId(tools);
-        const madeUp = DUE_PRAYERS.flatMap((prayer, place) =>
-          makeUps?.[place] ? addMakeUps(day, prayer, writer, makeUps[place]) : [],
-        );
-        change(
-          monthKey(day),
-          inTurn([
-            editTicks(day, () => ticks),
-            editFast(day, fast),
-            editExemption(day, exemptRecord ?? {}),
-            ...madeUp,
-          ]),
-        );
-      };
-    },
-  };
-}
+export const wrongClockActions = (tools) => ({
+  /**
+   * Removes all of a day's records, although the day lies ahead, and an "Özel hâl" that it lies in.
+   * @param {Day} day
+   * @returns {import('../undo.js').Undo}
+   */
+  clearDay(day) {
+    const state = tools.getState();
+    const period = selectEntry(state, day).exemptParts && periodOn(selectPeriods(state), day);
+    const undos = [
+      changeUndoably(tools, [
+        ...writePeriod({ period: null, replaced: period ? [period] : [] }, ''),
+        [monthKey(day), inTurn([editTicks(day, () => 0), editFast(day, null)])],
+      ]),
+      setMakeUps(tools, day, []),
+    ];
+    return undos.some(Boolean) ? () => undos.forEach((undo) => undo?.()) : null;
+  },
+});

@@ -24,9 +24,8 @@ import { selectPrices, selectZakat } from './zakat.js';
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
  * @import { Answers, Holdings, Result } from '@ibadet/core/domain/zakat/reckoning.js'
  * @import { Year } from '@ibadet/core/domain/zakat/years.js'
- * @import { Edit } from '@ibadet/core/journal/pages.js'
+ * @import { Edit, KeyEdit } from '@ibadet/core/journal/pages.js'
  * @import { State, Tools } from '../createStore.js'
- * @import { KeyEdit } from '../persistence/persistence.js'
  */
 
 const readCalculationOnce = weakMapMemoize(readCalculation);

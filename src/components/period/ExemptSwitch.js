@@ -3,7 +3,7 @@ import { exemptText } from '../../strings/exemption.js';
 import { SwitchTrack } from '../forms/SwitchTrack.js';
 import { TOUCH_SIZE } from '../theme.js';
 import { Text } from '../ui/Text.js';
-import { Touchable } from '../ui/Touchable.js';
+import { ignoreRepeat, Touchable } from '../ui/Touchable.js';
 
 /** Small and plain, since others may see the screen.
  * @param {{ on: boolean, disabled: boolean, onChange: (on: boolean) => void }} props */
@@ -15,6 +15,7 @@ export function ExemptSwitch({ on, disabled, onChange }) {
       aria-checked={on}
       disabled={disabled}
       onPress={() => onChange(!on)}
+      onRepeat={ignoreRepeat}
       style={styles.control}
     >
       <SwitchTrack on={on} />
