@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import configPlugins from 'expo/config-plugins.js';
 
-const { AndroidConfig, withAndroidManifest, withGradleProperties } = configPlugins;
+const { AndroidConfig, withAndroidManifest, withGradleProperties, withInfoPlist } = configPlugins;
 
 // Android caps AsyncStorage at 6 MB, which a lifetime's journal and SQLite's own overhead can reach.
 const STORAGE_CAP = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
@@ -25,6 +25,13 @@ const withoutPushRegistration = (config) =>
     return manifest;
   });
 
+// expo-task-manager declares background fetches, which Apple refuses of an app that makes none.
+const withoutBackgroundModes = (config) =>
+  withInfoPlist(config, (plist) => {
+    delete plist.modResults.UIBackgroundModes;
+    return plist;
+  });
+
 const GOOGLE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
 
 /** The sign-in plugins throw without Google's two files. See docs/going-live.md. */
@@ -44,4 +51,8 @@ function withSignIn(config) {
   };
 }
 
-export default ({ config }) => withoutPushRegistration(withRoomForALifetime(withSignIn(config)));
+export default ({ config }) =>
+  [withSignIn, withRoomForALifetime, withoutPushRegistration, withoutBackgroundModes].reduce(
+    (result, plugin) => plugin(result),
+    config,
+  );

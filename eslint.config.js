@@ -24,7 +24,7 @@ const zones = Object.entries(FORBIDDEN_LAYERS).map(([target, from]) => ({
 
 const DEVICE = {
   regex:
-    '^(@react-native-(async-storage|firebase|google-signin)/|firebase/|expo-(crypto|document-picker|file-system|haptics|localization|notifications|sharing))',
+    '^(@react-native-(async-storage|firebase|google-signin)/|firebase/|expo-(crypto|document-picker|file-system|haptics|localization|notifications|print|sharing|task-manager)|react-native-permissions)',
   message: 'Only src/services touches the device.',
 };
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'This layer knows no navigation.' };

@@ -4,6 +4,7 @@ import {
   control,
   isAt,
   isStill,
+  journalOf,
   open,
   openFromMenu,
   passTime,
@@ -35,6 +36,17 @@ async function openAllowed(path, options) {
 }
 
 const titlesIn = (page) => page.evaluate(() => window.shown.map(({ title }) => title));
+
+async function showsThroughWorker(page, expected) {
+  const titles = () =>
+    page.evaluate(async () => {
+      const registration = await navigator.serviceWorker.getRegistration('/reminders/');
+      return (await registration?.getNotifications())?.map(({ title }) => title) ?? [];
+    });
+  for (let tries = 0; tries < 100 && (await titles()).length !== expected.length; tries++)
+    await isStill(page);
+  assert.deepEqual(await titles(), expected);
+}
 
 test('check 10: an evening at 23:00 comes at 05:30, and the screen says why', async () => {
   const page = await openAllowed('/');
@@ -81,18 +93,74 @@ test('where a page may not make one, as on Android, a service worker shows it', 
     }));
   const page = await openAllowed('/', { time: '2027-01-05T20:00', init, serviceWorkers: 'allow' });
   await page.clock.fastForward(HOUR_MS);
-  const titles = () =>
-    page.evaluate(async () => {
-      const registration = await navigator.serviceWorker.getRegistration('/reminders/');
-      return (await registration?.getNotifications())?.map(({ title }) => title) ?? [];
+  await showsThroughWorker(page, ['Bugünün kaydı']);
+});
+
+/** Two tabs at 19:00 on 6 January with the five on, and then yatsı comes in. */
+async function yatsiInTwoTabs() {
+  const journal = await journalOf({ since: '2027-01-06', act: ({ takeVakits }) => takeVakits() });
+  const page = await openAllowed('/bildirimler', {
+    journal,
+    time: '2027-01-06T19:00',
+    serviceWorkers: 'allow',
+  });
+  await sees(page, 'group', 'Sıradaki, Yatsı bildirimi: 6 Ocak 19:23');
+  const other = await page.context().newPage();
+  await other.addInitScript(
+    () =>
+      (ServiceWorkerRegistration.prototype.showNotification = () =>
+        console.error('Shown by the second tab too.')),
+  );
+  await other.goto('/');
+  await passTime(other, PLANNED_MS);
+  await page.clock.fastForward(22 * 60_000);
+  await showsThroughWorker(page, []);
+  await page.clock.fastForward(60_000);
+  await showsThroughWorker(page, ['Yatsı vakti girdi']);
+  return { page, other, context: page.context() };
+}
+
+/** Playwright cannot tap a notification, so its worker is sent the event that a tap would bring. */
+const tapItsAction = (context) =>
+  context
+    .serviceWorkers()
+    .find((worker) => worker.url().includes('/reminders/'))
+    .evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      const { action } = notification.actions.find(({ title }) => title === 'Kıldım');
+      const event = new self.NotificationEvent('notificationclick', { notification, action });
+      await new Promise((resolve) =>
+        self.dispatchEvent(Object.assign(event, { waitUntil: resolve })),
+      );
     });
-  for (let tries = 0; tries < 100 && (await titles()).length === 0; tries++) await isStill(page);
-  assert.deepEqual(await titles(), ['Bugünün kaydı']);
+
+test('a vakit’s notice comes once across two tabs, and after midnight "Kıldım" ticks its own day', async () => {
+  const { page, other, context } = await yatsiInTwoTabs();
+  await page.clock.fastForward(5 * HOUR_MS);
+  await tapItsAction(context);
+  await seesText(other, 'Dünün kaydı: 6 Ocak');
+  await sees(other, 'checkbox', 'Yatsı farz', { checked: true });
+  await showsThroughWorker(page, []);
+});
+
+test('"Kıldım" with every tab closed is found at the next visit', async () => {
+  const { page, other, context } = await yatsiInTwoTabs();
+  await Promise.all([page.close(), other.goto('/manifest.json')]);
+  await tapItsAction(context);
+  await other.goto('/gun/2027-01-06');
+  await sees(other, 'checkbox', 'Yatsı farz', { checked: true });
+});
+
+test('a notice goes when its prayer is ticked in another tab', async () => {
+  const { page, other } = await yatsiInTwoTabs();
+  await tap(other, 'checkbox', 'Yatsı farz');
+  await passTime(page, PLANNED_MS);
+  await showsThroughWorker(page, []);
 });
 
 test('with permission denied, a banner says so and the switches are disabled', async () => {
   const init = () => Object.defineProperty(Notification, 'permission', { value: 'denied' });
   const page = await open('/bildirimler', { init });
   await seesAlert(page, 'Bildirim izni kapalı');
-  assert.equal(await page.getByRole('switch', { disabled: true }).count(), 5);
+  assert.equal(await page.getByRole('switch', { disabled: true }).count(), 12);
 });

@@ -40,6 +40,8 @@ export const isJournalKey = (key) => isPageKey(key) && !`${key}:`.startsWith(`${
 
 /** How far sync has come. It is no page key, and can be lost without harm. */
 export const LEDGER_KEY = 'pft-sync';
+/** The ids of the reminders that have come lately and, on a second line, of those last planned. */
+export const PLANNED_KEY = 'pft-planned';
 /** It changes when the journal is started afresh, which tells other tabs to forget theirs. */
 export const FRESH_START_KEY = 'pft-freshStart';
 

@@ -12,7 +12,7 @@ import { problemText } from '../strings/problems.js';
 /** @type {Chunk | null} */
 let fetched = null;
 
-const fetchChunk = () => import('./lateScreens.js').then((chunk) => (fetched = chunk));
+export const fetchChunk = () => import('./lateScreens.js').then((chunk) => (fetched = chunk));
 
 /**
  * A screen is exported under its file's name.

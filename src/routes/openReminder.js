@@ -9,9 +9,11 @@ import { DrawerActions, StackActions } from '@react-navigation/native';
  */
 export function openReminder(navigation, { type, day }, today) {
   navigation.dispatch(DrawerActions.closeDrawer());
-  if (type !== 'month' && day !== today)
-    return navigation.dispatch(StackActions.push('Day', { day }));
-  const tab =
-    type === 'month' ? { screen: 'Calendar', params: { ay: monthOf(day) } } : { screen: 'Today' };
-  navigation.dispatch(StackActions.popTo('Tabs', tab));
+  /** @param {{ screen: string, params?: object }} tab */
+  const openTab = (tab) => navigation.dispatch(StackActions.popTo('Tabs', tab));
+  if (type === 'month') openTab({ screen: 'Calendar', params: { ay: monthOf(day) } });
+  else if (type === 'zakat') openTab({ screen: 'Zakat' });
+  // A notice that comes before its day, as sahur's can, has nothing to show on that day's page.
+  else if (day >= today) openTab({ screen: 'Today' });
+  else navigation.dispatch(StackActions.push('Day', { day }));
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useActions } from '../store/hooks.js';
-import { prepareScreen } from './loadScreen.js';
+import { noticeText } from '../strings/notices.js';
+import { fetchChunk, prepareScreen } from './loadScreen.js';
 import { openReminder } from './openReminder.js';
 import { STACK_ROUTES, TAB_ROUTES } from './routeTable.js';
 
@@ -19,22 +20,32 @@ const stepToPrepare =
 /** Does all that waits until the first screen is up, a step at a time and the most urgent first. It is
  * for the tabs, which lie under every other screen. */
 export function useStartUp() {
-  const { onReminderTap, readClock, readPermission, keepAppOffline } = useActions();
+  const actions = useActions();
   const navigation = useNavigation();
   const [mayDrawAhead, setMayDrawAhead] = useState(false);
 
   useEffect(() => {
+    const { listenToReminders, readClock, showToast, planZakatDay } = actions;
     let isMounted = true;
     let stopListening = () => {};
     const steps = [
       () =>
-        (stopListening = onReminderTap((about) => openReminder(navigation, about, readClock()))),
-      readPermission,
+        (stopListening = listenToReminders({
+          onOpen: (subject) => openReminder(navigation, subject, readClock()),
+          onTicked: (subject) => showToast({ text: noticeText.ticked(subject) }),
+        })),
+      actions.readPermission,
       ...TAB_ROUTES.map(stepToPrepare),
       () => setMayDrawAhead(true),
+      // If the chunk cannot be fetched now, the next launch plans it.
+      () =>
+        fetchChunk().then(
+          ({ zakatDayOf }) => planZakatDay(zakatDayOf),
+          () => {},
+        ),
       ...STACK_ROUTES.map(stepToPrepare),
       // Last, so that it finds the screens' chunk in the browser's cache.
-      keepAppOffline,
+      actions.keepAppOffline,
     ];
     async function runSteps() {
       for (const step of steps) {
@@ -47,7 +58,7 @@ export function useStartUp() {
       isMounted = false;
       stopListening();
     };
-  }, [navigation, onReminderTap, readClock, readPermission, keepAppOffline]);
+  }, [navigation, actions]);
 
   return { mayDrawAhead };
 }

@@ -2,7 +2,8 @@ import { monthKey } from '@ibadet/core/journal/keys.js';
 import { createStore as createVanillaStore } from 'zustand/vanilla';
 import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
-import { createReminderScheduler } from './reminderScheduler.js';
+import { createInbox } from './reminders/inbox.js';
+import { createReminderScheduler } from './reminders/scheduler.js';
 import { backupActions } from './subjects/backup.js';
 import { calendarActions } from './subjects/calendarChanges.js';
 import { debtActions } from './subjects/debts.js';
@@ -43,7 +44,10 @@ import { toastActions } from './toast.js';
  * @property {import('./subjects/kazaOffers.js').KazaOffers | null} kazaOffers
  * @property {number | null} progress The share done of a long change.
  * @property {import('./services.js').Permission | null} permission For notifications; null until it is read.
+ * @property {boolean} isExact False while Android may hold a reminder back.
  * @property {boolean} remindersFailed
+ * @property {string[]} remindersCome The ids of the last two days'.
+ * @property {((state: State) => Day | null) | null} zakatDayOf Null until zakat's rules are loaded.
  * @property {boolean} hidesPartialAlert
  */
 /** @typedef {StorageState & LocalTime & PassingState} State */
@@ -76,7 +80,10 @@ export function createStore(services) {
     kazaOffers: null,
     progress: null,
     permission: null,
+    isExact: true,
     remindersFailed: false,
+    remindersCome: [],
+    zakatDayOf: null,
     hidesPartialAlert: false,
   }));
   const { getState } = state;
@@ -99,10 +106,19 @@ export function createStore(services) {
   };
 
   const syncEngine = createSyncEngine(tools, state.subscribe);
+  const drainInbox = createInbox(tools);
+
+  // With no screen drawn, the tick is stored and the reminders go on from it.
+  services.notifier.onPrayedInBackground?.(async () => {
+    readClock();
+    if (getState().status !== 'ready') await persistence.actions.load();
+    await drainInbox();
+    await reminders.schedule();
+  });
 
   /** Loads the journal, and keeps it in step with the device until the result is called. */
   function start() {
-    persistence.actions.load();
+    persistence.actions.load().then(drainInbox);
     followClock(true);
     const stops = [
       () => followClock(false),
@@ -114,6 +130,7 @@ export function createStore(services) {
         followClock(isInFront);
         state.setState(({ returns }) => ({ toast: null, returns: returns + Number(isInFront) }));
         persistence.actions.flush();
+        if (isInFront) drainInbox();
         reminders.schedule();
         syncEngine.noteAppState(isInFront);
       }),
@@ -143,7 +160,7 @@ export function createStore(services) {
       ...settingsActions(tools),
       ...placeActions(tools, state.subscribe),
       ...backupActions(tools),
-      ...reminderActions(tools),
+      ...reminderActions(tools, drainInbox),
       ...partialActions(tools),
       ...signInActions(tools, syncEngine),
       sync: syncEngine.sync,

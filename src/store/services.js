@@ -34,17 +34,25 @@
 /** @typedef {() => void} Unsubscribe */
 
 /** `unasked`: the system's own prompt can still be shown. @typedef {'granted' | 'unasked' | 'denied' | 'unsupported'} Permission */
-/** @typedef {{ id: string, type: string, at: number, staleAt: number, title: string, body: string }} Notice */
+/** @typedef {import('@ibadet/core/domain/reminders/plan.js').Reminder & { title: string, body: string, isTimed: boolean }} Notice */
+/** `onTap` hears the tap that started the app too. `onPrayed` means that the inbox has something new.
+ * @typedef {{ onTap: (id: string) => void, onPrayed: () => void }} NoticeListeners */
 
 /**
  * The device's notifications.
  * @typedef {object} Notifier
+ * @property {number} capacity How many can be pending.
  * @property {() => Promise<Permission>} readPermission
  * @property {() => Promise<Permission>} askPermission
  * @property {() => Promise<string[]>} pendingIds
  * @property {(notice: Notice) => Promise<unknown>} schedule It replaces one with the same id.
  * @property {(id: string) => Promise<unknown>} cancel
- * @property {(listener: (id: string) => void) => Unsubscribe} onTap The tap that started the app too.
+ * @property {() => Promise<string[]>} shownIds
+ * @property {(id: string) => Promise<unknown>} dismiss
+ * @property {(listeners: NoticeListeners) => Unsubscribe} listen
+ * @property {{ list: () => Promise<string[]>, remove: (id: string) => Promise<unknown> }} inbox The ids whose "Kıldım" was tapped.
+ * @property {(task: () => Promise<unknown>) => void} [onPrayedInBackground] On Android, which runs it with no screen.
+ * @property {{ areAllowed: () => Promise<boolean>, ask: () => Promise<void> }} [exactAlarms] On Android.
  * @property {boolean} [mayLoseAlarms] What is listed as pending at launch may never come.
  * @property {() => void} [openSystemSettings]
  */

@@ -1,27 +1,56 @@
-import { formatDayOfYear, formatTime, HIJRI_MONTHS } from './dates.js';
-import { announceNames } from './namedDays.js';
+import { formatDayOfYear, formatDuration, formatTime } from './dates.js';
 import { TOO_LONG } from './typedInput.js';
 
 /**
- * @import { NamedDay } from '@ibadet/core/domain/calendar/namedDays.js'
  * @import { Reminder } from '@ibadet/core/domain/reminders/plan.js'
  */
 
 export const reminderText = {
   title: 'Bildirimler',
-  types: {
-    evening: 'Akşam hatırlatması',
-    morning: 'Sabah hatırlatması',
-    friday: 'Cuma hatırlatması',
-    night: 'Mübarek geceler',
-    month: 'Hicri ay başı',
+  groups: {
+    vakits: {
+      title: 'Namaz vakitleri',
+      hint: 'Sessiz saatlerde de vaktinde gelir. İşaretlediğiniz vakit için gelmez.',
+    },
+    records: {
+      title: 'Eksik kayıtlar',
+      hint: 'Namaz vakti değildir; işaretlemeyi unuttuysanız hatırlatır.',
+    },
+    days: { title: 'Günler ve geceler', hint: null },
   },
-  hints: {
-    evening: 'Günün kaydı eksikse',
-    morning: 'Dün ya da sabah eksikse',
-    friday: 'Her cuma',
-    night: 'Kandiller ve Aşure günü',
-    month: 'Her ayın ilk günü',
+  /** @type {Record<import('@ibadet/core/domain/reminders/reminderTypes.js').ReminderType, { name: string, hint?: string }>} */
+  types: {
+    sabah: { name: 'Sabah bildirimi' },
+    ogle: { name: 'Öğle bildirimi' },
+    ikindi: { name: 'İkindi bildirimi' },
+    aksam: { name: 'Akşam bildirimi' },
+    yatsi: { name: 'Yatsı bildirimi' },
+    sahur: { name: 'Sahur bildirimi', hint: 'Ramazan’da, imsaktan önce' },
+    evening: { name: 'Akşam hatırlatması', hint: 'Günün kaydı eksikse' },
+    morning: { name: 'Sabah hatırlatması', hint: 'Dünün ya da sabahın kaydı eksikse' },
+    friday: { name: 'Cuma hatırlatması', hint: 'Her cuma' },
+    night: { name: 'Mübarek geceler', hint: 'Kandiller ve Aşure günü' },
+    month: { name: 'Hicri ay başı', hint: 'Her ayın ilk günü' },
+    zakat: { name: 'Zekât günü', hint: 'Zekât yılınız dolunca' },
+  },
+  leads: {
+    vakitLead: {
+      label: 'Vakit bildirimlerinin zamanı',
+      hint: '“Kıldım” düğmesi yalnızca vakit girince gelen bildirimde olur.',
+      /** @param {number} lead */
+      option: (lead) => (lead > 0 ? `Vakitten ${formatDuration(lead)} önce` : 'Vakit girince'),
+    },
+    sahurLead: {
+      label: 'Sahur bildiriminin zamanı',
+      hint: undefined,
+      /** @param {number} lead */
+      option: (lead) => `İmsaktan ${formatDuration(lead)} önce`,
+    },
+  },
+  needsPlace: { label: 'Yer seçin', hint: 'Vakit bildirimleri için bulunduğunuz yer gerekir.' },
+  needsExact: {
+    label: 'Alarm izni ver',
+    hint: 'Bu izin olmadan bildirimler bir saate kadar gecikebilir.',
   },
   moved: 'Sessiz saatler nedeniyle kaydırıldı',
   next: 'Sıradaki',
@@ -41,11 +70,11 @@ export const reminderText = {
     quietStart: 'Başlangıç',
     quietEnd: 'Bitiş',
   },
-  timesHeading: 'Hatırlatma saatleri',
-  timesHint: '21:00 ya da 21.00 gibi yazın.',
-  quietHeading: 'Sessiz saatler',
-  quietHint:
-    'Bu aralığa düşen bildirim, aralık bitince gelir. İstemiyorsanız iki saati aynı yazın.',
+  recordTimes: { label: 'Hatırlatma saatleri', hint: '21:00 ya da 21.00 gibi yazın.' },
+  quietHours: {
+    label: 'Sessiz saatler',
+    hint: 'Bu aralığa düşen hatırlatma, aralık bitince gelir; vakitler ve sahur beklemez. İstemiyorsanız iki saati aynı yazın.',
+  },
   /** @type {Record<import('@ibadet/core/domain/input/typedTime.js').TimeCause, string>} */
   refusals: {
     empty: 'Alan boş. Saati 21:00 gibi yazın.',
@@ -58,7 +87,10 @@ export const reminderText = {
     body: 'Yazdığınız saat anlaşılamadı. Çıkarsanız eski saat geçerli kalır.',
   },
 
-  offer: 'Eksikleri ve kandilleri hatırlatalım mı?',
+  offer: 'Vakitleri ve eksikleri hatırlatalım mı?',
+  offerVakits: 'Her vakit girince haber verelim mi?',
+  takeVakits: 'Beş vakti aç',
+  offerExact: 'Vakit bildirimleri gecikebilir.',
   allow: 'Bildirimlere izin ver',
   deniedOnPhone: 'Bildirim izni kapalı. Hatırlatmalar için telefonun ayarlarından izin verin.',
   deniedInBrowser: 'Bildirim izni kapalı. Adres çubuğundaki site ayarlarından izin verin.',
@@ -67,33 +99,3 @@ export const reminderText = {
   inBrowser: 'Tarayıcıda hatırlatmalar yalnızca bu sayfa bir sekmede açıkken gelir.',
   failed: 'Bazı hatırlatmalar kurulamadı.',
 };
-
-/** @type {Record<string, [title: string, body: string]>} */
-const WORDS = {
-  today: ['Bugünün kaydı', 'Bugün kıldığınız namazları işaretlemeyi unutmayın.'],
-  yesterday: ['Dünün kaydı', 'Dün kıldığınız namazları işaretlemeyi unutmayın.'],
-  earlier: ['Son günlerin kaydı', 'Kıldığınız namazları işaretlemeyi unutmayın.'],
-  sabah: ['Sabah namazı', 'Sabah namazını kıldıysanız işaretleyin.'],
-  cuma: ['Hayırlı cumalar', 'Bugün cuma namazı var.'],
-  cumaTomorrow: ['Yarın cuma', 'Yarın cuma namazı var.'],
-  friday: ['Hayırlı cumalar', 'Cumanız mübarek olsun.'],
-  fridayTomorrow: ['Yarın cuma', 'Cumanız şimdiden mübarek olsun.'],
-  asure: ['Bugün Aşure günü', 'Aşure gününüz mübarek olsun.'],
-};
-
-/**
- * It shows on a lock screen, so it tells nothing of "Özel hâl", debts or money.
- * @param {Reminder} reminder
- */
-export function wordReminder({ type, topic }) {
-  if (type === 'month')
-    return {
-      title: `${HIJRI_MONTHS[Number(topic) - 1]} ayı başladı`,
-      body: 'Hayırlara vesile olsun.',
-    };
-  const [title, body] = WORDS[topic] ?? [
-    announceNames([/** @type {NamedDay} */ (topic)]),
-    'Geceniz mübarek olsun.',
-  ];
-  return { title, body };
-}

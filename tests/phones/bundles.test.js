@@ -43,8 +43,8 @@ const headings = (app) =>
     .filter(({ props }) => props?.role === 'heading')
     .map(app.textOf);
 
-function launch(t, platform, items) {
-  const app = launchBundle(platform, items);
+function launch(t, platform, items, options) {
+  const app = launchBundle(platform, items, options);
   t.after(app.kill);
   return app;
 }
@@ -79,3 +79,17 @@ for (const platform of ['android', 'ios']) {
     await next.until('the stored tick', () => isTicked(next));
   });
 }
+
+test('android: "Kıldım" is taken with no screen drawn, and is there at the next launch', async (t) => {
+  const items = storedItems();
+  const headless = launch(t, 'android', items, { isHeadless: true });
+  const request = { identifier: `sabah_${TODAY}_sabah_0_0` };
+  await headless.runTask('prayed', { actionIdentifier: 'prayed', notification: { request } });
+  assert.deepEqual([headless.views().length, headless.faults()], [0, []]);
+  headless.kill();
+  const next = launch(t, 'android', items);
+  await next.until(
+    'the tick',
+    () => labelled(next, 'Sabah farz')?.props.accessibilityState.checked,
+  );
+});

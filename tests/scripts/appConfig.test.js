@@ -17,16 +17,20 @@ function introspect() {
       /messaging_auto_init/.test($['android:name']),
     ).$['android:value'],
     androidBackup: application[0].$['android:allowBackup'],
+    iosBackgroundModes: ios.infoPlist.UIBackgroundModes,
+    isTimeSensitive: ios.entitlements['com.apple.developer.usernotifications.time-sensitive'],
     iosBackup: !(ios.infoPlist.RCTAsyncStorageExcludeFromBackup ?? true),
   };
 }
 
-test('a build is in the phone’s backup, has room for a lifetime, and asks Android only for the network', () => {
+test('a build is in the phone’s backup, has room for a lifetime, and asks Android only for the network and alarms', () => {
   expect(introspect()).toEqual({
-    granted: ['android.permission.INTERNET'],
+    granted: ['android.permission.INTERNET', 'android.permission.SCHEDULE_EXACT_ALARM'],
     storageCap: '64',
     registersForPush: 'false',
     androidBackup: 'true',
+    iosBackgroundModes: undefined,
+    isTimeSensitive: true,
     iosBackup: true,
   });
 });

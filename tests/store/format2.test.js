@@ -82,7 +82,9 @@ describe.each([
       morningTime: 450,
       quietStart: 1380,
       quietEnd: 360,
-      typesOn: ['evening', 'morning', 'night', 'month'],
+      vakitLead: 0,
+      sahurLead: 45,
+      typesOn: ['evening', 'morning', 'night', 'month', 'zakat'],
     });
     const { assets, payments, debts, method, typedPrices } = select(selectZakat);
     expect([
@@ -107,5 +109,5 @@ test('the journal has what belongs to its device', async () => {
     select(selectOpenOffers),
     select(selectAccount).uid,
     select(selectRates).usd,
-  ]).toEqual(['dark', ['place', 'reminders'], 'uid-1', '40']);
+  ]).toEqual(['dark', ['place', 'reminders', 'vakits', 'exactAlarms'], 'uid-1', '40']);
 });

@@ -1,12 +1,17 @@
 import { parseTime } from '@ibadet/core/domain/input/typedTime.js';
-import { planReminders, subjectOf } from '@ibadet/core/domain/reminders/plan.js';
-import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
+import { isPrayed, TIMES } from '@ibadet/core/domain/prayer/prayers.js';
+import { planReminders } from '@ibadet/core/domain/reminders/plan.js';
+import { comeBy, subjectOf } from '@ibadet/core/domain/reminders/reminderIds.js';
+import { isTimed, REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderTypes.js';
 import * as fc from 'fast-check';
 import { planInputOf } from '../../src/store/subjects/reminders.js';
+import { selectZakatDay } from '../../src/store/subjects/zakatYears.js';
 import { formatTime } from '../../src/strings/dates.js';
-import { wordReminder } from '../../src/strings/reminders.js';
+import { wordReminder } from '../../src/strings/notices.js';
 import { PART, begin } from '../support/journal.js';
+import { cityNamed } from '../support/places.js';
 import { FIRST_DAY, SEEDED, perform, steps } from '../support/steps.js';
+import { assetOf } from '../support/zakat.js';
 
 const TODAY = '2027-01-05';
 
@@ -25,7 +30,8 @@ function offsetsIn(timeZone) {
   };
 }
 
-const planOf = (journal) => planReminders(planInputOf(journal.state(), journal.clock));
+const planOf = (journal, capacity = 60, more = {}) =>
+  planReminders({ ...planInputOf(journal.state(), journal.clock), ...more }, capacity);
 const coming = (journal, type) => planOf(journal).filter((reminder) => reminder.type === type);
 const when = ({ local }) => `${local.day} ${formatTime(local.minute)}`;
 const next = (journal, type) => when(coming(journal, type)[0]);
@@ -130,57 +136,172 @@ test('blessed nights and month starts are planned a year ahead, and follow the c
   ]);
 });
 
-test('whatever the settings, journal and zone, none is quiet, past, doubled, off or beyond the 60', () => {
+describe('the vakits', () => {
+  async function withVakits(day, gender) {
+    const journal = await begin(day, gender);
+    journal.goTo(day, 0.1);
+    await journal.takeVakits();
+    return journal;
+  }
+  const wordsOn = (journal, type, day) =>
+    wordReminder(coming(journal, type).find((reminder) => reminder.day === day));
+
+  test.each([
+    [
+      '2027-01-06',
+      { sabah: '06:51', ogle: '13:15', ikindi: '15:36', aksam: '17:57', yatsi: '19:23' },
+    ],
+    ['2027-06-21', { sabah: '03:24', yatsi: '22:38' }],
+  ])('come on %s as they come in, also in quiet hours', async (day, times) => {
+    const journal = await withVakits(day);
+    for (const [type, time] of Object.entries(times))
+      expect(next(journal, type)).toBe(`${day} ${time}`);
+  });
+
+  test('are off at first, and need a place', async () => {
+    const journal = await begin(TODAY);
+    expect(planOf(journal).filter(({ type }) => isTimed(type))).toEqual([]);
+    await journal.takeVakits();
+    journal.setCity(null);
+    expect(planOf(journal).filter(({ type }) => isTimed(type))).toEqual([]);
+  });
+
+  test('that come early have no "Kıldım"', async () => {
+    const journal = await withVakits('2027-01-06');
+    journal.setReminderTime('vakitLead', 15);
+    const [first] = coming(journal, 'ogle');
+    expect([when(first), first.takesPrayed, wordReminder(first)]).toEqual([
+      '2027-01-06 13:00',
+      false,
+      { title: 'Öğle vaktine 15 dk kaldı', body: '6 Ocak, 13:15.' },
+    ]);
+  });
+
+  test('say iftar in Ramazan and Cuma to men, and sahur comes on Ramazan’s days alone', async () => {
+    const journal = await withVakits('2027-02-07');
+    journal.setReminderOn('sahur', true);
+    const titles = ['2027-02-07', '2027-02-08'].map((day) => wordsOn(journal, 'aksam', day).title);
+    expect(titles).toEqual(['Akşam vakti girdi', 'İftar vakti girdi']);
+    const plan = planOf(journal, 300);
+    const [sahurs, sabah] = ['sahur', 'sabah'].map((name) =>
+      plan.filter(({ type }) => type === name),
+    );
+    expect([sahurs.length, sabah[1].at - sahurs[0].at]).toEqual([29, 45 * 60_000]);
+    journal.goTo('2027-02-11');
+    expect(wordsOn(journal, 'ogle', '2027-02-12').title).toBe('Cuma vakti girdi');
+    journal.setGender('female');
+    expect(wordsOn(journal, 'ogle', '2027-02-12').title).toBe('Öğle vakti girdi');
+  });
+
+  test('wait, with sahur, for the limit of an "Özel hâl" that is running', async () => {
+    const journal = await withVakits('2027-02-10', 'female');
+    journal.goTo('2027-02-10');
+    journal.setReminderOn('sahur', true);
+    journal.setExempt('2027-02-10', true);
+    expect(planOf(journal).find(({ type }) => isTimed(type))).toMatchObject({
+      type: 'sahur',
+      day: '2027-02-20',
+    });
+  });
+
+  test('follow Köln’s clocks into summer time', async () => {
+    const journal = await withVakits('2027-03-27');
+    Object.assign(journal.clock, {
+      offsetAt: offsetsIn('Europe/Berlin'),
+      zone: () => 'Europe/Berlin',
+    });
+    journal.goTo('2027-03-27', 8);
+    journal.setCity('abroad', cityNamed('Köln'));
+    const [before, after] = coming(journal, 'ogle').map(({ local }) => local.minute);
+    expect(
+      Math.max(Math.abs(before - (12 * 60 + 43)), Math.abs(after - (13 * 60 + 43))),
+    ).toBeLessThanOrEqual(1);
+  });
+});
+
+test('before there is a zakat year, its day is that on which the first completes', async () => {
+  const journal = await begin(TODAY);
+  expect(journal.select(selectZakatDay)).toBeNull();
+  journal.zakat.setTypedPrice('gold24Gram', '3000');
+  journal.zakat.setAsset('a1', assetOf('try', 'try', '300000', '2026-12-01'));
+  journal.zakat.calculate({ method: 'nisabYear' });
+  const plan = planOf(journal, 60, { zakatDay: journal.select(selectZakatDay) });
+  expect(plan.filter(({ type }) => type === 'zakat').map(when)).toEqual(['2027-11-21 09:00']);
+});
+
+test('whatever the place, zone and settings, none is doubled, past, quiet, off, answered or over the cap', () => {
   const minute = fc.oneof(fc.nat(1439), fc.constantFrom(0, 150, 540, 600, 1020));
   const times = fc.record({
     eveningTime: minute,
     morningTime: minute,
     quietStart: minute,
     quietEnd: minute,
+    vakitLead: fc.constantFrom(0, 0, 45),
+    sahurLead: fc.constantFrom(15, 120),
   });
-  const zones = [
-    'Europe/Istanbul',
-    'Europe/Berlin',
-    'America/Santiago',
-    'Australia/Lord_Howe',
-    'Pacific/Kiritimati',
-  ];
-  const zone = fc.constantFrom(...zones.map(offsetsIn));
+  const places = ['Köln', 'Oslo', 'Santiago', 'Sidney', 'Mekke'].map(cityNamed);
+  const zones = [...places.map(({ zone }) => zone), 'Australia/Lord_Howe', 'Pacific/Kiritimati'];
+  const offsets = new Map(zones.map((zone) => [zone, offsetsIn(zone)]));
+  const stay = fc.record({
+    place: fc.constantFrom(...places),
+    otherZone: fc.option(fc.constantFrom(...zones), { freq: 2 }),
+    later: fc.nat(1439),
+  });
+  const setUp = fc.record({
+    chosen: times,
+    on: fc.subarray(REMINDER_TYPES, { minLength: 5 }),
+    capacity: fc.constantFrom(60, 300),
+    // Some plans cross a change of the clocks.
+    daysOn: fc.constantFrom(0, 0, 55, 62, 270),
+  });
+
+  function findFaults(journal, plan, { chosen: { quietStart: start, quietEnd: end }, on }) {
+    return plan.filter((reminder) => {
+      const { at, type, day } = reminder;
+      const shown = (at / 60_000 + journal.clock.offsetAt(at)) % 1440;
+      const isQuiet = start <= end ? shown >= start && shown < end : shown >= start || shown < end;
+      const { ticks, exemptParts } = journal.entry(day);
+      return (
+        (isQuiet && !isTimed(type)) ||
+        /özel|borç|kaza|\bTL\b|undefined|NaN/i.test(JSON.stringify(wordReminder(reminder))) ||
+        at <= journal.clock.now() ||
+        !on.includes(type) ||
+        (TIMES.includes(type) && isPrayed(ticks | exemptParts, type))
+      );
+    });
+  }
+
   return fc.assert(
-    fc.asyncProperty(
-      steps,
-      times,
-      fc.subarray([...REMINDER_TYPES]),
-      zone,
-      fc.nat(1439),
-      async (run, chosen, off, offsetAt, later) => {
-        const journal = await begin(FIRST_DAY);
-        for (const action of run.slice(0, 25)) await perform(journal, action);
-        for (const [name, value] of Object.entries(chosen)) journal.setReminderTime(name, value);
-        for (const type of off) journal.setReminderOn(type, false);
-        journal.clock.offsetAt = offsetAt;
+    fc.asyncProperty(steps, setUp, fc.tuple(stay, stay), async (run, settings, stays) => {
+      const journal = await begin(FIRST_DAY);
+      journal.clock.advance(settings.daysOn * 86_400_000);
+      journal.readClock();
+      for (const action of run.slice(0, 25)) await perform(journal, action);
+      for (const [name, value] of Object.entries(settings.chosen))
+        journal.setReminderTime(name, value);
+      for (const type of REMINDER_TYPES) journal.setReminderOn(type, settings.on.includes(type));
+
+      let plan = [];
+      for (const { place, otherZone, later } of stays) {
+        const zone = otherZone ?? place.zone;
+        Object.assign(journal.clock, { offsetAt: offsets.get(zone), zone: () => zone });
         journal.clock.advance(later * 60_000);
         journal.readClock();
-
-        const plan = planOf(journal);
-        const { quietStart: start, quietEnd: end } = chosen;
-        const faulty = plan.filter((reminder) => {
-          const { at, type } = reminder;
-          const shown = (at / 60_000 + offsetAt(at)) % 1440;
-          const isQuiet =
-            start <= end ? shown >= start && shown < end : shown >= start || shown < end;
-          const isPrivate = /özel|borç|kaza|zekât|undefined/i.test(
-            JSON.stringify(wordReminder(reminder)),
-          );
-          return isQuiet || isPrivate || at <= journal.clock.now() || off.includes(type);
-        });
-        expect(faulty).toEqual([]);
-        expect(
-          new Set(plan.map((reminder) => reminder.at + wordReminder(reminder).title)).size,
-        ).toBe(plan.length);
-        expect(plan.length).toBeLessThanOrEqual(60);
-      },
-    ),
+        journal.setCity('abroad', place);
+        const now = journal.clock.now();
+        const delivered = plan.filter(({ at }) => at <= now);
+        const come = comeBy({ come: [], planned: plan.map(({ id }) => id) }, now);
+        plan = planOf(journal, settings.capacity, { come });
+        const said = [...delivered, ...plan].map(
+          ({ type, day, topic }) => `${type} ${day} ${topic}`,
+        );
+        expect([findFaults(journal, plan, settings), new Set(said).size]).toEqual([
+          [],
+          said.length,
+        ]);
+        expect(plan.length).toBeLessThanOrEqual(settings.capacity);
+      }
+    }),
     { ...SEEDED, numRuns: 100 },
   );
 });

@@ -1,5 +1,5 @@
 import { addDays, daysFrom } from '@ibadet/core/domain/calendar/days.js';
-import { whyNothingDue } from '@ibadet/core/domain/zakat/calculations.js';
+import { isSameCalculation, whyNothingDue } from '@ibadet/core/domain/zakat/calculations.js';
 import { valueHoldings } from '@ibadet/core/domain/zakat/reckoning.js';
 import { CALCULATION_PREFIX, ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
 import { editCalculation, editPayment } from '@ibadet/core/journal/kinds/zakat.js';
@@ -243,6 +243,12 @@ describe('release 0.2.0’s records', () => {
     );
     return launch({ storage: memoryStorage(items) });
   }
+
+  test('are not saved again on their own day, with the same figures', async () => {
+    const { value } = (await partlyPaid()).select(selectCalculations)[0];
+    expect(isSameCalculation({ ...value, year: undefined }, value)).toBe(true);
+    expect(isSameCalculation({ ...value, year: '2026-01-15' }, value)).toBe(false);
+  });
 
   test('on two days running are one year', async () => {
     const journal = await openOld(

@@ -4,6 +4,8 @@ export const native = {};
 
 export function resetNative() {
   Object.assign(native, {
+    /** What is in AsyncStorage but the journal, for which each test brings a storage of its own. */
+    items: new Map(),
     files: new Map(),
     folders: new Set(),
     shared: [],
@@ -76,6 +78,12 @@ class File extends Path {
     if (!native.files.delete(this.uri)) throw new Error('No such file.');
   }
 }
+
+export const asyncStorage = {
+  getAllKeys: async () => [...native.items.keys()],
+  setItem: async (key, text) => void native.items.set(key, text),
+  multiRemove: async (keys) => keys.forEach((key) => native.items.delete(key)),
+};
 
 export const fileSystem = {
   File,

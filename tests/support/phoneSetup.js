@@ -3,7 +3,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./nativeModules.js').asyncStorage,
+);
 jest.mock('@react-native-community/datetimepicker', () => require('./nativeModules.js').datePicker);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
@@ -26,6 +29,8 @@ jest.mock('expo-localization', () => require('./nativeModules.js').localization)
 jest.mock('expo-network', () => require('./nativeModules.js').network);
 jest.mock('expo-notifications', () => require('./notificationsDouble.js').notifications);
 jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
+jest.mock('expo-task-manager', () => require('./notificationsDouble.js').taskManager);
+jest.mock('react-native-permissions', () => require('./notificationsDouble.js').permissions);
 
 // React Navigation's own use of a deprecated API would otherwise head every suite's output.
 const { warn } = console;

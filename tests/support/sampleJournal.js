@@ -73,6 +73,7 @@ export function sampleJournal({
       editDeviceId(deviceId),
       markAnswered('estimate'),
       markAnswered('reminders'),
+      markAnswered('vakits'),
     ]),
   );
   record(

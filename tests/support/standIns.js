@@ -88,5 +88,7 @@ export function seededIds(seed) {
 /** Notifications that the user has not been asked about. */
 export const unaskedNotifier = {
   readPermission: async () => 'unasked',
+  askPermission: async () => 'denied',
   pendingIds: async () => [],
+  inbox: { list: async () => [] },
 };

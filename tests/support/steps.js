@@ -4,6 +4,7 @@ import { FILL_KINDS } from '@ibadet/core/domain/entries/rangeFill.js';
 import { editOf } from '@ibadet/core/domain/exemption/periodControls.js';
 import { periodOn } from '@ibadet/core/domain/exemption/periods.js';
 import { vakitAt } from '@ibadet/core/domain/prayer/vakits.js';
+import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderTypes.js';
 import * as fc from 'fast-check';
 import { selectPeriods } from '../../src/store/journal.js';
 import { PART } from './journal.js';
@@ -31,6 +32,7 @@ export const anyStep = fc.oneof(
   step('postnatal', { back }),
   step('exemptRange', { back, length: fc.nat(12) }),
   step('mezhep', { mezhep: fc.constantFrom('hanafi', 'shafii') }),
+  step('reminder', { name: fc.constantFrom(...REMINDER_TYPES), on: fc.boolean() }),
   step('tracking', { on: fc.boolean() }),
   step('typeMakeUps', { back, counts: fc.array(fc.nat(3), { minLength: 6, maxLength: 6 }) }),
   step('fill', { back, length: fc.nat(40), kind: fc.constantFrom(...FILL_KINDS) }),
@@ -62,6 +64,7 @@ export function perform(journal, action) {
     postnatal: () => editPeriod({ kind: 'postnatal' }),
     exemptRange: () => day <= today && journal.markExempt(addDays(day, -action.length), day),
     mezhep: () => journal.setMezhep(action.mezhep),
+    reminder: () => journal.setReminderOn(action.name, action.on),
     tracking: () => journal.setTracking(action.on),
     typeMakeUps: () => journal.setMakeUps(day, action.counts),
     fill: () =>

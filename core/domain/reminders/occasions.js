@@ -1,4 +1,4 @@
-// What each type of reminder has to say about a day, if anything.
+// The reminders that go by the clock: what each has to say about a day, if anything.
 import { addDays, isFriday, MINUTES_PER_DAY } from '../calendar/days.js';
 import { toHijri } from '../calendar/hijri.js';
 import { isKandil, namesOf } from '../calendar/namedDays.js';
@@ -12,7 +12,6 @@ import { clearOfQuiet } from './quietHours.js';
  * @import { Day } from '../calendar/days.js'
  * @import { DuePrayer } from '../prayer/prayers.js'
  * @import { PlanInput } from './plan.js'
- * @import { ReminderType } from './reminderSettings.js'
  */
 /**
  * @typedef {object} Occasion
@@ -21,6 +20,7 @@ import { clearOfQuiet } from './quietHours.js';
  * @property {number} minute The same, once clear of the quiet hours.
  * @property {string} topic With the type, it decides the words.
  */
+/** @typedef {(day: Day, input: PlanInput) => Occasion | null} OccasionOn */
 
 const HOUR = 60;
 const [FRIDAY_TIME, NIGHT_TIME, DAYTIME] = [10 * HOUR, 17 * HOUR, 9 * HOUR];
@@ -57,57 +57,75 @@ function openPrayers(day, minute, input) {
   );
 }
 
-/** @type {Record<ReminderType, (day: Day, input: PlanInput) => Occasion | null>} */
-export const OCCASIONS = {
-  evening(day, input) {
-    const { eveningTime } = input.settings;
-    const wanted = eveningTime < EVENING_LASTS_UNTIL ? eveningTime + MINUTES_PER_DAY : eveningTime;
-    const minute = clearOfQuiet(wanted, input.settings);
-    if (openPrayers(day, minute, input).length === 0) return null;
-    return { day, wanted, minute, topic: minute < MINUTES_PER_DAY ? 'today' : 'yesterday' };
-  },
+/** @type {OccasionOn} */
+export function evening(day, input) {
+  const { eveningTime } = input.settings;
+  const wanted = eveningTime < EVENING_LASTS_UNTIL ? eveningTime + MINUTES_PER_DAY : eveningTime;
+  const minute = clearOfQuiet(wanted, input.settings);
+  if (openPrayers(day, minute, input).length === 0) return null;
+  return { day, wanted, minute, topic: minute < MINUTES_PER_DAY ? 'today' : 'yesterday' };
+}
 
-  morning(day, input) {
-    const wanted = input.settings.morningTime;
-    const minute = clearOfQuiet(wanted, input.settings);
-    const yesterday = addDays(day, -1);
-    const lacksYesterday = openPrayers(yesterday, Infinity, input).length > 0;
-    const lacksSabah = openPrayers(day, minute, input).includes('sabah');
-    if (!lacksYesterday && !lacksSabah) return null;
-    const concerned = lacksYesterday ? yesterday : day;
-    // Pushed past midnight, its "yesterday" is two days back.
-    if (minute >= MINUTES_PER_DAY)
-      return { day: concerned, wanted, minute, topic: lacksYesterday ? 'earlier' : 'yesterday' };
-    return { day: concerned, wanted, minute, topic: lacksYesterday ? 'yesterday' : 'sabah' };
-  },
+/** @type {OccasionOn} */
+export function morning(day, input) {
+  const wanted = input.settings.morningTime;
+  const minute = clearOfQuiet(wanted, input.settings);
+  const yesterday = addDays(day, -1);
+  const lacksYesterday = openPrayers(yesterday, Infinity, input).length > 0;
+  const lacksSabah = openPrayers(day, minute, input).includes('sabah');
+  if (!lacksYesterday && !lacksSabah) return null;
+  const concerned = lacksYesterday ? yesterday : day;
+  // Pushed past midnight, its "yesterday" is two days back.
+  if (minute >= MINUTES_PER_DAY)
+    return { day: concerned, wanted, minute, topic: lacksYesterday ? 'earlier' : 'yesterday' };
+  return { day: concerned, wanted, minute, topic: lacksYesterday ? 'yesterday' : 'sabah' };
+}
 
-  friday(day, input) {
-    if (!isFriday(day)) return null;
-    const minute = clearOfQuiet(
-      FRIDAY_TIME,
-      input.settings,
-      timesOn(day, input)?.ogle ?? 12 * HOUR,
-    );
-    const topic = (input.gender === 'male' ? 'cuma' : 'friday') + (minute < 0 ? 'Tomorrow' : '');
-    return { day, wanted: FRIDAY_TIME, minute, topic };
-  },
+/** @type {OccasionOn} */
+export function friday(day, input) {
+  if (!isFriday(day)) return null;
+  const minute = clearOfQuiet(FRIDAY_TIME, input.settings, timesOn(day, input)?.ogle ?? 12 * HOUR);
+  const topic = (input.gender === 'male' ? 'cuma' : 'friday') + (minute < 0 ? 'Tomorrow' : '');
+  return { day, wanted: FRIDAY_TIME, minute, topic };
+}
 
-  night(day, { calendar, settings }) {
-    const topic = namesOf(day, calendar).find((name) => isKandil(name) || name === 'asure');
-    if (!topic) return null;
-    const [wanted, deadline] =
-      topic === 'asure' ? [DAYTIME, MINUTES_PER_DAY] : [NIGHT_TIME, NIGHT_LASTS_UNTIL];
-    return { day, wanted, minute: clearOfQuiet(wanted, settings, deadline), topic };
-  },
+/** @type {OccasionOn} */
+export function night(day, { calendar, settings }) {
+  const topic = namesOf(day, calendar).find((name) => isKandil(name) || name === 'asure');
+  if (!topic) return null;
+  const [wanted, deadline] =
+    topic === 'asure' ? [DAYTIME, MINUTES_PER_DAY] : [NIGHT_TIME, NIGHT_LASTS_UNTIL];
+  return { day, wanted, minute: clearOfQuiet(wanted, settings, deadline), topic };
+}
 
-  month(day, { calendar, settings }) {
-    const hijri = toHijri(day, calendar);
-    if (hijri?.date !== 1) return null;
-    return {
-      day,
-      wanted: DAYTIME,
-      minute: clearOfQuiet(DAYTIME, settings),
-      topic: String(hijri.month),
-    };
-  },
-};
+/** @type {OccasionOn} */
+export function month(day, { calendar, settings }) {
+  const hijri = toHijri(day, calendar);
+  if (hijri?.date !== 1) return null;
+  return {
+    day,
+    wanted: DAYTIME,
+    minute: clearOfQuiet(DAYTIME, settings),
+    topic: String(hijri.month),
+  };
+}
+
+/** @type {OccasionOn} */
+export function zakat(day, { zakatDay, settings }) {
+  if (day !== zakatDay) return null;
+  return { day, wanted: DAYTIME, minute: clearOfQuiet(DAYTIME, settings), topic: 'zakat' };
+}
+
+/**
+ * @param {Day} day
+ * @param {PlanInput} input
+ */
+export const isEveningAnswered = (day, input) => evening(day, input) === null;
+
+/**
+ * @param {Day} day
+ * @param {PlanInput} input
+ * @param {string} topic
+ */
+export const isMorningAnswered = (day, input, topic) =>
+  !openPrayers(day, Infinity, input).some((prayer) => topic !== 'sabah' || prayer === 'sabah');

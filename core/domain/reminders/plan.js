@@ -1,13 +1,14 @@
 // The reminders to come, as a pure function of the journal, the settings and the time.
-import { addDays, isDay, localTime, MINUTES_PER_DAY, MS_PER_MINUTE } from '../calendar/days.js';
+import { addDays, localTime, MS_PER_MINUTE } from '../calendar/days.js';
 import { instantOf } from '../calendar/wallClock.js';
-import { OCCASIONS } from './occasions.js';
 import { isQuiet, minutesUntilQuiet } from './quietHours.js';
-import { REMINDER_TYPES } from './reminderSettings.js';
+import { areSameReminder, idOf, subjectOf } from './reminderIds.js';
+import { REMINDER_RULES } from './reminderTypes.js';
 
 /**
  * @import { Day } from '../calendar/days.js'
- * @import { ReminderSettings, ReminderType } from './reminderSettings.js'
+ * @import { ReminderSettings } from './reminderSettings.js'
+ * @import { ReminderType } from './reminderTypes.js'
  */
 /**
  * @typedef {object} PlanInput
@@ -18,55 +19,62 @@ import { REMINDER_TYPES } from './reminderSettings.js';
  * @property {import('../settings/mezhep.js').Mezhep} mezhep
  * @property {import('../settings/preferences.js').Gender | null} gender
  * @property {import('../prayer/prayerTimes.js').Timetable | null} timetable Null while the place is in doubt.
+ * @property {Day | null} zakatDay
+ * @property {readonly string[]} come The ids of those that have come lately.
  * @property {number} now
  * @property {import('../calendar/wallClock.js').OffsetAt} offsetAt
  */
 /**
  * @typedef {object} Reminder
- * @property {string} id It names all that the reminder does, so a changed one is a new one.
+ * @property {string} id
  * @property {ReminderType} type
  * @property {Day} day The one that it concerns.
  * @property {string} topic
  * @property {number} at
  * @property {number} staleAt A browser that wakes later than this leaves it out.
  * @property {{ day: Day, minute: number }} local What the clock shows when it comes.
- * @property {boolean} isMoved By the quiet hours.
+ * @property {number} [lead] The minutes by which it comes before its vakit.
+ * @property {boolean} [takesPrayed] It has "Kıldım".
+ * @property {boolean} [isMoved] By the quiet hours.
+ * @property {boolean} [isLast] There was no room for those after it.
  */
 
-/** iOS keeps 64. */
-const MAX_PENDING = 60;
-/** A whole year of these is kept pending, and the others share the room that is left.
- * @type {ReminderType[]} */
-const RARE_TYPES = ['night', 'month'];
 const DAYS_AHEAD = 366;
-const STALE_AFTER_MINUTES = 180;
+const [STALE_AFTER_MINUTES, VAKIT_STALE_AFTER_MINUTES] = [180, 30];
 
 /**
- * The first `count` of a type, within a year.
  * @param {ReminderType} type
- * @param {number} count
+ * @param {Day} askedDay
  * @param {PlanInput} input
+ * @returns {Reminder | null}
  */
-export function comingReminders(type, count, input) {
-  const { now, offsetAt, settings } = input;
-  const today = localTime(now, offsetAt(now)).day;
-  /** @type {Reminder[]} */
-  const reminders = [];
-  if (!settings.typesOn.includes(type)) return reminders;
-  for (let ahead = -1; ahead <= DAYS_AHEAD && reminders.length < count; ahead++) {
-    const occasion = OCCASIONS[type](addDays(today, ahead), input);
-    if (!occasion) continue;
-    const { day, topic, minute, wanted } = occasion;
-    const at = instantOf(today, ahead * MINUTES_PER_DAY + minute, offsetAt);
-    const local = localTime(at, offsetAt(at));
-    // A clock change can skip a time into the quiet hours.
-    if (at <= now || isQuiet(local.minute, settings)) continue;
-    const staleAt =
-      at + Math.min(STALE_AFTER_MINUTES, minutesUntilQuiet(local.minute, settings)) * MS_PER_MINUTE;
-    const id = [type, day, topic, at].join('_');
-    reminders.push({ id, type, day, topic, at, staleAt, local, isMoved: minute !== wanted });
+function reminderOn(type, askedDay, input) {
+  const { offsetAt, settings } = input;
+  const occasion = REMINDER_RULES[type].occasionOn(askedDay, input);
+  if (!occasion) return null;
+  const subject = { type, day: occasion.day, topic: occasion.topic };
+  const at = 'at' in occasion ? occasion.at : instantOf(askedDay, occasion.minute, offsetAt);
+  const local = localTime(at, offsetAt(at));
+
+  if ('at' in occasion) {
+    const { lead } = occasion;
+    const staleAt = at + Math.min(lead || Infinity, VAKIT_STALE_AFTER_MINUTES) * MS_PER_MINUTE;
+    const id = idOf(subject, lead, at);
+    return { ...subject, id, at, staleAt, local, lead, takesPrayed: lead === 0 };
   }
-  return reminders;
+  // A clock change can skip a time into the quiet hours.
+  if (isQuiet(local.minute, settings)) return null;
+  const { minute, wanted } = occasion;
+  const staleAt =
+    at + Math.min(STALE_AFTER_MINUTES, minutesUntilQuiet(local.minute, settings)) * MS_PER_MINUTE;
+  return {
+    ...subject,
+    id: idOf(subject, minute, at),
+    at,
+    staleAt,
+    local,
+    isMoved: minute !== wanted,
+  };
 }
 
 /**
@@ -76,29 +84,60 @@ export function comingReminders(type, count, input) {
 const byTime = (a, b) => a.at - b.at;
 
 /**
+ * The first `count` of these types, within a year.
+ * @param {ReminderType[]} types
+ * @param {number} count
  * @param {PlanInput} input
+ */
+export function comingReminders(types, count, input) {
+  const { now, offsetAt, come } = input;
+  const today = localTime(now, offsetAt(now)).day;
+  /** @type {Reminder[]} */
+  const reminders = [];
+  let lastAhead = DAYS_AHEAD;
+  for (let ahead = -2; ahead <= lastAhead; ahead++) {
+    const day = addDays(today, ahead);
+    for (const type of types) {
+      const reminder = reminderOn(type, day, input);
+      if (reminder && reminder.at > now && !come.some((id) => areSameReminder(id, reminder.id)))
+        reminders.push(reminder);
+    }
+    // A day's reminder can come on the day before or the day after.
+    if (reminders.length >= count) lastAhead = Math.min(lastAhead, ahead + 2);
+  }
+  return reminders.sort(byTime).slice(0, count);
+}
+
+/**
+ * @param {PlanInput} input
+ * @param {number} capacity How many the device can hold.
  * @returns {Reminder[]} soonest first
  */
-export function planReminders(input) {
-  const coming = REMINDER_TYPES.flatMap((type) => comingReminders(type, MAX_PENDING, input));
-  /** At one moment, the morning's and the evening's would both speak of missing records.
-   * @param {Reminder} reminder */
-  const isSaidTwice = ({ type, at }) =>
-    type === 'morning' && coming.some((other) => other.type === 'evening' && other.at === at);
-  const rare = coming.filter(({ type }) => RARE_TYPES.includes(type));
+export function planReminders(input, capacity) {
+  const { typesOn } = input.settings;
+  const rareTypes = typesOn.filter((type) => REMINDER_RULES[type].isRare);
+  const rare = comingReminders(rareTypes, Infinity, input);
+  const room = capacity - rare.length;
+  const frequentTypes = typesOn.filter((type) => !rareTypes.includes(type));
+  const coming = comingReminders(frequentTypes, room + 1, input);
+  const evenings = new Set(coming.flatMap(({ type, at }) => (type === 'evening' ? at : [])));
+  // At one moment, the morning's and the evening's would both speak of missing records.
   const frequent = coming
-    .filter((reminder) => !RARE_TYPES.includes(reminder.type) && !isSaidTwice(reminder))
-    .sort(byTime)
-    .slice(0, MAX_PENDING - rare.length);
+    .slice(0, room)
+    .filter(({ type, at }) => type !== 'morning' || !evenings.has(at));
+  const last = coming.length > room && frequent.pop();
+  if (last) frequent.push({ ...last, id: `${last.id}_last`, isLast: true });
   return [...rare, ...frequent].sort(byTime);
 }
 
 /**
- * What a tapped reminder is about.
+ * Whether one that is showing has nothing left to ask.
  * @param {string} id
- * @returns {{ type: string, day: Day } | null}
+ * @param {PlanInput} input
  */
-export function subjectOf(id) {
-  const [type, day = ''] = id.split('_');
-  return isDay(day) ? { type, day } : null;
+export function isAnswered(id, input) {
+  const subject = subjectOf(id);
+  return Boolean(
+    subject && REMINDER_RULES[subject.type].isAnswered?.(subject.day, input, subject.topic),
+  );
 }

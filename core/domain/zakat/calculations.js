@@ -69,7 +69,8 @@ const substanceOf = ({ method, sums, lines }) =>
  */
 export const isSameCalculation = (a, b) =>
   a.day === b.day &&
-  a.year === b.year &&
+  // Release 0.2.0's name no year.
+  (!a.year || !b.year || a.year === b.year) &&
   a.sums.due === b.sums.due &&
   substanceOf(a) === substanceOf(b);
 

@@ -11,7 +11,7 @@ import { defineField, flagOf, isFlag, oneOf } from '../fields.js';
 export const DEVICE_ID_LENGTH = 3;
 
 /** What Today offers once. @typedef {(typeof OFFERS)[number]} Offer */
-const OFFERS = /** @type {const} */ (['estimate', 'place', 'reminders']);
+const OFFERS = /** @type {const} */ (['estimate', 'place', 'reminders', 'vakits', 'exactAlarms']);
 
 const ANSWERED = defineField('answered', isFlag);
 const THEME = defineField('theme', oneOf(THEMES));

@@ -1,15 +1,27 @@
 import { MINUTES_PER_DAY } from '../../domain/calendar/days.js';
-import { DEFAULT_TIMES, REMINDER_TYPES } from '../../domain/reminders/reminderSettings.js';
+import { DEFAULT_MINUTES } from '../../domain/reminders/reminderSettings.js';
+import { isTimed, REMINDER_TYPES } from '../../domain/reminders/reminderTypes.js';
 import { defineField, defineFields, flagOf, isFlag } from '../fields.js';
 
-/** @import { ReminderSettings, ReminderType, TimeSetting } from '../../domain/reminders/reminderSettings.js' */
+/**
+ * @import { LeadSetting, ReminderSettings, TimeSetting } from '../../domain/reminders/reminderSettings.js'
+ * @import { ReminderType } from '../../domain/reminders/reminderTypes.js'
+ */
 
-const TIME_SETTINGS = /** @type {TimeSetting[]} */ (Object.keys(DEFAULT_TIMES));
+const MINUTE_SETTINGS = /** @type {(TimeSetting | LeadSetting)[]} */ (Object.keys(DEFAULT_MINUTES));
 
 // All are in the settings' page.
 const OFF = defineField('reminderOff', isFlag);
-const TIME_FIELDS = defineFields(
-  TIME_SETTINGS,
+const SWITCHED = defineField('reminderSwitched', isFlag);
+/**
+ * Where a type has a record while it differs from its default. Release 0.2.0 takes no other in its field.
+ * @param {ReminderType} type
+ */
+const fieldOf = (type) =>
+  ['evening', 'morning', 'friday', 'night', 'month'].includes(type) ? OFF : SWITCHED;
+
+const MINUTE_FIELDS = defineFields(
+  MINUTE_SETTINGS,
   (minute) => /^\d+$/.test(minute) && Number(minute) < MINUTES_PER_DAY,
 );
 
@@ -18,12 +30,14 @@ const TIME_FIELDS = defineFields(
  * @returns {ReminderSettings}
  */
 export function readReminderSettings(page) {
-  const times = { ...DEFAULT_TIMES };
-  for (const name of TIME_SETTINGS)
-    times[name] = Number(TIME_FIELDS[name].read(page) ?? times[name]);
+  const minutes = { ...DEFAULT_MINUTES };
+  for (const name of MINUTE_SETTINGS)
+    minutes[name] = Number(MINUTE_FIELDS[name].read(page) ?? minutes[name]);
   return {
-    ...times,
-    typesOn: REMINDER_TYPES.filter((type) => !OFF.read(page, type)),
+    ...minutes,
+    typesOn: REMINDER_TYPES.filter(
+      (type) => isTimed(type) === Boolean(fieldOf(type).read(page, type)),
+    ),
   };
 }
 
@@ -31,11 +45,12 @@ export function readReminderSettings(page) {
  * @param {ReminderType} type
  * @param {boolean} isOn
  */
-export const editReminderOn = (type, isOn) => OFF.set(flagOf(!isOn), type);
+export const editReminderOn = (type, isOn) =>
+  fieldOf(type).set(flagOf(isOn === isTimed(type)), type);
 
 /**
- * @param {TimeSetting} name
+ * @param {TimeSetting | LeadSetting} name
  * @param {number} minute
  */
 export const editReminderTime = (name, minute) =>
-  TIME_FIELDS[name].set(minute === DEFAULT_TIMES[name] ? null : String(minute));
+  MINUTE_FIELDS[name].set(minute === DEFAULT_MINUTES[name] ? null : String(minute));

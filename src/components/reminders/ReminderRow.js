@@ -1,21 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { reminderText } from '../../strings/reminders.js';
 import { SwitchTrack } from '../forms/SwitchTrack.js';
-import { DISABLED_LOOK } from '../theme.js';
+import { DISABLED_LOOK, TOUCH_SIZE } from '../theme.js';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
+import { ignoreRepeat } from '../ui/Touchable.js';
 
 /**
  * One type's switch, and when it will next come.
  * @param {object} props
- * @param {import('@ibadet/core/domain/reminders/reminderSettings.js').ReminderType} props.type
+ * @param {import('@ibadet/core/domain/reminders/reminderTypes.js').ReminderType} props.type
  * @param {import('@ibadet/core/domain/reminders/plan.js').Reminder | undefined} props.next
  * @param {boolean} props.on
  * @param {boolean} props.disabled
  * @param {(on: boolean) => void} props.onChange
  */
 export function ReminderRow({ type, next, on, disabled, onChange }) {
-  const name = reminderText.types[type];
+  const { name, hint } = reminderText.types[type];
   const when = next ? reminderText.when(next) : reminderText.none;
   return (
     <View style={styles.row}>
@@ -23,9 +24,11 @@ export function ReminderRow({ type, next, on, disabled, onChange }) {
         <Text aria-hidden variant="label">
           {name}
         </Text>
-        <Text variant="small" tone={next?.isMoved ? 'gold' : 'onSurfaceVariant'}>
-          {next?.isMoved ? reminderText.moved : reminderText.hints[type]}
-        </Text>
+        {hint && (
+          <Text variant="small" tone={next?.isMoved ? 'gold' : 'onSurfaceVariant'}>
+            {next?.isMoved ? reminderText.moved : hint}
+          </Text>
+        )}
         <View accessible role="group" aria-label={`${reminderText.next}, ${name}: ${when}`}>
           <Text
             variant="smallLabel"
@@ -42,6 +45,7 @@ export function ReminderRow({ type, next, on, disabled, onChange }) {
         aria-checked={on}
         disabled={disabled}
         onPress={() => onChange(!on)}
+        onRepeat={ignoreRepeat}
       />
     </View>
   );
@@ -49,11 +53,11 @@ export function ReminderRow({ type, next, on, disabled, onChange }) {
 
 const styles = StyleSheet.create({
   row: {
+    minHeight: TOUCH_SIZE,
+    paddingVertical: 3,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 8,
-    paddingVertical: 7,
   },
   words: { flex: 1, gap: 1 },
 });

@@ -1,7 +1,6 @@
 import { parseTime } from '@ibadet/core/domain/input/typedTime.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TimeFields } from '../../components/reminders/TimeFields.js';
-import { Card } from '../../components/ui/Card.js';
 import { useActions, useSelect } from '../../store/hooks.js';
 import { selectReminderSettings } from '../../store/subjects/reminders.js';
 import { formatTime } from '../../strings/dates.js';
@@ -11,8 +10,9 @@ import { LeaveGuard } from '../problems/LeaveGuard.js';
 /** @import { TimeSetting } from '@ibadet/core/domain/reminders/reminderSettings.js' */
 /** @typedef {{ name: TimeSetting, text: string, error?: string }} Draft */
 
-/** The four times, and what has been typed over them. */
-export function ReminderTimes() {
+/** Two times, and what has been typed over them.
+ * @param {{ label: string, hint: string, names: TimeSetting[] }} props */
+export function ReminderTimes(props) {
   const { setReminderTime } = useActions();
   const settings = useSelect(selectReminderSettings);
   const [drafts, setDrafts] = useState(/** @type {Draft[]} */ ([]));
@@ -50,23 +50,12 @@ export function ReminderTimes() {
   };
 
   return (
-    <Card>
-      <TimeFields
-        label={reminderText.timesHeading}
-        hint={reminderText.timesHint}
-        names={['eveningTime', 'morningTime']}
-        {...fields}
-      />
-      <TimeFields
-        label={reminderText.quietHeading}
-        hint={reminderText.quietHint}
-        names={['quietStart', 'quietEnd']}
-        {...fields}
-      />
+    <>
+      <TimeFields {...props} {...fields} />
       <LeaveGuard
         isUnsaved={drafts.some(({ text }) => text.trim() && parseTime(text).cause)}
         {...reminderText.unsaved}
       />
-    </Card>
+    </>
   );
 }

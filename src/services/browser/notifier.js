@@ -1,11 +1,11 @@
 // A browser schedules nothing, so an open tab keeps the list and the timer itself.
 import { sharedServices } from '../shared.js';
+import { shownByWorker, showThroughWorker, workerInbox } from './reminderWorker.js';
 
-/** @import { Notice, Notifier, Permission } from '../../store/services.js' */
+/** @import { Notice, NoticeListeners, Notifier, Permission } from '../../store/services.js' */
 
 /** A timer stands still while a computer sleeps, so the clock is read again at least this often. */
 const LONGEST_WAIT_MS = 30_000;
-const WORKER = '/reminders/worker.js';
 
 /**
  * @param {NotificationPermission} state
@@ -13,27 +13,14 @@ const WORKER = '/reminders/worker.js';
  */
 const toPermission = (state) => (state === 'default' ? 'unasked' : state);
 
-/**
- * Phones' browsers show a notification only through a service worker.
- * @param {Notice} notice
- */
-async function showThroughWorker({ id, title, body }) {
-  const registration = await navigator.serviceWorker.register(WORKER);
-  const starting = registration.installing ?? registration.waiting;
-  if (starting && !registration.active) {
-    await new Promise(
-      (resolve) => (starting.onstatechange = () => registration.active && resolve(null)),
-    );
-  }
-  await registration.showNotification(title, { body, tag: id, lang: 'tr' });
-}
-
 /** @returns {Notifier} */
 export function createBrowserNotifier() {
   /** @type {Map<string, Notice>} */
   const pending = new Map();
-  /** @type {((id: string) => void) | null} */
-  let tapListener = null;
+  /** Those that the page itself has made. @type {Set<Notification>} */
+  const shown = new Set();
+  /** @type {NoticeListeners | null} */
+  let listeners = null;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
   let [isLeader, isWaitingToLead] = [false, false];
@@ -49,15 +36,25 @@ export function createBrowserNotifier() {
   }
 
   /** @param {Notice} notice */
-  function show(notice) {
+  function showFromPage({ id, title, body }) {
+    const notification = new Notification(title, { body, tag: id, lang: 'tr' });
+    shown.add(notification);
+    notification.onclose = () => shown.delete(notification);
+    notification.onclick = () => {
+      window.focus();
+      listeners?.onTap(id);
+    };
+  }
+
+  /** Either way can be missing: Android's browsers lack the page's, and some private windows the worker's.
+   * @param {Notice} notice */
+  async function show(notice) {
+    const ways = [showFromPage, showThroughWorker];
+    const [first, second] = notice.takesPrayed ? ways.reverse() : ways;
     try {
-      new Notification(notice.title, { body: notice.body, tag: notice.id, lang: 'tr' }).onclick =
-        () => {
-          window.focus();
-          tapListener?.(notice.id);
-        };
+      await first(notice);
     } catch {
-      showThroughWorker(notice).catch(sharedServices.logError);
+      await second(notice);
     }
   }
 
@@ -66,13 +63,18 @@ export function createBrowserNotifier() {
     const now = Date.now();
     for (const notice of [...pending.values()].filter(({ at }) => at <= now)) {
       pending.delete(notice.id);
-      if (isLeader && now < notice.staleAt) show(notice);
+      if (isLeader && now < notice.staleAt) show(notice).catch(sharedServices.logError);
     }
     const waits = [...pending.values()].map(({ at }) => at - now);
     if (waits.length > 0) timer = setTimeout(showWhatIsDue, Math.min(...waits, LONGEST_WAIT_MS));
   }
 
+  const allShown = async () => [...shown, ...(await shownByWorker())];
+
   return {
+    capacity: 60,
+    inbox: workerInbox,
+
     readPermission: async () =>
       window.Notification && window.isSecureContext
         ? toPermission(Notification.permission)
@@ -92,10 +94,20 @@ export function createBrowserNotifier() {
 
     cancel: async (id) => pending.delete(id),
 
-    onTap(listener) {
-      tapListener = listener;
-      if (navigator.serviceWorker) navigator.serviceWorker.onmessage = ({ data }) => listener(data);
-      return () => (tapListener = null);
+    shownIds: async () => (await allShown()).map(({ tag }) => tag),
+
+    async dismiss(id) {
+      for (const notification of await allShown())
+        if (notification.tag === id) notification.close();
+    },
+
+    listen(given) {
+      listeners = given;
+      if (navigator.serviceWorker) {
+        navigator.serviceWorker.onmessage = ({ data }) =>
+          data.isPrayed ? given.onPrayed() : given.onTap(data.id);
+      }
+      return () => (listeners = null);
     },
   };
 }

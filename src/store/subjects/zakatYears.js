@@ -3,6 +3,7 @@ import { compareText } from '@ibadet/core/domain/compareText.js';
 import { isSameCalculation } from '@ibadet/core/domain/zakat/calculations.js';
 import { reckon } from '@ibadet/core/domain/zakat/reckoning.js';
 import { advanceYear, gatherYears } from '@ibadet/core/domain/zakat/years.js';
+import { comingZakatDay } from '@ibadet/core/domain/zakat/zakatDay.js';
 import { CALCULATION_PREFIX, ZAKAT_KEY } from '@ibadet/core/journal/keys.js';
 import {
   editCalculation,
@@ -73,6 +74,15 @@ export const selectYearOfCalculation = (state, id) =>
   selectYears(state).years.find(({ calculations }) =>
     calculations.some((saved) => saved.id === id),
   );
+
+/** @param {State} state */
+export const selectZakatDay = (state) =>
+  comingZakatDay({
+    begunOn: selectYears(state).years.at(0)?.begunOn,
+    calculation: selectCalculations(state).at(0)?.value,
+    today: state.today,
+    calendar: selectCalendar(state),
+  });
 
 export const selectHoldings = createSelector(
   [selectZakat, selectPrices, selectYears, selectToday, selectCalendar],

@@ -3,7 +3,8 @@ import { Linking, Platform } from 'react-native';
 import { system, tapNotification } from '../../support/notificationsDouble.js';
 import { control, openApp, press, queryControl, settle } from '../../support/phone.js';
 
-const PLANNED_MS = 1500;
+const PLANNED_MS = 3000;
+const CAPACITY = Platform.OS === 'android' ? 300 : 60;
 
 const pending = (type) =>
   [...system.pending.values()]
@@ -29,7 +30,7 @@ test('an evening at 23:00 is handed over as 05:30, and opens its own day', async
     content: { body: expect.stringMatching(/^Dün /) },
     trigger: { type: 'date', date: Date.parse('2027-01-06T05:30+03:00') },
   });
-  expect(system.pending.size).toBe(60);
+  expect(system.pending.size).toBe(CAPACITY);
 });
 
 test('a time that is still being typed is saved when the screen closes', async () => {
@@ -50,7 +51,7 @@ test('permission is asked for only from Today’s offer, which is made once', as
     system.prompts,
     system.pending.size,
     queryControl('button', 'Bildirimlere izin ver'),
-  ]).toEqual([1, 60, null]);
+  ]).toEqual([1, CAPACITY, null]);
   expect(system.channels.get('night')?.name).toBe(
     Platform.OS === 'android' ? 'Mübarek geceler' : undefined,
   );
@@ -66,7 +67,7 @@ test('denied, the switches are off; granted in the system’s settings, the plan
   system.permission = 'granted';
   await foreground();
   await settle();
-  expect([screen.queryByRole('alert'), system.pending.size]).toEqual([null, 60]);
+  expect([screen.queryByRole('alert'), system.pending.size]).toEqual([null, CAPACITY]);
 });
 
 test('a tick schedules nothing at once, and then only what differs', async () => {
@@ -78,15 +79,18 @@ test('a tick schedules nothing at once, and then only what differs', async () =>
   await foreground();
   await settle(0);
   expect(nextAt('evening')).toEqual(new Date('2027-01-06T21:00+03:00'));
-  expect(system.calls.map(([name]) => name)).toEqual(['cancel', 'cancel', 'schedule', 'schedule']);
+  expect(system.calls.map(([name]) => name)).toEqual([
+    ...Array(3).fill('cancel'),
+    ...Array(3).fill('schedule'),
+  ]);
 });
 
 test('a failure part-way keeps the rest, is told, and a retry mends it', async () => {
   system.failAtCall = 7;
   await openAllowed({ path: 'bildirimler' });
-  expect(system.pending.size).toBe(59);
+  expect(system.pending.size).toBe(CAPACITY - 1);
   await press('button', 'Yeniden dene');
-  expect([system.pending.size, screen.queryByRole('alert')]).toEqual([60, null]);
+  expect([system.pending.size, screen.queryByRole('alert')]).toEqual([CAPACITY, null]);
 });
 
 test('in a new time zone, the times are local again after a return', async () => {
@@ -96,7 +100,7 @@ test('in a new time zone, the times are local again after a return', async () =>
   await settle();
   expect([nextAt('evening'), system.pending.size]).toEqual([
     new Date('2027-01-05T21:00+01:00'),
-    60,
+    CAPACITY,
   ]);
 });
 
@@ -107,8 +111,8 @@ test('a launch changes nothing on iOS, and on Android sets the alarms that a for
   if (Platform.OS === 'android') system.alarms.clear();
   await openAllowed({ storage });
   expect([system.alarms.size, system.calls.length]).toEqual([
-    60,
-    Platform.OS === 'android' ? 60 : 0,
+    CAPACITY,
+    Platform.OS === 'android' ? CAPACITY : 0,
   ]);
 });
 

@@ -15,8 +15,9 @@ const OF_THE_STUBS = /Could not access feature flag/;
 /**
  * @param {'android' | 'ios'} platform
  * @param {Map<string, string>} items What AsyncStorage holds.
+ * @param {{ isHeadless?: boolean }} [options] For a background task, no screen is drawn.
  */
-export function launchBundle(platform, items) {
+export function launchBundle(platform, items, { isHeadless } = {}) {
   const [file] = globSync(`dist-phones/_expo/static/js/${platform}/*.js`);
   const errors = [];
   const report = (error) => OF_THE_STUBS.test(error) || errors.push(String(error?.stack ?? error));
@@ -61,7 +62,8 @@ export function launchBundle(platform, items) {
 
   guarded(() => {
     runInContext(readFileSync(file, 'utf8'), globals, { filename: `${platform}.js` });
-    globals.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
+    if (!isHeadless)
+      globals.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
   })();
 
   const faults = () => [
@@ -73,6 +75,14 @@ export function launchBundle(platform, items) {
     ...fabric,
     faults,
     openLink: (url) => callableModules.RCTDeviceEventEmitter().emit('url', { url }),
+    runTask(taskName, data) {
+      const { ExpoTaskManager } = globals.expo.modules;
+      const event = inBundle({ data, executionInfo: { taskName, eventId: '1' } });
+      return new Promise((resolve) => {
+        ExpoTaskManager.notifyTaskFinishedAsync = async () => resolve();
+        ExpoTaskManager.emit(ExpoTaskManager.EVENT_NAME, event);
+      });
+    },
     kill: () => (isRunning = false),
 
     /** Resolves with the first truthy result of `look`, and rejects at the app's first fault. */

@@ -81,6 +81,7 @@ export function turboModules({ globals, inBundle, items, report }) {
     ReanimatedModule: installing('__reanimatedModuleProxy', withAnyMethod()),
     RNCAsyncStorage: asyncStorageOn(items),
     RNCSafeAreaContext: constants({ initialWindowMetrics: SAFE_AREA }),
+    RNPermissions: { canScheduleExactAlarms: async () => true },
     RNGestureHandlerModule: { install: () => true },
     SourceCode: constants({ scriptURL: 'file:///app/main.jsbundle' }),
     StatusBarManager: constants({ HEIGHT: SAFE_AREA.insets.top }),
@@ -96,12 +97,16 @@ export function turboModules({ globals, inBundle, items, report }) {
 }
 
 class EventEmitter {
-  addListener() {
+  listeners = [];
+  addListener(name, listener) {
+    this.listeners.push({ name, listener });
     return { remove() {} };
   }
   removeListener() {}
   removeAllListeners() {}
-  emit() {}
+  emit(event, ...given) {
+    for (const { name, listener } of this.listeners) if (name === event) listener(...given);
+  }
 }
 
 class FileSystemEntry {
@@ -123,6 +128,8 @@ const EXPO_MODULES = {
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: async () => ({ granted: true, status: 'granted' }),
   },
+  ExpoNotificationPresenter: { getPresentedNotificationsAsync: async () => [] },
+  ExpoTaskManager: { EVENT_NAME: 'TaskManager.executeTask' },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
   ExponentConstants: { manifest: '{}', executionEnvironment: 'bare' },
   FileSystem: {
