@@ -101,7 +101,7 @@ test('forty days of lohusalık, afterwards', async () => {
     8,
     page,
     ['tab', 'Takvim'],
-    'Aralık doldur',
+    'Toplu işaretle',
     ['radio', 'Özel hâl'],
     ['textbox', 'İlk gün', '26.11.2026'],
     ['textbox', 'Son gün', '4 Ocak 2027'],

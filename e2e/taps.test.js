@@ -56,7 +56,7 @@ const VIEWS = [
   ['/kaza'],
   ['/kaza', button('Sabah: başlangıç borcu'), typeInto('Başlangıç borcu', '25')],
   ['/kaza', button('Borcumu hesapla')],
-  ['/takvim', button('Aralık doldur')],
+  ['/takvim', button('Toplu işaretle')],
   ['/gun/2027-01-04', button('Kazalar')],
   ['/', (page) => tap(page, 'switch', 'Özel hâl')],
   ['/', (page) => tap(page, 'switch', 'Özel hâl'), button('Ayrıntılar')],
@@ -65,6 +65,7 @@ const VIEWS = [
   ['/ayarlar', (page) => tap(page, 'radio', 'Şafiî')],
   ['/istatistik'],
   ['/oruc'],
+  ['/oruc', button('Fidye kaydet')],
   ['/bildirimler'],
   ['/ayarlar'],
   ['/ayarlar', (page) => tap(page, 'radio', 'Ümmülkura')],
@@ -88,7 +89,7 @@ const CONTROLS =
   ':is(button, [role=checkbox], [role=radio], [role=switch], [role=tab]):not([aria-disabled=true], [aria-hidden=true] *, [inert] *, body:has([aria-modal]) :not([aria-modal] *))';
 
 /** These hand over to the browser, and have tests of their own. */
-const LEAVES_THE_PAGE = /^(Yedeği kaydet|Yedekten yükle|Tarih seç)$/;
+const LEAVES_THE_PAGE = /^(Yedeği kaydet|Yedekten yükle|Tarih seç|.* (indir|yazdır))$/;
 /** Two rows of the matrix stand for all twelve. */
 const LIKE_ANOTHER = /^(?!Ocak|Aralık)\S+, \S+: (%|kayıt yok)/;
 

@@ -10,8 +10,9 @@ const ICONS = `alert-circle-outline arrow-left book-open-page-variant-outline ca
   chevron-left chevron-right close cog-outline help history hand-coin-outline plus receipt-text-outline timer-sand scale-balance information-outline menu
   moon-waning-crescent mosque-outline pause radiobox-blank radiobox-marked
   tray-arrow-down tray-arrow-up undo-variant weather-night weather-sunny weather-sunset-down weather-sunset-up
-  white-balance-sunny minus plus-thick chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync
-  map-marker-outline clock-outline pencil-outline printer-outline table-large lock-outline apple`.split(
+  white-balance-sunny minus chevron-up chart-box-outline calculator-variant-outline calendar-range bell-outline google sync
+  map-marker-outline clock-outline pencil-outline printer-outline table-large lock-outline apple
+  circle circle-outline circle-slice-2 circle-slice-3 circle-slice-5 circle-slice-6 circle-slice-7 dots-circle`.split(
   /\s+/,
 );
 

@@ -1,7 +1,7 @@
 // The records that a backup holds and the journal has deleted since. Merging never brings those back.
 import { dayAt } from '../domain/calendar/days.js';
 import { DUE_PRAYERS } from '../domain/prayer/prayers.js';
-import { CALCULATION_PREFIX, monthOfKey, STARTING_DEBT_KEY, ZAKAT_KEY } from './keys.js';
+import { ALMS_KEY, CALCULATION_PREFIX, monthOfKey, STARTING_DEBT_KEY, ZAKAT_KEY } from './keys.js';
 import { addMakeUps } from './kinds/makeUps.js';
 import { readMonth } from './monthEntries.js';
 import { mergeJournals, pageAt, readRecords, setValues } from './pages.js';
@@ -17,6 +17,7 @@ import { mergeJournals, pageAt, readRecords, setValues } from './pages.js';
 const holdsEntries = (key, field) =>
   monthOfKey(key) !== null ||
   key === STARTING_DEBT_KEY ||
+  key === ALMS_KEY ||
   key.startsWith(CALCULATION_PREFIX) ||
   (key === ZAKAT_KEY && ['assets', 'payments'].includes(field));
 

@@ -9,6 +9,7 @@ export const RATES_KEY = 'pft:device:rates';
 export const ACCOUNT_KEY = 'pft:device:account';
 export const PARTIAL_KEY = 'pft:device:partial';
 export const ZAKAT_KEY = 'pft:zakat';
+export const ALMS_KEY = 'pft:alms';
 
 /** Each calculation has a key of its own, since it repeats every asset. */
 export const CALCULATION_PREFIX = 'pft:calculation:';

@@ -6,6 +6,7 @@ import { monthOfKey } from './keys.js';
 import { readFasts, writeFasts } from './kinds/fasts.js';
 import { readMakeUps } from './kinds/makeUps.js';
 import { readPeriods } from './kinds/periods.js';
+import { readTeravih } from './kinds/teravih.js';
 import { readTicks, writeTicks } from './kinds/ticks.js';
 import { readUncounted, writeUncounted } from './kinds/uncounted.js';
 import { inTurn } from './pages.js';
@@ -23,7 +24,8 @@ import { inTurn } from './pages.js';
  */
 export function readMonth(page, month) {
   const entries = Array(monthLength(month)).fill(null).map(blankEntry);
-  for (const read of [readTicks, readMakeUps, readFasts, readUncounted]) read(page, entries);
+  for (const read of [readTicks, readTeravih, readMakeUps, readFasts, readUncounted])
+    read(page, entries);
   return entries;
 }
 

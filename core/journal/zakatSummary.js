@@ -1,4 +1,4 @@
-import { CALCULATION_PREFIX, ZAKAT_KEY } from './keys.js';
+import { ALMS_KEY, CALCULATION_PREFIX, ZAKAT_KEY } from './keys.js';
 import { pageAt, readRecords } from './pages.js';
 
 /**
@@ -16,6 +16,6 @@ export function countZakatRecords(pages) {
   return {
     assets: count(ZAKAT_KEY, 'assets'),
     calculations: calculationKeys.filter((key) => count(key, 'calculation') > 0).length,
-    payments: count(ZAKAT_KEY, 'payments'),
+    payments: count(ZAKAT_KEY, 'payments') + count(ALMS_KEY, 'fitre') + count(ALMS_KEY, 'fidye'),
   };
 }

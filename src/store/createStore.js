@@ -4,12 +4,14 @@ import { createPersistence } from './persistence/persistence.js';
 import { BEFORE_LOADING } from './persistence/storageState.js';
 import { createInbox } from './reminders/inbox.js';
 import { createReminderScheduler } from './reminders/scheduler.js';
+import { almsActions } from './subjects/alms.js';
 import { backupActions } from './subjects/backup.js';
 import { calendarActions } from './subjects/calendarChanges.js';
 import { debtActions } from './subjects/debts.js';
 import { fastActions } from './subjects/fasts.js';
 import { kazaOfferActions } from './subjects/kazaOffers.js';
 import { makeUpActions } from './subjects/makeUps.js';
+import { paperActions } from './subjects/paper.js';
 import { partialActions } from './subjects/partial.js';
 import { periodActions } from './subjects/periods.js';
 import { placeActions } from './subjects/place.js';
@@ -149,6 +151,8 @@ export function createStore(services) {
       ...persistence.actions,
       ...prayerActions(tools),
       ...fastActions(tools),
+      ...almsActions(tools),
+      ...paperActions(tools),
       ...periodActions(tools),
       ...rangeActions(tools),
       ...calendarActions(tools),

@@ -26,8 +26,9 @@
 
 /**
  * @typedef {object} Files
- * @property {(name: string, text: string) => Promise<void>} save Offers a JSON file to the user. Whether
- *   they kept it cannot be known.
+ * @property {(name: string, text: string, type: 'json' | 'csv') => Promise<void>} save Offers a file to the user.
+ *   Whether they kept it cannot be known.
+ * @property {(name: string, html: string) => Promise<void>} print An A4 page: a PDF to share, or a browser's print dialog.
  * @property {() => Promise<{ size: number, text: () => Promise<string> } | null>} pick Null if cancelled.
  */
 

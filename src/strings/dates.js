@@ -42,7 +42,7 @@ export const HIJRI_MONTHS = [
   'Zilkade',
   'Zilhicce',
 ];
-export const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
+const WEEKDAYS = ['Pazartesi', 'Salı', 'Çarşamba', 'Perşembe', 'Cuma', 'Cumartesi', 'Pazar'];
 export const SHORT_WEEKDAYS = ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'];
 
 /** @param {Month} month */
@@ -52,7 +52,10 @@ export const formatMonth = (month) => `${MONTHS[monthNumberOf(month) - 1]} ${yea
 export const formatDay = (day) => `${dateOf(day)} ${formatMonth(day)}`;
 
 /** @param {Day} day */
-export const formatDayWithWeekday = (day) => `${formatDay(day)}, ${WEEKDAYS[weekdayOf(day)]}`;
+export const formatWeekday = (day) => WEEKDAYS[weekdayOf(day)];
+
+/** @param {Day} day */
+export const formatDayWithWeekday = (day) => `${formatDay(day)}, ${formatWeekday(day)}`;
 
 /** @param {Day} day */
 export const formatDayOfYear = (day) => `${dateOf(day)} ${MONTHS[monthNumberOf(day) - 1]}`;

@@ -1,4 +1,3 @@
-import { weekdayOf } from '@ibadet/core/domain/calendar/days.js';
 import {
   ALL_PARTS,
   countPrayedTimes,
@@ -6,7 +5,7 @@ import {
   TIMES,
 } from '@ibadet/core/domain/prayer/prayers.js';
 import { prayersDueIn } from '@ibadet/core/domain/settings/mezhep.js';
-import { formatDay, formatDayOfYear, WEEKDAYS } from './dates.js';
+import { formatDay, formatDayOfYear, formatWeekday } from './dates.js';
 import { formatCount } from './numbers.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
@@ -25,7 +24,7 @@ export const dayText = {
   firstDay: 'Takip bugün başladı. Bugün kıldığınız namazları işaretleyin.',
   openCalendar: 'takvimi aç',
   /** @param {Day} day */
-  lastNight: (day) => `Dünün kaydı: ${formatDayOfYear(day)}, ${WEEKDAYS[weekdayOf(day)]}`,
+  lastNight: (day) => `Dünün kaydı: ${formatDayOfYear(day)}, ${formatWeekday(day)}`,
   /**
    * @param {import('@ibadet/core/domain/entries/entries.js').Entry} entry
    * @param {boolean} isYesterday

@@ -97,6 +97,7 @@ export const debtText = {
     prayer: { missed: 'Kılınmayan', madeUp: 'Kılınan kaza' },
     fast: { missed: 'Tutulmayan', madeUp: 'Tutulan kaza' },
   },
+  fidye: 'Fidyesi verilen',
   left: 'Kalan',
   makeUps: 'Kazalar',
   typeOver: 'Sayıları düzelt',

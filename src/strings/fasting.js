@@ -1,4 +1,6 @@
-import { formatHijriMonth, formatTime } from './dates.js';
+import { countedFast, restrictionOn } from '@ibadet/core/domain/fasting/fasts.js';
+import { SEVVAL_FASTS } from '@ibadet/core/domain/fasting/fastStats.js';
+import { formatDaySpan, formatHijriMonth, formatTime } from './dates.js';
 
 /** @import { HijriMonth } from '@ibadet/core/domain/calendar/hijri.js' */
 
@@ -28,9 +30,8 @@ export const fastText = {
     sacrificeFeast: 'Kurban Bayramı’nın dört gününde oruç tutulmaz.',
   },
   countsAsExcused: 'Özel hâl nedeniyle oruç “Mazeretli” sayılır.',
-  countsAsKept: 'Bu tarih Ramazan’a denk geldiği için kaza orucunuz “Tuttum” sayılır.',
-  countsForNothing:
-    'Bu tarih bayrama denk geldiği için oruç sayılmaz. İşareti kaldırmak için üzerine dokunun.',
+  countsAsKept: 'Ramazan’da kaza orucunuz “Tuttum” sayılır.',
+  countsForNothing: 'Bayrama denk geldiği için oruç sayılmaz.',
   /**
    * @param {number} imsak
    * @param {number} iftar
@@ -41,12 +42,20 @@ export const fastText = {
   unmarkedYesterday: 'Dünün orucu işaretsiz.',
   keptYesterday: 'Dün tuttum',
   openYesterday: 'Dünü aç',
-  keptAll: 'Hepsini tuttum',
+  /** @param {HijriMonth} month */
+  keptAll: (month) => `Hepsini tuttum, ${formatHijriMonth(month)}`,
   /**
-   * @param {HijriMonth} month
+   * @param {string} first
+   * @param {string} last
    * @param {number} count
    */
-  unrecordedDays: (month, count) => `${formatHijriMonth(month)}: ${count} gün işaretsiz`,
+  unrecordedDays: (first, last, count) =>
+    `${formatDaySpan(first, last)} ${last.slice(0, 4)}: ${count} gün işaretsiz`,
+  /** @param {number} count */
+  teravihs: (count) => `Teravih: ${count} gece`,
+  /** @param {number} count */
+  sevval: (count) => `Şevval orucu: ${Math.min(count, SEVVAL_FASTS)}/${SEVVAL_FASTS}`,
+  nothingOwed: 'O gün oruç borcunuz yoktu; bu kaza borçtan düşülmedi.',
   noneDue: 'Bu ayda farz oruç yok.',
   daysFasted: 'gün oruç',
   thisMonth: 'Bu ay',
@@ -72,3 +81,18 @@ export const fastText = {
    */
   monthSummary: (month, counts) => `${month} ayı: ${counts.join(', ') || 'kayıt yok'}`,
 };
+
+/**
+ * Why a choice is closed, or why the day counts otherwise than it is marked. A day has this note
+ * whatever is tapped, or not at all, so it moves nothing.
+ * @param {import('@ibadet/core/domain/entries/entries.js').Entry} entry
+ * @param {import('@ibadet/core/domain/calendar/hijri.js').HijriDate} hijri
+ */
+export function noteOnFast(entry, hijri) {
+  const restriction = restrictionOn(hijri);
+  if (!restriction) return null;
+  const counted = countedFast(entry, hijri);
+  if (counted === 'forbidden') return fastText.countsForNothing;
+  if (!counted || counted === entry.fast) return fastText.restrictions[restriction];
+  return entry.fast ? fastText.countsAsKept : fastText.countsAsExcused;
+}

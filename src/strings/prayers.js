@@ -30,6 +30,7 @@ export const prayerText = {
   /** @param {number} count */
   rakats: (count) => `${count} rekât`,
   vacip: 'vacip',
+  teravih: 'Teravih',
   ogleInstead: 'Cuma yerine öğle farzını kıldım',
   tickAll: 'Farzları ve vitri kıldım',
   tickAllYesterday: 'Dünün farzlarını ve vitrini kıldım',

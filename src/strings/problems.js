@@ -1,5 +1,6 @@
 import {
   ACCOUNT_KEY,
+  ALMS_KEY,
   CALCULATION_PREFIX,
   DEVICE_KEY,
   isPageKey,
@@ -22,6 +23,7 @@ const KEY_NAMES = {
   [DEVICE_KEY]: 'Cihaz tercihleri',
   [ACCOUNT_KEY]: 'Hesap bilgisi',
   [RATES_KEY]: 'Fiyatlar',
+  [ALMS_KEY]: 'Fitre ve fidye',
   [ZAKAT_KEY]: 'Zekât',
 };
 

@@ -1,4 +1,5 @@
 import { formatDay, formatDaySpan } from './dates.js';
+import { fastText } from './fasting.js';
 import { formatCount } from './numbers.js';
 
 /**
@@ -10,7 +11,10 @@ import { formatCount } from './numbers.js';
 const FILLED = {
   due: 'farzlar ve vitir',
   withSunnahs: 'farzlar, vitir ve sünnetler',
-  fast: 'oruç',
+  kept: 'oruç',
+  missed: '“Tutmadım”',
+  excused: '“Mazeretli”',
+  madeUp: 'kaza orucu',
 };
 
 /** @type {Partial<Record<string, string>>} */
@@ -21,16 +25,19 @@ const HINTS = {
 };
 
 export const rangeText = {
-  title: 'Aralık doldur',
-  what: 'İşaretlenecek olan',
-  kinds: {
-    due: 'Farzlar ve vitir',
-    withSunnahs: 'Sünnetlerle',
-    exempt: 'Özel hâl',
-    fast: 'Tuttum',
-    uncounted: 'Sayma',
-    counted: 'Yeniden say',
+  title: 'Toplu işaretle',
+  groups: {
+    Namaz: {
+      due: 'Farzlar ve vitir',
+      withSunnahs: 'Sünnetlerle',
+      uncounted: 'Borç sayma',
+      counted: 'Yeniden say',
+      exempt: 'Özel hâl',
+    },
+    Oruç: fastText.statuses,
   },
+  /** @param {number} count */
+  surplus: (count) => `${formatCount(count)} kaza orucu, o gün borcunuz olmadığı için düşülmez.`,
   ends: { first: 'İlk gün', last: 'Son gün' },
   /** @param {string} kind */
   hint: (kind) =>

@@ -1,9 +1,8 @@
-import { formatDay, formatHijri } from './dates.js';
+import { formatDay } from './dates.js';
 import { formatCount } from './numbers.js';
 
 /**
  * @import { Day } from '@ibadet/core/domain/calendar/days.js'
- * @import { HijriDate } from '@ibadet/core/domain/calendar/hijri.js'
  */
 
 export const profileText = {
@@ -19,19 +18,6 @@ export const settingsText = {
   title: 'Ayarlar',
   theme: 'Tema',
   themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
-  hijriTable: 'Hicri takvim',
-  tables: { diyanet: 'Diyanet', ummAlQura: 'Ümmülkura' },
-  calendarQuestion: 'Takvim değişsin mi?',
-  /**
-   * @param {number} before
-   * @param {number} after
-   */
-  calendarEffect: (before, after) =>
-    `İşaretlediğiniz bazı günlerin hicri tarihi kayar; oruç borcunuz ${formatCount(before)} yerine ${formatCount(after)} olur.`,
-  hijriOffset: 'Hicri tarih düzeltmesi',
-  offsets: { '-1': '1 gün geri', 0: 'Düzeltme yok', 1: '1 gün ileri' },
-  /** @param {HijriDate} hijri */
-  hijriToday: (hijri) => `Bugün: ${formatHijri(hijri)}\nDüzeltme bu aydan itibaren geçerlidir.`,
   tracking: 'Kaza takibi',
   trackingSwitchHint: 'Kapalıyken işaretlenmeyen namazlar borç sayılmaz; eski borcunuz durur.',
   mezhep: 'Mezhep',

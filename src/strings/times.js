@@ -1,4 +1,6 @@
-import { formatDuration } from './dates.js';
+import { MOMENTS } from '@ibadet/core/domain/prayer/prayerTimes.js';
+import { formatDuration, formatTime } from './dates.js';
+import { NO_FIGURE } from './numbers.js';
 import { prayerText } from './prayers.js';
 
 /** @typedef {{ moment: import('@ibadet/core/domain/prayer/prayerTimes.js').Moment | 'iftar', minutes: number }} Wait */
@@ -15,9 +17,16 @@ const TOWARDS = {
   yatsi: 'Yatsıya',
 };
 
+/** @param {boolean} isImsakiye */
+export const namesOfMoments = (isImsakiye) =>
+  MOMENTS.map((moment) => NAMES[isImsakiye && moment === 'aksam' ? 'iftar' : moment]);
+
+/** @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} times */
+export const formatTimes = (times) =>
+  MOMENTS.map((moment) => (times ? formatTime(times[moment]) : NO_FIGURE));
+
 export const timesText = {
   title: 'Vakitler',
-  names: NAMES,
   /** @param {Wait} wait */
   countdown: ({ moment, minutes }) => `${TOWARDS[moment]} ${formatDuration(minutes)}`,
   /** @param {Wait} wait */
@@ -25,6 +34,9 @@ export const timesText = {
     `Sıradaki vakit, ${NAMES[moment]}, ${formatDuration(minutes)}`,
 
   day: 'Gün',
+  hijriDay: 'Hicri tarih',
+  timesOf: 'namaz vakitleri',
+  imsakiyeOf: 'imsakiyesi',
   today: 'bugün',
   imsakiye: 'İmsakiye',
   byMonth: 'Aylık vakitler',

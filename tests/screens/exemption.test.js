@@ -120,9 +120,9 @@ test.each([
       gender: 'female',
       path: 'takvim',
       prepare: (journal) =>
-        journal.fillRange({ first: '2026-02-19', last: '2026-03-19', kind: 'fast' }),
+        journal.fillRange({ first: '2026-02-19', last: '2026-03-19', kind: 'kept' }),
     });
-    await press('button', 'Aralık doldur');
+    await press('button', 'Toplu işaretle');
     await press('radio', 'Özel hâl');
     await type('İlk gün', '19.10.2025');
     await press('button', 'Onayla');

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { control, openApp, press, settle } from '../support/phone.js';
+import { control, openApp, press, settle, type } from '../support/phone.js';
 
 const RAMAZAN = { today: '2027-02-12', gender: 'female' };
 const QUESTION = 'Oruç iftara kadar tamamlandı mı?';
@@ -81,7 +81,7 @@ test('marks that would no longer be offered say so, and can be cleared', async (
       journal.changeCalendar({ offset: 1 });
     },
   });
-  expect(screen.getByText(/bayrama denk geldiği için oruç sayılmaz/)).toBeOnTheScreen();
+  expect(screen.getByText(/Bayrama denk geldiği için oruç sayılmaz/)).toBeOnTheScreen();
   await press('radio', 'Tuttum');
   await press('switch', 'Özel hâl');
   expect(control('radio', 'Tuttum')).toBeDisabled();
@@ -128,4 +128,50 @@ test('a swipe turns the calendar, on the JavaScript thread', async () => {
   expect(screen.getByText('Şaban – Ramazan 1448')).toBeOnTheScreen();
   await press('button', 'Bugüne dön');
   expect(control('button', '5 Ocak 2027, 27 Recep 1448, 0/5 vakit')).toBeOnTheScreen();
+});
+
+test('a fidye names its limit, shows its effect, is in the breakdown, and is deleted from the payments', async () => {
+  const { storage } = await openApp({
+    path: 'oruc',
+    prepare: (journal) => journal.setStartingDebt('fast', 30),
+  });
+  expect(screen.queryByText('Fitre kaydet')).toBeNull();
+  await press('button', 'Fidye kaydet');
+  await type('Gün sayısı', '0');
+  await type('Günlük tutar', '240');
+  await press('button', 'Kaydet');
+  expect(screen.getByText('En az 1 olmalı.')).toBeOnTheScreen();
+  await type('Gün sayısı', '30');
+  expect(control('group', 'Oruç borcu: 30 yerine 0')).toBeOnTheScreen();
+  await press('button', 'Kaydet');
+  await press('button', 'Oruç borcu: 0');
+  await press('button', 'Oruç: başlangıç borcu');
+  expect(control('group', 'Fidyesi verilen: 30')).toBeOnTheScreen();
+  screen.unmount();
+  await openApp({ storage, path: 'zekat/odemeler' });
+  await press('button', 'Fidye: 7.200,00 TL');
+  await press('button', 'Sil');
+  await press('button', 'Geri');
+  expect(control('group', 'Oruç borcu: 30')).toBeOnTheScreen();
+});
+
+test('a day back on the eve of Bayram offers a Ramazan of 30 days', async () => {
+  await openApp({ path: 'ayarlar', today: '2027-03-08', hour: 19 });
+  await press('radio', '1 gün geri');
+  await press('button', 'Gelecek aydan başlasın, Ramazan 30 gün olsun');
+  expect(screen.getByText(/29 Ramazan 1448\sŞevval 1448 ayından itibaren/)).toBeOnTheScreen();
+});
+
+test('in the range form, each day’s error stands under its own field', async () => {
+  await openApp({ path: 'takvim' });
+  await press('button', 'Toplu işaretle');
+  await type('İlk gün', '31.02.2026');
+  await type('Son gün', '1.1.2030');
+  const texts = screen.getAllByText(/^(İlk gün|Son gün|Takvimde böyle|Tarih gelecekte)/);
+  expect(texts.map(({ props }) => props.children.slice(0, 7))).toEqual([
+    'İlk gün',
+    'Takvimd',
+    'Son gün',
+    'Tarih g',
+  ]);
 });

@@ -5,7 +5,7 @@ import { selectEntry } from '../../src/store/journal.js';
 import { begin } from '../support/journal.js';
 import { choose, control, openApp, press, queryControl, settle } from '../support/phone.js';
 
-const OFFERS = ['estimate', 'reminders'];
+const OFFERS = ['estimate', 'reminders', 'vakits'];
 
 const ticked = () =>
   screen

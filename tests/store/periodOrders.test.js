@@ -94,7 +94,7 @@ test.each([
 
       const fasts = { turn: fastTurn, phone: fastPhone };
       for (const entry of [...all, fasts].sort((a, b) => a.turn - b.turn)) {
-        if (entry === fasts) await phones[entry.phone].fillRange({ ...RAMAZAN, kind: 'fast' });
+        if (entry === fasts) await phones[entry.phone].fillRange({ ...RAMAZAN, kind: 'kept' });
         else enter(phones[entry.phone], entry);
       }
       await loadText(phones[0], backupOf(phones[1]));

@@ -84,7 +84,7 @@ describe('the worked cases', () => {
   ])('a kept Ramazan and six days of Özel hâl owe 6 fasts, entered as %i, %i', async (...order) => {
     const journal = await begin(january(5), 'female');
     const entries = [
-      () => journal.fillRange({ first: '2026-02-19', last: '2026-03-19', kind: 'fast' }),
+      () => journal.fillRange({ first: '2026-02-19', last: '2026-03-19', kind: 'kept' }),
       () => journal.markExempt('2026-03-02', '2026-03-07'),
     ];
     for (const place of order) await entries[place]();
@@ -174,7 +174,7 @@ describe('what she is asked', () => {
     const journal = await turnedOn(february(10));
     turn(journal, false, february(13), 4);
     journal.goTo(february(15));
-    await journal.fillRange({ first: february(8), last: february(14), kind: 'fast' });
+    await journal.fillRange({ first: february(8), last: february(14), kind: 'kept' });
     expect(journal.setExempt(february(15), true, UNANSWERED)).toEqual({
       about: 'fasts',
       hasFirst: false,

@@ -7,6 +7,7 @@ import { createStore } from '../../src/store/createStore.js';
 import { selectJournal } from '../../src/store/journal.js';
 import { selectCalendar } from '../../src/store/subjects/calendar.js';
 import { selectDebts } from '../../src/store/subjects/debts.js';
+import { tableActions } from '../../src/store/subjects/tables.js';
 import { holdingActions } from '../../src/store/subjects/zakat.js';
 import { yearActions } from '../../src/store/subjects/zakatYears.js';
 import { periodHelpers } from './periods.js';
@@ -56,6 +57,7 @@ export async function launch({
     ...store.actions,
     ...periodHelpers(store.actions),
     zakat: { ...holdingActions(store.tools), ...yearActions(store.tools) },
+    tables: tableActions(store.tools),
     start: store.start,
     syncStatus: store.tools.syncStatus.getState,
     storage,

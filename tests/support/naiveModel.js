@@ -22,6 +22,10 @@ export function naiveModel(hijriOf, periodsOf) {
     return (month === 10 && date === 1) || (month === 12 && date >= 10 && date <= 13);
   }
 
+  const isAllowed = (day, status) =>
+    !(isFeast(day) && ['kept', 'madeUp'].includes(status)) &&
+    !(hijriOf(day).month === 9 && status === 'madeUp');
+
   /** What the periods do to a day. */
   function liftsOn(day) {
     const dawn = vakitAt(day, 'sabah');
@@ -108,8 +112,8 @@ export function naiveModel(hijriOf, periodsOf) {
         if (!seen.uncounted) on(day).uncounted = true;
       } else if (kind === 'counted') {
         if (seen.uncounted) on(day).uncounted = false;
-      } else if (kind !== 'fast') tickAll(day, seen.lifted);
-      else if (!seen.fast && !seen.fastLifted && !isFeast(day)) on(day).fast = 'kept';
+      } else if (['due', 'withSunnahs'].includes(kind)) tickAll(day, seen.lifted);
+      else if (!seen.fast && !seen.fastLifted && isAllowed(day, kind)) on(day).fast = kind;
     }
   }
 
@@ -125,11 +129,7 @@ export function naiveModel(hijriOf, periodsOf) {
         const { lifted } = calendar().get(day);
         tickAll(day, lifted.length === 6 ? [] : lifted);
       },
-      fast() {
-        if (isFeast(day) && ['kept', 'madeUp'].includes(action.status)) return;
-        if (hijriOf(day).month === 9 && action.status === 'madeUp') return;
-        entry.fast = action.status;
-      },
+      fast: () => isAllowed(day, action.status) && (entry.fast = action.status),
       mezhep: () => (mezhep = action.mezhep),
       tracking() {
         for (const later of Object.keys(switches)) if (later > today) delete switches[later];

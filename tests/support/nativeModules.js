@@ -101,6 +101,15 @@ export const sharing = {
   },
 };
 
+/** It writes a file with a random name in the cache. */
+export const print = {
+  async printToFileAsync({ html, width, height }) {
+    const file = new File('file:///cache/Print/7f3a.pdf');
+    file.write(`%PDF ${width}×${height} ${html}`);
+    return { uri: file.uri, numberOfPages: 1 };
+  },
+};
+
 export const documentPicker = {
   async getDocumentAsync({ copyToCacheDirectory }) {
     if (native.toPick instanceof Error) throw native.toPick;

@@ -28,6 +28,7 @@ jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);
 jest.mock('expo-localization', () => require('./nativeModules.js').localization);
 jest.mock('expo-network', () => require('./nativeModules.js').network);
 jest.mock('expo-notifications', () => require('./notificationsDouble.js').notifications);
+jest.mock('expo-print', () => require('./nativeModules.js').print);
 jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
 jest.mock('expo-task-manager', () => require('./notificationsDouble.js').taskManager);
 jest.mock('react-native-permissions', () => require('./notificationsDouble.js').permissions);

@@ -2,7 +2,10 @@
 import { RAMAZAN, monthIndex } from './hijri.js';
 import { TABLE_CALENDARS } from './tables.js';
 
-/** @import { HijriCalendar, HijriMonth } from './hijri.js' */
+/**
+ * @import { HijriTable } from '../settings/preferences.js'
+ * @import { HijriCalendar, HijriMonth } from './hijri.js'
+ */
 
 /**
  * @typedef {object} OffsetChoice
@@ -10,6 +13,8 @@ import { TABLE_CALENDARS } from './tables.js';
  * @property {number} offset
  * @property {boolean} upgraded It was made in release 0.1.0, and moves no kept Ramazan.
  */
+
+/** Another table, from a month on. @typedef {{ from: HijriMonth, table: HijriTable }} TableChange */
 
 /** A Ramazan marked in release 0.1.0, which stays where it was: at `offset` from Umm al-Qura's.
  * @typedef {{ year: number, offset: number }} KeptRamazan */
@@ -79,13 +84,19 @@ const standing = (choices) =>
 
 /**
  * @param {object} adjustments
- * @param {import('../settings/preferences.js').HijriTable} adjustments.table
+ * @param {HijriTable} adjustments.firstTable
+ * @param {TableChange[]} adjustments.tableChanges Earliest first.
  * @param {OffsetChoice[]} adjustments.choices Oldest first.
  * @param {KeptRamazan[]} adjustments.kept
  * @returns {HijriCalendar}
  */
-export function buildCalendar({ table, choices, kept }) {
-  const starts = [...TABLE_CALENDARS[table]];
+export function buildCalendar({ firstTable, tableChanges, choices, kept }) {
+  const starts = [...TABLE_CALENDARS[firstTable]];
+  for (const { from, table } of tableChanges) {
+    const index = monthIndex(from);
+    starts.splice(index, Infinity, ...TABLE_CALENDARS[table].slice(index));
+    mendBefore(starts, index);
+  }
   const shifts = standing(choices).map(({ from, offset, upgraded }, place, all) => ({
     turn: upgraded ? -1 : monthIndex(from),
     apply: () => startEarlierFrom(starts, monthIndex(from), offset - (all[place - 1]?.offset ?? 0)),

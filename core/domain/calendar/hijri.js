@@ -66,6 +66,26 @@ export const hijriMonthLength = (hijri, starts) =>
   starts[monthIndex(hijri) + 1] - starts[monthIndex(hijri)];
 
 /**
+ * @param {HijriMonth} hijri
+ * @param {HijriCalendar} starts
+ */
+export const daysOfHijriMonth = (hijri, starts) =>
+  Array.from({ length: hijriMonthLength(hijri, starts) }, (_, index) =>
+    fromHijri({ ...hijri, date: index + 1 }, starts),
+  );
+
+/**
+ * @param {HijriMonth} hijri
+ * @param {number} count
+ * @returns {HijriMonth | null} null outside the table
+ */
+export function addHijriMonths(hijri, count) {
+  const index = monthIndex(hijri) + count;
+  const year = HIJRI_YEARS[Math.floor(index / 12)];
+  return year ? { year, month: (index % 12) + 1 } : null;
+}
+
+/**
  * The Hijri months that a Gregorian one overlaps; none if it lies outside the table.
  * @param {Month} month
  * @param {HijriCalendar} starts

@@ -1,14 +1,13 @@
-import { addDays, dayAt, toDayNumber } from '../calendar/days.js';
-import { dayNumberToHijri } from '../calendar/hijri.js';
+import { addDays } from '../calendar/days.js';
 import { BLANK_MONTH, entriesOf } from '../entries/entries.js';
 import { monthsToCount, spanOf } from '../entries/monthSpans.js';
 import { firstUncountedDay } from '../entries/wrongClock.js';
-import { countedFast, owesFast } from '../fasting/fasts.js';
 import { ALL_PARTS, DUE_PRAYERS, SETTLED_BY, settledParts } from '../prayer/prayers.js';
 import { prayersDueIn } from '../settings/mezhep.js';
+import { countFasts } from './fastDebt.js';
 
 /**
- * @import { Day, Month } from '../calendar/days.js'
+ * @import { Day } from '../calendar/days.js'
  * @import { HijriCalendar } from '../calendar/hijri.js'
  * @import { Journal, MonthEntries } from '../entries/entries.js'
  * @import { Span } from '../entries/monthSpans.js'
@@ -17,12 +16,13 @@ import { prayersDueIn } from '../settings/mezhep.js';
 /** @typedef {(typeof DEBT_KINDS)[number]} DebtKind */
 
 /**
- * `owed` is always `starting + missed - madeUp + surplus`.
+ * `owed` is always `starting + missed - madeUp - fidye + surplus`.
  * @typedef {object} Debt
  * @property {number} owed
  * @property {number} starting
  * @property {number} missed
  * @property {number} madeUp
+ * @property {number} fidye The fasts that fidye has taken off.
  * @property {number} surplus Make-ups that met no debt, and so cancelled nothing.
  */
 
@@ -35,6 +35,7 @@ import { prayersDueIn } from '../settings/mezhep.js';
  * @property {Day | null} trackingStart
  * @property {Day} today
  * @property {HijriCalendar} calendar
+ * @property {readonly { count: number, paidOn: Day }[]} fidyes Earliest first.
  * @property {import('../settings/mezhep.js').Mezhep} mezhep
  */
 
@@ -81,23 +82,6 @@ function addPrayers(debts, entries, { from, to, end }) {
 }
 
 /**
- * @param {Debt} debt
- * @param {Month} month
- * @param {Span} span
- * @param {DebtInput} input
- */
-function addFasts(debt, month, { end }, { journal, calendar }) {
-  const first = toDayNumber(dayAt(month, 0));
-  journal.get(month)?.forEach((entry, index) => {
-    const hasFast = index < end && (entry.fast || entry.exemptFromFast);
-    const hijri = hasFast && dayNumberToHijri(first + index, calendar);
-    if (!hijri) return;
-    const fast = countedFast(entry, hijri);
-    addDay(debt, Number(fast === 'madeUp'), Number(owesFast(fast, hijri)));
-  });
-}
-
-/**
  * @param {DebtInput} input
  * @param {Day} [uncounted] Records count up to the day before it.
  * @returns {Debts}
@@ -106,16 +90,16 @@ export function countDebts(input, uncounted = firstUncountedDay(input.today)) {
   const debts = /** @type {Debts} */ ({});
   for (const kind of DEBT_KINDS) {
     const starting = kindsDueIn(input.mezhep).includes(kind) ? input.startingDebts[kind] : 0;
-    debts[kind] = { owed: starting, starting, missed: 0, madeUp: 0, surplus: 0 };
+    debts[kind] = { owed: starting, starting, missed: 0, madeUp: 0, fidye: 0, surplus: 0 };
   }
   const prayers = prayersDueIn(input.mezhep).map((prayer) => debts[prayer]);
   for (const month of monthsToCount(input)) {
     const span = spanOf(month, input, uncounted);
     addPrayers(prayers, entriesOf(input.journal, month), span);
-    addFasts(debts.fast, month, span, input);
   }
+  countFasts(debts.fast, input, uncounted);
   for (const debt of Object.values(debts))
-    debt.surplus = debt.owed - debt.starting - debt.missed + debt.madeUp;
+    debt.surplus = debt.owed - debt.starting - debt.missed + debt.madeUp + debt.fidye;
   return debts;
 }
 

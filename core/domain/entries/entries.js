@@ -10,6 +10,7 @@ import { dateOf, monthOf } from '../calendar/days.js';
  * What the user entered for one day, and what "Özel hâl" and "Kaza takibi" make of it.
  * @typedef {object} Entry
  * @property {Ticks} ticks
+ * @property {boolean} teravih
  * @property {FastStatus | null} fast
  * @property {boolean} exempt "Özel hâl" is on at the day's end.
  * @property {Ticks} exemptParts The prayers that it lifts. On its first and last day, only some.
@@ -28,6 +29,7 @@ import { dateOf, monthOf } from '../calendar/days.js';
 /** @returns {Entry} */
 export const blankEntry = () => ({
   ticks: 0,
+  teravih: false,
   fast: null,
   exempt: false,
   exemptParts: 0,
@@ -47,8 +49,8 @@ export const BLANK_MONTH = Array(31).fill(BLANK_ENTRY);
 export const countMakeUps = ({ makeUps }) => makeUps?.reduce((sum, count) => sum + count) ?? 0;
 
 /** @param {Entry} entry */
-export const isMarked = ({ ticks, fast, exempt, exemptParts, makeUps }) =>
-  Boolean(ticks || fast || exempt || exemptParts || makeUps);
+export const isMarked = ({ ticks, teravih, fast, exempt, exemptParts, makeUps }) =>
+  Boolean(ticks || teravih || fast || exempt || exemptParts || makeUps);
 
 /**
  * @param {Journal} journal

@@ -25,3 +25,21 @@ export function summariseJournal(journal) {
   const span = days.length > 0 ? { first: days[0], last: days[days.length - 1] } : null;
   return { span, dayCount: days.length, prayers, makeUps, fasts };
 }
+
+/**
+ * From the first day that is tracked or marked, to today or the last that is marked.
+ * @param {import('./monthSpans.js').TrackedJournal} input
+ */
+export function spanOfRecords({ journal, trackingStart, today }) {
+  const months = [...journal.keys()].sort();
+  /** @param {import('./entries.js').Entry} entry */
+  const hasRecord = (entry) => isMarked(entry) || entry.uncountedParts !== 0;
+  const marked = months.filter((month) => entriesOf(journal, month).some(hasRecord));
+  const days = [trackingStart ?? today, today];
+  for (const month of [...marked.slice(0, 1), ...marked.slice(-1)])
+    entriesOf(journal, month).forEach(
+      (entry, at) => hasRecord(entry) && days.push(dayAt(month, at)),
+    );
+  days.sort();
+  return { first: days[0], last: days[days.length - 1] };
+}

@@ -11,7 +11,7 @@ import {
 } from '../calendar/days.js';
 import { dayNumberToHijri } from '../calendar/hijri.js';
 import { countDebts } from '../debt/debts.js';
-import { isFastAllowed } from '../fasting/fasts.js';
+import { FAST_STATUSES, isFastAllowed } from '../fasting/fasts.js';
 import { ALL_PARTS, DUE_PRAYERS, offersCuma, partsToAdd, SETTLED_BY } from '../prayer/prayers.js';
 import { entriesOf } from './entries.js';
 
@@ -35,7 +35,7 @@ import { entriesOf } from './entries.js';
 export const FILL_KINDS = /** @type {const} */ ([
   'due',
   'withSunnahs',
-  'fast',
+  ...FAST_STATUSES,
   'uncounted',
   'counted',
 ]);
@@ -69,12 +69,12 @@ function fillerFor(month, kind, { calendar, gender }) {
     return (entry) =>
       entry.uncountedParts ? { ...entry, uncountedParts: 0, isCountedAgain: true } : null;
   }
-  if (kind === 'fast') {
+  if (kind !== 'due' && kind !== 'withSunnahs') {
     const first = toDayNumber(dayAt(month, 0));
     return (entry, index) => {
       const hijri = dayNumberToHijri(first + index, calendar);
       const isOpen = !entry.fast && !entry.exemptFromFast;
-      return isOpen && hijri && isFastAllowed('kept', hijri) ? { ...entry, fast: 'kept' } : null;
+      return isOpen && hijri && isFastAllowed(kind, hijri) ? { ...entry, fast: kind } : null;
     };
   }
   const cumaDays = Array.from({ length: 7 }, (_, index) => offersCuma(dayAt(month, index), gender));
@@ -98,7 +98,7 @@ export function pastDaysOf(month, today) {
   return { first: dayAt(monthOf(last), 0), last };
 }
 
-/** @param {Fill} fill */
+/** @param {Pick<Fill, 'first' | 'last'>} fill */
 export const monthsOfFill = ({ first, last }) => monthsBetween(monthOf(first), monthOf(last));
 
 /**

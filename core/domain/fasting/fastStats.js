@@ -1,5 +1,5 @@
-import { yearOf } from '../calendar/days.js';
-import { HIJRI_YEARS, RAMAZAN, fromHijri, hijriMonthLength, toHijri } from '../calendar/hijri.js';
+import { addDays, yearOf } from '../calendar/days.js';
+import { daysOfHijriMonth, HIJRI_YEARS, RAMAZAN, toHijri } from '../calendar/hijri.js';
 import { entryOf } from '../entries/entries.js';
 import { firstUncountedDay } from '../entries/wrongClock.js';
 import { EARLIEST_TYPED_YEAR } from '../input/typedInput.js';
@@ -17,6 +17,9 @@ import { countedFast } from './fasts.js';
 /** @typedef {(typeof TALLIED_OUTCOMES)[number]} TalliedOutcome */
 /** @typedef {Record<TalliedOutcome, number>} FastCounts */
 /** @typedef {{ journal: Journal, calendar: HijriCalendar, today: Day }} FastInput */
+
+/** The voluntary fasts that are a sünnet in Şevval. */
+export const SEVVAL_FASTS = 6;
 
 const IN_RAMAZAN = /** @type {const} */ (['kept', 'missed', 'excused', 'unrecorded']);
 const IN_OTHER_MONTHS = /** @type {const} */ (['voluntary', 'madeUp']);
@@ -36,9 +39,8 @@ export const outcomesTalliedIn = (month) => (month === RAMAZAN ? IN_RAMAZAN : IN
  */
 function fastDaysOf(month, { journal, calendar, today }) {
   const uncounted = firstUncountedDay(today);
-  return Array.from({ length: hijriMonthLength(month, calendar) }, (_, index) => {
+  return daysOfHijriMonth(month, calendar).map((day, index) => {
     const hijri = { ...month, date: index + 1 };
-    const day = fromHijri(hijri, calendar);
     const entry = entryOf(journal, day);
     const unrecorded = month.month === RAMAZAN && day < today && !entry.unreadable;
     const counted = day < uncounted ? countedFast(entry, hijri) : null;
@@ -64,7 +66,10 @@ export function fastingYear(year, input) {
     }
     return { days, counts, fasted: counts.kept + counts.voluntary + counts.madeUp };
   });
-  return { months, counts: total };
+  const teravihs = months[RAMAZAN - 1].days.filter(
+    ({ day }) => entryOf(input.journal, addDays(day, -1)).teravih,
+  ).length;
+  return { months, counts: total, teravihs };
 }
 
 /**

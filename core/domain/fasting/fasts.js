@@ -1,4 +1,5 @@
-import { RAMAZAN, SEVVAL, ZILHICCE } from '../calendar/hijri.js';
+import { addDays } from '../calendar/days.js';
+import { RAMAZAN, SEVVAL, toHijri, ZILHICCE } from '../calendar/hijri.js';
 
 /**
  * @import { Marks } from '../entries/entries.js'
@@ -61,3 +62,10 @@ export function countedFast({ fast, exemptFromFast }, hijri) {
  */
 export const owesFast = (fast, hijri) =>
   hijri.month === RAMAZAN && (fast === 'missed' || fast === 'excused');
+
+/**
+ * Teravih is prayed on the evening before each fast of Ramazan.
+ * @param {import('../calendar/days.js').Day} day
+ * @param {import('../calendar/hijri.js').HijriCalendar} calendar
+ */
+export const hasTeravih = (day, calendar) => toHijri(addDays(day, 1), calendar)?.month === RAMAZAN;

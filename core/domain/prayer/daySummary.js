@@ -1,34 +1,28 @@
-import { partsWaivedIn } from '../settings/mezhep.js';
-import { TIMES, isPrayed, isTrackedAndOver, settledParts, ticksAt } from './prayers.js';
+import { prayersDueIn } from '../settings/mezhep.js';
+import { countPrayedTimes, isPrayed, isTrackedAndOver, settledParts, TIMES } from './prayers.js';
 
 /**
- * @import { Day } from '../calendar/days.js'
- * @import { Marks } from '../entries/entries.js'
- */
-
-/**
- * `open` is unticked but not owed; `vitirMissed` is a yatsı whose farz alone was prayed.
- * @typedef {'prayed' | 'vitirMissed' | 'missed' | 'exempt' | 'uncounted' | 'open'} DotState
+ * @typedef {object} DaySummary
+ * @property {number} prayed Of the five times.
+ * @property {boolean} hasGap Something of it is owed.
+ * @property {'share' | 'vitirMissed' | 'exempt' | 'uncounted' | 'open'} state With nothing prayed and
+ *   nothing owed, the last three say why.
  */
 
 /**
  * What a calendar cell tells of a day's prayers.
- * @param {Day} day
- * @param {Marks} entry
+ * @param {import('../calendar/days.js').Day} day
+ * @param {import('../entries/entries.js').Marks} entry
  * @param {Omit<import('../entries/monthSpans.js').TrackedJournal, 'journal'>} tracking
+ * @returns {DaySummary}
  */
 export function summariseDay(day, entry, { trackingStart, today, mezhep }) {
-  const isDue = isTrackedAndOver(day, trackingStart, today);
-  /** @param {import('./prayers.js').DuePrayer} prayer */
-  const isMissed = (prayer) =>
-    isDue && !isPrayed(settledParts(entry) | partsWaivedIn(mezhep), prayer);
-  /** @type {DotState[]} */
-  const dots = TIMES.map((time) => {
-    if (isPrayed(entry.ticks, time))
-      return time === 'yatsi' && isMissed('vitir') ? 'vitirMissed' : 'prayed';
-    if (ticksAt(entry.exemptParts, time)) return 'exempt';
-    if (isPrayed(entry.uncountedParts, time)) return 'uncounted';
-    return isMissed(time) ? 'missed' : 'open';
-  });
-  return { dots, hasGap: dots.some((dot) => dot === 'missed' || dot === 'vitirMissed') };
+  const prayed = countPrayedTimes(entry.ticks);
+  const hasGap =
+    isTrackedAndOver(day, trackingStart, today) &&
+    prayersDueIn(mezhep).some((prayer) => !isPrayed(settledParts(entry), prayer));
+  if (hasGap) return { prayed, hasGap, state: prayed === TIMES.length ? 'vitirMissed' : 'share' };
+  if (prayed > 0) return { prayed, hasGap, state: 'share' };
+  if (entry.exemptParts) return { prayed, hasGap, state: 'exempt' };
+  return { prayed, hasGap, state: entry.uncountedParts ? 'uncounted' : 'open' };
 }

@@ -40,6 +40,9 @@ export const toKurus = (amount) => Big(amount).toFixed(2, Big.roundHalfUp);
 /** @param {readonly (string | null)[]} amounts */
 export const sumOf = (amounts) => amounts.reduce((sum, amount) => sum.plus(amount ?? 0), Big(0));
 
+/** @param {{ count: number, amount: string }} alms */
+export const totalOfAlms = ({ count, amount }) => toKurus(Big(amount).times(count));
+
 /**
  * @param {Asset} asset
  * @param {Prices} prices

@@ -3,7 +3,7 @@ import { MS_PER_MINUTE, zeroPad } from '../../domain/calendar/days.js';
 import { HIJRI_YEARS, monthIndex } from '../../domain/calendar/hijri.js';
 import { HIJRI_OFFSETS, HIJRI_TABLES } from '../../domain/settings/preferences.js';
 import { defineField, oneOf } from '../fields.js';
-import { readRecords, withRecord } from '../pages.js';
+import { inTurn, readRecords, withRecord } from '../pages.js';
 import { stampAfter, stampAt } from '../stamps.js';
 
 /**
@@ -15,6 +15,7 @@ import { stampAfter, stampAt } from '../stamps.js';
  */
 
 const TABLE = defineField('hijriTable', oneOf(HIJRI_TABLES));
+const LATER_TABLE = defineField('hijriTableFrom', oneOf(HIJRI_TABLES));
 const OFFSET = defineField('hijriOffset', oneOf(HIJRI_OFFSETS));
 
 // Only the migration from format 1 writes these two. The second is in the months of a Ramazan's marks.
@@ -28,6 +29,9 @@ const isHijriMonthId = (id) => isHijriYear(id.slice(0, 4)) && /^(0[1-9]|1[0-2])$
 
 /** @param {HijriMonth} hijri */
 export const hijriMonthId = ({ year, month }) => `${year}${zeroPad(month)}`;
+
+/** @param {string} id */
+const monthOfId = (id) => ({ year: Number(id.slice(0, 4)), month: Number(id.slice(4)) });
 
 /**
  * The same order on every phone.
@@ -47,7 +51,7 @@ const readChoices = (page) =>
     .filter(({ id }) => isHijriMonthId(id))
     .sort(byAge)
     .map(({ id, value, stamp, field }) => ({
-      from: { year: Number(id.slice(0, 4)), month: Number(id.slice(4)) },
+      from: monthOfId(id),
       offset: Number(value),
       upgraded: field === UPGRADED_OFFSET,
       stamp,
@@ -56,8 +60,12 @@ const readChoices = (page) =>
 /** @param {Page} page The settings. */
 export function readCalendarSettings(page) {
   const choices = readChoices(page);
-  const table = /** @type {HijriTable} */ (TABLE.read(page) ?? 'diyanet');
-  return { table, choices, offset: choices.at(-1)?.offset ?? 0 };
+  const firstTable = /** @type {HijriTable} */ (TABLE.read(page) ?? 'diyanet');
+  const tableChanges = LATER_TABLE.list(page)
+    .filter(({ id }) => isHijriMonthId(id))
+    .map(({ id, value }) => ({ from: monthOfId(id), table: /** @type {HijriTable} */ (value) }));
+  const table = tableChanges.at(-1)?.table ?? firstTable;
+  return { firstTable, tableChanges, table, choices, offset: choices.at(-1)?.offset ?? 0 };
 }
 
 /** @param {Page} page */
@@ -74,8 +82,20 @@ export function readKeptRamazans(pages) {
   return [...latest].map(([year, offset]) => ({ year: Number(year), offset: Number(offset) }));
 }
 
-/** @param {HijriTable} table */
-export const editHijriTable = (table) => TABLE.set(table === 'diyanet' ? null : table);
+/**
+ * It replaces the tables that were chosen from that month on.
+ * @param {HijriTable} table
+ * @param {HijriMonth} [from] Without it, for all time.
+ * @returns {Edit}
+ */
+export const chooseTable = (table, from) => (page, now) => {
+  const id = from ? hijriMonthId(from) : '';
+  const replaced = LATER_TABLE.list(page).filter((record) => record.id > id);
+  return inTurn([
+    ...replaced.map((record) => LATER_TABLE.set(null, record.id)),
+    from ? LATER_TABLE.set(table, id) : TABLE.set(table === 'diyanet' ? null : table),
+  ])(page, now);
+};
 
 const SECOND_THOUGHTS_MS = 24 * 60 * MS_PER_MINUTE;
 

@@ -3,7 +3,6 @@ import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { namesOf } from '@ibadet/core/domain/calendar/namedDays.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { summariseDay } from '@ibadet/core/domain/prayer/daySummary.js';
-import { countPrayedTimes } from '@ibadet/core/domain/prayer/prayers.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { calendarText } from '../../strings/calendar.js';
@@ -11,12 +10,11 @@ import { formatDay, formatHijri } from '../../strings/dates.js';
 import { exemptText } from '../../strings/exemption.js';
 import { fastText } from '../../strings/fasting.js';
 import { dayNames } from '../../strings/namedDays.js';
-import { FastIcon } from '../fasting/FastIcon.js';
 import { IS_NARROW, RADIUS, themedStyles } from '../theme.js';
 import { Icon } from '../ui/Icon.js';
 import { TapCover } from '../ui/TapCover.js';
 import { Text } from '../ui/Text.js';
-import { DOT_SIZE, PrayerDot } from './PrayerDot.js';
+import { FastMark, PrayerMark } from './DayMarks.js';
 
 /** @import { Day } from '@ibadet/core/domain/calendar/days.js' */
 
@@ -39,19 +37,17 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
   const hijri = toHijri(day, calendar);
   if (!hijri) return <View style={styles.cell} />;
 
-  const { dots, hasGap } = summariseDay(day, marks, { trackingStart, today, mezhep });
+  const { state, prayed, hasGap } = summariseDay(day, marks, { trackingStart, today, mezhep });
   const fast = countedFast(marks, hijri);
   const names = namesOf(day, calendar);
   const isToday = day === today;
   const spoken = [
     formatDay(day),
     formatHijri(hijri),
-    marks.unreadable
-      ? calendarText.unreadable
-      : calendarText.prayedTimes(countPrayedTimes(marks.ticks)),
-    dots.includes('vitirMissed') && calendarText.dots.vitirMissed,
+    marks.unreadable ? calendarText.unreadable : calendarText.prayedTimes(prayed),
+    state === 'vitirMissed' && calendarText.vitirMissed,
     marks.exempt && exemptText.name,
-    dots.includes('uncounted') && calendarText.dots.uncounted,
+    marks.uncountedParts !== 0 && calendarText.uncounted,
     makeUpCount > 0 && calendarText.makeUps(makeUpCount),
     fast && calendarText.fast(fastText.dayOutcomes[fast]),
     ...names.map((name) => dayNames[name]),
@@ -79,14 +75,12 @@ export const DayCell = memo(function DayCell(/** @type {CellProps} */ props) {
         {hijri.date}
       </Text>
       <View style={styles.marks}>
-        {(day <= today || marks.ticks !== 0) &&
-          dots.map((state, place) => <PrayerDot key={place} state={state} />)}
-        {fast && <FastIcon outcome={fast} size={DOT_SIZE + 2} style={styles.fast} />}
+        <PrayerMark {...{ state, prayed }} size={MARK_SIZE} />
+        {fast && <FastMark fast={fast} size={MARK_SIZE - 4} />}
       </View>
       {names.length > 0 && (
         <Icon name="star-four-points" size={11} tone="gold" style={styles.star} />
       )}
-      {makeUpCount > 0 && <Icon name="plus-thick" size={11} tone="primary" style={styles.makeUp} />}
       <TapCover
         aria-label={spoken.filter(Boolean).join(', ')}
         aria-current={isToday ? 'date' : undefined}
@@ -104,10 +98,7 @@ export const useCellLooks = themedStyles((palette) => ({
   today: { backgroundColor: palette.primaryContainer },
 }));
 
-const DOT_GAP = 2;
-const DOT_COLUMNS = DOT_SIZE > (IS_NARROW ? 11 : 13) ? 2 : 3;
-/** @param {number} count */
-const lengthOfDots = (count) => count * (DOT_SIZE + DOT_GAP) - DOT_GAP;
+const MARK_SIZE = IS_NARROW ? 19 : 21;
 
 const useStyles = themedStyles((palette) => ({
   cell: {
@@ -121,15 +112,11 @@ const useStyles = themedStyles((palette) => ({
   date: { minWidth: 24, paddingVertical: 1, borderRadius: RADIUS.control, textAlign: 'center' },
   todayDate: { overflow: 'hidden', backgroundColor: palette.primary },
   marks: {
-    width: lengthOfDots(DOT_COLUMNS),
-    height: lengthOfDots(6 / DOT_COLUMNS),
+    minHeight: MARK_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: DOT_GAP,
+    alignItems: 'center',
     marginTop: 'auto',
     marginBottom: 'auto',
   },
-  fast: { position: 'absolute', right: -1, bottom: -1 },
-  makeUp: { position: 'absolute', top: 0, left: 0 },
   star: { position: 'absolute', top: 0, right: 0 },
 }));

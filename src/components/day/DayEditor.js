@@ -2,14 +2,15 @@ import { RAMAZAN } from '@ibadet/core/domain/calendar/hijri.js';
 import { countedFast } from '@ibadet/core/domain/fasting/fasts.js';
 import { ticksAt, TIMES, withAllDue } from '@ibadet/core/domain/prayer/prayers.js';
 import { StyleSheet, View } from 'react-native';
+import { noteOnFast } from '../../strings/fasting.js';
 import { prayerText } from '../../strings/prayers.js';
 import { ExemptSwitch } from '../period/ExemptSwitch.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { FastControl } from './FastControl.js';
-import { FastNote } from './FastNote.js';
 import { PrayerCard } from './PrayerCard.js';
+import { TeravihRow } from './TeravihRow.js';
 import { TickAllButton } from './TickAllButton.js';
 
 /**
@@ -25,6 +26,8 @@ import { TickAllButton } from './TickAllButton.js';
  * @property {boolean} withCuma
  * @property {boolean} disabled
  * @property {import('./PartToggle.js').ToggleProps['onTick']} onTick
+ * @property {boolean} hasTeravih
+ * @property {(ticked: boolean) => void} onTeravih
  * @property {() => void} onTickAll
  */
 
@@ -65,6 +68,7 @@ export function DayEditor({
       hijri={hijri}
       times={fastDay.times}
       dayName={fastDay.name}
+      note={noteOnFast(fastDay.entry, hijri)}
       disabled={fastDay.disabled}
       chosen={
         fastDay.entry.fast && countedFast(fastDay.entry, hijri) === 'kept'
@@ -119,16 +123,18 @@ export function DayEditor({
           onTick={prayers.onTick}
         />
       ))}
+      {prayers.hasTeravih && (
+        <TeravihRow ticked={entry.teravih} disabled={disabled} onTick={prayers.onTeravih} />
+      )}
       {note}
       {!fastsFirst && fast}
-      <FastNote entry={fastDay.entry} hijri={hijri} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   head: { gap: 0, justifyContent: 'flex-end' },
-  cards: { gap: 5 },
+  cards: { gap: 4 },
   night: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   nightText: { flexShrink: 1 },
 });

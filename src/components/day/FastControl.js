@@ -25,12 +25,13 @@ const WIDTH_FOR_ONE_ROW = 356;
  * @param {HijriDate} props.hijri
  * @param {import('@ibadet/core/domain/prayer/prayerTimes.js').PrayerTimes | null} props.times
  * @param {string} [props.dayName] At night, when it can be either of two days.
+ * @param {string | null} props.note
  * @param {number} [props.owed]
  * @param {boolean} props.disabled
  * @param {(status: FastStatus | null) => void} props.onFast
  * @param {() => void} [props.onOpenSummary]
  */
-function Control({ chosen, hijri, times, dayName, owed, disabled, onFast, onOpenSummary }) {
+function Control({ chosen, hijri, times, dayName, note, owed, disabled, onFast, onOpenSummary }) {
   const fitsOneRow = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW * TEXT_SCALE;
   const choices = FAST_STATUSES.map((status) => ({
     value: status,
@@ -73,6 +74,11 @@ function Control({ chosen, hijri, times, dayName, owed, disabled, onFast, onOpen
         onChoose={onFast}
         onClear={() => onFast(null)}
       />
+      {note && (
+        <Text variant="tiny" tone="onSurfaceVariant" style={styles.note}>
+          {note}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -85,5 +91,13 @@ const styles = StyleSheet.create({
   head: { minHeight: TOUCH_SIZE, alignContent: 'center', columnGap: 8, rowGap: 0, paddingLeft: 9 },
   // Room for the debt under hours that have wrapped, so that it moves nothing when it appears.
   tallHead: { minHeight: 3 * SMALL_LINE_HEIGHT },
+  // Under "Kaza tuttum". With large text, the notes take two lines or three.
+  note: {
+    minHeight: TEXT_SCALE > 1.1 ? 3 * SMALL_LINE_HEIGHT : 0,
+    marginBottom: -4,
+
+    paddingHorizontal: 6,
+    textAlign: 'right',
+  },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: 90 * TEXT_SCALE },
 });

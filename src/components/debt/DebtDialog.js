@@ -23,6 +23,15 @@ export function DebtDialog({ kind, debt, onSave, onClose }) {
   const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
   const terms = debtText.terms[kind === 'fast' ? 'fast' : 'prayer'];
 
+  /** @type {[string, string][]} */
+  const figures = [
+    [debtText.starting, formatCount(debt.starting)],
+    [terms.missed, formatCount(debt.missed)],
+    [terms.madeUp, formatCount(debt.madeUp)],
+  ];
+  if (debt.fidye > 0) figures.push([debtText.fidye, formatCount(debt.fidye)]);
+  figures.push([debtText.left, formatCount(debt.owed)]);
+
   function save() {
     const { value, cause } = parseCount(text ?? String(debt.starting), MAX_STARTING_DEBT);
     if (cause) return setError(countRefusal(cause, MAX_STARTING_DEBT));
@@ -32,14 +41,7 @@ export function DebtDialog({ kind, debt, onSave, onClose }) {
 
   return (
     <Dialog title={nameOfDebt(kind)} onClose={onClose}>
-      <FigureList
-        figures={[
-          [debtText.starting, formatCount(debt.starting)],
-          [terms.missed, formatCount(debt.missed)],
-          [terms.madeUp, formatCount(debt.madeUp)],
-          [debtText.left, formatCount(debt.owed)],
-        ]}
-      />
+      <FigureList figures={figures} />
       {debt.surplus > 0 && <InlineNote>{debtText.surplus(debt.surplus)}</InlineNote>}
       {kind === 'fast' && <InlineNote>{debtText.fastHint}</InlineNote>}
       <CountField

@@ -4,7 +4,8 @@ import { formatTypedDay } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
 import { NO_FIGURE, formatCount } from '../../strings/numbers.js';
 import { rangeText } from '../../strings/range.js';
-import { ChoiceGroup } from '../forms/ChoiceGroup.js';
+import { FAST_ICONS } from '../fasting/FastIcon.js';
+import { ChoiceField } from '../forms/ChoiceField.js';
 import { DayBox, readDayBox } from '../forms/DayBox.js';
 import { Field } from '../forms/Field.js';
 import { DialogActions } from '../ui/DialogActions.js';
@@ -19,9 +20,13 @@ import { FormDialog } from '../ui/QuestionDialog.js';
 /** @typedef {Omit<Fill, 'kind'> & { kind: Fill['kind'] | 'exempt' }} Marking */
 /** @typedef {{ dayCount?: number, debts?: Debts, refusal?: string }} Effect */
 
-const KIND_CHOICES = Object.entries(rangeText.kinds).map(([kind, label]) => ({
-  value: /** @type {Marking['kind']} */ (kind),
-  label,
+const GROUPS = Object.entries(rangeText.groups).map(([name, labels]) => ({
+  name,
+  choices: Object.entries(labels).map(([kind, label]) => ({
+    value: /** @type {Marking['kind']} */ (kind),
+    label,
+    icon: FAST_ICONS[/** @type {keyof typeof FAST_ICONS} */ (kind)],
+  })),
 }));
 
 /**
@@ -54,8 +59,8 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
     [first, last, isReversed, kind, firstPrayer, lastPrayer],
   );
   const effect = useMemo(() => (marking ? preview(marking) : {}), [marking, preview]);
+  const surplus = (effect.debts ?? debts).fast.surplus - debts.fast.surplus;
   const error =
-    firstError ??
     lastError ??
     (isReversed ? rangeText.reversed : effect.refusal) ??
     (submitted && effect.dayCount === 0 ? rangeText.nothingToFill : undefined);
@@ -82,16 +87,27 @@ export function RangeDialog({ initial, today, offersExempt, debts, preview, onFi
     effect.debts ? debtText.change(count(debts), count(effect.debts)) : NO_FIGURE;
 
   return (
-    <FormDialog title={rangeText.title} {...dialog}>
-      <ChoiceGroup
-        label={rangeText.what}
-        choices={KIND_CHOICES.filter(({ value }) => offersExempt || value !== 'exempt')}
-        value={kind}
-        minWidth="48%"
-        onChoose={setKind}
-      />
-      <Field label={rangeText.ends.first}>{dayBox('first', Boolean(firstError))}</Field>
-      <Field label={rangeText.ends.last} hint={rangeText.hint(kind)} hintLines={3} error={error}>
+    <FormDialog title={rangeText.title} isAtTop {...dialog}>
+      {GROUPS.map(({ name, choices }) => (
+        <ChoiceField
+          key={name}
+          label={name}
+          choices={choices.filter(({ value }) => offersExempt || value !== 'exempt')}
+          value={kind}
+          minWidth={choices[0].icon ? '20%' : '48%'}
+          onChoose={setKind}
+        />
+      ))}
+      <Field label={rangeText.ends.first} error={firstError}>
+        {dayBox('first', Boolean(firstError))}
+      </Field>
+      <Field
+        label={rangeText.ends.last}
+        hint={rangeText.hint(kind)}
+        hintLines={2}
+        error={error}
+        status={surplus > 0 ? rangeText.surplus(surplus) : undefined}
+      >
         {dayBox('last', Boolean(lastError) || isReversed)}
       </Field>
       <FigureList

@@ -1,18 +1,12 @@
 import { MOMENTS } from '@ibadet/core/domain/prayer/prayerTimes.js';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatTime } from '../../strings/dates.js';
-import { NO_FIGURE } from '../../strings/numbers.js';
-import { timesText } from '../../strings/times.js';
+import { formatTimes, namesOfMoments, timesText } from '../../strings/times.js';
 import { RADIUS, TEXT_SCALE, themedStyles } from '../theme.js';
 import { Text } from '../ui/Text.js';
 
 /** With larger text, a day takes three lines. */
 export const FITS_ONE_LINE = TEXT_SCALE <= 1.1;
-
-/** @param {boolean} isImsakiye */
-const namesOf = (isImsakiye) =>
-  MOMENTS.map((moment) => timesText.names[isImsakiye && moment === 'aksam' ? 'iftar' : moment]);
 
 /** @param {{ isImsakiye: boolean }} props */
 export function TimesHead({ isImsakiye }) {
@@ -24,7 +18,7 @@ export function TimesHead({ isImsakiye }) {
           {timesText.day}
         </Text>
       )}
-      {namesOf(isImsakiye).map((name) => (
+      {namesOfMoments(isImsakiye).map((name) => (
         <Text key={name} variant="tiny" tone="onSurfaceVariant" style={styles.cell}>
           {name}
         </Text>
@@ -47,8 +41,8 @@ export function TimesHead({ isImsakiye }) {
 export const TimesRow = memo(function TimesRow(/** @type {RowProps} */ props) {
   const { label, detail, spoken, times, isToday, isImsakiye, onPlaced } = props;
   const styles = useStyles();
-  const cells = MOMENTS.map((moment) => (times ? formatTime(times[moment]) : NO_FIGURE));
-  const named = namesOf(isImsakiye).map((name, place) => `${name} ${cells[place]}`);
+  const cells = formatTimes(times);
+  const named = namesOfMoments(isImsakiye).map((name, place) => `${name} ${cells[place]}`);
   return (
     <View
       accessible

@@ -50,8 +50,12 @@ export const QuestionDialog = (props) => (
  * A form whose saving can raise questions. Each takes its place, and "Vazgeç" goes back to it.
  * @param {Parameters<typeof Dialog>[0] & { asked: Asked | null }} props
  */
-export const FormDialog = ({ asked, title, onClose, children }) => (
-  <Dialog title={asked?.title ?? title} onClose={asked?.onClose ?? onClose}>
+export const FormDialog = ({ asked, title, onClose, isAtTop, children }) => (
+  <Dialog
+    title={asked?.title ?? title}
+    onClose={asked?.onClose ?? onClose}
+    isAtTop={isAtTop && !asked}
+  >
     {asked ? <Answers {...asked} /> : children}
   </Dialog>
 );

@@ -12,16 +12,12 @@ import { backupText } from '../../strings/backup.js';
 import { nameKeys } from '../../strings/problems.js';
 import { useOneAtATime } from '../useOneAtATime.js';
 import { AcceptPartial } from './AcceptPartial.js';
+import { useFileOffer } from './useFileOffer.js';
 
 /**
  * @import { Backup } from '@ibadet/core/journal/backupFile.js'
  * @import { JoinAnswer } from '../../store/subjects/joinPreview.js'
  */
-
-/** @typedef {{ status?: string, error?: string }} Result */
-
-/** A download is over at once, so without a pause a double tap would start two. */
-const DOWNLOAD_PAUSE_MS = 700;
 
 const WHERE_KEPT = Platform.OS === 'web' ? backupText.keptInBrowser : backupText.keptOnPhone;
 
@@ -37,16 +33,10 @@ export function BackupControls({ loadOnly }) {
   const actions = useActions();
   const whereKept = isSignedIn(useSelect(selectAccount)) ? backupText.alsoInCloud : WHERE_KEPT;
   const [picked, setPicked] = useState(/** @type {Backup | null} */ (null));
-  const [result, setResult] = useState(/** @type {Result | null} */ (null));
-
-  const save = useOneAtATime(async () => {
-    setResult(null);
-    const file = await actions.offerBackup();
-    if (!file) setResult({ error: backupText.saveFailed });
-    else if (file.isPartial) setResult({ error: backupText.savedPartial });
-    // A share sheet does not tell whether the user went on to save the file.
-    else if (Platform.OS === 'web') setResult({ status: backupText.downloading(file.name) });
-  }, DOWNLOAD_PAUSE_MS);
+  const { result, setResult, offer } = useFileOffer({
+    failed: backupText.saveFailed,
+    partial: backupText.savedPartial,
+  });
 
   const pick = useOneAtATime(async () => {
     setResult(null);
@@ -78,7 +68,7 @@ export function BackupControls({ loadOnly }) {
               kind="tonal"
               icon="tray-arrow-down"
               label={backupText.save}
-              onPress={save}
+              onPress={() => offer(actions.offerBackup)}
               style={styles.button}
             />
           )}

@@ -33,6 +33,17 @@ function LiveMonthGrid(props) {
   return <MonthGrid {...props} entries={entries} />;
 }
 
+/** @param {{ month: string }} props */
+function LiveLegend({ month }) {
+  const entries = useSelect((state) => entriesOf(selectJournal(state), month));
+  return (
+    <CalendarLegend
+      hasExempt={entries.some(({ exemptParts }) => exemptParts)}
+      hasUncounted={entries.some(({ uncountedParts }) => uncountedParts)}
+    />
+  );
+}
+
 /** @param {import('../../routes/routeTable.js').ScreenProps<'Calendar'>} props */
 export function CalendarScreen({ navigation, route }) {
   const today = useToday();
@@ -84,7 +95,7 @@ export function CalendarScreen({ navigation, route }) {
           style={styles.fill}
         />
         <NamedDayList runs={namedDaysIn(month, calendar)} />
-        <CalendarLegend />
+        <LiveLegend month={month} />
       </Swipeable>
       {isFilling && (
         <RangeFiller

@@ -1,7 +1,9 @@
+import { hasTeravih } from '@ibadet/core/domain/fasting/fasts.js';
 import { BIT, offersCuma, SUNNAH_PARTS } from '@ibadet/core/domain/prayer/prayers.js';
 import { useCallback } from 'react';
 import { useActions, useGetState, useSelect, useToday } from '../../store/hooks.js';
 import { selectEntry } from '../../store/journal.js';
+import { selectCalendar } from '../../store/subjects/calendar.js';
 import { selectSettings } from '../../store/subjects/settings.js';
 import { selectTimes } from '../../store/subjects/times.js';
 import { prayerText } from '../../strings/prayers.js';
@@ -24,10 +26,11 @@ export function useShownDay(day) {
  * @returns {PrayerDay}
  */
 export function usePrayerDay(day, onPrayed) {
-  const { setPart, tickAllDue, confirmChange } = useActions();
+  const { setPart, setTeravih, tickAllDue, confirmChange } = useActions();
   const shown = useShownDay(day);
   const { entry } = shown;
   const { gender } = useSelect(selectSettings);
+  const calendar = useSelect(selectCalendar);
   const getState = useGetState();
 
   function tickSunnahs() {
@@ -40,6 +43,9 @@ export function usePrayerDay(day, onPrayed) {
   return {
     ...shown,
     withCuma: offersCuma(day, gender),
+    // One that a change of calendar has left outside Ramazan can still be unticked.
+    hasTeravih: entry.teravih || hasTeravih(day, calendar),
+    onTeravih: useCallback((ticked) => setTeravih(day, ticked), [setTeravih, day]),
     onTick: useCallback(
       (part, ticked) => {
         setPart(day, part, ticked);

@@ -10,6 +10,7 @@ import { DebtDialog } from '../../components/debt/DebtDialog.js';
 import { DebtPanel } from '../../components/debt/DebtPanel.js';
 import { DebtRow } from '../../components/debt/DebtRow.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
+import { kazaSheet } from '../../components/paper/kazaSheet.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { InlineNote } from '../../components/ui/InlineNote.js';
@@ -21,6 +22,8 @@ import { selectCountsInDoubt, selectUndoableMakeUps } from '../../store/subjects
 import { selectSettings } from '../../store/subjects/settings.js';
 import { debtText, nameOfDebt } from '../../strings/debt.js';
 import { estimateText } from '../../strings/estimate.js';
+import { paperText } from '../../strings/paper.js';
+import { PrintButton } from '../PrintButton.js';
 import { Estimator } from './Estimator.js';
 import { KazaProgress } from './KazaProgress.js';
 import { MakeUpsEditor } from './MakeUpsEditor.js';
@@ -108,6 +111,9 @@ export function DebtScreen({ navigation, route }) {
         label={estimateText.title}
         onPress={() => setOpened('estimate')}
       />
+      {Object.values(debts).some(({ owed }) => owed > 0) && (
+        <PrintButton label={paperText.printKaza} makePage={() => kazaSheet(debts, mezhep, today)} />
+      )}
       <ReplacedFigures />
       <LinkRow
         label={debtText.basis}

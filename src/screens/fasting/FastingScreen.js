@@ -1,7 +1,8 @@
 import {
   HIJRI_YEARS,
-  RAMAZAN,
   nearestRamazan,
+  RAMAZAN,
+  SEVVAL,
   toHijri,
 } from '@ibadet/core/domain/calendar/hijri.js';
 import { isFasted } from '@ibadet/core/domain/fasting/fasts.js';
@@ -29,6 +30,7 @@ import { selectDebts } from '../../store/subjects/debts.js';
 import { HIJRI_MONTHS } from '../../strings/dates.js';
 import { debtText } from '../../strings/debt.js';
 import { fastText } from '../../strings/fasting.js';
+import { AlmsRows } from '../alms/AlmsRows.js';
 import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
 import { RamazanFill } from './RamazanFill.js';
 
@@ -45,11 +47,8 @@ export function FastingScreen({ navigation }) {
   const owed = useSelect((state) => selectDebts(state).fast.owed);
   const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
 
-  const { year: thisYear, month: thisMonth } = toHijri(today, calendar) ?? {
-    year: HIJRI_YEARS[0],
-    month: 1,
-  };
-  const current = { year: thisYear, month: thisMonth };
+  const now = toHijri(today, calendar) ?? { year: HIJRI_YEARS[0], month: 1, date: 1 };
+  const current = { year: now.year, month: now.month };
   const [shown, turnTo] = useTurnedPeriod(current);
   const year = useMemo(
     () => fastingYear(shown.year, { journal, calendar, today }),
@@ -113,11 +112,13 @@ export function FastingScreen({ navigation }) {
               outcomes={outcomesTalliedIn(shown.month)}
               tone="onPanel"
             />
-            {!isRamazan && (
-              <Text variant="small" tone="goldOnPanel">
-                {fastText.noneDue}
-              </Text>
-            )}
+            <Text variant="small" tone="goldOnPanel">
+              {isRamazan
+                ? fastText.teravihs(year.teravihs)
+                : shown.month === SEVVAL
+                  ? fastText.sevval(counts.voluntary)
+                  : fastText.noneDue}
+            </Text>
           </View>
         </Row>
       </Panel>
@@ -128,6 +129,7 @@ export function FastingScreen({ navigation }) {
         label={debtText.owed(fastText.title, owed)}
         onPress={() => navigation.navigate('Debt', { borc: 'oruc' })}
       />
+      <AlmsRows {...{ now, owed }} />
       <Text role="heading" aria-level={2} variant="subtitle" style={styles.section}>
         {fastText.days}
       </Text>

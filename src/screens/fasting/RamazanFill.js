@@ -18,12 +18,12 @@ export function RamazanFill({ shown }) {
     <>
       <LinkRow
         icon="calendar-range"
-        label={fastText.keptAll}
-        hint={fastText.unrecordedDays(month, count)}
+        label={fastText.keptAll(month)}
+        hint={fastText.unrecordedDays(first, last, count)}
         onPress={() => setFilling(true)}
       />
       {isFilling && (
-        <RangeFiller initial={{ first, last, kind: 'fast' }} onClose={() => setFilling(false)} />
+        <RangeFiller initial={{ first, last, kind: 'kept' }} onClose={() => setFilling(false)} />
       )}
     </>
   );

@@ -17,6 +17,7 @@ import { AccountControls } from '../account/AccountControls.js';
 import { BackupControls } from '../backup/BackupControls.js';
 import { CountingSettings } from './CountingSettings.js';
 import { HijriSetting } from './HijriSetting.js';
+import { TableControls } from './TableControls.js';
 import { TrackingStartSetting } from './TrackingStartSetting.js';
 
 const THEME_CHOICES = THEMES.map((value) => ({ value, label: settingsText.themes[value] }));
@@ -59,6 +60,9 @@ export function SettingsScreen({ navigation }) {
         </Card>
         <Card style={styles.card}>
           <BackupControls />
+        </Card>
+        <Card style={styles.card}>
+          <TableControls />
         </Card>
         <Button
           kind="tonal"

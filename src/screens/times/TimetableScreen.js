@@ -1,5 +1,4 @@
 import {
-  addDays,
   addMonths,
   dateOf,
   daysIn,
@@ -8,8 +7,7 @@ import {
   weekdayOf,
 } from '@ibadet/core/domain/calendar/days.js';
 import {
-  fromHijri,
-  hijriMonthLength,
+  daysOfHijriMonth,
   hijriMonthsIn,
   monthsCovered,
   RAMAZAN,
@@ -22,6 +20,7 @@ import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PeriodPanel } from '../../components/calendar/PeriodPanel.js';
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
+import { timesSheet } from '../../components/paper/timesSheet.js';
 import { GUTTER } from '../../components/theme.js';
 import { FITS_ONE_LINE, TimesHead, TimesRow } from '../../components/times/TimesTable.js';
 import { Button } from '../../components/ui/Button.js';
@@ -41,11 +40,13 @@ import {
   MONTHS,
   SHORT_WEEKDAYS,
 } from '../../strings/dates.js';
+import { paperText } from '../../strings/paper.js';
 import { placeText } from '../../strings/places.js';
 import { timesText } from '../../strings/times.js';
 import { useTurnedPeriod } from '../calendar/useTurnedPeriod.js';
 import { useTimesPlace } from '../day/useTimesPlace.js';
 import { PlaceDialog } from '../place/PlaceDialog.js';
+import { PrintButton } from '../PrintButton.js';
 
 /**
  * @import { Month } from '@ibadet/core/domain/calendar/days.js'
@@ -75,13 +76,10 @@ const sheetOfMonth = (month, calendar) => ({
  */
 function sheetOfRamazan(year, calendar) {
   const month = { year, month: RAMAZAN };
-  const first = fromHijri({ ...month, date: 1 }, calendar);
-  const days = Array.from({ length: hijriMonthLength(month, calendar) }, (_, index) =>
-    addDays(first, index),
-  );
+  const days = daysOfHijriMonth(month, calendar);
   return {
     title: formatHijriMonth(month),
-    subtitle: [first, days[days.length - 1]].map(formatDayOfYear).join(' – '),
+    subtitle: [days[0], days[days.length - 1]].map(formatDayOfYear).join(' – '),
     rows: days.map((day, index) => ({
       day,
       label: `${index + 1}. gün`,
@@ -176,6 +174,17 @@ export function TimetableScreen({ navigation }) {
                     <InlineNote kind="highlight">{timesText.noTimes}</InlineNote>
                   )}
                   <InlineNote>{timesText.methods[methodAt(place)]}</InlineNote>
+                  <PrintButton
+                    label={paperText.printTimes}
+                    makePage={() =>
+                      timesSheet({
+                        ...{ title, isImsakiye, timetable, calendar },
+                        placeName: placeName ?? '',
+                        method: timesText.methods[methodAt(place)],
+                        days: rows.map(({ day }) => day),
+                      })
+                    }
+                  />
                   <Button
                     kind="tonal"
                     icon="map-marker-outline"

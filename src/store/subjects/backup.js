@@ -6,10 +6,9 @@ import {
 } from '@ibadet/core/journal/backupFile.js';
 import { findDeletions, undoDeletions } from '@ibadet/core/journal/deletions.js';
 import { haveMet, planJoin } from '@ibadet/core/journal/joining.js';
-import { isJournalKey } from '@ibadet/core/journal/keys.js';
 import { mergeJournals, storedSize } from '@ibadet/core/journal/pages.js';
 import { claimWriterId } from './makeUps.js';
-import { selectIsMarkedPartial, selectIsPartial, setPartial } from './partial.js';
+import { selectIsIncomplete, selectIsMarkedPartial, setPartial } from './partial.js';
 import { skipAnsweredGuide } from './settings.js';
 
 /**
@@ -84,9 +83,9 @@ export function backupActions(tools) {
     async offerBackup() {
       const today = readClock();
       const state = getState();
-      const isPartial = selectIsPartial(state) || Object.keys(state.locked).some(isJournalKey);
+      const isPartial = selectIsIncomplete(state);
       try {
-        await files.save(backupName(today), writeBackup(state.pages, today, isPartial));
+        await files.save(backupName(today), writeBackup(state.pages, today, isPartial), 'json');
         return { name: backupName(today), isPartial };
       } catch (error) {
         logError(error);

@@ -20,8 +20,8 @@ const calendarOf = weakMapMemoize(
    * @param {ReturnType<typeof readCalendarSettings>} settings
    * @param {Page[]} ramazanPages
    */
-  ({ table, choices }, ...ramazanPages) =>
-    buildCalendar({ table, choices, kept: readKeptRamazans(ramazanPages) }),
+  (settings, ...ramazanPages) =>
+    buildCalendar({ ...settings, kept: readKeptRamazans(ramazanPages) }),
 );
 
 export const selectCalendar = createSelector(

@@ -16,6 +16,7 @@ import {
   selectTrackingSwitches,
 } from '../journal.js';
 import { changeUndoably } from '../undo.js';
+import { selectFidyes } from './alms.js';
 import { selectCalendar } from './calendar.js';
 import { selectOpenOffers, selectSettings } from './settings.js';
 
@@ -31,15 +32,16 @@ export const selectStartingDebts = pageSelector(STARTING_DEBT_KEY, readStartingD
 export const selectReplaced = pageSelector(SETTINGS_KEY, readReplaced);
 
 export const selectDebtInput = createSelector(
-  [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar],
+  [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar, selectFidyes],
   /** @returns {DebtInput} */
-  (journal, startingDebts, { trackingStart, mezhep }, today, calendar) => ({
+  (journal, startingDebts, { trackingStart, mezhep }, today, calendar, fidyes) => ({
     journal,
     startingDebts,
     trackingStart,
     today,
     calendar,
     mezhep,
+    fidyes,
   }),
 );
 

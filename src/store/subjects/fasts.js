@@ -1,8 +1,10 @@
 import { RAMAZAN, toHijri } from '@ibadet/core/domain/calendar/hijri.js';
 import { countedFast, isFastAllowed } from '@ibadet/core/domain/fasting/fasts.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
+import { fastText } from '../../strings/fasting.js';
 import { selectEntry } from '../journal.js';
 import { selectCalendar } from './calendar.js';
+import { selectDebts } from './debts.js';
 import { selectFastDay, selectLivedDay } from './times.js';
 
 /**
@@ -23,7 +25,7 @@ export function selectUnmarkedFastDay(state) {
 }
 
 /** @param {import('../createStore.js').Tools} tools */
-export function fastActions({ getState, changeDay }) {
+export function fastActions({ getState, setState, changeDay }) {
   return {
     /**
      * @param {Day} day
@@ -31,7 +33,12 @@ export function fastActions({ getState, changeDay }) {
      */
     setFast(day, status) {
       const hijri = toHijri(day, selectCalendar(getState()));
-      if (!status || (hijri && isFastAllowed(status, hijri))) changeDay(day, editFast(day, status));
+      if (status && !(hijri && isFastAllowed(status, hijri))) return;
+      const surplusOf = () => selectDebts(getState()).fast.surplus;
+      const surplus = surplusOf();
+      changeDay(day, editFast(day, status));
+      if (status === 'madeUp' && surplusOf() > surplus)
+        setState({ toast: { text: fastText.nothingOwed } });
     },
   };
 }

@@ -2,6 +2,7 @@ import { debtsDuring } from '@ibadet/core/domain/debt/debts.js';
 import { kazaForDays } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { DUE_PRAYERS } from '@ibadet/core/domain/prayer/prayers.js';
 import {
+  ALMS_KEY,
   monthKey,
   monthOfKey,
   SETTINGS_KEY,
@@ -28,7 +29,7 @@ import { claimDeviceId, selectDeviceId } from './settings.js';
  */
 export const selectCountsInDoubt = ({ locked, damaged }) =>
   [...Object.keys(locked), ...damaged].some(
-    (key) => monthOfKey(key) || key === SETTINGS_KEY || key === STARTING_DEBT_KEY,
+    (key) => monthOfKey(key) || [SETTINGS_KEY, STARTING_DEBT_KEY, ALMS_KEY].includes(key),
   );
 
 /** The prayers for which "Geri al" has one of this phone's make-ups of today to take back.

@@ -1,5 +1,5 @@
 // A restore that has stopped half-way leaves counts that look whole and are not.
-import { PARTIAL_KEY } from '@ibadet/core/journal/keys.js';
+import { isJournalKey, PARTIAL_KEY } from '@ibadet/core/journal/keys.js';
 import { ownerOf } from '@ibadet/core/journal/kinds/account.js';
 import { editIsPartial, readIsPartial } from '@ibadet/core/journal/kinds/partial.js';
 import { pageSelector } from '../journal.js';
@@ -18,6 +18,13 @@ export const selectIsRestoring = (state) => ownerOf(selectAccount(state))?.isRes
 
 /** @param {State} state */
 export const selectIsPartial = (state) => selectIsRestoring(state) || selectIsMarkedPartial(state);
+
+/**
+ * Whether a file that is saved now would lack something.
+ * @param {State} state
+ */
+export const selectIsIncomplete = (state) =>
+  selectIsPartial(state) || Object.keys(state.locked).some(isJournalKey);
 
 /**
  * @param {Tools} tools

@@ -1,4 +1,5 @@
 import { ALL_PARTS, offersCuma, partsToAdd, withPart } from '@ibadet/core/domain/prayer/prayers.js';
+import { editTeravih } from '@ibadet/core/journal/kinds/teravih.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { selectEntry } from '../journal.js';
 import { offerKaza } from './kazaOffers.js';
@@ -32,6 +33,14 @@ export function prayerActions(tools) {
      * @param {boolean} ticked
      */
     setPart: (day, part, ticked) => changeTicks(day, (ticks) => withPart(ticks, part, ticked)),
+
+    /**
+     * @param {Day} day
+     * @param {boolean} ticked
+     */
+    setTeravih(day, ticked) {
+      if (changeDay(day, editTeravih(day, ticked))) services.confirmByTouch?.();
+    },
 
     /**
      * @param {Day} day

@@ -5,6 +5,7 @@ import { monthKey, SETTINGS_KEY } from '@ibadet/core/journal/keys.js';
 import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { writeEntries } from '@ibadet/core/journal/monthEntries.js';
 import { createSelector } from 'reselect';
+import { inSlices } from '../inSlices.js';
 import { undoEditsOf } from '../undo.js';
 import { selectDebtInput } from './debts.js';
 import { selectSettings } from './settings.js';
@@ -40,25 +41,15 @@ export function rangeActions({ getState, setState, persistence, change }) {
    * @returns {Promise<KeyEdit[]>} the edits that undo it
    */
   async function changeInSlices(months, editsFor) {
+    /** @type {KeyEdit[]} */
     const undoEdits = [];
     let isStored = true;
-    try {
-      for (let done = 0; done < months.length; done += MONTHS_PER_SLICE) {
-        if (done > 0) {
-          setState({ progress: done / months.length });
-          await new Promise((resolve) => setTimeout(resolve));
-        }
-        const [before, edits] = [
-          getState().pages,
-          editsFor(months.slice(done, done + MONTHS_PER_SLICE)),
-        ];
-        persistence.apply(edits);
-        undoEdits.push(...undoEditsOf(edits, before, getState().pages));
-        isStored &&= await persistence.actions.save();
-      }
-    } finally {
-      if (getState().progress !== null) setState({ progress: null });
-    }
+    await inSlices({ getState, setState }, months, MONTHS_PER_SLICE, async (slice) => {
+      const [before, edits] = [getState().pages, editsFor(slice)];
+      persistence.apply(edits);
+      undoEdits.push(...undoEditsOf(edits, before, getState().pages));
+      isStored &&= await persistence.actions.save();
+    });
     return undoEdits;
   }
 

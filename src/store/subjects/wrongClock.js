@@ -3,6 +3,7 @@ import { periodOn } from '@ibadet/core/domain/exemption/periods.js';
 import { monthKey } from '@ibadet/core/journal/keys.js';
 import { editFast } from '@ibadet/core/journal/kinds/fasts.js';
 import { writePeriod } from '@ibadet/core/journal/kinds/periods.js';
+import { editTeravih } from '@ibadet/core/journal/kinds/teravih.js';
 import { editTicks } from '@ibadet/core/journal/kinds/ticks.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
 import { createSelector } from 'reselect';
@@ -40,7 +41,10 @@ export const wrongClockActions = (tools) => ({
     const undos = [
       changeUndoably(tools, [
         ...writePeriod({ period: null, replaced: period ? [period] : [] }, ''),
-        [monthKey(day), inTurn([editTicks(day, () => 0), editFast(day, null)])],
+        [
+          monthKey(day),
+          inTurn([editTicks(day, () => 0), editTeravih(day, false), editFast(day, null)]),
+        ],
       ]),
       setMakeUps(tools, day, []),
     ];
