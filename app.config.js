@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
 import configPlugins from 'expo/config-plugins.js';
+import { withBackupRules } from './config/androidBackup.js';
+import { withSignIn } from './config/signIn.js';
 
 const { AndroidConfig, withAndroidManifest, withGradleProperties, withInfoPlist } = configPlugins;
 
@@ -32,27 +33,8 @@ const withoutBackgroundModes = (config) =>
     return plist;
   });
 
-const GOOGLE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
-
-/** The sign-in plugins throw without Google's two files. See docs/going-live.md. */
-function withSignIn(config) {
-  if (!Object.values(GOOGLE_FILES).every((file) => existsSync(file))) return config;
-  return {
-    ...config,
-    android: { ...config.android, googleServicesFile: GOOGLE_FILES.android },
-    ios: { ...config.ios, googleServicesFile: GOOGLE_FILES.ios },
-    plugins: [
-      ...config.plugins,
-      // Both libraries must link Google's iOS code in the same way.
-      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-      '@react-native-google-signin/google-signin',
-      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
-    ],
-  };
-}
-
-export default ({ config }) =>
-  [withSignIn, withRoomForALifetime, withoutPushRegistration, withoutBackgroundModes].reduce(
+export default ({ config, projectRoot }) =>
+  [withRoomForALifetime, withoutPushRegistration, withoutBackgroundModes, withBackupRules].reduce(
     (result, plugin) => plugin(result),
-    config,
+    withSignIn(config, projectRoot),
   );

@@ -24,7 +24,7 @@ const zones = Object.entries(FORBIDDEN_LAYERS).map(([target, from]) => ({
 
 const DEVICE = {
   regex:
-    '^(@react-native-(async-storage|firebase|google-signin)/|firebase/|expo-(crypto|document-picker|file-system|haptics|localization|notifications|print|sharing|task-manager)|react-native-permissions)',
+    '^(@react-native-(async-storage|firebase|google-signin)/|firebase/|expo-(apple-authentication|crypto|document-picker|file-system|haptics|local-authentication|localization|notifications|print|screen-capture|sharing|task-manager)|react-native-permissions)',
   message: 'Only src/services touches the device.',
 };
 const NAVIGATION = { group: ['@react-navigation/*'], message: 'This layer knows no navigation.' };
@@ -94,7 +94,7 @@ export default defineConfig([
   restrictPackages('core/**', PLATFORM),
   { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['*.cjs', 'server/**', 'scripts/**', 'bench/**', 'e2e/**'],
+    files: ['*.cjs', 'config/**', 'server/**', 'scripts/**', 'bench/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

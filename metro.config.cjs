@@ -6,6 +6,7 @@ const { globSync } = require('tinyglobby');
 process.env.EXPO_UNSTABLE_LIVE_BINDINGS ??= 'false';
 
 const config = getDefaultConfig(__dirname);
+config.transformerPath = require.resolve('./config/metroTransformer.cjs');
 
 // These settings are written into the code, and Metro's cache does not notice them change.
 config.cacheVersion = JSON.stringify(

@@ -68,6 +68,8 @@ const VIEWS = [
   ['/bildirimler'],
   ['/ayarlar'],
   ['/ayarlar', 'Google ile giriş yap'],
+  ['/ayarlar', 'Google ile giriş yap', 'Kabul ediyorum'],
+  ['/koruma'],
   ['/gizlilik'],
   ['/rehber'],
   ['/rehber', 'Atla'],

@@ -1,4 +1,5 @@
 // Two profiles, the real server, the real Firebase client and its Auth emulator.
+import { ACCOUNT_KEY } from '@ibadet/core/journal/keys.js';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -41,11 +42,16 @@ const owing = (count) => journalOf({ act: ({ saveEstimate }) => saveEstimate(cou
 const isSynced = (page) => seesText(page, 'Bütün kayıtlarınız bulutta');
 const isTicked = (page, name) => sees(page, 'checkbox', name, { checked: true });
 
-async function signIn(page, email) {
-  await tap(page, 'button', 'Google ile giriş yap');
+async function pickAccount(page, email) {
   await seesText(page, 'Yerel deneme');
   await control(page, 'textbox', 'E-posta').fill(email);
   await tap(page, 'button', 'Devam');
+}
+
+async function signIn(page, email) {
+  await tap(page, 'button', 'Google ile giriş yap');
+  await tap(page, 'button', 'Kabul ediyorum');
+  await pickAccount(page, email);
 }
 
 /** A phone with a tick of its own, signed in and left on Settings. */
@@ -309,6 +315,43 @@ test('with no network, signing in says so', async () => {
   await seesAlert(page, 'Bağlantı kurulamadı');
   takeLogged();
   await page.context().setOffline(false);
+  await signIn(page, newEmail());
+  await isSynced(page);
+});
+
+test('"Hesabımı sil" removes the user and the cloud data, and the records stay', async () => {
+  const email = newEmail();
+  const page = await firstPhone(email);
+  async function deleteAs(picked) {
+    await tap(page, 'button', 'Hesabımı sil');
+    await tap(page, 'button', 'Onayla');
+    await pickAccount(page, picked);
+  }
+  const uidOf = async () => /uid\W+(\w+)/.exec((await stored(page))[ACCOUNT_KEY])[1];
+  const oldUid = await uidOf();
+  await deleteAs(newEmail());
+  await seesAlert(page, 'Başka bir hesap');
+  await deleteAs(email);
+  await seesText(page, 'Hesabınız silindi');
+  await page.goto('/');
+  await isTicked(page, 'Sabah farz');
+  await page.goto('/ayarlar');
+  await signIn(page, email);
+  await isSynced(page);
+  assert.notEqual(await uidOf(), oldUid);
+  takeLogged();
+});
+
+test('a browser that may erase the journal says so once it has records, and offers the cures', async () => {
+  const page = await open('/', {
+    origin,
+    journal: await owing(5),
+    init: 'delete window.Notification',
+  });
+  await tap(page, 'checkbox', 'Sabah sünnet');
+  await seesText(page, 'Tarayıcı kayıtlarınızı silebilir');
+  await tap(page, 'button', 'Koru');
+  await seesText(page, 'Ana ekrana ekleyin');
   await signIn(page, newEmail());
   await isSynced(page);
 });

@@ -32,6 +32,7 @@ const journal = await journalOf({
     setFast('2027-01-04', 'kept');
     setFast('2026-02-18', 'missed');
     setStartingDebt('sabah', 10);
+    setStartingDebt('fast', 3);
     addMakeUp('ogle');
     goTo('2028-01-05');
     tickAllDue('2028-01-05');
@@ -72,6 +73,8 @@ const VIEWS = [
   ['/ayarlar', typeInto('Kaza takibi başlangıcı', '1.1.2027'), button('Geri')],
   ['/ayarlar', (page) => pickFile(page, writeBackup(new Map(), '2027-01-05'))],
   ['/ayarlar', button('Google ile giriş yap')],
+  ['/ayarlar', button('Google ile giriş yap'), button('Kabul ediyorum')],
+  ['/koruma'],
   ['/zekat'],
   ['/zekat', button('Fiyatı elle gir')],
   ['/zekat/varlik/asset1'],

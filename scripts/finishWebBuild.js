@@ -20,8 +20,8 @@ rewrite('dist/index.html', (page) => page.replace('</head>', `${fontLinks.join('
 await generateSW({
   globDirectory: 'dist',
   globPatterns: ['index.html', 'manifest.json', '*.{ico,png}', '{_expo,assets}/**'],
-  // Only someone who signs in fetches Firebase, and it needs the network anyway.
-  globIgnores: ['**/firebaseClient-*', '**/*.map'],
+  // Firebase's chunk is stored too: after a deploy, the server no longer has the stored app's.
+  globIgnores: ['**/*.map'],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(health|rates|sync|me\/)/],

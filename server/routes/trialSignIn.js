@@ -5,6 +5,7 @@ import { FAILURES } from './declared.js';
 const PATHS = [
   '/identitytoolkit.googleapis.com/v1/accounts:signInWithIdp',
   '/identitytoolkit.googleapis.com/v1/accounts:lookup',
+  '/identitytoolkit.googleapis.com/v1/accounts:delete',
   '/securetoken.googleapis.com/v1/token',
 ];
 

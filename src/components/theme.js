@@ -7,6 +7,9 @@ import { weakMapMemoize } from 'reselect';
 // Names follow Material 3 where it has the role, so that Paper's components read them too.
 const light = {
   background: '#F7F3EA',
+  // Apple allows its sign-in button only in black and white.
+  apple: '#000000',
+  onApple: '#FFFFFF',
   surface: '#FFFDF8',
   onSurface: '#1D2622',
   onSurfaceVariant: '#56615A',
@@ -34,6 +37,8 @@ const light = {
 /** @type {Palette} */
 const dark = {
   background: '#0C1210',
+  apple: '#FFFFFF',
+  onApple: '#000000',
   surface: '#161F1B',
   onSurface: '#E9EEE9',
   onSurfaceVariant: '#A3B0A8',

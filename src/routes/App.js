@@ -7,6 +7,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { paperThemes } from '../components/theme.js';
 import { FONTS } from '../components/ui/fonts.js';
+import { LockGate } from '../screens/lock/LockGate.js';
 import { RecoveryScreen } from '../screens/problems/RecoveryScreen.js';
 import { StartupScreen } from '../screens/problems/StartupScreen.js';
 import { StoreContext, useSelect } from '../store/hooks.js';
@@ -36,13 +37,15 @@ function ThemedApp() {
   return (
     <ThemeProvider theme={isDark ? paperThemes.dark : paperThemes.light}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setRecovered(true)}>
-        {isRead && (fontsLoaded || fontError) ? (
-          <Routes startAtHome={recovered} />
-        ) : (
-          <StartupScreen />
-        )}
-      </ErrorBoundary>
+      <LockGate>
+        <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={() => setRecovered(true)}>
+          {isRead && (fontsLoaded || fontError) ? (
+            <Routes startAtHome={recovered} />
+          ) : (
+            <StartupScreen />
+          )}
+        </ErrorBoundary>
+      </LockGate>
     </ThemeProvider>
   );
 }

@@ -6,6 +6,7 @@ import { guideText } from '../strings/guide.js';
 import { privacyText } from '../strings/privacy.js';
 import { problemText } from '../strings/problems.js';
 import { reminderText } from '../strings/reminders.js';
+import { safekeepingText } from '../strings/safekeeping.js';
 import { settingsText } from '../strings/settings.js';
 import { statsText } from '../strings/stats.js';
 import { timesText } from '../strings/times.js';
@@ -137,6 +138,11 @@ const ROUTES = {
     title: settingsText.title,
     icon: 'cog-outline',
     file: 'settings/SettingsScreen',
+  },
+  Safekeeping: {
+    path: 'koruma',
+    title: safekeepingText.title,
+    file: 'backup/SafekeepingScreen',
   },
   Privacy: {
     path: 'gizlilik',

@@ -5,6 +5,7 @@ import { createPhoneClock } from './phone/clock.js';
 import { copyFileNamed } from './phone/copyFile.js';
 import { phoneFiles } from './phone/files.js';
 import { confirmByTouch } from './phone/haptics.js';
+import { phoneLock } from './phone/lock.js';
 import { onOnline } from './phone/network.js';
 import { phoneNotifier } from './phone/notifier.js';
 import { sharedServices } from './shared.js';
@@ -24,4 +25,5 @@ export const deviceServices = {
   copyFile: copyFileNamed('journal-copy'),
   shelfFile: (name) => copyFileNamed(`shelf-${name}`),
   confirmByTouch,
+  lock: phoneLock,
 };

@@ -1,13 +1,12 @@
 import { browserAuth } from './browser/auth.js';
 import { browserFiles } from './browser/files.js';
 import { giveWay } from './browser/giveWay.js';
+import { askToKeepStorage } from './browser/keptStorage.js';
 import { createBrowserNotifier } from './browser/notifier.js';
 import { keepAppOffline } from './browser/offline.js';
 import { requesterFor } from './http.js';
 import { sharedServices } from './shared.js';
 import { browserZone, offsetIn } from './zones.js';
-
-const AFTER_THE_TICK_MS = 200;
 
 /** @type {import('../store/services.js').Services} */
 export const deviceServices = {
@@ -22,17 +21,11 @@ export const deviceServices = {
   notifier: createBrowserNotifier(),
   auth: browserAuth,
   keepAppOffline,
+  askToKeepStorage,
   request: requesterFor(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
 
   // Chromium settles a digest within the same task, so hashing every month would hold up a tap.
   sha256: (text) => giveWay().then(() => sharedServices.sha256(text)),
-
-  // A page that is not served over HTTPS or from localhost has no `navigator.storage`.
-  askToKeepStorage: () =>
-    void setTimeout(
-      () => navigator.storage?.persist().catch(sharedServices.logError),
-      AFTER_THE_TICK_MS,
-    ),
 
   onOnline(listener) {
     window.addEventListener('online', listener);

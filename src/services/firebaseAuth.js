@@ -2,12 +2,14 @@
 import { sharedServices } from './shared.js';
 
 /**
- * @import { Auth, SignInFailure, User } from '../store/services.js'
+ * @import { Attempt, Auth, Provider, SignInFailure, User } from '../store/services.js'
  * @typedef {{ uid: string, email: string | null, getIdToken: (refresh: boolean) => Promise<string> }} FirebaseUser
  */
 /**
  * @typedef {object} FirebaseClient
- * @property {(trialEmail?: string) => Promise<{ user: FirebaseUser }>} signIn
+ * @property {() => Promise<unknown>} [preparePopup]
+ * @property {(provider: Provider, trialEmail?: string) => Promise<FirebaseUser>} signIn
+ * @property {(provider: Provider, trialEmail?: string) => Promise<{ uid: string, remove: () => Promise<unknown> }>} confirm
  * @property {(listener: (user: FirebaseUser | null) => void) => () => void} onAuthStateChanged
  * @property {() => Promise<unknown>} signOut
  */
@@ -15,6 +17,10 @@ import { sharedServices } from './shared.js';
 /** By the error's code. Any other is a refusal. @type {Record<string, SignInFailure | undefined>} */
 const FAILURES = {
   cancelled: 'cancelled',
+  notLoaded: 'notLoaded',
+  // Sign in with Apple's.
+  ERR_REQUEST_CANCELED: 'cancelled',
+  'auth/user-mismatch': 'otherAccount',
   'auth/popup-closed-by-user': 'cancelled',
   'auth/cancelled-popup-request': 'cancelled',
   'auth/user-cancelled': 'cancelled',
@@ -42,27 +48,41 @@ const toUser = (user) => ({
 
 /**
  * @param {() => Promise<FirebaseClient>} load Not called for someone who never signs in.
+ * @param {{ providers: Provider[], usesPopup?: boolean }} platform
  * @returns {Auth}
  */
-export function authOn(load) {
+export function authOn(load, { providers, usesPopup }) {
   /** @type {Promise<FirebaseClient> | null} */
   let loading = null;
   const client = () =>
     (loading ??= load().catch((cause) => {
       loading = null;
-      throw Object.assign(new Error('Firebase did not load.', { cause }), { code: 'auth/timeout' });
+      sharedServices.logError(cause);
+      throw Object.assign(new Error('Firebase did not load.', { cause }), { code: 'notLoaded' });
     }));
 
+  /**
+   * @template Value
+   * @param {(loaded: FirebaseClient) => Promise<Value>} task
+   * @returns {Attempt<Value>}
+   */
+  async function attempt(task) {
+    try {
+      return { value: await task(await client()) };
+    } catch (error) {
+      const cause = FAILURES[/** @type {{ code: string }} */ (error).code];
+      if (!cause) sharedServices.logError(error);
+      return { cause: cause ?? 'refused' };
+    }
+  }
+
   return {
-    async signIn(trialEmail) {
-      try {
-        return { value: toUser((await (await client()).signIn(trialEmail)).user) };
-      } catch (error) {
-        const cause = FAILURES[/** @type {{ code: string }} */ (error).code];
-        if (!cause) sharedServices.logError(error);
-        return { cause: cause ?? 'refused' };
-      }
-    },
+    providers,
+    ...(usesPopup && {
+      preparePopup: () => attempt(async ({ preparePopup }) => preparePopup?.()),
+    }),
+    signIn: (...given) => attempt(({ signIn }) => signIn(...given).then(toUser)),
+    confirm: (...given) => attempt(({ confirm }) => confirm(...given)),
 
     // The first call of a listener waits until the saved session has been read.
     async currentUser() {

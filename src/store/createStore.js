@@ -10,6 +10,7 @@ import { calendarActions } from './subjects/calendarChanges.js';
 import { debtActions } from './subjects/debts.js';
 import { fastActions } from './subjects/fasts.js';
 import { kazaOfferActions } from './subjects/kazaOffers.js';
+import { followLock, lockActions, SHUT } from './subjects/lock.js';
 import { makeUpActions } from './subjects/makeUps.js';
 import { paperActions } from './subjects/paper.js';
 import { partialActions } from './subjects/partial.js';
@@ -51,6 +52,8 @@ import { toastActions } from './toast.js';
  * @property {string[]} remindersCome The ids of the last two days'.
  * @property {((state: State) => Day | null) | null} zakatDayOf Null until zakat's rules are loaded.
  * @property {boolean} hidesPartialAlert
+ * @property {boolean} mayBeErased The browser has not promised to keep the journal.
+ * @property {import('./subjects/lock.js').LockState} lock
  */
 /** @typedef {StorageState & LocalTime & PassingState} State */
 /** @typedef {import('zustand/vanilla').StoreApi<State>} StateApi */
@@ -87,6 +90,8 @@ export function createStore(services) {
     remindersCome: [],
     zakatDayOf: null,
     hidesPartialAlert: false,
+    mayBeErased: false,
+    lock: SHUT,
   }));
   const { getState } = state;
   const { readClock, followClock } = createTimekeeper(state, services.clock);
@@ -122,6 +127,7 @@ export function createStore(services) {
   function start() {
     persistence.actions.load().then(drainInbox);
     followClock(true);
+    state.setState({ lock: SHUT });
     const stops = [
       () => followClock(false),
       reminders.follow(),
@@ -130,6 +136,7 @@ export function createStore(services) {
       services.onOtherTabWrite?.(persistence.takeFromOtherTab),
       services.onAppStateChange((isInFront) => {
         followClock(isInFront);
+        followLock(tools, isInFront);
         state.setState(({ returns }) => ({ toast: null, returns: returns + Number(isInFront) }));
         persistence.actions.flush();
         if (isInFront) drainInbox();
@@ -166,6 +173,7 @@ export function createStore(services) {
       ...backupActions(tools),
       ...reminderActions(tools, drainInbox),
       ...partialActions(tools),
+      ...lockActions(tools),
       ...signInActions(tools, syncEngine),
       sync: syncEngine.sync,
       scheduleReminders: reminders.schedule,

@@ -62,12 +62,28 @@
 /** @typedef {{ status: number, header: (name: string) => string | null, json: unknown }} Reply */
 
 /** @typedef {{ uid: string, email: string, getToken: (refresh: boolean) => Promise<string> }} User */
-/** @typedef {'cancelled' | 'refused' | 'offline' | 'noPlayServices' | 'popupBlocked'} SignInFailure */
+/** @typedef {'cancelled' | 'refused' | 'offline' | 'notLoaded' | 'noPlayServices' | 'popupBlocked' | 'otherAccount'} SignInFailure */
+/** @typedef {import('@ibadet/core/journal/kinds/account.js').Provider} Provider */
+/**
+ * @template Value
+ * @typedef {Promise<import('@ibadet/core/domain/input/typedInput.js').Parsed<Value, SignInFailure>>} Attempt
+ */
 /**
  * @typedef {object} Auth
- * @property {(trialEmail?: string) => Promise<import('@ibadet/core/domain/input/typedInput.js').Parsed<User, SignInFailure>>} signIn
+ * @property {Provider[]} providers
+ * @property {() => Attempt<unknown>} [preparePopup] In browsers. It contacts Google, and must end before the tap that signs in.
+ * @property {(provider: Provider, trialEmail?: string) => Attempt<User>} signIn
+ * @property {(provider: Provider, trialEmail?: string) => Attempt<{ uid: string, remove: () => Promise<unknown> }>} confirm
+ *   Signs in once more, since Firebase removes a user only just after that.
  * @property {() => Promise<User | null>} currentUser
  * @property {() => Promise<unknown>} signOut
+ */
+
+/**
+ * The phone's own face, finger or passcode.
+ * @typedef {object} Lock
+ * @property {(words: { prompt: string, cancel: string }) => Promise<'owner' | 'notOwner' | 'noScreenLock'>} ask
+ * @property {() => Unsubscribe} hidePicture From the app switcher.
  */
 
 /**
@@ -90,7 +106,8 @@
  * @property {() => void} [confirmByTouch] On phones.
  * @property {(listener: (key: string, text: string | null) => void) => Unsubscribe} [onOtherTabWrite]
  * @property {() => void} [keepAppOffline] In browsers, which must store the app's own files.
- * @property {() => void} [askToKeepStorage] In browsers, which may evict a site's data.
+ * @property {Lock} [lock] On phones.
+ * @property {() => Promise<boolean>} [askToKeepStorage] In browsers, which may erase a site's data. False if this one still may.
  */
 
 export {};

@@ -11,14 +11,23 @@ export const accountText = {
   heading: 'Hesap',
   hint: 'İsterseniz kayıtlarınız buluta yedeklenir ve cihazlarınız arasında eşitlenir.',
   restoreHint: 'Daha önce giriş yaptıysanız kayıtlarınız buluttan gelir.',
-  signIn: 'Google ile giriş yap',
+  signIn: { google: 'Google ile giriş yap', apple: 'Apple ile giriş yap' },
   signingIn: 'Giriş yapılıyor…',
+  inPopup: 'Açılan pencerede devam edin. Kapattıysanız yeniden dokunun.',
+  popup: {
+    title: 'Google ile doğrulama',
+    preparing: 'Google’a bağlanılıyor…',
+    ready: 'Hesabınızı seçeceğiniz bir pencere açılacak.',
+    next: 'Devam',
+  },
   /** @type {Record<SignInFailure | 'notSetUp' | 'noRoom', string>} */
   failures: {
-    notSetUp: 'Bu sürümde Google ile giriş kurulmamış. Yedek dosyasını kullanabilirsiniz.',
+    notSetUp: 'Bu sürümde giriş kurulmamış. Yedek dosyasını kullanabilirsiniz.',
     noRoom: 'Buradaki defteri saklayacak yer yok. Hiçbir şey değişmedi; başka bir cihazdan girin.',
     cancelled: 'Giriş iptal edildi. Kayıtlarınız bu cihazda duruyor.',
-    refused: 'Google girişi kabul etmedi. Yeniden ya da başka bir hesapla deneyin.',
+    refused: 'Giriş kabul edilmedi. Yeniden ya da başka bir hesapla deneyin.',
+    notLoaded: 'Giriş bölümü yüklenemedi. Uygulamayı yeniden açıp deneyin.',
+    otherAccount: 'Başka bir hesap seçtiniz. Hiçbir şey silinmedi.',
     offline: 'Bağlantı kurulamadı. İnternetinizi kontrol edip yeniden deneyin.',
     noPlayServices: 'Giriş için Google Play Hizmetleri gerekiyor; bu telefonda yok ya da eski.',
     popupBlocked: 'Tarayıcı giriş penceresini engelledi. İzin verip yeniden deneyin.',
@@ -62,6 +71,15 @@ export const accountText = {
     'Sunucudan yanıt alınamadı; veriler silinmemiş olabilir. Bağlantınızı kontrol edip yeniden deneyin.',
   notCopied:
     'Buluttaki kayıtlar bu cihaza kaydedilemediği için silinmedi. Yer açıp yeniden deneyin.',
+  deleteAccount: 'Hesabımı sil',
+  /** @param {string} email */
+  deleteAccountQuestion: (email) => ({
+    title: 'Hesabınız silinsin mi?',
+    body: `${email} hesabı ve buluttaki bütün kayıtlarınız kalıcı olarak silinir. Cihazlarınızdaki kayıtlar kalır. Siz olduğunuzu doğrulamak için bir kez daha giriş istenecek.`,
+  }),
+  deleting: 'Siliniyor…',
+  accountDeleted: 'Hesabınız silindi. Kayıtlarınız bu cihazda duruyor.',
+  userLeft: 'Buluttaki kayıtlar silindi, ancak hesap silinemedi. Yeniden deneyin.',
   deletedElsewhere:
     'Buluttaki verileriniz silindiği için eşitleme durdu. Kayıtlarınız bu cihazda duruyor.',
 
@@ -89,3 +107,16 @@ export const accountText = {
   },
   nothingErased: 'Hangisini seçerseniz seçin, hiçbir kayıt silinmez.',
 };
+
+/** @type {Record<string, string | undefined>} */
+const DELETION_FAILURES = {
+  ...accountText.failures,
+  cancelled: 'Doğrulama iptal edildi. Hiçbir şey silinmedi.',
+  offline: accountText.notDeleted,
+  noRoom: accountText.notCopied,
+  storage: accountText.notCopied,
+  userLeft: accountText.userLeft,
+};
+
+/** @param {string} cause */
+export const wordDeletionFailure = (cause) => DELETION_FAILURES[cause] ?? accountText.notDeleted;

@@ -80,6 +80,15 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
+test('android: at most 1,000 modules run before Today', async (t) => {
+  let count;
+  const onCommit = () => (count ??= labelled(app, 'Kaza borcu: 18') && app.evaluated.length);
+  const app = launch(t, 'android', storedItems(), { onCommit });
+  await app.until('Today', () => count);
+  t.diagnostic(`${count} modules`);
+  assert.ok(count <= 1000, `${count} modules`);
+});
+
 test('android: "Kıldım" is taken with no screen drawn, and is there at the next launch', async (t) => {
   const items = storedItems();
   const headless = launch(t, 'android', items, { isHeadless: true });

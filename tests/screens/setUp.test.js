@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
-import { native } from '../support/nativeModules.js';
+import { lastDayOffered, native } from '../support/nativeModules.js';
 import { choose, control, openApp, press, queryControl } from '../support/phone.js';
 import { memoryStorage } from '../support/standIns.js';
 
@@ -59,11 +59,9 @@ test('the tracking start previews the debt while typing, and saves with no quest
 test('the tracking start can be picked, and leaving it unsaved asks first', async () => {
   await openApp({ path: 'ayarlar' });
   await press('button', 'Tarih seç');
-  expect(native.datePicker).toMatchObject({
-    timeZoneName: 'UTC',
-    maximumDate: new Date('2027-01-05T12:00Z'),
-  });
-  act(() => native.datePicker.onValueChange({}, new Date('2027-01-02T12:00Z')));
+  native.timeZone = 'Europe/Istanbul';
+  expect(lastDayOffered(native.datePicker)).toBe('2027-01-05');
+  act(() => native.datePicker.onValueChange({}, new Date('2027-01-02T12:00')));
   if (Platform.OS === 'ios') await press('button', 'Tamam');
   await press('button', 'Geri');
   await press('button', 'Vazgeç');

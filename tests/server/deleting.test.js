@@ -19,6 +19,32 @@ test('the other phone stops, and what only the cloud had is first stored here', 
   assert.deepEqual([await rowsOf(uid), sessionOf(second)], [[], 'deletedElsewhere']);
 });
 
+test('deleting the account leaves the records here, whole and free for any account', async () => {
+  const { uid, first, firstLine, second } = await twoPhones();
+  second.tickAllDue(TODAY);
+  await second.sync();
+  assert.equal(await first.deleteAccount(uid), null);
+  assert.deepEqual([await rowsOf(uid), firstLine.removedUid], [[], uid]);
+  const later = await first.restart();
+  assert.deepEqual([backupOf(later), later.select(selectAccount)], [backupOf(second), null]);
+  const next = newUid();
+  await signIn(later, next);
+  assert.notDeepEqual(await rowsOf(next), []);
+});
+
+test('someone who has signed out can delete their account, and only theirs', async () => {
+  const { uid, first, firstLine } = await twoPhones();
+  const other = await twoPhones();
+  await first.signOut();
+  assert.equal(await first.deleteAccount(other.uid), 'otherAccount');
+  assert.notDeepEqual(await rowsOf(other.uid), []);
+  firstLine.faults = [503];
+  assert.equal(await first.deleteAccount(uid), 'server');
+  assert.deepEqual([firstLine.removedUid, firstLine.user], [undefined, null]);
+  assert.equal(await first.deleteAccount(uid), null);
+  assert.deepEqual([await rowsOf(uid), firstLine.removedUid], [[], uid]);
+});
+
 test('with no room for what only the cloud has, nothing is deleted', async () => {
   const { uid, first, second } = await twoPhones();
   second.tickAllDue(TODAY);

@@ -149,7 +149,7 @@ test('a tab that heard nothing of a fresh start writes none of the old journal b
   journal.tickAllDue(TODAY);
   await signIn(journal, newUid());
   const frozen = await journal.restart();
-  await journal.signIn(newUid());
+  await journal.signIn('google', newUid());
   await journal.admitNewcomer('afresh');
   frozen.setFast(TODAY, 'kept');
   await frozen.settled();

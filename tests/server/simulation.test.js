@@ -87,7 +87,8 @@ async function makeRoom({ journal }) {
 /** `phone.person` is whose journal it should hold. */
 async function signIn(phone, person = phone.person) {
   const { journal } = phone;
-  const isAdmitted = !(await journal.signIn(person.uid)) && (await journal.admitNewcomer('afresh'));
+  const isAdmitted =
+    !(await journal.signIn('google', person.uid)) && (await journal.admitNewcomer('afresh'));
   if (!isAdmitted) return journal.signOut();
   phone.person = person;
   await sync(phone);
@@ -180,7 +181,7 @@ async function simulate(run) {
       async claimAndBackOut() {
         if (!isOwned) return;
         line.isOffline = true;
-        const failure = await journal.signIn(otherPerson.uid);
+        const failure = await journal.signIn('google', otherPerson.uid);
         if (!failure && !journal.syncStatus().newcomer) phone.person = otherPerson;
         await journal.admitNewcomer('upload');
         await journal.catchUp();

@@ -73,7 +73,7 @@ test('unknown keys and fields survive a write', async () => {
 });
 
 test('a browser is asked to keep the storage once there is something in it', async () => {
-  const askToKeepStorage = jest.fn();
+  const askToKeepStorage = jest.fn(async () => true);
   const journal = await launch({ askToKeepStorage });
   expect(askToKeepStorage).toHaveBeenCalledTimes(0);
   journal.finishGuide('male', '34');

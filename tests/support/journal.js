@@ -59,6 +59,7 @@ export async function launch({
     zakat: { ...holdingActions(store.tools), ...yearActions(store.tools) },
     tables: tableActions(store.tools),
     start: store.start,
+    change: store.tools.change,
     syncStatus: store.tools.syncStatus.getState,
     storage,
     clock,

@@ -1,4 +1,5 @@
 // Doubles of the Expo modules that src/services uses on phones, written from their native source.
+import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 export const native = {};
 
@@ -126,6 +127,22 @@ export const datePicker = {
   __esModule: true,
   default: showPicker,
   DateTimePickerAndroid: { open: showPicker },
+};
+
+/** The last day that Android's picker offers: `Common.maxDateWithTimeZone` ends the limit's day in the zone
+ * that it is given, and the widget reads that instant in the phone's. */
+export function lastDayOffered({ maximumDate, timeZoneName = native.timeZone }) {
+  const dayIn = (timeZone, date) => new Date(date).toLocaleDateString('sv', { timeZone });
+  let end = maximumDate.getTime();
+  while (dayIn(timeZoneName, end + 60_000) === dayIn(timeZoneName, maximumDate)) end += 60_000;
+  return dayIn(native.timeZone, end);
+}
+
+export const crypto = {
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (_, text) => createHash('sha256').update(text).digest('hex'),
+  getRandomValues: randomFillSync,
+  randomUUID,
 };
 
 export const network = {

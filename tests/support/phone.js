@@ -5,6 +5,7 @@ import { App } from '../../src/routes/App.js';
 import { deviceServices } from '../../src/services/device.js';
 import { createStore } from '../../src/store/createStore.js';
 import { begin, makeId } from './journal.js';
+import { resetLock } from './lockDoubles.js';
 import { resetNative } from './nativeModules.js';
 import { resetNotifications, system } from './notificationsDouble.js';
 import { resetSignIn } from './signInDoubles.js';
@@ -15,6 +16,7 @@ beforeEach(() => {
   resetNative();
   resetNotifications();
   resetSignIn();
+  resetLock();
 });
 afterEach(() => jest.useRealTimers());
 

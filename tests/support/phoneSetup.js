@@ -22,13 +22,17 @@ jest.mock(
   '@react-native-google-signin/google-signin',
   () => require('./signInDoubles.js').googleSignIn,
 );
+jest.mock('expo-apple-authentication', () => require('./signInDoubles.js').appleSignIn);
+jest.mock('expo-crypto', () => require('./nativeModules.js').crypto);
 jest.mock('expo-document-picker', () => require('./nativeModules.js').documentPicker);
 jest.mock('expo-file-system', () => require('./nativeModules.js').fileSystem);
 jest.mock('expo-haptics', () => require('./nativeModules.js').haptics);
+jest.mock('expo-local-authentication', () => require('./lockDoubles.js').localAuthentication);
 jest.mock('expo-localization', () => require('./nativeModules.js').localization);
 jest.mock('expo-network', () => require('./nativeModules.js').network);
 jest.mock('expo-notifications', () => require('./notificationsDouble.js').notifications);
 jest.mock('expo-print', () => require('./nativeModules.js').print);
+jest.mock('expo-screen-capture', () => require('./lockDoubles.js').screenCapture);
 jest.mock('expo-sharing', () => require('./nativeModules.js').sharing);
 jest.mock('expo-task-manager', () => require('./notificationsDouble.js').taskManager);
 jest.mock('react-native-permissions', () => require('./notificationsDouble.js').permissions);

@@ -1,5 +1,6 @@
-// Doubles of Google Sign-In 17 and React Native Firebase 26, written from their source.
-import { Platform } from 'react-native';
+// Doubles of Google Sign-In 17, expo-apple-authentication 57 and React Native Firebase 26, written from their source.
+import { createHash } from 'node:crypto';
+import { Platform, TurboModuleRegistry } from 'react-native';
 
 export const signInSystem = {};
 
@@ -12,11 +13,36 @@ export function resetSignIn() {
     firebaseFailure: null,
     user: null,
     isStarted: false,
+    isLinked: true,
+    /** What was done to remove a user, in order. */
+    removals: [],
+    removalFailure: null,
   });
 }
 
 const nativeError = (code) => Object.assign(new Error(`[${code}]`), { code });
 let configuration = null;
+
+const { get } = TurboModuleRegistry;
+TurboModuleRegistry.get = (name) =>
+  name === 'NativeRNFBTurboAuth' ? (signInSystem.isLinked ? {} : null) : get(name);
+
+export const appleSignIn = {
+  AppleAuthenticationScope: { FULL_NAME: 0, EMAIL: 1 },
+  /** A cancel rejects. The token carries the nonce as it was given. */
+  async signInAsync({ nonce }) {
+    if (signInSystem.picked === null) throw nativeError('ERR_REQUEST_CANCELED');
+    return { identityToken: `${signInSystem.picked} ${nonce}`, authorizationCode: 'apple-code' };
+  },
+};
+
+function userOf({ idToken, rawNonce }) {
+  if (signInSystem.firebaseFailure) throw nativeError(signInSystem.firebaseFailure);
+  const [email, nonce] = idToken.split(' ');
+  if (nonce && nonce !== createHash('sha256').update(rawNonce).digest('hex'))
+    throw nativeError('auth/missing-or-invalid-nonce');
+  return { uid: `uid-${email}`, email, getIdToken: async () => `token-${email}` };
+}
 
 export const googleSignIn = {
   GoogleSignin: {
@@ -53,10 +79,24 @@ export const firebaseAuth = {
       return { idToken };
     },
   },
-  async signInWithCredential(_, { idToken: email }) {
-    if (signInSystem.firebaseFailure) throw nativeError(signInSystem.firebaseFailure);
-    signInSystem.user = { uid: `uid-${email}`, email, getIdToken: async () => `token-${email}` };
-    return { user: signInSystem.user };
+  OAuthProvider: class {
+    credential = (tokens) => tokens;
+  },
+  signInWithCredential: async (_, credential) => ({
+    user: (signInSystem.user = userOf(credential)),
+  }),
+  async reauthenticateWithCredential(user, credential) {
+    if (userOf(credential).uid !== user.uid) throw nativeError('auth/user-mismatch');
+    return { user };
+  },
+  async revokeToken(_, code) {
+    if (!signInSystem.user) throw nativeError('auth/no-current-user');
+    signInSystem.removals.push(code);
+  },
+  async deleteUser({ uid }) {
+    if (signInSystem.removalFailure) throw nativeError(signInSystem.removalFailure);
+    signInSystem.removals.push(uid);
+    signInSystem.user = null;
   },
   onAuthStateChanged(_, listener) {
     Promise.resolve().then(() => listener(signInSystem.user));

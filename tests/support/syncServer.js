@@ -86,7 +86,11 @@ export function connection(server = cloud) {
 
   line.services = {
     auth: {
-      signIn: async (uid) => ({ value: (line.user = userOf(uid)) }),
+      signIn: async (_, uid) => ({ value: (line.user = userOf(uid)) }),
+      async confirm(_, uid) {
+        line.user = userOf(uid);
+        return { value: { uid, remove: async () => (line.removedUid = uid) } };
+      },
       currentUser: async () => line.user,
       signOut: async () => (line.user = null),
     },

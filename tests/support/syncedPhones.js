@@ -7,7 +7,7 @@ export const TODAY = '2027-01-05';
 export const MINUTE_MS = 60_000;
 
 export async function signIn(journal, uid) {
-  await journal.signIn(uid);
+  await journal.signIn('google', uid);
   await journal.catchUp();
 }
 

@@ -2,6 +2,7 @@
 import { isObject, parseJson } from '../json.js';
 import { readValue, setValue } from '../pages.js';
 
+/** @typedef {'google' | 'apple'} Provider */
 /**
  * @typedef {object} Account
  * @property {string} uid
@@ -9,6 +10,8 @@ import { readValue, setValue } from '../pages.js';
  * @property {number} epoch That of the last deletion of its cloud data that this device knows of.
  * @property {'anew' | 'in' | 'out' | 'deletedElsewhere'} session `anew` lasts from signing in until
  *   the journal has been joined to the account's.
+ * @property {boolean} [hasConsented] To this session's uploads. Release 0.2.0 did not ask.
+ * @property {Provider} [provider] Google, if there is none.
  * @property {number} [signedInAt] By the device's clock.
  * @property {Account | null} [previous] The owner before this sign-in, until the journals are joined.
  *   Backing out gives the journal back to them.
@@ -30,6 +33,9 @@ export const editAccount = (account) => setValue('account', '', account && JSON.
 
 /** @param {Account | null} account */
 export const isSignedIn = (account) => account?.session === 'anew' || account?.session === 'in';
+
+/** @param {Account | null} account */
+export const maySync = (account) => isSignedIn(account) && account?.hasConsented === true;
 
 /** @param {Account | null} account */
 export const ownerOf = (account) => (account?.previous === undefined ? account : account.previous);

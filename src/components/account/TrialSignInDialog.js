@@ -5,10 +5,11 @@ import { TextBox } from '../forms/TextBox.js';
 import { Dialog } from '../ui/Dialog.js';
 import { DialogActions } from '../ui/DialogActions.js';
 import { InlineNote } from '../ui/InlineNote.js';
+import { PopupDialog } from './PopupDialog.js';
 
 /** Stands in for Google's account picker under `npm start`.
- * @param {{ onSignIn: (email: string) => void, onClose: () => void }} props */
-export function TrialSignInDialog({ onSignIn, onClose }) {
+ * @param {Parameters<typeof PopupDialog>[0]} props */
+export function TrialSignInDialog({ isReady, onSignIn, onClose }) {
   const [text, setText] = useState('');
   const [error, setError] = useState(/** @type {string | undefined} */ (undefined));
 
@@ -16,10 +17,10 @@ export function TrialSignInDialog({ onSignIn, onClose }) {
     const email = text.trim().toLowerCase();
     if (!/^[^@\s]{1,64}@[^@\s]{1,60}\.[^@\s]{1,30}$/.test(email))
       return setError(trialText.notAnAddress);
-    onClose();
     onSignIn(email);
   }
 
+  if (!isReady) return <PopupDialog {...{ isReady, onSignIn, onClose }} />;
   return (
     <Dialog title={trialText.title} onClose={onClose}>
       <InlineNote kind="highlight">{trialText.body}</InlineNote>

@@ -13,11 +13,12 @@ import { IconButton } from '../ui/IconButton.js';
 
 /** @typedef {{ label: string, value: Day, earliest: Day, latest: Day, onPick: (day: Day) => void }} DatePickerProps */
 
-// At noon, so that no difference between time zones changes the day.
+// Android draws its limits in the phone's zone, whichever it is given. At noon, the day is the same
+// in the zone that Hermes had at launch.
 /** @param {Day} day */
-const toDate = (day) => new Date(`${day}T12:00Z`);
+const toDate = (day) => new Date(`${day}T12:00`);
 /** @param {Date} date */
-const toDay = (date) => localTime(date.getTime(), 0).day;
+const toDay = (date) => localTime(date.getTime(), -date.getTimezoneOffset()).day;
 
 /**
  * A button that opens it.
@@ -30,7 +31,6 @@ export function DatePicker({ label, value, earliest, latest, onPick }) {
     value: toDate(value),
     minimumDate: toDate(earliest),
     maximumDate: toDate(latest),
-    timeZoneName: 'UTC',
     /**
      * @param {unknown} _
      * @param {Date} date

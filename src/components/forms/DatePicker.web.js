@@ -18,7 +18,7 @@ export function DatePicker({ label, value, earliest, latest, onPick }) {
       min: earliest,
       max: latest,
       tabIndex: -1,
-      ariaHidden: 'true',
+      ariaLabel: label,
     });
     Object.assign(input.style, {
       position: 'absolute',
@@ -26,10 +26,14 @@ export function DatePicker({ label, value, earliest, latest, onPick }) {
       width: '100%',
       opacity: 0,
       pointerEvents: 'none',
+      // iOS zooms in on a focused field with smaller text.
+      fontSize: '16px',
       colorScheme,
     });
     input.onchange = () => input.value && onPick(input.value);
     anchor.current?.replaceChildren(input);
+    // iOS opens the picker on focus, and ignores `showPicker`.
+    input.focus();
     input.showPicker();
   }
 

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text.js';
  * @param {string} [props.error]
  * @param {string} [props.status]
  * @param {number} [props.hintLines] Room to keep for a message that is longer than the hint.
- * @param {import('react').ReactNode} props.children
+ * @param {import('react').ReactNode} [props.children]
  */
 export function Field({ label, hint, error, status, hintLines = 1, children }) {
   const message = error ?? status;

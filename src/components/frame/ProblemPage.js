@@ -5,13 +5,13 @@ import { Icon } from '../ui/Icon.js';
 import { LiveRegion } from '../ui/LiveRegion.js';
 import { Text } from '../ui/Text.js';
 
-/** Fills the screen with what went wrong and the way on.
- * @param {{ title: string, body: string, action: string, onAction: () => void }} props */
-export function ProblemPage({ title, body, action, onAction }) {
+/** Fills the screen with what stands in the way, and the way on.
+ * @param {{ title: string, body: string, action: string, onAction: () => void, icon?: import('../ui/Icon.js').IconName }} props */
+export function ProblemPage({ title, body, action, onAction, icon = 'alert-circle-outline' }) {
   const styles = useStyles();
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
-      <Icon name="alert-circle-outline" size={44} tone="gold" />
+      <Icon name={icon} size={44} tone="gold" />
       <Text role="heading" variant="title" style={[styles.column, styles.text]}>
         {title}
       </Text>

@@ -8,6 +8,7 @@ const TONES = /** @type {const} */ ({
   tonal: 'primary',
   plain: 'primary',
   inverse: 'inversePrimary',
+  apple: 'onApple',
 });
 
 /**
@@ -70,4 +71,5 @@ const useStyles = themedStyles((palette) => ({
   tonal: { backgroundColor: palette.primaryContainer },
   plain: { paddingHorizontal: 10 },
   inverse: {},
+  apple: { backgroundColor: palette.apple },
 }));

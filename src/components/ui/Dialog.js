@@ -1,8 +1,12 @@
+import { createContext, use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { RADIUS, themedStyles } from '../theme.js';
 import { Text } from './Text.js';
 import { LayerContext } from './Touchable.js';
+
+/** A dialog is drawn over everything, so it must step aside for the lock. */
+export const IsCoveredContext = createContext(false);
 
 /** Built on `Modal`, which holds the keyboard's focus where Paper's dialog does not.
  * @param {{ title: string, onClose: () => void, isAtTop?: boolean, children: import('react').ReactNode }} props
@@ -12,6 +16,7 @@ export function Dialog({ title, onClose, isAtTop, children }) {
   return (
     <Modal
       transparent
+      visible={!use(IsCoveredContext)}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -1,12 +1,12 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Afterwards } from '../frame/Afterwards.js';
 import { RADIUS, themedStyles, usePalette } from '../theme.js';
 import { starPath } from './motifs.js';
 
 const STARS = [46, 34, 22, 10].map((radius) => starPath(60, 50, radius)).join('');
 
-const Ornament = memo(function Ornament() {
+function Ornament() {
   return (
     <View aria-hidden style={useStyles().ornament}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMaxYMid slice">
@@ -14,14 +14,21 @@ const Ornament = memo(function Ornament() {
       </Svg>
     </View>
   );
-});
+}
+
+/** So that a phone's first screen does not wait for SVG to load. */
+const LATE_ORNAMENT = (
+  <Afterwards>
+    <Ornament />
+  </Afterwards>
+);
 
 /** The deep green panel that holds a screen's subject.
  * @param {import('react-native').ViewProps & { plain?: boolean }} props `plain` leaves the star out. */
 export function Panel({ plain, style, children, ...props }) {
   return (
     <View style={[useStyles().panel, style]} {...props}>
-      {!plain && <Ornament />}
+      {!plain && LATE_ORNAMENT}
       {children}
     </View>
   );

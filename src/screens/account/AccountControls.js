@@ -8,13 +8,28 @@ import { Row } from '../../components/ui/Row.js';
 import { useActions, useSelect, useSyncStatus } from '../../store/hooks.js';
 import { selectAccount } from '../../store/subjects/account.js';
 import { selectNeedsGuide } from '../../store/subjects/settings.js';
-import { accountText } from '../../strings/account.js';
+import { accountText, wordDeletionFailure } from '../../strings/account.js';
+import { DeleteAccount } from './DeleteAccount.js';
 import { SignIn } from './SignIn.js';
 import { SignOut } from './SignOut.js';
 
-/** Signing in, the state of sync, and the ways out. The guide has only the first two.
- * @param {{ restoreOnly?: boolean }} props */
+/** Signing in, the state of sync, and the ways out.
+ * @param {{ restoreOnly?: boolean }} props For the guide. */
 export function AccountControls({ restoreOnly }) {
+  const { providers } = useActions();
+  const account = useSelect(selectAccount);
+  return (
+    <View style={styles.parts}>
+      <Session restoreOnly={restoreOnly} />
+      {account && !account.isRestoring && providers.length > 0 && (
+        <DeleteAccount email={account.email} />
+      )}
+    </View>
+  );
+}
+
+/** @param {{ restoreOnly?: boolean }} props */
+function Session({ restoreOnly }) {
   const account = useSelect(selectAccount);
   const hasLapsed = useSyncStatus(({ problem }) => problem === 'signInAgain');
 
@@ -44,10 +59,7 @@ function SignedIn({ email, mayDelete }) {
   async function deleteCloudData() {
     const problem = await actions.deleteCloudData();
     if (!problem) actions.showToast({ text: accountText.deleted });
-    else
-      setError(
-        ['noRoom', 'storage'].includes(problem) ? accountText.notCopied : accountText.notDeleted,
-      );
+    else setError(wordDeletionFailure(problem));
   }
 
   function syncNow() {
@@ -83,4 +95,7 @@ function SignedIn({ email, mayDelete }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 10 } });
+const styles = StyleSheet.create({
+  parts: { gap: 4 },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
+});

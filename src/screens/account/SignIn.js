@@ -1,48 +1,51 @@
-// Written so that the bundler drops the trial's dialog from every other build.
+import { maySync } from '@ibadet/core/journal/kinds/account.js';
 import { useState } from 'react';
+import { ConsentDialog } from '../../components/account/ConsentDialog.js';
 import { Field } from '../../components/forms/Field.js';
 import { Button } from '../../components/ui/Button.js';
-import { useActions } from '../../store/hooks.js';
+import { useActions, useSelect } from '../../store/hooks.js';
+import { selectAccount } from '../../store/subjects/account.js';
 import { accountText } from '../../strings/account.js';
-import { useOneAtATime } from '../useOneAtATime.js';
+import { useIdentityCheck } from './useIdentityCheck.js';
 
-/** @type {typeof import('../../components/account/TrialSignInDialog.js').TrialSignInDialog | null} */
-const TrialDialog =
-  process.env.EXPO_PUBLIC_LOCAL_TRIAL === '1'
-    ? require('../../components/account/TrialSignInDialog.js').TrialSignInDialog
-    : null;
+/** @import { Provider } from '../../store/services.js' */
 
 /**
- * The sign-in button, with how it went.
+ * The sign-in buttons, with how it went. Only a session that has merely lapsed goes on without consent.
  * @param {{ hint: string, error?: string }} props
  */
 export function SignIn({ hint, error }) {
-  const { canSignIn, signIn } = useActions();
-  const [outcome, setOutcome] = useState(
-    /** @type {{ status?: string, error?: string } | null} */ (null),
-  );
-  const [isAsking, setAsking] = useState(false);
+  const { providers, signIn } = useActions();
+  const hasConsented = maySync(useSelect(selectAccount));
+  const [chosen, setChosen] = useState(/** @type {Provider | null} */ (null));
+  const { start, outcome, dialog } = useIdentityCheck(accountText.signingIn);
 
-  const start = useOneAtATime(async (/** @type {string | void} */ email) => {
-    setOutcome({ status: accountText.signingIn });
-    const failure = await signIn(email || undefined);
-    setOutcome(failure && { error: accountText.failures[failure] });
-  });
+  /** @param {Provider} provider */
+  function signInWith(provider) {
+    setChosen(null);
+    start(async (trialEmail) => {
+      const failure = await signIn(provider, trialEmail);
+      return failure && accountText.failures[failure];
+    });
+  }
 
+  if (providers.length === 0)
+    return <Field label={accountText.heading} hint={accountText.failures.notSetUp} />;
   return (
-    <Field
-      label={accountText.heading}
-      hint={canSignIn ? hint : accountText.failures.notSetUp}
-      hintLines={2}
-      {...(outcome ?? { error })}
-    >
-      <Button
-        icon="google"
-        label={accountText.signIn}
-        kind={canSignIn ? 'filled' : 'tonal'}
-        onPress={() => (TrialDialog ? setAsking(true) : start())}
-      />
-      {TrialDialog && isAsking && <TrialDialog onSignIn={start} onClose={() => setAsking(false)} />}
+    <Field label={accountText.heading} hint={hint} hintLines={2} {...(outcome ?? { error })}>
+      {providers.map((provider) => (
+        <Button
+          key={provider}
+          icon={provider}
+          label={accountText.signIn[provider]}
+          kind={provider === 'apple' ? 'apple' : 'filled'}
+          onPress={() => (hasConsented ? signInWith(provider) : setChosen(provider))}
+        />
+      ))}
+      {chosen && (
+        <ConsentDialog onAccept={() => signInWith(chosen)} onDecline={() => setChosen(null)} />
+      )}
+      {dialog}
     </Field>
   );
 }

@@ -1,4 +1,6 @@
+import { isSignedIn, maySync } from '@ibadet/core/journal/kinds/account.js';
 import { useMemo } from 'react';
+import { ConsentDialog } from '../../components/account/ConsentDialog.js';
 import { NewcomerDialog } from '../../components/account/NewcomerDialog.js';
 import { JoinDialog } from '../../components/backup/JoinDialog.js';
 import { Dialog } from '../../components/ui/Dialog.js';
@@ -12,15 +14,19 @@ import { backupText } from '../../strings/backup.js';
 
 /** The questions of a sign-in. Closing any of them signs out, and leaves all as it was. */
 export function SyncQuestions() {
-  const { admitNewcomer, answerSync, signOut } = useActions();
-  const owner = useSelect((state) => selectAccount(state)?.email ?? '');
+  const { admitNewcomer, answerSync, consent, signOut } = useActions();
+  const account = useSelect(selectAccount);
   const newcomer = useSyncStatus((status) => status.newcomer);
   const question = useSyncStatus((status) => status.question);
 
+  if (isSignedIn(account) && !maySync(account))
+    return (
+      <ConsentDialog declineLabel={accountText.signOut} onAccept={consent} onDecline={signOut} />
+    );
   if (newcomer)
     return (
       <NewcomerDialog
-        owner={owner}
+        owner={account?.email ?? ''}
         newcomer={newcomer.email}
         onAnswer={admitNewcomer}
         onClose={signOut}

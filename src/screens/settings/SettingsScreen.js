@@ -15,6 +15,7 @@ import { reminderText } from '../../strings/reminders.js';
 import { settingsText } from '../../strings/settings.js';
 import { AccountControls } from '../account/AccountControls.js';
 import { BackupControls } from '../backup/BackupControls.js';
+import { LockSetting } from '../lock/LockSetting.js';
 import { CountingSettings } from './CountingSettings.js';
 import { HijriSetting } from './HijriSetting.js';
 import { TableControls } from './TableControls.js';
@@ -50,6 +51,7 @@ export function SettingsScreen({ navigation }) {
           value={theme}
           onChoose={actions.setTheme}
         />
+        {actions.canLock && <LockSetting />}
       </Card>
       <Card style={styles.card}>
         <HijriSetting />

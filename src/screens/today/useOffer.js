@@ -1,6 +1,7 @@
 import { ABROAD } from '@ibadet/core/domain/places/places.js';
 import { useNavigation } from '@react-navigation/native';
 import { useActions, useSelect } from '../../store/hooks.js';
+import { selectOffersSafekeeping } from '../../store/subjects/account.js';
 import { selectOffersEstimate } from '../../store/subjects/debts.js';
 import { selectUnmarkedFastDay } from '../../store/subjects/fasts.js';
 import { selectReminderOffer } from '../../store/subjects/reminders.js';
@@ -10,6 +11,7 @@ import { estimateText } from '../../strings/estimate.js';
 import { fastText } from '../../strings/fasting.js';
 import { placeText } from '../../strings/places.js';
 import { reminderText } from '../../strings/reminders.js';
+import { safekeepingText } from '../../strings/safekeeping.js';
 
 /** @import { Line } from './TodayStrip.js' */
 
@@ -27,6 +29,7 @@ export function useOffer(open) {
   const offersEstimate = useSelect(selectOffersEstimate);
   const offersPlace = useSelect(selectOffersPlace);
   const reminderOffer = useSelect(selectReminderOffer);
+  const offersSafekeeping = useSelect(selectOffersSafekeeping);
   const { city } = useSelect(selectSettings);
 
   /**
@@ -75,8 +78,16 @@ export function useOffer(open) {
     return once(reminderOffer, reminderText.offer, reminderText.allow, askForReminders);
   if (reminderOffer === 'vakits')
     return once(reminderOffer, reminderText.offerVakits, reminderText.takeVakits, takeVakits);
-  return (
-    reminderOffer &&
-    once(reminderOffer, reminderText.offerExact, reminderText.needsExact.label, askForExactAlarms)
-  );
+  if (reminderOffer)
+    return once(
+      reminderOffer,
+      reminderText.offerExact,
+      reminderText.needsExact.label,
+      askForExactAlarms,
+    );
+  if (!offersSafekeeping) return null;
+  return once('safekeeping', safekeepingText.offer, safekeepingText.accept, () => {
+    answerOffer('safekeeping');
+    navigation.navigate('Safekeeping');
+  });
 }

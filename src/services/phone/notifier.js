@@ -3,13 +3,15 @@ import { isTimed, REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderT
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 import { noticeText } from '../../strings/notices.js';
 import { reminderText } from '../../strings/reminders.js';
 import { sharedServices } from '../shared.js';
 import { phoneInbox } from './inbox.js';
 
 /** @import { ReminderType } from '@ibadet/core/domain/reminders/reminderTypes.js' */
+
+/** Only Android links it. @returns {typeof import('react-native-permissions')} */
+const permissions = () => require('react-native-permissions');
 
 const IS_ANDROID = Platform.OS === 'android';
 
@@ -141,7 +143,10 @@ export const phoneNotifier = {
   ...(IS_ANDROID && {
     // A forced stop removes Android's alarms, and the library sets them again only after a reboot.
     mayLoseAlarms: true,
-    exactAlarms: { areAllowed: () => canScheduleExactAlarms(), ask: () => openSettings('alarms') },
+    exactAlarms: {
+      areAllowed: () => permissions().canScheduleExactAlarms(),
+      ask: () => permissions().openSettings('alarms'),
+    },
 
     onPrayedInBackground(task) {
       defineTask(PRAYED, async ({ data }) => {

@@ -131,7 +131,8 @@ export function createPersistence(store, services) {
     }
     if (!changed) return true;
     setState({ pages: changed });
-    if (!hasAskedToKeep) services.askToKeepStorage?.();
+    if (!hasAskedToKeep)
+      services.askToKeepStorage?.().then((isKept) => setState({ mayBeErased: !isKept }));
     hasAskedToKeep = true;
     return true;
   }

@@ -24,7 +24,7 @@ export const selectSettings = pageSelector(SETTINGS_KEY, readSettings);
 
 const selectChosenPlace = pageSelector(SETTINGS_KEY, readChosenPlace);
 
-const selectDevice = pageSelector(DEVICE_KEY, readDevice);
+export const selectDevice = pageSelector(DEVICE_KEY, readDevice);
 
 /** @param {State} state */
 export const selectTheme = (state) => selectDevice(state).theme;

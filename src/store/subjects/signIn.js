@@ -2,13 +2,15 @@ import { isEmptyJournal } from '@ibadet/core/journal/joining.js';
 import { ACCOUNT_KEY } from '@ibadet/core/journal/keys.js';
 import { editAccount, isSignedIn, ownerOf } from '@ibadet/core/journal/kinds/account.js';
 import { LinkClosedError, SyncError } from '../sync/problems.js';
-import { selectAccount } from './account.js';
+import { selectAccount, updateAccount } from './account.js';
 import { skipAnsweredGuide } from './settings.js';
 
 /**
  * @import { Account } from '@ibadet/core/journal/kinds/account.js'
- * @import { SignInFailure, User } from '../services.js'
+ * @import { Provider, SignInFailure, User } from '../services.js'
+ * @import { SyncProblem } from '../sync/problems.js'
  */
+/** @typedef {User & { provider: Provider }} Arrival */
 
 /** Signing out waits this long for the last changes to go. */
 const LAST_SYNC_MS = 3000;
@@ -30,15 +32,16 @@ export function signInActions(tools, engine) {
   /** @param {Account | null} account */
   const setAccount = (account) => change(ACCOUNT_KEY, editAccount(account));
 
-  /** @param {User} user */
-  function startSession({ uid, email }) {
+  /** No sign-in starts before its consent. @param {Arrival} user */
+  function startSession({ uid, email, provider }) {
+    const known = { uid, email, provider, hasConsented: true };
     const owner = currentOwner();
     const account = selectAccount(getState());
     // A session that only lapsed must still hear of a deletion made meanwhile.
-    if (account?.uid === uid && isSignedIn(account)) setAccount({ ...account, email });
+    if (account?.uid === uid && isSignedIn(account)) setAccount({ ...account, ...known });
     else {
       const past = owner?.uid === uid ? owner : { epoch: 0, previous: owner };
-      setAccount({ ...past, uid, email, session: 'anew', signedInAt: clock.now() });
+      setAccount({ ...past, ...known, session: 'anew', signedInAt: clock.now() });
     }
     engine.syncNow();
   }
@@ -55,7 +58,7 @@ export function signInActions(tools, engine) {
   }
 
   /**
-   * @param {User} user
+   * @param {Arrival} user
    * @returns {Promise<boolean>} false if there is no room to keep the owner's journal
    */
   async function switchTo(user) {
@@ -67,23 +70,44 @@ export function signInActions(tools, engine) {
     return true;
   }
 
+  /**
+   * @param {string} uid
+   * @returns {Promise<import('@ibadet/core/domain/input/typedInput.js').Parsed<number, SyncProblem>>} the new epoch
+   */
+  async function eraseCloud(uid) {
+    try {
+      return { value: await engine.eraseCloud(uid) };
+    } catch (error) {
+      if (error instanceof LinkClosedError) return { cause: 'signInAgain' };
+      return { cause: error instanceof SyncError ? error.problem : 'server' };
+    }
+  }
+
   return {
-    canSignIn: Boolean(auth),
+    /** None in a build without sign-in. */
+    providers: auth?.providers ?? [],
+    preparePopup: auth?.preparePopup,
     syncNow: engine.syncNow,
     answerSync: engine.answer,
+
+    /** For a session that began before consent was asked. */
+    consent: () => updateAccount(tools, { hasConsented: true }),
 
     dismissSyncProblem: () => syncStatus.setState(({ problem }) => ({ seenProblem: problem })),
 
     /**
+     * @param {Provider} provider
      * @param {string} [trialEmail]
      * @returns {Promise<SignInFailure | 'notSetUp' | 'noRoom' | null>}
      */
-    async signIn(trialEmail) {
+    async signIn(provider, trialEmail) {
       if (!auth) return 'notSetUp';
-      const { value: user, cause } = await auth.signIn(trialEmail);
+      const { value, cause } = await auth.signIn(provider, trialEmail);
       if (cause) return cause;
+      const user = { ...value, provider };
       const owner = currentOwner();
-      if (!owner || owner.uid === user.uid) {
+      // An account that was deleted and made again has a new id.
+      if (!owner || owner.uid === user.uid || (user.email && owner.email === user.email)) {
         startSession(user);
         return null;
       }
@@ -122,16 +146,36 @@ export function signInActions(tools, engine) {
 
     /**
      * The local records stay.
-     * @returns {Promise<import('../sync/problems.js').SyncProblem | null>}
+     * @returns {Promise<SyncProblem | null>}
      */
     async deleteCloudData() {
-      try {
-        await endSession({ epoch: await engine.eraseCloud() });
-        return null;
-      } catch (error) {
-        if (error instanceof LinkClosedError) return 'signInAgain';
-        return error instanceof SyncError ? error.problem : 'server';
+      const { value: epoch, cause } = await eraseCloud(selectAccount(getState())?.uid ?? '');
+      if (!cause) await endSession({ epoch });
+      return cause ?? null;
+    },
+
+    /**
+     * Removes the cloud data and then the user, signed in or not. The local records stay, and are nobody's.
+     * @param {string} [trialEmail]
+     * @returns {Promise<SignInFailure | SyncProblem | 'notSetUp' | 'userLeft' | null>}
+     */
+    async deleteAccount(trialEmail) {
+      const account = selectAccount(getState());
+      if (!auth || !account) return 'notSetUp';
+      const { value: user, cause } = await auth.confirm(account.provider ?? 'google', trialEmail);
+      if (cause) return cause;
+      const erased = user.uid === account.uid ? await eraseCloud(user.uid) : null;
+      if (!erased || erased.cause) {
+        if (!isSignedIn(account)) await endSession();
+        return erased?.cause ?? 'otherAccount';
       }
+      // Sync stops here, whatever becomes of the user.
+      setAccount({ ...account, epoch: erased.value, session: 'out' });
+      const isRemoved = await user.remove().then(() => true, logError);
+      if (!isRemoved) return 'userLeft';
+      setAccount(account.previous ?? null);
+      await endSession();
+      return null;
     },
   };
 }

@@ -1,8 +1,10 @@
 // Tells the machine what happens, and does what it says.
-import { isSignedIn } from '@ibadet/core/journal/kinds/account.js';
+import { maySync } from '@ibadet/core/journal/kinds/account.js';
 import pLimit from 'p-limit';
 import { journalChanged } from '../journal.js';
 import { selectAccount } from '../subjects/account.js';
+import { selectDeviceId } from '../subjects/settings.js';
+import { cloudOf } from './cloud.js';
 import { createLink } from './link.js';
 import { SIGNED_OUT, step } from './machine.js';
 import { NeedsAnswerError, SyncError } from './problems.js';
@@ -18,7 +20,7 @@ import { NOT_SYNCING } from './syncStatus.js';
 /** @param {State} state */
 function signedInUid(state) {
   const account = selectAccount(state);
-  return account && isSignedIn(account) && state.status === 'ready' ? account.uid : null;
+  return account && maySync(account) && state.status === 'ready' ? account.uid : null;
 }
 
 /**
@@ -135,11 +137,15 @@ export function createSyncEngine(tools, subscribe) {
     },
 
     /**
-     * Runs between exchanges.
+     * Runs between exchanges. A device that does not sync takes no last copy.
+     * @param {string} uid
      * @returns {Promise<number>} the new epoch
      */
-    eraseCloud: () =>
-      enqueue(() => link?.eraseCloud() ?? Promise.reject(new SyncError('signInAgain'))),
+    eraseCloud: (uid) =>
+      enqueue(async () => {
+        if (link) return link.eraseCloud();
+        return (await cloudOf(services, uid, selectDeviceId(getState())).erase()).version.epoch;
+      }),
 
     stop: () => timers.forEach((cancel) => cancel()),
   };

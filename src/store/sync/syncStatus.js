@@ -12,7 +12,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {{ day: string, minute: number } | null} syncedAt
  * @property {string | null} pulledOn The last day whose pull has ended, well or badly.
  * @property {SyncQuestion | null} question
- * @property {import('../services.js').User | null} newcomer Signed in, but not this journal's owner.
+ * @property {import('../subjects/signIn.js').Arrival | null} newcomer Signed in, but not this journal's owner.
  */
 /** @typedef {import('zustand/vanilla').StoreApi<SyncStatus>} StatusApi */
 

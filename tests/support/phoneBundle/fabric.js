@@ -9,8 +9,11 @@ export const SAFE_AREA = {
 
 const TEXT_VIEWS = ['RCTText', 'RCTVirtualText'];
 
-/** @param {() => object} newObject Makes a plain object of the bundle's own realm. */
-export function createFabric(newObject) {
+/**
+ * @param {() => object} newObject Makes a plain object of the bundle's own realm.
+ * @param {() => void} [onCommit]
+ */
+export function createFabric(newObject, onCommit) {
   /** By handle. A real node is opaque, and Worklets would try to copy one that has properties. */
   const nodes = new WeakMap();
   let root = [];
@@ -54,7 +57,10 @@ export function createFabric(newObject) {
       append(nodes.get(parent).children, nodes.get(parent).name, child),
     createChildSet: () => [],
     appendChildToSet: (set, child) => append(set, 'root', child),
-    completeRoot: (_rootTag, set) => (root = set),
+    completeRoot(_rootTag, set) {
+      root = set;
+      onCommit?.();
+    },
     registerEventHandler: (handler) => (dispatch = handler),
     unstable_getCurrentEventPriority: null,
   };

@@ -15,9 +15,9 @@ const OF_THE_STUBS = /Could not access feature flag/;
 /**
  * @param {'android' | 'ios'} platform
  * @param {Map<string, string>} items What AsyncStorage holds.
- * @param {{ isHeadless?: boolean }} [options] For a background task, no screen is drawn.
+ * @param {{ isHeadless?: boolean, onCommit?: () => void }} [options] For a background task, no screen is drawn.
  */
-export function launchBundle(platform, items, { isHeadless } = {}) {
+export function launchBundle(platform, items, { isHeadless, onCommit } = {}) {
   const [file] = globSync(`dist-phones/_expo/static/js/${platform}/*.js`);
   const errors = [];
   const report = (error) => OF_THE_STUBS.test(error) || errors.push(String(error?.stack ?? error));
@@ -56,9 +56,18 @@ export function launchBundle(platform, items, { isHeadless } = {}) {
   const { parse } = runInContext('JSON', globals);
   /** Some libraries take only plain objects of their own realm. */
   const inBundle = (value) => parse(JSON.stringify(value));
-  const fabric = createFabric(() => inBundle({}));
+  const fabric = createFabric(() => inBundle({}), onCommit);
   globals.nativeFabricUIManager = withAnyMethod(fabric.manager);
   globals.nativeModuleProxy = turboModules({ globals, inBundle, items, report });
+
+  // Metro's runtime sets `__d`, which then defines each module.
+  const evaluated = [];
+  let define;
+  Object.defineProperty(globals, '__d', {
+    set: (given) => (define = given),
+    get: () => (factory, id, dependencies) =>
+      define((...given) => (evaluated.push(id), factory(...given)), id, dependencies),
+  });
 
   guarded(() => {
     runInContext(readFileSync(file, 'utf8'), globals, { filename: `${platform}.js` });
@@ -74,6 +83,8 @@ export function launchBundle(platform, items, { isHeadless } = {}) {
   return {
     ...fabric,
     faults,
+    /** The ids of the modules that have run. */
+    evaluated,
     openLink: (url) => callableModules.RCTDeviceEventEmitter().emit('url', { url }),
     runTask(taskName, data) {
       const { ExpoTaskManager } = globals.expo.modules;
