@@ -1,7 +1,17 @@
 // Each chore, done in no more taps than its target. Typing is not counted, but the tap into a box is.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { control, isAt, journalOf, open, openFromMenu, sees, seesText, tap } from './support.js';
+import {
+  control,
+  isAt,
+  journalOf,
+  open,
+  openFromMenu,
+  passTime,
+  sees,
+  seesText,
+  tap,
+} from './support.js';
 
 /** Does the steps, each of which is one tap: a button's name, or a role, a name and any text to type. */
 async function within(limit, page, ...steps) {
@@ -59,7 +69,9 @@ test('a double tap records one day’s kaza, and 100 days typed for 10 are mende
   const page = await open('/kaza', { journal: await withOldDebt() });
   await control(page, 'button', '1 günlük kaza kıldım').dblclick();
   await sees(page, 'group', 'Sabah borcu: 99');
+  await passTime(page, 1000);
   await within(2, page, ['textbox', 'Gün sayısı', '100'], '100 günlük kaza kıldım');
+  await sees(page, 'group', 'Sabah borcu: 0');
   await page.goto('/');
   await within(
     4,

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { ROUTE_LIST } from '../src/routes/routeTable.js';
 import { serve } from '../tests/support/browser.js';
-import { control, open, sees, server, tap } from './support.js';
+import { control, open, sees, seesText, server, tap } from './support.js';
 
 async function openStored(origin) {
   const page = await open('/', { origin, serviceWorkers: 'allow' });
@@ -37,6 +37,16 @@ test('a district and a city abroad can be chosen with the server gone', async ()
   await control(page, 'textbox', 'Şehir ara').fill('koln');
   await tap(page, 'button', 'Köln, Almanya');
   await sees(page, 'button', 'Yer, Köln');
+});
+
+test('the stored app has its own Firebase, which a later deploy no longer serves', async () => {
+  const host = await serve('dist');
+  const page = await openStored(host.origin);
+  host.close();
+  await page.goto('/ayarlar');
+  await tap(page, 'button', 'Google ile giriş yap');
+  await tap(page, 'button', 'Kabul ediyorum');
+  await seesText(page, 'Yerel deneme');
 });
 
 test('the browser finds nothing against installing it', async () => {

@@ -48,9 +48,13 @@ async function pickAccount(page, email) {
   await tap(page, 'button', 'Devam');
 }
 
-async function signIn(page, email) {
+async function consent(page) {
   await tap(page, 'button', 'Google ile giriş yap');
   await tap(page, 'button', 'Kabul ediyorum');
+}
+
+async function signIn(page, email) {
+  await consent(page);
   await pickAccount(page, email);
 }
 
@@ -307,14 +311,21 @@ test('a signed-in walk through every screen logs no error, and calls only our ow
   }
 });
 
-test('with no network, signing in says so', async () => {
+test('with no network, signing in says so, before and after Firebase has loaded', async () => {
   const page = await open('/ayarlar', { origin });
+  const setOffline = (isOffline) => page.context().setOffline(isOffline);
   await passTime(page, 1000);
-  await page.context().setOffline(true);
-  await signIn(page, newEmail());
+  await setOffline(true);
+  await consent(page);
+  await seesAlert(page, 'yüklenemedi');
+  await setOffline(false);
+  await consent(page);
+  await seesText(page, 'Yerel deneme');
+  await setOffline(true);
+  await pickAccount(page, newEmail());
   await seesAlert(page, 'Bağlantı kurulamadı');
   takeLogged();
-  await page.context().setOffline(false);
+  await setOffline(false);
   await signIn(page, newEmail());
   await isSynced(page);
 });
@@ -327,7 +338,8 @@ test('"Hesabımı sil" removes the user and the cloud data, and the records stay
     await tap(page, 'button', 'Onayla');
     await pickAccount(page, picked);
   }
-  const uidOf = async () => /uid\W+(\w+)/.exec((await stored(page))[ACCOUNT_KEY])[1];
+  const uidOf = async () =>
+    /"uid":"(\w+)/.exec(decodeURIComponent((await stored(page))[ACCOUNT_KEY]))[1];
   const oldUid = await uidOf();
   await deleteAs(newEmail());
   await seesAlert(page, 'Başka bir hesap');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useActions } from '../store/hooks.js';
 import { noticeText } from '../strings/notices.js';
 import { fetchChunk, prepareScreen } from './loadScreen.js';
@@ -36,7 +36,8 @@ export function useStartUp() {
         })),
       actions.readPermission,
       ...TAB_ROUTES.map(stepToPrepare),
-      () => setMayDrawAhead(true),
+      // As a transition, so that a tap can interrupt it.
+      () => startTransition(() => setMayDrawAhead(true)),
       // If the chunk cannot be fetched now, the next launch plans it.
       () =>
         fetchChunk().then(

@@ -1,5 +1,4 @@
-// The journal as the rules take it. Pages never change in place, so a month is read once, and all that
-// is counted from the months is counted afresh after each change.
+// The journal as the rules take it. Pages never change in place, so a month is read once.
 import { pausesByMonth, withPauses } from '@ibadet/core/domain/debt/pauses.js';
 import { entryOf, overlay } from '@ibadet/core/domain/entries/entries.js';
 import { exemptionsByMonth, withExemptions } from '@ibadet/core/domain/exemption/exemptDays.js';
@@ -69,7 +68,9 @@ const periodsOf = lruMemoize(
   (/** @type {Pages} */ a, /** @type {Pages} */ b) =>
     a.size === b.size &&
     [...a].every(
-      ([key, page]) => b.has(key) && periodTablesOnce(page) === periodTablesOnce(pageAt(b, key)),
+      ([key, page]) =>
+        page === b.get(key) ||
+        (b.has(key) && periodTablesOnce(page) === periodTablesOnce(pageAt(b, key))),
     ),
 );
 

@@ -26,7 +26,7 @@ export const accountText = {
     noRoom: 'Buradaki defteri saklayacak yer yok. Hiçbir şey değişmedi; başka bir cihazdan girin.',
     cancelled: 'Giriş iptal edildi. Kayıtlarınız bu cihazda duruyor.',
     refused: 'Giriş kabul edilmedi. Yeniden ya da başka bir hesapla deneyin.',
-    notLoaded: 'Giriş bölümü yüklenemedi. Uygulamayı yeniden açıp deneyin.',
+    notLoaded: 'Giriş bölümü yüklenemedi. Biraz sonra ya da uygulamayı yeniden açıp deneyin.',
     otherAccount: 'Başka bir hesap seçtiniz. Hiçbir şey silinmedi.',
     offline: 'Bağlantı kurulamadı. İnternetinizi kontrol edip yeniden deneyin.',
     noPlayServices: 'Giriş için Google Play Hizmetleri gerekiyor; bu telefonda yok ya da eski.',
@@ -75,7 +75,7 @@ export const accountText = {
   /** @param {string} email */
   deleteAccountQuestion: (email) => ({
     title: 'Hesabınız silinsin mi?',
-    body: `${email} hesabı ve buluttaki bütün kayıtlarınız kalıcı olarak silinir. Cihazlarınızdaki kayıtlar kalır. Siz olduğunuzu doğrulamak için bir kez daha giriş istenecek.`,
+    body: `İbadet Defteri hesabınız (${email}) ve buluttaki bütün kayıtlarınız kalıcı olarak silinir. Cihazlarınızdaki kayıtlar kalır. Doğrulama için bir kez daha giriş istenecek.`,
   }),
   deleting: 'Siliniyor…',
   accountDeleted: 'Hesabınız silindi. Kayıtlarınız bu cihazda duruyor.',

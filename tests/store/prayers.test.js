@@ -85,6 +85,7 @@ describe('debt', () => {
       starting: 0,
       missed: 1,
       madeUp: 1,
+      fidye: 0,
       surplus: 1,
     });
   });

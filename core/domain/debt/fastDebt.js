@@ -1,8 +1,18 @@
 import { dayAt, toDayNumber } from '../calendar/days.js';
 import { dayNumberToHijri, RAMAZAN, toHijri } from '../calendar/hijri.js';
+import { entriesOf } from '../entries/entries.js';
 import { countedFast, owesFast } from '../fasting/fasts.js';
 
 /** @import { Debt, DebtInput } from './debts.js' */
+
+/**
+ * The days of a month that can change the debt.
+ * @param {import('../entries/entries.js').MonthEntries} entries
+ */
+export const fastIndexesOf = (entries) =>
+  entries
+    .map(({ fast, exemptFromFast }, index) => (fast || exemptFromFast ? index : -1))
+    .filter((index) => index >= 0);
 
 /**
  * Fidye takes its days off what is owed on its date. It can be paid at the start of a Ramazan for all
@@ -10,8 +20,9 @@ import { countedFast, owesFast } from '../fasting/fasts.js';
  * @param {Debt} debt It is counted on from its starting debt.
  * @param {DebtInput} input
  * @param {import('../calendar/days.js').Day} uncounted
+ * @param {typeof fastIndexesOf} indexesOf
  */
-export function countFasts(debt, { journal, calendar, fidyes }, uncounted) {
+export function countFasts(debt, { journal, calendar, fidyes }, uncounted, indexesOf) {
   const end = toDayNumber(uncounted);
   const unused = fidyes.filter(({ paidOn }) => paidOn < uncounted);
   let prepaid = { year: 0, days: 0 };
@@ -38,13 +49,15 @@ export function countFasts(debt, { journal, calendar, fidyes }, uncounted) {
   }
 
   for (const month of [...journal.keys()].sort()) {
-    const first = toDayNumber(dayAt(month, 0));
-    journal.get(month)?.forEach((entry, index) => {
-      const hasFast = (entry.fast || entry.exemptFromFast) && first + index < end;
-      const hijri = hasFast && dayNumberToHijri(first + index, calendar);
-      if (!hijri) return;
-      payFidyesBy(first + index);
-      const fast = countedFast(entry, hijri);
+    const entries = entriesOf(journal, month);
+    const indexes = indexesOf(entries);
+    const first = indexes.length > 0 ? toDayNumber(dayAt(month, 0)) : 0;
+    for (const index of indexes) {
+      const dayNumber = first + index;
+      const hijri = dayNumber < end && dayNumberToHijri(dayNumber, calendar);
+      if (!hijri) continue;
+      payFidyesBy(dayNumber);
+      const fast = countedFast(entries[index], hijri);
       if (fast === 'madeUp') {
         debt.madeUp++;
         debt.owed = Math.max(debt.owed - 1, 0);
@@ -53,7 +66,7 @@ export function countFasts(debt, { journal, calendar, fidyes }, uncounted) {
         debt.owed++;
         if (prepaid.year === hijri.year) prepaid.days = takeOff(prepaid.days);
       }
-    });
+    }
   }
   payFidyesBy(end);
 }

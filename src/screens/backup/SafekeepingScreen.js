@@ -1,5 +1,6 @@
 import { ScreenFrame } from '../../components/frame/ScreenFrame.js';
 import { Card } from '../../components/ui/Card.js';
+import { InlineNote } from '../../components/ui/InlineNote.js';
 import { Text } from '../../components/ui/Text.js';
 import { safekeepingText } from '../../strings/safekeeping.js';
 import { AccountControls } from '../account/AccountControls.js';
@@ -11,9 +12,7 @@ export function SafekeepingScreen({ navigation }) {
   const { title, why, install } = safekeepingText;
   return (
     <ScreenFrame title={title} onBack={navigation.goBack}>
-      <Text variant="lead" tone="onSurfaceVariant">
-        {why}
-      </Text>
+      <InlineNote kind="highlight">{why}</InlineNote>
       <Card>
         <AccountControls />
       </Card>

@@ -1,4 +1,10 @@
-import { countDebts, DEBT_KINDS, kindsDueIn, prayersOwed } from '@ibadet/core/domain/debt/debts.js';
+import {
+  countDebts,
+  DEBT_KINDS,
+  kindsDueIn,
+  MONTH_READERS,
+  prayersOwed,
+} from '@ibadet/core/domain/debt/debts.js';
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
 import { isTrackingOn } from '@ibadet/core/domain/debt/pauses.js';
 import { SETTINGS_KEY, STARTING_DEBT_KEY } from '@ibadet/core/journal/keys.js';
@@ -7,7 +13,7 @@ import { editSetting } from '@ibadet/core/journal/kinds/settings.js';
 import { editStartingDebt, readStartingDebts } from '@ibadet/core/journal/kinds/startingDebts.js';
 import { switchTracking } from '@ibadet/core/journal/kinds/uncounted.js';
 import { inTurn } from '@ibadet/core/journal/pages.js';
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 import {
   pageSelector,
   selectJournal,
@@ -31,6 +37,11 @@ export const selectStartingDebts = pageSelector(STARTING_DEBT_KEY, readStartingD
 /** The starting debts and tracking starts that lost when journals were joined. */
 export const selectReplaced = pageSelector(SETTINGS_KEY, readReplaced);
 
+const CACHED_READERS = {
+  tallyPrayers: weakMapMemoize(MONTH_READERS.tallyPrayers),
+  fastIndexesOf: weakMapMemoize(MONTH_READERS.fastIndexesOf),
+};
+
 export const selectDebtInput = createSelector(
   [selectJournal, selectStartingDebts, selectSettings, selectToday, selectCalendar, selectFidyes],
   /** @returns {DebtInput} */
@@ -42,6 +53,7 @@ export const selectDebtInput = createSelector(
     calendar,
     mezhep,
     fidyes,
+    readers: CACHED_READERS,
   }),
 );
 
