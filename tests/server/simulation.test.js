@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@ibadet/core/domain/calendar/days.js';
 import { PACES } from '@ibadet/core/domain/debt/kazaPlan.js';
-import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderSettings.js';
+import { REMINDER_TYPES } from '@ibadet/core/domain/reminders/reminderTypes.js';
 import { METHODS } from '@ibadet/core/domain/zakat/assessment.js';
 import { writeBackup } from '@ibadet/core/journal/backupFile.js';
 import { recordsNotIn } from '@ibadet/core/journal/changes.js';
@@ -36,7 +36,7 @@ const OTHER_ACTIONS = [
   (journal, n) => journal.zakat.setTypedPrice('gold24Gram', String(n)),
   (journal, n) => journal.zakat.setDebts(String(n)),
   (journal, n) => journal.zakat.calculate({ method: METHODS[n % 2], due: 'new' }),
-  (journal, n) => journal.setReminderOn(REMINDER_TYPES[n % 5], n % 2 === 0),
+  (journal, n) => journal.setReminderOn(REMINDER_TYPES[n % REMINDER_TYPES.length], n % 2 === 0),
   (journal, n) => journal.setReminderTime('eveningTime', n),
   (journal, n) => journal.saveEstimate(n, n % 60),
   (journal, n) => journal.setKazaPace(PACES[n % PACES.length]),
