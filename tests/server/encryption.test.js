@@ -25,8 +25,8 @@ async function dumpOf({ query }) {
 }
 
 /** A database for one test, and what starts a server on it with a master key. */
-async function ownDatabase(t) {
-  const own = await openDatabase(await oldDatabase(), assert.ifError);
+async function ownDatabase(t, release) {
+  const own = await openDatabase(await oldDatabase(release), assert.ifError);
   t.after(own.close);
   const serverWith = async (key) =>
     anotherServer({
@@ -35,6 +35,13 @@ async function ownDatabase(t) {
     });
   return { own, serverWith };
 }
+
+test('what release 0.3.0 encrypted opens whole', async (t) => {
+  const { serverWith } = await ownDatabase(t, '0.3.0');
+  const { journal } = JSON.parse(readFileSync('tests/fixtures/format-2-0.3.0-backup.json', 'utf8'));
+  const reply = await client('frozen', await serverWith(TEST_MASTER_KEY)).pull('since=0&epoch=0');
+  assert.deepEqual(reply.json().pages, journal);
+});
 
 test('the upgrade can be killed at any statement, hides every record, and each account restores whole', async (t) => {
   const old = await openDatabase(await oldDatabase(), assert.ifError);
