@@ -19,10 +19,10 @@ test('a double tap downloads the table of days once', async () => {
 /** Taps the button, and gives the page that it prints with the number of A4 sheets that takes. */
 async function printed(path, name, options) {
   const init = () =>
-    (window.print = () => (window.top.printed = document.documentElement.outerHTML));
+    (window.print = () => (window.top.printedHtml = document.documentElement.outerHTML));
   const page = await open(path, { init, ...options });
   await tap(page, 'button', name);
-  const html = await (await page.waitForFunction(() => window.printed)).jsonValue();
+  const html = await (await page.waitForFunction(() => window.printedHtml)).jsonValue();
   const sheet = await page.context().newPage();
   await sheet.setContent(`<!doctype html>${html}`);
   const pdf = await sheet.pdf({ preferCSSPageSize: true });
