@@ -4,7 +4,9 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { after, test } from 'node:test';
+import axe from 'axe-core';
 import { serve } from '../tests/support/browser.js';
+import { findAxeFaults, findLayoutFaults } from './layoutFaults.js';
 import { control, open, passTime, seesText, takeLogged, tap } from './support.js';
 
 const FOLDER = '.expo/popup-build';
@@ -60,8 +62,9 @@ function installGapi(callback) {
   window[callback]();
 }
 
-async function openSettings(isInstalled) {
+async function openSettings(isInstalled, options) {
   const page = await open('/ayarlar', {
+    ...options,
     origin: server.origin,
     init: `(${beAnIphone})(${isInstalled})`,
   });
@@ -111,6 +114,23 @@ test('an installed app, which never hears that the window was closed, can try ag
   assert.deepEqual(await page.evaluate(() => window.opened), [true, true]);
   takeLogged();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`the step before the window reads well in the ${colorScheme} theme, and a double tap opens one`, async () => {
+    const viewport = { width: 360, height: 740 };
+    const { page } = await openSettings(false, { colorScheme, viewport, textScale: 2 });
+    await page.evaluate(axe.source);
+    await tap(page, 'button', 'Google ile giriş yap');
+    await tap(page, 'button', 'Kabul ediyorum');
+    await seesText(page, 'bir pencere açılacak');
+    await passTime(page, 1000);
+    assert.deepEqual([await page.evaluate(findLayoutFaults), await findAxeFaults(page)], [[], []]);
+    await control(page, 'button', 'Devam').dblclick();
+    await seesText(page, 'Açılan pencerede devam edin');
+    assert.deepEqual(await page.evaluate(() => window.opened), [true]);
+    takeLogged();
+  });
+}
 
 test('the date picker takes the focus, which is what opens it on iOS', async () => {
   const { page } = await openSettings(false);

@@ -295,6 +295,9 @@ test('signed in and asked about another person’s journal, nothing clips and ax
     await signIn(page, newEmail());
     await isSynced(page);
     await inspect();
+    await tap(page, 'button', 'Hesabımı sil');
+    await inspect();
+    await tap(page, 'button', 'Vazgeç');
     await tap(page, 'button', 'Çıkış yap');
     await signIn(page, newEmail());
     await sees(page, 'radio', 'Başkasının');
@@ -334,7 +337,10 @@ test('"Hesabımı sil" removes the user and the cloud data, and the records stay
   const email = newEmail();
   const page = await firstPhone(email);
   async function deleteAs(picked) {
-    await tap(page, 'button', 'Hesabımı sil');
+    await passTime(page, 1000);
+    // A double tap on the button must not answer its question.
+    await control(page, 'button', 'Hesabımı sil').dblclick();
+    await passTime(page, 1000);
     await tap(page, 'button', 'Onayla');
     await pickAccount(page, picked);
   }
